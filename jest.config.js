@@ -1,0 +1,50 @@
+/** Packages that publish ES modules or Flow, which Jest must compile. Entries are name prefixes. */
+const UNCOMPILED_PACKAGES = [
+  '@exodus/bytes',
+  '@expo',
+  '@react-native',
+  'expo',
+  'lucide-react-native',
+  'mobx',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/tools', '<rootDir>/dev'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
+};
+
+/** Tests of components and of phone-only adapters run once under each platform's preset. */
+const PHONE_TESTS = ['**/*.test.tsx', '**/*.phone.test.ts'];
+
+function createPhoneProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: PHONE_TESTS,
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  };
+}
+
+module.exports = {
+  // The first test of a file compiles the routes.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
