@@ -1,0 +1,75 @@
+import { DACHEN_ROWS } from './dachenLayout';
+import { FIRST_TONE_KEY, type ZhuyinKey } from './keys';
+
+export const KEYBOARD_ARRANGEMENTS = ['iphone', 'android', 'computer'] as const;
+export type KeyboardArrangement = (typeof KEYBOARD_ARRANGEMENTS)[number];
+
+export const KEYBOARD_ROW_COUNT = 5;
+const SPACE_ROW_INDEX = 4;
+
+/** A key's touch area, including the gap around it. The unit is the width of a character key. */
+export interface KeyFrame {
+  readonly key: ZhuyinKey;
+  readonly rowIndex: number;
+  readonly left: number;
+  readonly width: number;
+}
+
+export interface KeyboardGeometry {
+  readonly width: number;
+  readonly frames: readonly KeyFrame[];
+}
+
+function createCharacterFrames(rowIndents: readonly number[]): KeyFrame[] {
+  return DACHEN_ROWS.flatMap((row, rowIndex) =>
+    row.map((key, columnIndex) => ({
+      key,
+      rowIndex,
+      left: (rowIndents[rowIndex] ?? 0) + columnIndex,
+      width: 1,
+    })),
+  );
+}
+
+export const KEYBOARD_GEOMETRIES: Readonly<Record<KeyboardArrangement, KeyboardGeometry>> = {
+  iphone: {
+    width: 11,
+    frames: [
+      ...createCharacterFrames([0, 1 / 3, 2 / 3, 0]),
+      { key: FIRST_TONE_KEY, rowIndex: SPACE_ROW_INDEX, left: 2.25, width: 6.5 },
+    ],
+  },
+  android: {
+    width: 10,
+    frames: [
+      ...createCharacterFrames([0, 0, 0, 0]).filter(({ key }) => key !== 'ㄦ'),
+      { key: FIRST_TONE_KEY, rowIndex: SPACE_ROW_INDEX, left: 2, width: 5.5 },
+      { key: 'ㄦ', rowIndex: SPACE_ROW_INDEX, left: 7.5, width: 1 },
+    ],
+  },
+  computer: {
+    width: 11.25,
+    frames: [
+      ...createCharacterFrames([0, 0.5, 0.75, 1.25]),
+      { key: FIRST_TONE_KEY, rowIndex: SPACE_ROW_INDEX, left: 2.5, width: 6.5 },
+    ],
+  },
+};
+
+/** `xRatio` and `yRatio` run from 0 to 1 across the keyboard. Returns null in a row indent. */
+export function findKeyAtPoint(
+  arrangement: KeyboardArrangement,
+  xRatio: number,
+  yRatio: number,
+): ZhuyinKey | null {
+  const { width, frames } = KEYBOARD_GEOMETRIES[arrangement];
+  const x = xRatio * width;
+  const rowIndex = Math.floor(yRatio * KEYBOARD_ROW_COUNT);
+  const frame = frames.find(
+    (candidate) =>
+      candidate.rowIndex === rowIndex &&
+      x >= candidate.left &&
+      x < candidate.left + candidate.width,
+  );
+  return frame?.key ?? null;
+}
