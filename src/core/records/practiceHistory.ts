@@ -1,0 +1,109 @@
+import type { ZhuyinKey } from '../zhuyin/keys';
+import { addKeyResults, EMPTY_KEY_HISTORY, type KeyHistory } from './keyHistory';
+import type { KeyMiss, Session } from './session';
+import { addTotals, EMPTY_TOTALS, getAccuracy, getSessionTotals, type Totals } from './totals';
+
+export interface RoundHistory {
+  readonly attemptCount: number;
+  /** The run with the highest accuracy. */
+  readonly best: Totals;
+}
+
+/** An item whose latest run had a miss. A run without one resolves and removes it. */
+export interface Mistake {
+  readonly itemId: string;
+  readonly lastMissedAt: string;
+  /** Misses since the item was last typed without one. */
+  readonly missCount: number;
+  readonly latestMisses: readonly KeyMiss[];
+}
+
+/** Everything that the screens derive from the session log. */
+export interface PracticeHistory {
+  totals: Totals;
+  totalsByDate: Record<string, Totals>;
+  /** Indexed by `getRoundId`. */
+  rounds: Record<string, RoundHistory>;
+  keys: Partial<Record<ZhuyinKey, KeyHistory>>;
+  mistakesByItemId: Record<string, Mistake>;
+  /** The position in the log, from 1, of the last session that included the item. */
+  lastSessionNumberByItemId: Record<string, number>;
+}
+
+export const EMPTY_HISTORY: PracticeHistory = {
+  totals: EMPTY_TOTALS,
+  totalsByDate: {},
+  rounds: {},
+  keys: {},
+  mistakesByItemId: {},
+  lastSessionNumberByItemId: {},
+};
+
+export function getRoundId(stageId: number, roundIndex: number): string {
+  return `${stageId}.${roundIndex}`;
+}
+
+function updateTotals(history: PracticeHistory, session: Session): void {
+  const totals = getSessionTotals(session);
+  const dayTotals = history.totalsByDate[session.localDate] ?? EMPTY_TOTALS;
+  history.totals = addTotals(history.totals, totals);
+  history.totalsByDate[session.localDate] = addTotals(dayTotals, totals);
+}
+
+function updateRound(history: PracticeHistory, session: Session): void {
+  if (session.stageId === null || session.roundIndex === null || session.mode !== 'typing') return;
+  const roundId = getRoundId(session.stageId, session.roundIndex);
+  const totals = getSessionTotals(session);
+  const { attemptCount, best } = history.rounds[roundId] ?? { attemptCount: 0, best: totals };
+  history.rounds[roundId] = {
+    attemptCount: attemptCount + 1,
+    best: getAccuracy(totals) > getAccuracy(best) ? totals : best,
+  };
+}
+
+function updateKeys(history: PracticeHistory, session: Session): void {
+  for (const statistics of session.keyStatistics) {
+    const { key } = statistics;
+    const misses = session.misses.filter((miss) => miss.expectedKey === key);
+    history.keys[key] = addKeyResults(history.keys[key] ?? EMPTY_KEY_HISTORY, statistics, misses);
+  }
+}
+
+function updateItems(history: PracticeHistory, session: Session): void {
+  for (const itemId of session.itemIds) {
+    history.lastSessionNumberByItemId[itemId] = history.totals.sessionCount;
+    const latestMisses = session.misses.filter((miss) => miss.itemId === itemId);
+    if (latestMisses.length === 0) {
+      delete history.mistakesByItemId[itemId];
+      continue;
+    }
+    history.mistakesByItemId[itemId] = {
+      itemId,
+      lastMissedAt: session.endedAt,
+      missCount: (history.mistakesByItemId[itemId]?.missCount ?? 0) + latestMisses.length,
+      latestMisses,
+    };
+  }
+}
+
+/** Returns a new history. `sessions` must be in the order in which they were saved. */
+export function addSessions(
+  previous: PracticeHistory,
+  sessions: Iterable<Session>,
+): PracticeHistory {
+  const history: PracticeHistory = {
+    totals: previous.totals,
+    totalsByDate: { ...previous.totalsByDate },
+    rounds: { ...previous.rounds },
+    keys: { ...previous.keys },
+    mistakesByItemId: { ...previous.mistakesByItemId },
+    lastSessionNumberByItemId: { ...previous.lastSessionNumberByItemId },
+  };
+  for (const session of sessions) {
+    updateTotals(history, session);
+    updateRound(history, session);
+    updateKeys(history, session);
+    updateItems(history, session);
+  }
+  return history;
+}

@@ -1,0 +1,47 @@
+import type { ZhuyinKey } from '../zhuyin/keys';
+
+export const SESSION_KINDS = ['stage', 'custom', 'mistakes', 'weakKeys'] as const;
+export type SessionKind = (typeof SESSION_KINDS)[number];
+
+export const PRACTICE_MODES = ['typing', 'listening', 'choosing'] as const;
+export type PracticeMode = (typeof PRACTICE_MODES)[number];
+
+export const MAX_SESSION_ITEMS = 24;
+
+export interface KeyMiss {
+  readonly itemId: string;
+  readonly syllableIndex: number;
+  readonly expectedKey: ZhuyinKey;
+  readonly pressedKey: ZhuyinKey;
+  /** The session's active time at the miss. */
+  readonly activeMs: number;
+}
+
+export interface KeyStatistics {
+  readonly key: ZhuyinKey;
+  /** Keystrokes, right or wrong, made while this key was expected. */
+  readonly attemptCount: number;
+  /** The attempts whose latency is summed in `totalLatencyMs`. */
+  readonly timedCount: number;
+  readonly totalLatencyMs: number;
+}
+
+/** The one record that a finished session writes. Progress and statistics derive from these. */
+export interface Session {
+  readonly id: string;
+  readonly kind: SessionKind;
+  readonly mode: PracticeMode;
+  readonly stageId: number | null;
+  readonly roundIndex: number | null;
+  readonly itemIds: readonly string[];
+  /** ISO 8601 instants. */
+  readonly startedAt: string;
+  readonly endedAt: string;
+  /** The learner's calendar day at `endedAt`, so that later travel does not move the session. */
+  readonly localDate: string;
+  readonly keystrokeCount: number;
+  readonly activeMs: number;
+  readonly characterCount: number;
+  readonly keyStatistics: readonly KeyStatistics[];
+  readonly misses: readonly KeyMiss[];
+}

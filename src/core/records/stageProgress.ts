@@ -1,0 +1,46 @@
+import { type Stage, STAGES } from '../course/course';
+import { getRoundId, type PracticeHistory, type RoundHistory } from './practiceHistory';
+import { addTotals, getAccuracy } from './totals';
+
+export type StageState = 'locked' | 'available' | 'completed';
+
+export interface StageProgress {
+  readonly stage: Stage;
+  readonly state: StageState;
+  /** Pools the keystrokes of each finished round's best run. Null before the first run. */
+  readonly bestAccuracy: number | null;
+  /** The best accuracy of each round, or null if the round is unfinished. */
+  readonly roundAccuracies: readonly (number | null)[];
+  /** The first unfinished round, or null if the stage is completed. */
+  readonly nextRoundIndex: number | null;
+  readonly attemptCount: number;
+}
+
+function listRoundHistories(history: PracticeHistory, stage: Stage): (RoundHistory | undefined)[] {
+  return stage.rounds.map((_, roundIndex) => history.rounds[getRoundId(stage.id, roundIndex)]);
+}
+
+function isStageCompleted(history: PracticeHistory, stage: Stage): boolean {
+  return !listRoundHistories(history, stage).includes(undefined);
+}
+
+function getStageState(history: PracticeHistory, stage: Stage): StageState {
+  if (isStageCompleted(history, stage)) return 'completed';
+  const previousStage = STAGES.find(({ id }) => id === stage.id - 1);
+  return !previousStage || isStageCompleted(history, previousStage) ? 'available' : 'locked';
+}
+
+export function listStageProgress(history: PracticeHistory): StageProgress[] {
+  return STAGES.map((stage) => {
+    const rounds = listRoundHistories(history, stage);
+    const bestRuns = rounds.flatMap((round) => round?.best ?? []);
+    return {
+      stage,
+      state: getStageState(history, stage),
+      bestAccuracy: bestRuns.length > 0 ? getAccuracy(bestRuns.reduce(addTotals)) : null,
+      roundAccuracies: rounds.map((round) => (round ? getAccuracy(round.best) : null)),
+      nextRoundIndex: rounds.includes(undefined) ? rounds.indexOf(undefined) : null,
+      attemptCount: rounds.reduce((count, round) => count + (round?.attemptCount ?? 0), 0),
+    };
+  });
+}
