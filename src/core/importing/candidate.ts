@@ -1,0 +1,7 @@
+import type { ItemContent } from '../words/customItem';
+
+/** A proposed item, which the learner reviews before it is saved. It may be invalid. */
+export interface Candidate extends ItemContent {
+  /** The learner's original text, if `hanzi` was converted from Simplified characters. */
+  readonly simplifiedText?: string;
+}

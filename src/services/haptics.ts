@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalKeyPress(): void;
+  signalKeyError(): void;
+}

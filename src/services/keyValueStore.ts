@@ -1,0 +1,30 @@
+export interface StorageChange {
+  readonly key: string;
+  /** Null removes the key. */
+  readonly value: string | null;
+}
+
+export type StorageEntry = readonly [key: string, value: string];
+
+export type StorageFailure = 'full' | 'unavailable' | 'newerFormat';
+
+export class StorageError extends Error {
+  constructor(
+    readonly reason: StorageFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`Storage operation failed with reason "${reason}"`, options);
+  }
+}
+
+/** Persistent string storage. Every method rejects with a `StorageError`. */
+export interface KeyValueStore {
+  /** Returns the keys that start with `prefix`, in ascending order. */
+  listKeys(prefix: string): Promise<string[]>;
+  /** Returns the entries whose key starts with `prefix` and sorts after `afterKey`, in order. */
+  readEntries(prefix: string, afterKey?: string): Promise<StorageEntry[]>;
+  /** Applies all of `changes` in order, or none of them, even if the process is killed. */
+  commit(changes: readonly StorageChange[]): Promise<void>;
+  /** Reports the commits of other instances of the app. Absent where only one instance runs. */
+  subscribeToExternalCommits?(listener: (changes: readonly StorageChange[]) => void): void;
+}
