@@ -1,0 +1,98 @@
+import { computed, makeObservable, observableRef, runInAction } from 'mobx';
+
+import { addSessions, EMPTY_HISTORY, type PracticeHistory } from '../core/records/practiceHistory';
+import type { Session } from '../core/records/session';
+import { listStageProgress, type StageProgress } from '../core/records/stageProgress';
+import { StorageError } from '../services/keyValueStore';
+import type { Database, RecordChanges } from './Database';
+import { type Checkpoint, CHECKPOINT_RECORD_ID, CHECKPOINT_TABLE } from './schemas/checkpoint';
+import { createSessionRecordId, getSequenceNumber, SESSION_TABLE } from './schemas/session';
+import { createPut } from './table';
+import { TaskQueue } from './TaskQueue';
+
+/** A load that replays this many sessions writes a new checkpoint. */
+export const CHECKPOINT_INTERVAL = 20;
+
+const EMPTY_CHECKPOINT: Checkpoint = { lastRecordId: '', history: EMPTY_HISTORY };
+
+/** The append-only log of finished sessions, and the history that is derived from it. */
+export class SessionStore {
+  private state = EMPTY_CHECKPOINT;
+  private readonly queue = new TaskQueue();
+
+  private constructor(private readonly database: Database) {
+    makeObservable<this, 'state'>(this, { state: observableRef, stages: computed });
+  }
+
+  static async load(database: Database): Promise<SessionStore> {
+    const store = new SessionStore(database);
+    await store.replayLog();
+    database.subscribe(SESSION_TABLE, (changes) => store.applyChanges(changes));
+    return store;
+  }
+
+  get history(): PracticeHistory {
+    return this.state.history;
+  }
+
+  get stages(): readonly StageProgress[] {
+    return listStageProgress(this.history);
+  }
+
+  get isPathCompleted(): boolean {
+    return this.stages.at(-1)?.state === 'completed';
+  }
+
+  /** Saving the latest session again, as a double tap on "retry" does, has no effect. */
+  saveSession(session: Session): Promise<void> {
+    return this.queue.runTask(async () => {
+      if (this.state.lastRecordId.endsWith(session.id)) return;
+      const sequenceNumber = getSequenceNumber(this.state.lastRecordId) + 1;
+      const recordId = createSessionRecordId(sequenceNumber, session);
+      await this.database.commit([createPut(SESSION_TABLE, recordId, session)]);
+    });
+  }
+
+  private async applyChanges(changes: RecordChanges<Session>): Promise<void> {
+    const [[recordId, session] = ['']] = changes;
+    const isAppend = changes.size === 1 && session && recordId > this.state.lastRecordId;
+    if (isAppend) this.appendSessions(this.state, new Map([[recordId, session]]));
+    else await this.replayLog();
+  }
+
+  private appendSessions(base: Checkpoint, sessions: ReadonlyMap<string, Session>): void {
+    runInAction(() => {
+      this.state = {
+        lastRecordId: [...sessions.keys()].at(-1) ?? base.lastRecordId,
+        history: addSessions(base.history, sessions.values()),
+      };
+    });
+  }
+
+  private async replayLog(): Promise<void> {
+    const checkpoint = await this.readCheckpoint();
+    const sessions = await this.database.readRecords(SESSION_TABLE, checkpoint.lastRecordId);
+    this.appendSessions(checkpoint, sessions);
+    if (sessions.size >= CHECKPOINT_INTERVAL) await this.writeCheckpoint();
+  }
+
+  /** A checkpoint is valid only if no session before its last one was added or removed. */
+  private async readCheckpoint(): Promise<Checkpoint> {
+    const [checkpoints, recordIds] = await Promise.all([
+      this.database.readRecords(CHECKPOINT_TABLE),
+      this.database.listIds(SESSION_TABLE),
+    ]);
+    const checkpoint = checkpoints.get(CHECKPOINT_RECORD_ID) ?? EMPTY_CHECKPOINT;
+    const { sessionCount } = checkpoint.history.totals;
+    return recordIds[sessionCount - 1] === checkpoint.lastRecordId ? checkpoint : EMPTY_CHECKPOINT;
+  }
+
+  private async writeCheckpoint(): Promise<void> {
+    try {
+      await this.database.commit([createPut(CHECKPOINT_TABLE, CHECKPOINT_RECORD_ID, this.state)]);
+    } catch (error) {
+      // The checkpoint only shortens the next load, so a full store must not fail this one.
+      if (!(error instanceof StorageError)) throw error;
+    }
+  }
+}

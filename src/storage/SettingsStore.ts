@@ -1,0 +1,42 @@
+import type { KeyboardArrangement } from '../core/zhuyin/keyboardGeometry';
+import { Collection } from './Collection';
+import type { Database } from './Database';
+import {
+  DEFAULT_SETTINGS,
+  type Settings,
+  SETTINGS_RECORD_ID,
+  SETTINGS_TABLE,
+} from './schemas/settings';
+import { createPut } from './table';
+import { TaskQueue } from './TaskQueue';
+
+export class SettingsStore {
+  private readonly queue = new TaskQueue();
+
+  private constructor(
+    private readonly database: Database,
+    private readonly collection: Collection<Settings>,
+    private readonly deviceArrangement: KeyboardArrangement,
+  ) {}
+
+  static async load(database: Database, deviceArrangement: KeyboardArrangement) {
+    const collection = await Collection.load(database, SETTINGS_TABLE);
+    return new SettingsStore(database, collection, deviceArrangement);
+  }
+
+  get current(): Settings {
+    return this.collection.records.get(SETTINGS_RECORD_ID) ?? DEFAULT_SETTINGS;
+  }
+
+  get keyboardArrangement(): KeyboardArrangement {
+    return this.current.keyboardArrangement ?? this.deviceArrangement;
+  }
+
+  updateSettings(patch: Partial<Settings>): Promise<void> {
+    return this.queue.runTask(() =>
+      this.database.commit([
+        createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, { ...this.current, ...patch }),
+      ]),
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod/v3';
+
+import type { PracticeHistory } from '../../core/records/practiceHistory';
+import type { Table } from '../table';
+import { countSchema, instantSchema, zhuyinKeySchema } from './primitives';
+import { keyMissSchema } from './session';
+
+/** The history of every session up to and including the record `lastRecordId`. */
+export interface Checkpoint {
+  readonly lastRecordId: string;
+  readonly history: PracticeHistory;
+}
+
+const totalsSchema = z.object({
+  sessionCount: countSchema,
+  keystrokeCount: countSchema,
+  errorCount: countSchema,
+  activeMs: countSchema,
+  characterCount: countSchema,
+});
+
+const keyHistorySchema = z.object({
+  attemptCount: countSchema,
+  missCount: countSchema,
+  substitutions: z.record(zhuyinKeySchema, countSchema),
+  recent: z.object({
+    attemptCount: z.number(),
+    missCount: z.number(),
+    timedCount: z.number(),
+    totalLatencyMs: z.number(),
+  }),
+});
+
+const mistakeSchema = z.object({
+  itemId: z.string(),
+  lastMissedAt: instantSchema,
+  missCount: countSchema,
+  latestMisses: z.array(keyMissSchema),
+});
+
+export const CHECKPOINT_TABLE: Table<Checkpoint> = {
+  prefix: 'checkpoint:',
+  isCache: true,
+  schema: z.object({
+    lastRecordId: z.string(),
+    history: z.object({
+      totals: totalsSchema,
+      totalsByDate: z.record(totalsSchema),
+      rounds: z.record(z.object({ attemptCount: countSchema, best: totalsSchema })),
+      keys: z.record(zhuyinKeySchema, keyHistorySchema),
+      mistakesByItemId: z.record(mistakeSchema),
+      lastSessionNumberByItemId: z.record(z.number()),
+    }),
+  }),
+};
+export const CHECKPOINT_RECORD_ID = 'history';

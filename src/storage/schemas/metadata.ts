@@ -1,0 +1,27 @@
+import { z } from 'zod/v3';
+
+import type { Table } from '../table';
+import { instantSchema } from './primitives';
+
+/** The version of the stored records and of backup files. See docs/data.md before changing it. */
+export const FORMAT_VERSION = 1;
+
+export const FORMAT_TABLE: Table<number> = {
+  prefix: 'format:',
+  schema: z.number().int().positive(),
+};
+export const FORMAT_RECORD_ID = 'version';
+
+const quarantinedRecordSchema = z.object({
+  key: z.string(),
+  value: z.string(),
+  quarantinedAt: instantSchema,
+});
+
+/** A record that could not be read, with its original key and text. */
+export type QuarantinedRecord = z.infer<typeof quarantinedRecordSchema>;
+
+export const QUARANTINE_TABLE: Table<QuarantinedRecord> = {
+  prefix: 'quarantine:',
+  schema: quarantinedRecordSchema,
+};
