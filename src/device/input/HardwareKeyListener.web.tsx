@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { resolveHardwareKey } from '../../core/zhuyin/dachenLayout';
+import type { HardwareKeyListener as Listener } from '../../services/hardwareKeyboard';
+
+export const HardwareKeyListener: Listener = ({ onKeyPress }) => {
+  useEffect(() => {
+    function handleKeyEvent(event: KeyboardEvent): void {
+      const key = resolveHardwareKey(event);
+      if (!key) return;
+      // Space must not scroll or activate a focused button, and "/" must not open Quick Find.
+      event.preventDefault();
+      event.stopPropagation();
+      if (event.type === 'keydown' && !event.repeat) onKeyPress(key);
+    }
+
+    const controller = new AbortController();
+    const options = { capture: true, signal: controller.signal };
+    window.addEventListener('keydown', handleKeyEvent, options);
+    window.addEventListener('keyup', handleKeyEvent, options);
+    return () => controller.abort();
+  }, [onKeyPress]);
+  return null;
+};

@@ -1,0 +1,3 @@
+export function printJsonLine(value: object): void {
+  console.log(JSON.stringify(value));
+}
