@@ -1,0 +1,27 @@
+export const common = {
+  appName: 'Zhuyin Typing Tutor',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  tryAgain: 'Try again',
+  percent: '{{value}}%',
+  tabs: { library: 'Library', words: 'My Words', records: 'Records', settings: 'Settings' },
+  voices: { female: 'Female', male: 'Male' },
+  storageErrors: {
+    full: 'Couldn’t save, because this device’s storage is full. Free some space and try again.',
+    unavailable:
+      'Storage is blocked, so nothing can be saved. Allow this app to store data and try again.',
+    newerFormat:
+      'Your data was saved by a newer version of this app. Update the app to open it. Nothing has been changed.',
+    unexpected: 'Something went wrong, and nothing was changed. Please try again.',
+  },
+  errors: {
+    openTitle: 'Can’t open your data',
+    screenTitle: 'Something went wrong',
+    screenMessage: 'This screen ran into a problem. Your saved progress and words are safe.',
+    notFoundTitle: 'Nothing here',
+    notFoundMessage: 'This page doesn’t exist.',
+    backToLibrary: 'Back to Library',
+  },
+} as const;

@@ -1,0 +1,20 @@
+export const course = {
+  stageTitles: {
+    stage1: 'First sounds and tones',
+    stage2: 'The three medials',
+    stage3: 'Gliding finals',
+    stage4: 'Nasal finals',
+    stage5: 'The last seven',
+    stage6: '100 words',
+    stage7: '20 sentences',
+  },
+  roundThemes: {
+    people: 'Greetings and people',
+    food: 'Food and drink',
+    transport: 'Getting around',
+    shopping: 'Shopping',
+    dailyLife: 'Daily life',
+    errands: 'Out and about',
+    messages: 'Messages to friends',
+  },
+} as const;

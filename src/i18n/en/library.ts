@@ -1,0 +1,21 @@
+export const library = {
+  start: 'Start',
+  continue: 'Continue',
+  lockedToast: 'Finish the previous stage first.',
+  stageLabel: 'Stage {{stageId}}, {{title}}, {{state}}',
+  stageLabelWithAccuracy: 'Stage {{stageId}}, {{title}}, {{state}}, best accuracy {{accuracy}}',
+  states: { locked: 'locked', available: 'available', completed: 'completed' },
+  nextRound: 'Round {{number}} of {{total}}: {{theme}}',
+  bestSoFar: 'Best so far: {{accuracy}}',
+  chooseRound: 'Choose a round to replay.',
+  greetings: {
+    stage1: 'Let’s start with seven symbols and the five tones. Then you can type 媽!',
+    stage2: 'Eight new keys today. Then you can type 你 and 我.',
+    stage3: 'Seven new keys today. Then you can type 貓. That’s me!',
+    stage4: 'Eight new keys today. Then you can type 家 and 錢.',
+    stage5: 'Seven more, and you know the whole keyboard.',
+    stage6: 'You know every key. Now for words you’ll use every day.',
+    stage7: 'The last stage: sentences you can really send.',
+    completed: 'You finished the path! Replay any stage, or practise your own words.',
+  },
+} as const;

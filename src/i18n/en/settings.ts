@@ -1,0 +1,17 @@
+export const settings = {
+  sound: 'Sound',
+  voice: 'Voice',
+  autoplay: 'Autoplay audio',
+  autoplayDescription: 'Play each item as it appears.',
+  help: 'Help while typing',
+  hints: 'Hints',
+  hintLevels: { always: 'Always', afterError: 'After an error', never: 'Never' },
+  showPinyin: 'Pinyin',
+  showPinyinDescription: 'Show Pinyin with the hints.',
+  keyGuidance: 'Key guidance',
+  keyGuidanceDescription: 'Light up the right key after a wrong one.',
+  keyboard: 'Keyboard',
+  arrangement: 'Arrange the keys as on',
+  arrangements: { iphone: 'iPhone', android: 'Android', computer: 'Computer' },
+  replayIntro: 'Replay intro',
+} as const;

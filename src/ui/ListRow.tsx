@@ -1,0 +1,46 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type LucideIcon } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, SPACING } from './theme/tokens';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  onPress: () => void;
+  description?: string;
+  /** A short value at the end of the row. */
+  detail?: string;
+  icon?: LucideIcon;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+/** A row that opens a screen or runs an action. */
+export function ListRow({ title, description, detail, icon, destructive, ...props }: ListRowProps) {
+  return (
+    <Touchable {...props} style={styles.row}>
+      {icon && <Icon icon={icon} color={destructive ? 'danger' : 'primary'} />}
+      <Column fill>
+        <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
+        {description !== undefined && (
+          <Text preset="small" color="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {detail !== undefined && (
+        <Text preset="strong" color="primary">
+          {detail}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

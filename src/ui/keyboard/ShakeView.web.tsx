@@ -1,0 +1,25 @@
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SHAKE_DURATION_MS, SHAKE_OFFSETS, type ShakeViewProps } from './shake';
+
+const reducedMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
+
+const keyframes = Object.fromEntries(
+  SHAKE_OFFSETS.map((offset, index) => [
+    `${(100 * index) / (SHAKE_OFFSETS.length - 1)}%`,
+    { transform: `translateX(${offset}px)` },
+  ]),
+);
+
+/** Uses a CSS animation, because `Animated` would render on every frame in a browser. */
+export function ShakeView({ isShaking, style, ...props }: ShakeViewProps) {
+  const isAnimated = isShaking && !reducedMotionQuery.matches;
+  return <View {...props} style={[style, isAnimated && styles.shaking]} />;
+}
+
+const styles = StyleSheet.create({
+  shaking: {
+    animationKeyframes: [keyframes],
+    animationDuration: `${SHAKE_DURATION_MS}ms`,
+  } as ViewStyle,
+});

@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+
+import { FONT_NAMES } from '../../core/zhuyin/fontNames';
+
+const WEB_HAN_STACK = `${FONT_NAMES.han}, ${FONT_NAMES.commonHan}, ${FONT_NAMES.rareHan}`;
+const WEB_LATIN_STACK = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial';
+
+/** Phones accept one family for a run of text; browsers accept a list of fallbacks. */
+export const FONT_FAMILIES = {
+  zhuyin: Platform.select({ web: `${FONT_NAMES.zhuyin}, sans-serif`, default: FONT_NAMES.zhuyin }),
+  han: Platform.select({ web: `${WEB_HAN_STACK}, sans-serif`, default: FONT_NAMES.han }),
+  /** For text fields, whose content cannot be split into runs. */
+  input: Platform.select({
+    web: `${FONT_NAMES.zhuyin}, ${WEB_LATIN_STACK}, ${WEB_HAN_STACK}, sans-serif`,
+  }),
+};
+
+/** Tags Chinese text for browsers and screen readers. */
+export const CHINESE_TEXT_PROPS = Platform.select<object>({
+  web: { lang: 'zh-TW' },
+  default: { accessibilityLanguage: 'zh-TW' },
+});
