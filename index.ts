@@ -1,0 +1,4 @@
+import { createDeviceServices } from './src/device/deviceServices';
+import { startApp } from './src/startApp';
+
+startApp(createDeviceServices());

@@ -1,0 +1,113 @@
+import { View } from 'react-native';
+
+import { listIntroducedKeys, type Stage } from '../../core/course/course';
+import type { StageProgress } from '../../core/records/stageProgress';
+import { isZhuyinSymbol } from '../../core/zhuyin/keys';
+import { formatPercent, formatRoundTitle } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { getCardStyle } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { RADII, SPACING } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { StageMarker } from './StageMarker';
+
+/** Returns a lesson's symbols, or the first item of the first few rounds. */
+function getStagePreview(stage: Stage): string {
+  if (stage.kind === 'symbol') return listIntroducedKeys(stage).filter(isZhuyinSymbol).join('');
+  const previewedRounds = stage.rounds.slice(0, stage.kind === 'word' ? 3 : 1);
+  return previewedRounds.map((round) => round.items[0]?.hanzi).join(' ');
+}
+
+function getStageSubtitle({ stage, nextRoundIndex }: StageProgress): string {
+  if (!nextRoundIndex) return getStagePreview(stage);
+  return t('library.nextRound', {
+    number: nextRoundIndex + 1,
+    total: stage.rounds.length,
+    theme: formatRoundTitle(stage, nextRoundIndex),
+  });
+}
+
+interface StageRowProps {
+  progress: StageProgress;
+  onPress: (progress: StageProgress) => void;
+}
+
+export function StageRow({ progress, onPress }: StageRowProps) {
+  const styles = useStyles();
+  const { stage, state, bestAccuracy } = progress;
+  const title = t(`course.stageTitles.stage${stage.id}`);
+  const accuracy = bestAccuracy === null ? null : formatPercent(bestAccuracy);
+  const labelValues = { stageId: stage.id, title, state: t(`library.states.${state}`) };
+  const label = accuracy
+    ? t('library.stageLabelWithAccuracy', { ...labelValues, accuracy })
+    : t('library.stageLabel', labelValues);
+
+  return (
+    <Touchable
+      testID={`stage-${stage.id}`}
+      aria-label={label}
+      onPress={() => onPress(progress)}
+      style={styles.row}
+    >
+      <StageMarker stageId={stage.id} state={state} />
+      <View style={[styles.card, styles[state]]}>
+        <View style={styles.text}>
+          <Text preset="strong" color={state === 'locked' ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          <Text preset="small" color="muted">
+            {getStageSubtitle(progress)}
+          </Text>
+          {state === 'available' && accuracy && (
+            <Text preset="small" color="muted">
+              {t('library.bestSoFar', { accuracy })}
+            </Text>
+          )}
+        </View>
+        {state === 'completed' && accuracy && (
+          <Text preset="strong" color="primary">
+            {accuracy}
+          </Text>
+        )}
+        {state === 'available' && (
+          <View style={styles.startLabel}>
+            <Text preset="strong" color="onPrimary">
+              {accuracy ? t('library.continue') : t('library.start')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginVertical: SPACING.xs,
+    paddingHorizontal: SPACING.lg - 2,
+    paddingVertical: SPACING.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
+  locked: { paddingLeft: SPACING.lg - 1 },
+  completed: getCardStyle(colors),
+  available: {
+    ...getCardStyle(colors),
+    paddingVertical: SPACING.lg,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  startLabel: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.md,
+    backgroundColor: colors.primary,
+  },
+}));

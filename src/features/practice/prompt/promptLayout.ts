@@ -1,0 +1,114 @@
+import type { TextCell } from '../../../core/zhuyin/han';
+
+/** Sizes in points of the parts of a cell: a character above its key slots and its Pinyin. */
+export interface CellMetrics {
+  readonly characterSize: number;
+  readonly characterHeight: number;
+  readonly slotWidth: number;
+  readonly slotHeight: number;
+  readonly pinyinSize: number;
+  readonly pinyinHeight: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface CellFrame {
+  readonly cell: TextCell;
+  readonly left: number;
+  readonly top: number;
+  readonly width: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface PromptLayout {
+  readonly metrics: CellMetrics;
+  readonly frames: readonly CellFrame[];
+  readonly height: number;
+}
+
+const MAX_KEYS_PER_SYLLABLE = 4;
+/** An item of up to this many cells is kept on one row. */
+const MAX_WORD_LENGTH = 4;
+const CELL_PADDING = 5;
+export const UNTYPED_TEXT_SCALE = 0.55;
+
+function createMetrics(characterSize: number): CellMetrics {
+  const characterHeight = Math.round(characterSize * 1.25);
+  const slotWidth = Math.max(15, Math.round(characterSize * 0.31));
+  const slotHeight = Math.round(slotWidth * 1.2) + 4;
+  const pinyinSize = Math.max(13, Math.round(characterSize * 0.19));
+  const pinyinHeight = Math.round(pinyinSize * 1.6);
+  return {
+    characterSize,
+    characterHeight,
+    slotWidth,
+    slotHeight,
+    pinyinSize,
+    pinyinHeight,
+    width: MAX_KEYS_PER_SYLLABLE * slotWidth + 2 * CELL_PADDING,
+    height: characterHeight + slotHeight + pinyinHeight + 2 * CELL_PADDING,
+  };
+}
+
+const SMALLEST_METRICS = createMetrics(34);
+const LARGER_METRICS = [112, 96, 84, 72, 62, 54, 48, 40].map(createMetrics);
+
+function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: number): number {
+  if (cell.syllableIndex !== null) return metrics.width;
+  const narrowCount = cell.text.match(/[ -~]/g)?.length ?? 0;
+  const emCount = Array.from(cell.text).length - 0.3 * narrowCount;
+  return Math.min(
+    maxWidth,
+    Math.ceil((emCount + 0.3) * metrics.characterSize * UNTYPED_TEXT_SCALE),
+  );
+}
+
+const TRAILING_PUNCTUATION = /^[\p{Po}\p{Pe}\p{Pf}]{1,3}$/u;
+
+/** Punctuation stays on the row of the cell before it. */
+function groupCells(cells: readonly TextCell[]): TextCell[][] {
+  const groups: TextCell[][] = [];
+  for (const cell of cells) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.length === 1 && TRAILING_PUNCTUATION.test(cell.text)) lastGroup.push(cell);
+    else groups.push([cell]);
+  }
+  return groups;
+}
+
+function layOutCells(cells: readonly TextCell[], metrics: CellMetrics, maxWidth: number) {
+  const measureCells = (row: readonly TextCell[]) =>
+    row.reduce((width, cell) => width + getCellWidth(cell, metrics, maxWidth), 0);
+
+  const rows: TextCell[][] = [];
+  for (const group of groupCells(cells)) {
+    const lastRow = rows.at(-1);
+    if (lastRow && measureCells([...lastRow, ...group]) <= maxWidth) lastRow.push(...group);
+    else rows.push(group);
+  }
+
+  const frames = rows.flatMap((row, rowIndex) =>
+    row.map((cell, columnIndex) => ({
+      cell,
+      left:
+        Math.floor((maxWidth - measureCells(row)) / 2) + measureCells(row.slice(0, columnIndex)),
+      top: rowIndex * metrics.height,
+      width: measureCells([cell]),
+    })),
+  );
+  return { metrics, frames, height: rows.length * metrics.height };
+}
+
+/** Uses the largest size at which all cells fit `area`. If none does, the result overflows it. */
+export function computePromptLayout(cells: readonly TextCell[], area: Size): PromptLayout {
+  for (const metrics of LARGER_METRICS) {
+    const layout = layOutCells(cells, metrics, area.width);
+    const isWordWrapped = cells.length <= MAX_WORD_LENGTH && layout.height > metrics.height;
+    if (layout.height <= area.height && !isWordWrapped) return layout;
+  }
+  return layOutCells(cells, SMALLEST_METRICS, area.width);
+}

@@ -1,0 +1,29 @@
+import { countKeys, rankKeys } from '../../../core/records/keyHistory';
+import type { KeyMiss } from '../../../core/records/session';
+import { t } from '../../../i18n/i18n';
+import { Card } from '../../../ui/Card';
+import { KeyCap } from '../../../ui/keyboard/KeyCap';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+
+export function MissedKeysCard({ misses }: { misses: readonly KeyMiss[] }) {
+  const missCounts = countKeys(misses.map((miss) => miss.expectedKey));
+  return (
+    <Card title={t('practice.summary.missedKeys')} testID="missed-keys">
+      {misses.length === 0 ? (
+        <Text color="muted">{t('practice.summary.noMissedKeys')}</Text>
+      ) : (
+        <Row wrap gap="md">
+          {rankKeys((key) => missCounts[key]).map(({ key, count }) => (
+            <Column key={key} gap="xs">
+              <KeyCap zhuyinKey={key} />
+              <Text preset="small" color="muted" centered>
+                {t('practice.summary.missCount', { count })}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { when } from 'mobx';
+import { useEffect, useState } from 'react';
+
+import { createSession } from '../../core/records/createSession';
+import type { PracticeHistory } from '../../core/records/practiceHistory';
+import type { Session } from '../../core/records/session';
+import { useServices } from '../../services/services';
+import { useStores } from '../../storage/stores';
+import { describeStorageError } from '../../ui/storageErrors';
+import type { PracticeSession } from './PracticeSession';
+
+export interface SessionResult {
+  readonly record: Session;
+  /** The history before this session. */
+  readonly previousHistory: PracticeHistory;
+  /** The message for the learner if the save failed. */
+  readonly saveError: string | null;
+  readonly retrySave: () => void;
+}
+
+/** Saves `session` when it finishes. Returns null until the first attempt has settled. */
+export function useSessionResult(session: PracticeSession): SessionResult | null {
+  const { createUuid } = useServices();
+  const { sessions } = useStores();
+  const [result, setResult] = useState<SessionResult | null>(null);
+
+  useEffect(() => {
+    async function saveRecord(record: Session, previousHistory: PracticeHistory): Promise<void> {
+      const saveError = await sessions.saveSession(record).then(() => null, describeStorageError);
+      const retrySave = () => void saveRecord(record, previousHistory);
+      setResult({ record, previousHistory, saveError, retrySave });
+    }
+
+    function finishSession(): void {
+      const { typing, plan, startedAt } = session;
+      const details = { ...plan.origin, id: createUuid(), startedAt, endedAt: new Date() };
+      void saveRecord(createSession(typing, details), sessions.history);
+    }
+
+    return when(() => session.isFinished, finishSession);
+  }, [session, sessions, createUuid]);
+
+  return result;
+}

@@ -1,0 +1,32 @@
+import { DefaultTheme, Stack, type Theme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+
+import { useColors } from '../../ui/theme/theme';
+import { type Colors, DARK_COLORS } from '../../ui/theme/tokens';
+import { ToastHost } from '../../ui/toast';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+
+function createNavigationTheme(colors: Colors): Theme {
+  const { primary, background, card, text, line: border, danger: notification } = colors;
+  return {
+    ...DefaultTheme,
+    dark: colors === DARK_COLORS,
+    colors: { primary, background, card, text, border, notification },
+  };
+}
+
+export function RootLayout() {
+  const colors = useColors();
+  const navigationTheme = useMemo(() => createNavigationTheme(colors), [colors]);
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
+      />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+
+import { t } from '../../i18n/i18n';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { CONTENT_WIDTHS, RADII, SPACING } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+export const TABS = [
+  { routeName: 'index', labelKey: 'library', icon: Route },
+  { routeName: 'settings', labelKey: 'settings', icon: Settings },
+] as const;
+
+/** Unlike the default tab bar, this one grows with the learner's text size. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'primary' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <View style={[styles.iconArea, isSelected && styles.selectedIconArea]}>
+                <Icon icon={icon} color={color} />
+              </View>
+              <Text preset="caption" color={color} centered maxFontSizeMultiplier={1.4}>
+                {t(`common.tabs.${labelKey}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tabs: { width: '100%', maxWidth: CONTENT_WIDTHS.narrow, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  iconArea: { paddingHorizontal: SPACING.lg, paddingVertical: 3, borderRadius: RADII.md },
+  selectedIconArea: { backgroundColor: colors.primaryTint },
+}));

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+
+import { STAGES } from '../../src/core/course/course';
+import { LIGHT_COLORS } from '../../src/ui/theme/tokens';
+import {
+  advanceTime,
+  getKeyColor,
+  pressButton,
+  renderAppForLearner,
+  typeItems,
+  typeKeys,
+} from '../support/renderApp';
+
+const FIRST_LESSON = STAGES[0].rounds[0].items;
+
+async function openStage(stageId, settings) {
+  const app = await renderAppForLearner({ completedStageCount: stageId - 1, settings });
+  await pressButton(new RegExp(`^Stage ${stageId}`));
+  return app;
+}
+
+const getPrompt = () => screen.getByTestId('prompt');
+
+describe('hints', () => {
+  test.each([
+    [{ hints: 'always' }, '', '你ㄋㄧˇnǐ好ㄏㄠˇhǎo'],
+    [{ hints: 'always', showPinyin: false }, '', '你ㄋㄧˇ好ㄏㄠˇ'],
+    [{ hints: 'afterError' }, 'ㄋ', '你ㄋ好'],
+    [{ hints: 'afterError' }, 'ㄌ', '你ㄋㄧˇnǐ好'],
+    [{ hints: 'afterError' }, 'ㄌㄋㄧˇ', '你ㄋㄧˇ好'],
+    [{ hints: 'never' }, 'ㄌㄋ', '你ㄋ好'],
+  ])('with %j and the keys "%s", the prompt shows %s', async (settings, keys, expected) => {
+    await openStage(6, settings);
+    await typeKeys(keys);
+    expect(getPrompt()).toHaveTextContent(expected);
+  });
+
+  test('after a pause at ㄐㄧㄚ in 家, the cat says that space is next', async () => {
+    await openStage(4);
+    await typeKeys('ㄐㄑㄒㄐㄧㄚ');
+    await advanceTime(1500);
+    expect(screen.getByTestId('coach')).toHaveTextContent(/Now press space/);
+  });
+});
+
+describe('key guidance', () => {
+  test('lights a key when a lesson introduces it', async () => {
+    await openStage(1);
+    expect(getKeyColor('ㄅ')).toBe(LIGHT_COLORS.expectedKey);
+  });
+
+  test('lights no key in a word before a miss', async () => {
+    await openStage(6);
+    expect(getKeyColor('ㄋ')).toBe(LIGHT_COLORS.key);
+  });
+
+  test('lights no key after a miss when it is off', async () => {
+    await openStage(6, { keyGuidance: false });
+    await typeKeys('ㄌ');
+    expect(getKeyColor('ㄋ')).toBe(LIGHT_COLORS.key);
+  });
+});
+
+describe('audio', () => {
+  test('plays at the start of each item', async () => {
+    const { services } = await openStage(1);
+    await typeKeys('ㄦㄅ');
+    expect(services.clipPlayer.playClip.mock.calls).toEqual([
+      ['symbol-b', 'female'],
+      ['symbol-p', 'female'],
+    ]);
+  });
+
+  test('plays only on request when autoplay is off', async () => {
+    const { services } = await openStage(1, { autoplay: false });
+    await typeKeys('ㄅ');
+    await pressButton('Play sound');
+    expect(services.clipPlayer.playClip.mock.calls).toEqual([['symbol-p', 'female']]);
+  });
+});
+
+describe('leaving a session', () => {
+  test('by a back action asks first', async () => {
+    await openStage(1);
+    act(() => router.back());
+    await advanceTime();
+    expect(screen.getByText('Leave this session?')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled, which keeps the position', async () => {
+    await openStage(1);
+    await typeKeys('ㄅ');
+    await pressButton('Close practice');
+    await pressButton('Keep practising');
+    expect(getPrompt()).toHaveAccessibleName('ㄆ');
+  });
+
+  test('saves nothing', async () => {
+    const { readStores } = await openStage(1);
+    await typeKeys('ㄅㄦ');
+    await pressButton('Close practice');
+    await pressButton('Leave');
+    expect(screen.queryByTestId('prompt')).toBeNull();
+    expect((await readStores()).sessions.history.totals.sessionCount).toBe(0);
+  });
+});
+
+test('a hardware key types', async () => {
+  await openStage(1);
+  fireEvent(screen.getByTestId('hardware-keyboard'), 'keyPress', 'ㄅ');
+  expect(getPrompt()).toHaveAccessibleName('ㄆ');
+});
+
+test('time in the background is not counted', async () => {
+  const emitAppState = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  AppState.addEventListener.mockClear();
+  await openStage(1);
+  await advanceTime(5000);
+  emitAppState('background');
+  await advanceTime(20_000);
+  emitAppState('active');
+  await typeItems(FIRST_LESSON);
+  expect(screen.getByText('0:05')).toBeOnTheScreen();
+});
+
+test('the summary continues to the next round', async () => {
+  await openStage(1);
+  await typeItems(FIRST_LESSON);
+  await pressButton('Next: The three medials');
+  expect(getPrompt()).toHaveAccessibleName('ㄉ');
+});
+
+test('a link to a locked stage opens the Library', async () => {
+  await renderAppForLearner({ url: '/practice?kind=stage&stageId=2&roundIndex=0' });
+  expect(screen.getByTestId('stage-2')).toHaveAccessibleName(/locked$/);
+});
