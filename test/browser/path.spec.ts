@@ -1,0 +1,20 @@
+import { STAGES } from '../../src/core/course/course';
+import { expect, test, typeItems } from './support/app';
+
+test('a newcomer plays the whole path, and the progress survives a reload', async ({ page }) => {
+  test.slow();
+  await page.goto('/');
+  for (let panel = 0; panel < 3; panel++) await page.getByTestId('intro-next').click();
+
+  for (const stage of STAGES) {
+    for (const round of stage.rounds) {
+      await page.getByTestId(`stage-${stage.id}`).click();
+      await typeItems(page, round.items);
+      await expect(page.getByTestId('summary')).toContainText('100%');
+      await page.getByTestId('summary-done').click();
+    }
+  }
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: /completed, best accuracy 100%/ })).toHaveCount(7);
+});

@@ -1,0 +1,55 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+import { getPhysicalKey } from '../../../src/core/zhuyin/dachenLayout';
+import { listItemKeys } from '../../../tools/browser/keys';
+import { seedBrowserStore } from '../../../tools/browser/seedBrowserStore';
+import { createLearnerEntries } from '../../support/stores';
+
+export { expect };
+
+/** Every test also fails on an uncaught error, and on a request to another origin. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.context().on('request', (request) => {
+      const url = request.url();
+      if (url.startsWith('http') && !url.startsWith(baseURL)) problems.push(`Requested ${url}`);
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Takes a `url` and the options of `createLearnerEntries`. */
+export async function openAppForLearner(page, { url = '/', ...learner } = {}) {
+  await seedBrowserStore(page, await createLearnerEntries(learner));
+  await page.goto(url);
+}
+
+/** Opens the first round of a stage from the Library. */
+export async function openStage(page, stageId, learner = {}) {
+  await openAppForLearner(page, { completedStageCount: stageId - 1, ...learner });
+  await page.getByTestId(`stage-${stageId}`).click();
+  await expect(page.getByTestId('prompt')).toBeVisible();
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Types on the hardware keyboard. */
+export async function typeKeys(page, keys) {
+  for (const key of keys) await page.keyboard.press(getPhysicalKey(key).code);
+}
+
+export async function typeItems(page, items) {
+  for (const item of items) {
+    await expectPrompt(page, item.hanzi);
+    await typeKeys(page, listItemKeys(item));
+  }
+}
+
+export function expectPrompt(page, hanzi) {
+  return expect(page.getByTestId('prompt')).toHaveAttribute('aria-label', hanzi);
+}
