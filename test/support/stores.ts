@@ -22,3 +22,8 @@ export async function createLearnerEntries({ completedStageCount = 0, settings, 
   await seed?.(stores);
   return entries;
 }
+
+/** Takes the options of `createLearnerEntries`. */
+export async function openLearnerStores(options) {
+  return openTestStores(createMemoryStore(await createLearnerEntries(options)));
+}

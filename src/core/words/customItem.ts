@@ -1,5 +1,5 @@
 import type { PracticeItem } from '../typing/typingTarget';
-import { extractHanCharacters } from '../zhuyin/han';
+import { containsHan, extractHanCharacters } from '../zhuyin/han';
 import { isWellFormedSyllable } from '../zhuyin/syllable';
 
 // Lengths count code points, so that a rare character or an emoji counts once.
@@ -26,12 +26,22 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Returns the first rule that `content` breaks, or null if it can be saved. */
-export function validateItem({ hanzi, zhuyin, meaning }: ItemContent): ValidationError | null {
-  const characterCount = extractHanCharacters(hanzi).length;
-  if (characterCount === 0) return 'noChinese';
+/** Checks the rules that do not involve the Zhuyin. */
+export function validateItemText({
+  hanzi,
+  meaning,
+}: Omit<ItemContent, 'zhuyin'>): ValidationError | null {
+  if (!containsHan(hanzi)) return 'noChinese';
   if (countCodePoints(hanzi) > MAX_HANZI_LENGTH) return 'hanziTooLong';
   if (countCodePoints(meaning) > MAX_MEANING_LENGTH) return 'meaningTooLong';
-  const hasAllReadings = zhuyin.length === characterCount && zhuyin.every(isWellFormedSyllable);
-  return hasAllReadings ? null : 'missingReading';
+  return null;
+}
+
+function hasAllReadings({ hanzi, zhuyin }: ItemContent): boolean {
+  return zhuyin.length === extractHanCharacters(hanzi).length && zhuyin.every(isWellFormedSyllable);
+}
+
+/** Returns the first rule that `content` breaks, or null if it can be saved. */
+export function validateItem(content: ItemContent): ValidationError | null {
+  return validateItemText(content) ?? (hasAllReadings(content) ? null : 'missingReading');
 }
