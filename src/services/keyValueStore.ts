@@ -25,6 +25,8 @@ export interface KeyValueStore {
   readEntries(prefix: string, afterKey?: string): Promise<StorageEntry[]>;
   /** Applies all of `changes` in order, or none of them, even if the process is killed. */
   commit(changes: readonly StorageChange[]): Promise<void>;
+  /** Asks the platform not to evict the data. Absent where data is never evicted. */
+  requestPersistence?(): void;
   /** Reports the commits of other instances of the app. Absent where only one instance runs. */
   subscribeToExternalCommits?(listener: (changes: readonly StorageChange[]) => void): void;
 }

@@ -8,7 +8,7 @@ import {
   FORMAT_RECORD_ID,
   FORMAT_TABLE,
   FORMAT_VERSION,
-  QUARANTINE_TABLE,
+  createQuarantinePut,
 } from './schemas/metadata';
 import { createPut, getRecordId, parseRecord, type Table } from './table';
 
@@ -19,6 +19,7 @@ type CommitListener = (changes: readonly StorageChange[]) => void | Promise<void
 
 /** Validated, versioned records on top of a key-value store. */
 export class Database {
+  readonly openedAt = new Date().toISOString();
   private readonly listeners: CommitListener[] = [];
   private storedVersion = FORMAT_VERSION;
 
@@ -94,7 +95,7 @@ export class Database {
     const quarantinedAt = new Date().toISOString();
     return this.commit(
       entries.flatMap(([key, value]) => [
-        createPut(QUARANTINE_TABLE, `${quarantinedAt}:${key}`, { key, value, quarantinedAt }),
+        createQuarantinePut({ key, value, quarantinedAt }),
         { key, value: null },
       ]),
     );

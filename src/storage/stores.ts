@@ -1,6 +1,10 @@
 import { createContext, use } from 'react';
 
 import type { Services } from '../services/services';
+import { when } from 'mobx';
+import { WordStore } from './WordStore';
+import { UsageStore } from './UsageStore';
+import { DataManager } from './DataManager';
 import { Database } from './Database';
 import { SessionStore } from './SessionStore';
 import { SettingsStore } from './SettingsStore';
@@ -8,17 +12,28 @@ import { SettingsStore } from './SettingsStore';
 export interface Stores {
   readonly settings: SettingsStore;
   readonly sessions: SessionStore;
+  readonly words: WordStore;
+  readonly usage: UsageStore;
+  readonly data: DataManager;
 }
 
 type StorageServices = Pick<Services, 'keyValueStore' | 'deviceArrangement' | 'createUuid'>;
 
 export async function openStores(services: StorageServices): Promise<Stores> {
   const database = await Database.open(services.keyValueStore);
-  const [settings, sessions] = await Promise.all([
-    SettingsStore.load(database, services.deviceArrangement),
+  const settings = await SettingsStore.load(database, services.deviceArrangement);
+  const [sessions, words, usage, data] = await Promise.all([
     SessionStore.load(database),
+    WordStore.load(database, services.createUuid),
+    UsageStore.load(database, settings),
+    DataManager.load(database, settings),
   ]);
-  return { settings, sessions };
+  // Some browsers show a prompt for this, so it waits until there is data to lose.
+  when(
+    () => sessions.history.totals.sessionCount + words.itemCount > 0,
+    () => services.keyValueStore.requestPersistence?.(),
+  );
+  return { settings, sessions, words, usage, data };
 }
 
 export const StoresContext = createContext<Stores | null>(null);

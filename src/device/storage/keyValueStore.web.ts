@@ -69,6 +69,10 @@ export function createKeyValueStore(name: string): KeyValueStore {
       await runOperation((database) => writeChanges(database, changes));
       channel.postMessage(changes);
     },
+    requestPersistence() {
+      // `navigator.storage` exists only in a secure context.
+      if ('storage' in navigator) void navigator.storage.persist();
+    },
     subscribeToExternalCommits(listener) {
       channel.addEventListener('message', (event: MessageEvent<StorageChange[]>) =>
         listener(event.data),

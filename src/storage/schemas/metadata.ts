@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
-import type { Table } from '../table';
+import type { StorageChange } from '../../services/keyValueStore';
+import { createPut, type Table } from '../table';
 import { instantSchema } from './primitives';
 
 /** The version of the stored records and of backup files. See docs/data.md before changing it. */
@@ -25,3 +26,7 @@ export const QUARANTINE_TABLE: Table<QuarantinedRecord> = {
   prefix: 'quarantine:',
   schema: quarantinedRecordSchema,
 };
+
+export function createQuarantinePut(record: QuarantinedRecord): StorageChange {
+  return createPut(QUARANTINE_TABLE, `${record.quarantinedAt}:${record.key}`, record);
+}

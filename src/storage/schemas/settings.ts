@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   autoplay: z.boolean(),
   /** Null follows the device. */
   keyboardArrangement: z.enum(KEYBOARD_ARRANGEMENTS).nullable(),
+  /** The source language of "From my language". Null follows the device. */
+  translationLanguage: z.string().nullable(),
   reminderOn: z.boolean(),
   reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   analyticsOn: z.boolean(),
@@ -31,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   keyGuidance: true,
   autoplay: true,
   keyboardArrangement: null,
+  translationLanguage: null,
   reminderOn: false,
   reminderTime: '20:00',
   analyticsOn: true,

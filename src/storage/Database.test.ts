@@ -1,0 +1,61 @@
+import { createMemoryStore } from '../../dev/fakes/memoryStore';
+import { seedLessonFolder } from '../../test/support/items';
+import { createLearnerEntries, openTestStores } from '../../test/support/stores';
+import { UNSORTED_FOLDER_ID } from '../core/words/folder';
+
+async function openWithCorruptRecord(prefix, value) {
+  const entries = await createLearnerEntries({ completedStageCount: 2, seed: seedLessonFolder });
+  const key = [...entries.keys()].find((candidate) => candidate.startsWith(prefix));
+  entries.set(key, value);
+  return { key, entries, stores: await openTestStores(createMemoryStore(entries)) };
+}
+
+describe.each([
+  ['malformed JSON', '{"id":'],
+  ['a schema violation', '{"id":7}'],
+])('an item with %s', (_fault, value) => {
+  test('does not stop the other records from opening', async () => {
+    const { stores } = await openWithCorruptRecord('item:', value);
+    expect(stores.words.items.map(({ hanzi }) => hanzi)).toEqual(['綠茶']);
+  });
+
+  test('is kept unchanged across restarts', async () => {
+    const { key, entries } = await openWithCorruptRecord('item:', value);
+    const { data } = await openTestStores(createMemoryStore(entries));
+    expect(data.quarantinedRecords).toMatchObject([{ key, value }]);
+  });
+});
+
+test('the items of an unreadable folder appear in Unsorted', async () => {
+  const { stores } = await openWithCorruptRecord('folder:', '');
+  expect(stores.words.listFolderItems(UNSORTED_FOLDER_ID)).toHaveLength(2);
+});
+
+test('a store in a newer format is refused and left unchanged', async () => {
+  const initialEntries = new Map([
+    ['format:version', '2'],
+    ['item:1', '{"shape":"unknown"}'],
+  ]);
+  const entries = new Map(initialEntries);
+  await expect(openTestStores(createMemoryStore(entries))).rejects.toMatchObject({
+    reason: 'newerFormat',
+  });
+  expect(entries).toEqual(initialEntries);
+});
+
+test('writes stop once another tab has migrated the store to a newer format', async () => {
+  const subscribeToExternalCommits = jest.fn();
+  const { words } = await openTestStores({ ...createMemoryStore(), subscribeToExternalCommits });
+  const [emitCommit] = subscribeToExternalCommits.mock.lastCall;
+  emitCommit([{ key: 'format:version', value: '2' }]);
+  await expect(words.createFolder('New')).rejects.toMatchObject({ reason: 'newerFormat' });
+});
+
+test('concurrent changes to the settings are both kept', async () => {
+  const { settings } = await openTestStores();
+  await Promise.all([
+    settings.updateSettings({ voice: 'male' }),
+    settings.updateSettings({ hints: 'never' }),
+  ]);
+  expect(settings.current).toMatchObject({ voice: 'male', hints: 'never' });
+});
