@@ -1,0 +1,57 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { files } from './files';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: jest.fn(() => ({ exists: false, create: jest.fn() })),
+  File: jest.fn(),
+}));
+
+const BYTES = Uint8Array.of(1, 2, 3);
+let file;
+
+beforeEach(() => {
+  file = {
+    uri: 'file:///cache/words.csv',
+    size: BYTES.length,
+    bytes: jest.fn(async () => BYTES),
+    create: jest.fn(),
+    write: jest.fn(),
+    delete: jest.fn(),
+  };
+  File.mockImplementation(() => file);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
+});
+
+test('returns the bytes of a picked file', async () => {
+  expect(await files.pickFile(3)).toEqual({ status: 'picked', bytes: BYTES });
+});
+
+test('refuses an oversized file without reading it', async () => {
+  expect(await files.pickFile(2)).toEqual({ status: 'tooLarge' });
+  expect(file.bytes).not.toHaveBeenCalled();
+});
+
+test.each([2, 3])("deletes the picker's copy with a limit of %i bytes", async (maxBytes) => {
+  await files.pickFile(maxBytes);
+  expect(file.delete).toHaveBeenCalledTimes(1);
+});
+
+test('reports a cancelled pick', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await files.pickFile(3)).toEqual({ status: 'cancelled' });
+});
+
+test('writes an export and opens the share sheet for it', async () => {
+  await files.exportFile({ name: 'words.csv', mimeType: 'text/csv', text: '你好' });
+  expect(file.write).toHaveBeenCalledWith('你好');
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
+});

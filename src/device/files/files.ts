@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Files } from '../../services/files';
+
+const IOS_TYPE_IDENTIFIERS = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/json': 'public.json',
+} as const;
+
+export const files: Files = {
+  async pickFile(maxBytes) {
+    // There is no type filter, because Android providers report CSV under many MIME types.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return { status: 'cancelled' };
+    const cachedCopy = new File(asset.uri);
+    try {
+      if (cachedCopy.size > maxBytes) return { status: 'tooLarge' };
+      return { status: 'picked', bytes: await cachedCopy.bytes() };
+    } finally {
+      cachedCopy.delete();
+    }
+  },
+
+  async exportFile({ name, mimeType, text }) {
+    // The receiving app can read the file after the sheet closes, so the next export deletes it.
+    const directory = new Directory(Paths.cache, 'exports');
+    if (directory.exists) directory.delete();
+    directory.create();
+    const file = new File(directory, name);
+    file.create();
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
+  },
+};

@@ -1,0 +1,51 @@
+import * as Notifications from 'expo-notifications';
+
+import type { DailyReminder, Reminders } from '../../services/reminders';
+
+/** Scheduling with an existing identifier replaces that notification, so there is only one. */
+const REMINDER_ID = 'daily-reminder';
+
+/** Does nothing on iOS. */
+async function createChannel({ channelName }: DailyReminder): Promise<void> {
+  await Notifications.setNotificationChannelAsync(REMINDER_ID, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** Without a handler, a notification that is due while the app is open is dropped. */
+function showNotificationsInForeground(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+  });
+}
+
+export function createReminders(): Reminders {
+  return {
+    requiresOpenApp: false,
+    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    async requestPermission(reminder) {
+      // Android 13 and later show the prompt only after a channel exists.
+      await createChannel(reminder);
+      return (await Notifications.requestPermissionsAsync()).granted;
+    },
+    async scheduleReminder(reminder) {
+      const { hour, minute, title, body } = reminder;
+      const type = Notifications.SchedulableTriggerInputTypes.DAILY;
+      showNotificationsInForeground();
+      await createChannel(reminder);
+      await Notifications.scheduleNotificationAsync({
+        identifier: REMINDER_ID,
+        content: { title, body, sound: true },
+        trigger: { type, hour, minute, channelId: REMINDER_ID },
+      });
+    },
+    cancelReminder: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+  };
+}

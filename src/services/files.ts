@@ -1,0 +1,17 @@
+export type FilePickResult =
+  | { readonly status: 'picked'; readonly bytes: Uint8Array }
+  | { readonly status: 'cancelled' }
+  | { readonly status: 'tooLarge' };
+
+export interface TextFile {
+  readonly name: string;
+  readonly mimeType: 'text/csv' | 'application/json';
+  readonly text: string;
+}
+
+export interface Files {
+  /** A file of more than `maxBytes` is not read. */
+  pickFile(maxBytes: number): Promise<FilePickResult>;
+  /** Hands the file to the learner as UTF-8, through the share sheet or a download. */
+  exportFile(file: TextFile): Promise<void>;
+}
