@@ -1,0 +1,170 @@
+import {
+  anyOf,
+  endsClause,
+  hasEarlier,
+  isAfter,
+  isAfterDigit,
+  isAfterPartOfSpeech,
+  isAfterWord,
+  isBefore,
+  isShortlyAfter,
+  isShortlyBefore,
+  not,
+} from './conditions';
+import type { RuleTable } from './contextRule';
+import { ASPECT_MARKERS, DEGREE_ADVERBS, DEMONSTRATIVES, NUMERALS } from './wordClasses';
+
+const INSTITUTIONS = '部 局 處 科 組 隊 院 所 廠 店 班 校 會 館 縣 市 里 鄉';
+
+const isClassifier = anyOf(isAfter(`${NUMERALS} ${DEMONSTRATIVES}`), isAfterDigit);
+const isSurname = anyOf(
+  isAfter('姓'),
+  isBefore('先生 小姐 太太 老師 同學 醫師 醫生 教授 經理 老闆 女士'),
+);
+
+/** Verbs, nouns, adjectives, classifiers and surnames. */
+export const CONTENT_WORD_RULES: RuleTable = {
+  長: [
+    {
+      reading: 'ㄓㄤˇ',
+      example: '臉上長了痘痘',
+      when: [
+        isBefore('得 了 著 出 高 滿 在 大 成 胖 不大 不高 不出 痘 草 牙'),
+        not(isAfter(`${DEGREE_ADVERBS} 變 拉 加 延`)),
+      ],
+    },
+    { reading: 'ㄓㄤˇ', example: '他是圖書館長', when: [endsClause, isAfter(INSTITUTIONS)] },
+  ],
+  種: [
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '院子裡種了花',
+      when: [
+        not(isClassifier),
+        not(isAfter('多 某 此 數 品')),
+        isBefore(`${ASPECT_MARKERS} 在 滿 花 樹 菜 田 稻 下 的 出 一 些`),
+      ],
+    },
+  ],
+  重: [
+    {
+      reading: 'ㄔㄨㄥˊ',
+      example: '請你重畫一張',
+      when: [
+        isBefore('寫 做 來 建 修 回 拍 讀 考 看 說 選 啟 開 裝 播 印 算 畫'),
+        not(isAfter(DEGREE_ADVERBS)),
+      ],
+    },
+  ],
+  繫: [
+    {
+      reading: 'ㄐㄧˋ',
+      example: '他繫了領帶',
+      when: [isBefore(`${ASPECT_MARKERS} 上 在 好 緊 鞋 領 安`)],
+    },
+  ],
+  弄: [{ reading: 'ㄌㄨㄥˋ', example: '12巷3弄', when: [isShortlyAfter('巷'), isClassifier] }],
+  率: [{ reading: 'ㄕㄨㄞˋ', example: '他率大軍出發', when: [isBefore('軍 大軍 兵 部 隊 團 眾')] }],
+  處: [
+    {
+      reading: 'ㄔㄨˇ',
+      example: '我們處得很好',
+      when: [isBefore('在 於 得 不來 以'), not(isClassifier)],
+    },
+  ],
+  待: [
+    {
+      reading: 'ㄉㄞ',
+      example: '我待了三天',
+      when: [isBefore(`${ASPECT_MARKERS} ${NUMERALS} 在 到 下 不 多`)],
+    },
+  ],
+  覺: [
+    {
+      reading: 'ㄐㄧㄠˋ',
+      example: '睡個好覺',
+      when: [anyOf(isShortlyAfter('睡'), isAfter('一 午'))],
+    },
+  ],
+  數: [
+    {
+      reading: 'ㄕㄨˇ',
+      example: '他數了三次',
+      when: [
+        anyOf(isBefore(`${ASPECT_MARKERS} 一數 到 不 得 錢 數 看 一下 完`), isAfter('數 數一')),
+      ],
+    },
+  ],
+  量: [
+    {
+      reading: 'ㄌㄧㄤˊ',
+      example: '先量一下',
+      when: [anyOf(isBefore(`${ASPECT_MARKERS} 一 體 身 血 尺 看`), isAfter('量一'))],
+    },
+  ],
+  行: [{ reading: 'ㄏㄤˊ', example: '第12行', when: [anyOf(isAfter(NUMERALS), isAfterDigit)] }],
+  背: [
+    {
+      reading: 'ㄅㄟ',
+      example: '他背了一個包',
+      when: [anyOf(isBefore('著 起'), isShortlyBefore('包'))],
+    },
+  ],
+  倒: [
+    {
+      reading: 'ㄉㄠˋ',
+      example: '把水倒在杯子裡',
+      when: [
+        anyOf(isShortlyAfter('水 茶 酒 奶 油 湯 垃圾'), isShortlyBefore('杯 碗 水 茶 酒 垃圾')),
+      ],
+    },
+    {
+      reading: 'ㄉㄠˇ',
+      example: '那棵樹倒了',
+      when: [
+        anyOf(
+          isBefore('了 在 下 地'),
+          endsClause,
+          isAfter('撞 吹 推 絆 打 跌 摔 滑 病 昏 暈 擊 砍'),
+        ),
+      ],
+    },
+  ],
+  假: [
+    {
+      reading: 'ㄐㄧㄚˋ',
+      example: '請了三天假',
+      when: [anyOf(isShortlyAfter('請 放 休'), isAfter('天 天的')), not(isBefore('的'))],
+    },
+  ],
+  空: [{ reading: 'ㄎㄨㄥˋ', example: '我沒有空', when: [isAfter('有 沒 抽')] }],
+  中: [
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '他中過大獎',
+      when: [isBefore('了 過'), not(isAfterPartOfSpeech('noun'))],
+    },
+    { reading: 'ㄓㄨㄥˋ', example: '被球砸中', when: [isAfterWord('射 猜 打 擊 選 考 說 砸 抽')] },
+  ],
+  當: [
+    { reading: 'ㄉㄤˋ', example: '把他當朋友', when: [hasEarlier('把')] },
+    {
+      reading: 'ㄉㄤˋ',
+      example: '數學被當了',
+      when: [isShortlyAfter('被 上'), anyOf(endsClause, isBefore('了 掉'))],
+    },
+  ],
+  轉: [{ reading: 'ㄓㄨㄢˋ', example: '轉了三圈', when: [isShortlyBefore('圈 不停')] }],
+  調: [{ reading: 'ㄉㄧㄠˋ', example: '他被調去台中', when: [isBefore('到 去 來 走 往')] }],
+  縫: [
+    { reading: 'ㄈㄥˊ', example: '縫了三針', when: [isBefore(`${ASPECT_MARKERS} 好 衣 上 在 製`)] },
+  ],
+  盛: [
+    {
+      reading: 'ㄔㄥˊ',
+      example: '盛一碗飯',
+      when: [isBefore(`${ASPECT_MARKERS} 飯 湯 滿 一 水 酒 菜 物 食 放 裝 東西`)],
+    },
+  ],
+  曾: [{ reading: 'ㄗㄥ', example: '曾先生', when: [isSurname] }],
+};

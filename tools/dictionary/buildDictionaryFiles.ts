@@ -1,0 +1,40 @@
+import {
+  encodeCharacterForm,
+  encodeHomophones,
+  encodeMeaning,
+  encodeReadingOptions,
+  encodeWord,
+  encodeWordForm,
+} from '../../src/core/dictionary/format/records';
+import { type DictionaryFiles, packTableFile } from '../../src/core/dictionary/format/tableFile';
+import { mapValues } from './collections';
+import { loadSourceData } from './sourceData';
+import { buildHomophones } from './tables/homophones';
+import { buildMeanings } from './tables/meanings';
+import { buildReadingOptions, countReadings } from './tables/readingOptions';
+import { buildCharacterForms, buildWordForms } from './tables/scriptForms';
+import { buildWords } from './tables/words';
+
+export function buildDictionaryFiles(): DictionaryFiles {
+  const data = loadSourceData();
+  const words = buildWords(data);
+  const readingCounts = countReadings(data, words);
+  const characterForms = buildCharacterForms(data);
+  return {
+    readings: packTableFile('readings', {
+      words: mapValues(words, encodeWord),
+      readingOptions: mapValues(
+        buildReadingOptions(data, words, readingCounts),
+        encodeReadingOptions,
+      ),
+      characterForms: mapValues(characterForms, encodeCharacterForm),
+      wordForms: mapValues(buildWordForms(data, characterForms), encodeWordForm),
+    }),
+    homophones: packTableFile('homophones', {
+      homophones: mapValues(buildHomophones(data, readingCounts, characterForms), encodeHomophones),
+    }),
+    meanings: packTableFile('meanings', {
+      meanings: mapValues(buildMeanings(data, words), encodeMeaning),
+    }),
+  };
+}

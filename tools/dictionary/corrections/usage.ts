@@ -1,0 +1,39 @@
+// These tables are model-labelled.
+
+/** Simplified forms that Traditional text also uses, in words of their own or in names. */
+export const SHARED_CHARACTERS: ReadonlySet<string> = new Set(
+  '丑丰么于云仆伙余佣准几凶划占吁后咨咸夸尸岳干征斗朴杠杰涌游筑肴腌苧范虱辟郁采里雇霉晒厘昵涂熏膻凄咤恒',
+);
+
+/** Forms that are usual in Taiwan, keyed by the forms that OpenCC or CC-CEDICT prefer. */
+// prettier-ignore
+export const EVERYDAY_FORMS: ReadonlyMap<string, string> = new Map(Object.entries({
+  臺: '台', 巖: '岩', 麽: '麼',
+}));
+
+/** Everyday words in Taiwan that the corpus, which is mainland prose, has rarely or never. */
+export const EVERYDAY_WORDS: ReadonlySet<string> = new Set(
+  `妳 喔 欸 囉 耶 嗎 貓 餓 你好 早安 午安 晚安 謝謝 再見 不客氣 沒關係 捷運 公車 機車 高鐵 計程車
+  腳踏車 悠遊卡 便當 夜市 小吃 奶茶 水餃 好吃 好喝 外帶 內用 手機 簡訊 網路 影片 注音 華語
+  週末 上課 下課 姊姊 超商 便利商店`.split(/\s+/),
+);
+
+/** Examples for the readings of grammar words, which no headword shows well. */
+export const READING_EXAMPLES: readonly (readonly [
+  character: string,
+  reading: string,
+  example: string,
+])[] = [
+  ['和', 'ㄏㄢˋ', '我和你'],
+  ['地', 'ㄉㄜ˙', '慢慢地'],
+  ['得', 'ㄉㄟˇ', '我得走了'],
+  ['得', 'ㄉㄜ˙', '跑得快'],
+  ['的', 'ㄉㄜ˙', '我的'],
+  ['了', 'ㄌㄜ˙', '好了'],
+  ['著', 'ㄓㄜ˙', '看著'],
+  ['嗎', 'ㄇㄚ˙', '好嗎'],
+  ['吧', 'ㄅㄚ˙', '走吧'],
+  ['呢', 'ㄋㄜ˙', '你呢'],
+  ['啊', 'ㄚ˙', '好啊'],
+  ['弄', 'ㄌㄨㄥˋ', '巷弄'],
+];
