@@ -1,7 +1,7 @@
 import { MAX_COST, type PartOfSpeech } from '../../src/core/dictionary/word';
 import { PairCounter } from './collections';
-import { WORD_READINGS } from './corrections/wordReadings';
 import { EVERYDAY_WORDS } from './corrections/usage';
+import { WORD_READINGS } from './corrections/wordReadings';
 import { countCurrentSenses, isTaiwanSense } from './glosses';
 import type { Orthography } from './Orthography';
 import type { CedictEntry } from './sources/cedict';
@@ -32,7 +32,8 @@ export class Frequencies {
   ) {
     for (const entry of entries) this.addEntry(entry);
     for (const [mainlandWord, taiwanWord] of readOpenCcTable('TWPhrases')) {
-      this.raiseCount(taiwanWord, this.getCorpusCount(this.getSimplifiedForm(mainlandWord)));
+      const mainlandCount = this.getCorpusCount(this.getSimplifiedForm(mainlandWord));
+      this.raiseCount(taiwanWord, Math.min(mainlandCount, EVERYDAY_WORD_COUNT));
     }
     for (const { text } of WORD_READINGS) this.raiseCount(text, CORRECTED_WORD_COUNT);
     for (const text of EVERYDAY_WORDS) this.raiseCount(text, EVERYDAY_WORD_COUNT);

@@ -10,7 +10,7 @@ export class Orthography {
   private readonly simplifiedForms = new Map([...readOpenCcTable('TSCharacters'), ['著', '着']]);
 
   convertToTraditional(simplified: string): string {
-    return this.applyTaiwanForms(this.convertWithOpenCc(simplified));
+    return this.applyTaiwanForms(this.convertWithOpenCc(simplified)).replaceAll('瞭解', '了解');
   }
 
   convertToSimplified(traditional: string): string {

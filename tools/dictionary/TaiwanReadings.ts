@@ -4,13 +4,14 @@ import {
   DEFAULT_READINGS,
   IGNORED_TAIWAN_NOTES,
   READING_REPLACEMENTS,
+  SENSE_REPLACEMENTS,
 } from './corrections/characterReadings';
 import { WORD_READINGS } from './corrections/wordReadings';
 import { countCurrentSenses } from './glosses';
 import type { CedictEntry } from './sources/cedict';
 
 /** Input methods refuse the neutral tone on any other character, as in 朋友 and 喜歡. */
-const NEUTRAL_CHARACTERS = new Set('的了著得地嗎呢吧們麼子啊呀啦嘛');
+const NEUTRAL_CHARACTERS = new Set('的了著得地嗎呢吧們麼子裳啊呀啦嘛');
 const NEUTRAL_WHEN_DOUBLED = new Set('爸媽哥姊姐弟妹伯叔舅嬸謝');
 
 /** The weight of one sense of a lone character. An occurrence in a word weighs 1. */
@@ -118,7 +119,8 @@ export class TaiwanReadings {
 
   private collectWordReplacements(entries: readonly CedictEntry[]): void {
     const mainlandReadings = new PairCounter();
-    for (const { traditional, zhuyin, taiwanZhuyin } of entries) {
+    for (const entry of entries) {
+      const { traditional, zhuyin, taiwanZhuyin = this.findSenseReading(entry) } = entry;
       mainlandReadings.addWeight(traditional, zhuyin.join(''), 1);
       if (taiwanZhuyin && zhuyin.length > 1) {
         this.wordReplacements.set(
@@ -135,12 +137,31 @@ export class TaiwanReadings {
     }
   }
 
+  private findSenseReading({
+    traditional,
+    zhuyin,
+    definitions,
+  }: CedictEntry): string[] | undefined {
+    const replacement = SENSE_REPLACEMENTS.find(
+      ({ character, keywords }) =>
+        traditional.includes(character) &&
+        keywords.some((keyword) => definitions.join().includes(keyword)),
+    );
+    if (!replacement) return undefined;
+    return Array.from(traditional, (character, index) =>
+      character === replacement.character && zhuyin[index] === replacement.mainlandReading
+        ? replacement.taiwanReading
+        : this.convertSyllable(character, zhuyin[index] ?? ''),
+    );
+  }
+
   private convertSyllable(character: string, syllable: string): string {
     const replacement = this.syllableReplacements.get(character + syllable);
     if (replacement) return replacement;
     const standardReadings = this.cnsReadings.get(character) ?? [];
-    if (standardReadings.includes(syllable) || isNeutral(syllable) || character === '兒')
-      return syllable;
+    const isListed =
+      standardReadings.includes(syllable) || this.defaultReadings.get(character) === syllable;
+    if (isListed || isNeutral(syllable) || character === '兒') return syllable;
     const onlyReading = standardReadings.length === 1 ? standardReadings[0] : undefined;
     return findFullTone(syllable, standardReadings) ?? onlyReading ?? syllable;
   }

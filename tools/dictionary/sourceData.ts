@@ -1,4 +1,5 @@
 import { groupBy, mapValues, sortByScore } from './collections';
+import { ALTERNATIVE_SPELLINGS } from './corrections/usage';
 import { Frequencies } from './Frequencies';
 import { countCurrentSenses } from './glosses';
 import { Orthography } from './Orthography';
@@ -33,15 +34,27 @@ function scoreEntry(entry: CedictEntry, phrasePinyin: ReadonlyMap<string, string
   );
 }
 
-/** Adds 台北 for 臺北 and 裡頭 for 裏頭, where CC-CEDICT has only the latter. */
+/** Adds 台北 for 臺北 and 分布 for 分佈, where CC-CEDICT has only the latter. */
 function addTaiwanSpellings(
   entries: readonly CedictEntry[],
   orthography: Orthography,
 ): CedictEntry[] {
   const spellings = new Set(entries.map((entry) => entry.traditional));
   return entries.flatMap((entry) => {
-    const traditional = orthography.applyTaiwanForms(entry.traditional);
-    return spellings.has(traditional) ? entry : [entry, { ...entry, traditional }];
+    const alternatives = ALTERNATIVE_SPELLINGS.filter(([spelling]) =>
+      entry.traditional.includes(spelling),
+    ).map(([spelling, alternative]) => entry.traditional.replaceAll(spelling, alternative));
+    const newSpellings = [orthography.applyTaiwanForms(entry.traditional), ...alternatives].filter(
+      (spelling) => !spellings.has(spelling),
+    );
+    return [
+      entry,
+      ...newSpellings.map((traditional) => ({
+        ...entry,
+        traditional,
+        isAlternativeSpelling: alternatives.includes(traditional),
+      })),
+    ];
   });
 }
 

@@ -8,8 +8,10 @@ import {
 import type { Lexicon } from './Lexicon';
 import { findBestSegments } from './segmentation';
 
-/** Taiwan writes these both ways (周末 and 週末, 公布 and 公佈), so they do not mark Simplified. */
-const INTERCHANGEABLE_CHARACTERS = new Set('台周布占念伙凶雇咨回托志注划了欲折向家升扎刮泛采游');
+/** Both scripts use these, but some words have them only in Simplified: 以后, 哪里, 面包. */
+const EVIDENCE_CHARACTERS = new Set('后里么几于面干只系准云余范丑斗松表征据庄胡');
+/** Taiwan writes 游 and 制 in many of the words that OpenCC converts, but not in these. */
+const EVIDENCE_WORDS = new Set(['旅遊', '遊客', '製造']);
 
 /** A rarer word than this may be a coincidence of neighbouring characters, or a name. */
 const MAX_EVIDENCE_COST = 65;
@@ -22,10 +24,10 @@ export class ScriptConverter {
     private readonly wordForms: PackedTable,
   ) {}
 
-  /** Converts `character` only if it cannot be Traditional. */
+  /** Returns Taiwan's form of `character`, unless both scripts use the character itself. */
   normalizeCharacter(character: string): string {
     const form = this.findCharacterForm(character);
-    return form && !form.isShared ? form.traditional : character;
+    return form && form.kind !== 'shared' ? form.traditional : character;
   }
 
   convertToTraditional(text: string): string {
@@ -57,7 +59,9 @@ export class ScriptConverter {
   }
 
   private hasSimplifiedCharacter(text: string): boolean {
-    return Array.from(text).some((character) => this.normalizeCharacter(character) !== character);
+    return Array.from(text).some(
+      (character) => this.findCharacterForm(character)?.kind === 'simplified',
+    );
   }
 
   /** Detects 以后 and 哪里: a character that is part of a word only once it is converted. */
@@ -73,7 +77,9 @@ export class ScriptConverter {
       if (!original || original.character === character) return false;
       const wasAlone = original.word.text === original.character;
       const isInCommonWord = word.traditional !== character && word.cost <= MAX_EVIDENCE_COST;
-      return wasAlone && isInCommonWord && !INTERCHANGEABLE_CHARACTERS.has(original.character);
+      const isEvidence =
+        EVIDENCE_CHARACTERS.has(original.character) || EVIDENCE_WORDS.has(word.traditional);
+      return wasAlone && isInCommonWord && isEvidence;
     });
   }
 }

@@ -9,6 +9,8 @@ export interface CedictEntry {
   /** The reading of a "Taiwan pr." note that covers every sense. */
   readonly taiwanZhuyin: readonly string[] | undefined;
   readonly isProperNoun: boolean;
+  /** Set on a derived entry, which is recognized in text but never offered to the learner. */
+  readonly isAlternativeSpelling?: boolean;
   readonly definitions: readonly string[];
 }
 

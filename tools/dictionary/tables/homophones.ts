@@ -6,8 +6,10 @@ import { WORD_READINGS } from '../corrections/wordReadings';
 import { countCurrentSenses } from '../glosses';
 import type { SourceData } from '../sourceData';
 import { readOpenCcTable } from '../sources/openCc';
-import { isRareName, MAX_HEADWORD_LENGTH } from './words';
+import { isOfferedAsWord } from './words';
 
+const FIRST_BIG5_HAN_CODE = 0xa440;
+const LAST_BIG5_HAN_CODE = 0xf9d5;
 const MAX_HOMOPHONE_COUNT = 20;
 /** Scales the count of a mainland term (軟件) or of a spelling that is less usual (臺灣). */
 const UNUSUAL_FORM_WEIGHT = 0.2;
@@ -16,6 +18,16 @@ interface Candidate {
   readonly text: string;
   readonly zhuyin: readonly string[];
   readonly count: number;
+}
+
+/** Big5 holds the characters that Taiwan's input methods offer. */
+function listBig5Characters(): Set<string> {
+  const decoder = new TextDecoder('big5');
+  const characters = new Set<string>();
+  for (let code = FIRST_BIG5_HAN_CODE; code <= LAST_BIG5_HAN_CODE; code++) {
+    characters.add(decoder.decode(Uint8Array.of(code >> 8, code & 0xff)));
+  }
+  return characters;
 }
 
 /** Excludes words that are only archaic, or only another word's variant spelling. */
@@ -27,25 +39,21 @@ function isInCurrentUse({ headwords, orthography }: SourceData, text: string): b
 }
 
 function listCharacterCandidates(readingCounts: PairCounter): Candidate[] {
-  return readingCounts
-    .listKeys()
-    .flatMap((text) =>
-      readingCounts
-        .listValues(text)
-        .map((reading) => ({
-          text,
-          zhuyin: [reading],
-          count: readingCounts.getWeight(text, reading),
-        })),
-    );
+  return readingCounts.listKeys().flatMap((text) =>
+    readingCounts.listValues(text).map((reading) => ({
+      text,
+      zhuyin: [reading],
+      count: readingCounts.getWeight(text, reading),
+    })),
+  );
 }
 
 function listWordCandidates(data: SourceData): Candidate[] {
   return [...data.headwords.values()]
     .flat()
     .filter(
-      ({ traditional, zhuyin }) =>
-        zhuyin.length > 1 && zhuyin.length <= MAX_HEADWORD_LENGTH && !isRareName(data, traditional),
+      ({ traditional, zhuyin, isAlternativeSpelling }) =>
+        zhuyin.length > 1 && !isAlternativeSpelling && isOfferedAsWord(data, traditional),
     )
     .map(({ traditional: text, zhuyin }) => ({
       text,
@@ -76,13 +84,17 @@ export function buildHomophones(
     const usualForm = data.orthography.applyTaiwanForms(mainlandTerms.get(text) ?? text);
     return usualForm === text ? count : count * UNUSUAL_FORM_WEIGHT;
   };
+  const big5Characters = listBig5Characters();
   const isTraditional = (text: string) =>
-    Array.from(text).every((character) => characterForms.get(character)?.isShared ?? true);
+    Array.from(text).every(
+      (character) =>
+        big5Characters.has(character) && characterForms.get(character)?.kind !== 'simplified',
+    );
 
   const sourceCandidates = [
-    ...listCharacterCandidates(readingCounts),
+    ...listCharacterCandidates(readingCounts).filter(({ count }) => count > 0),
     ...listWordCandidates(data),
-  ].filter(({ text, count }) => count > 0 && isTraditional(text) && isInCurrentUse(data, text));
+  ].filter(({ text }) => isTraditional(text) && isInCurrentUse(data, text));
   const corrections = WORD_READINGS.map((row) => ({
     ...row,
     count: data.frequencies.getCount(row.text),

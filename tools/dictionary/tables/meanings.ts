@@ -1,6 +1,7 @@
 import { createReadingKey } from '../../../src/core/dictionary/format/syllableCodes';
 import type { Word } from '../../../src/core/dictionary/word';
 import { sortByScore } from '../collections';
+import { MEANING_CORRECTIONS } from '../corrections/meanings';
 import { createGloss, findCrossReference, isTaiwanSense } from '../glosses';
 import type { Headword, SourceData } from '../sourceData';
 import { isRareName } from './words';
@@ -42,5 +43,5 @@ export function buildMeanings(
       if (!meanings.has(key)) meanings.set(key, gloss);
     }
   }
-  return meanings;
+  return new Map([...meanings, ...Object.entries(MEANING_CORRECTIONS)]);
 }

@@ -1,11 +1,15 @@
 import type { ReadingOption } from '../../../src/core/dictionary/dictionary';
-import { RULES_BY_CHARACTER } from '../../../src/core/dictionary/rules/resolveReadings';
+import { RULES_BY_WORD } from '../../../src/core/dictionary/rules/resolveReadings';
 import type { Word } from '../../../src/core/dictionary/word';
 import { listAcceptedReadings } from '../../../src/core/zhuyin/acceptedReadings';
 import { PairCounter, sortByScore } from '../collections';
 import { READING_EXAMPLES } from '../corrections/usage';
 import { countCurrentSenses } from '../glosses';
 import type { SourceData } from '../sourceData';
+
+/** A character is chosen alone, so its use as a word (事) outweighs its use in compounds (市). */
+const WEIGHTS_BY_WORD_LENGTH: Readonly<Record<number, number>> = { 1: 8, 2: 1 };
+const LONG_WORD_WEIGHT = 0.1;
 
 // Penalties are in units of `Word.cost`.
 const EXAMPLE_LENGTH_PENALTY = 5;
@@ -19,7 +23,8 @@ export function countReadings(
 ): PairCounter {
   const counts = new PairCounter();
   for (const { text, zhuyin, isHeadword } of words.values()) {
-    const count = isHeadword ? frequencies.getCount(text) : 0;
+    const weight = WEIGHTS_BY_WORD_LENGTH[zhuyin.length] ?? LONG_WORD_WEIGHT;
+    const count = isHeadword ? weight * frequencies.getCount(text) : 0;
     Array.from(text).forEach((character, index) =>
       counts.addWeight(character, zhuyin[index] ?? '', count),
     );
@@ -33,9 +38,10 @@ export function countReadings(
       counts.addWeight(traditional, reading, 0);
     }
   }
-  for (const [character, rules] of RULES_BY_CHARACTER) {
-    for (const { reading } of rules) counts.addWeight(character, reading, 1);
+  for (const [word, rules] of RULES_BY_WORD) {
+    for (const { reading } of rules) counts.addWeight(word.charAt(0), reading, 1);
   }
+  for (const [character, reading] of READING_EXAMPLES) counts.addWeight(character, reading, 0);
   return counts;
 }
 
@@ -44,7 +50,12 @@ function scoreExample({ headwords, orthography }: SourceData, word: Word): numbe
     orthography.applyTaiwanForms(word.text) === word.text &&
     (headwords
       .get(word.text)
-      ?.some((entry) => !entry.isProperNoun && countCurrentSenses(entry.definitions) > 0) ??
+      ?.some(
+        (entry) =>
+          !entry.isProperNoun &&
+          !entry.isAlternativeSpelling &&
+          countCurrentSenses(entry.definitions) > 0,
+      ) ??
       true);
   const penalty =
     EXAMPLE_LENGTH_PENALTY * word.zhuyin.length +
@@ -74,8 +85,8 @@ function selectExamples(data: SourceData, words: ReadonlyMap<string, Word>): Map
     if (definitions[0]?.startsWith('surname '))
       offerExample(traditional, zhuyin.join(''), `姓${traditional}`);
   }
-  for (const [character, rules] of RULES_BY_CHARACTER) {
-    for (const { reading, example } of rules) offerExample(character, reading, example);
+  for (const [word, rules] of RULES_BY_WORD) {
+    for (const { reading, example } of rules) offerExample(word.charAt(0), reading, example);
   }
   return examples;
 }

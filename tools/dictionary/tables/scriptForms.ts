@@ -1,18 +1,28 @@
 import type { CharacterForm, WordForm } from '../../../src/core/dictionary/format/records';
 import { mapValues } from '../collections';
-import { SHARED_CHARACTERS } from '../corrections/usage';
+import { SHARED_CHARACTERS, VARIANT_CHARACTERS } from '../corrections/usage';
 import type { SourceData } from '../sourceData';
 import { readOpenCcTable, replaceCharacters } from '../sources/openCc';
 
-/** Variants in mainland and Hong Kong text that OpenCC does not list as Simplified. */
-const FOREIGN_VARIANTS = '着裏爲麪衆啓僞';
+/** OpenCC lists 着 as a variant, but in practice it marks Simplified text. */
+const UNLISTED_SIMPLIFIED_CHARACTER = '着';
+
+function classifyCharacter(character: string): CharacterForm['kind'] {
+  if (SHARED_CHARACTERS.has(character)) return 'shared';
+  return VARIANT_CHARACTERS.has(character) ? 'variant' : 'simplified';
+}
 
 export function buildCharacterForms({ orthography }: SourceData): Map<string, CharacterForm> {
   const forms = new Map<string, CharacterForm>();
-  for (const character of [...readOpenCcTable('STCharacters').keys(), ...FOREIGN_VARIANTS]) {
+  const characters = [
+    ...readOpenCcTable('STCharacters').keys(),
+    UNLISTED_SIMPLIFIED_CHARACTER,
+    ...VARIANT_CHARACTERS,
+  ];
+  for (const character of characters) {
     const traditional = orthography.convertToTraditional(character);
     if (traditional !== character)
-      forms.set(character, { traditional, isShared: SHARED_CHARACTERS.has(character) });
+      forms.set(character, { traditional, kind: classifyCharacter(character) });
   }
   return forms;
 }

@@ -8,13 +8,13 @@ import type { SourceData } from '../sourceData';
 import { parseWordPinyin } from '../sources/parsePinyin';
 
 const MAX_WORD_LENGTH = 8;
-/** An input method offers longer expressions in parts. */
-export const MAX_HEADWORD_LENGTH = 4;
+const MAX_HEADWORD_LENGTH = 4;
 /** Rarer names and phrases are stored only if they would otherwise be misread. */
 const RARE_WORD_COST = 63;
 
 /** These are so common alone that a rare word which reads them otherwise is usually a coincidence. */
 const GRAMMAR_CHARACTERS = new Set('的了都還著和');
+const COMMON_WORD_COST = 55;
 const COINCIDENCE_PENALTY = 10;
 
 function createWord(
@@ -40,11 +40,17 @@ export function isRareName({ headwords, frequencies }: SourceData, text: string)
   return entries.length > 0 && isForeignName && frequencies.getCost(text) >= RARE_WORD_COST;
 }
 
+/** Whether an input method would offer the CC-CEDICT word `text` as one candidate. */
+export function isOfferedAsWord(data: SourceData, text: string): boolean {
+  const { length } = Array.from(text);
+  const isAttested = length <= 2 || data.frequencies.getCount(text) > 0;
+  return length <= MAX_HEADWORD_LENGTH && isAttested && !isRareName(data, text);
+}
+
 function listCedictWords(data: SourceData): Word[] {
   return [...data.headwords].flatMap(([text, [entry]]) => {
     if (!entry || entry.zhuyin.length === 1 || entry.zhuyin.length > MAX_WORD_LENGTH) return [];
-    const isHeadword = entry.zhuyin.length <= MAX_HEADWORD_LENGTH && !isRareName(data, text);
-    return createWord(data, text, entry.zhuyin, isHeadword);
+    return createWord(data, text, entry.zhuyin, isOfferedAsWord(data, text));
   });
 }
 
@@ -77,8 +83,9 @@ function listPhrases(data: SourceData): Word[] {
   });
 }
 
-function penalizeCoincidence({ readings }: SourceData, word: Word): Word {
-  if (word.isHeadword || word.zhuyin.length !== 2) return word;
+function penalizeCoincidence({ headwords, readings }: SourceData, word: Word): Word {
+  const isOrdinaryWord = headwords.get(word.text)?.some((entry) => !entry.isProperNoun);
+  if (word.zhuyin.length !== 2 || (isOrdinaryWord && word.cost < COMMON_WORD_COST)) return word;
   const hasUnusualReading = Array.from(word.text).some(
     (character, index) =>
       GRAMMAR_CHARACTERS.has(character) &&
@@ -91,13 +98,29 @@ function isEssential(word: Word): boolean {
   return word.isHeadword || word.cost < RARE_WORD_COST;
 }
 
-function removeRedundantWords(words: readonly Word[]): Word[] {
-  const content = new Map(words.filter(isEssential).map((word) => [word.text, encodeWord(word)]));
-  const lexicon = new Lexicon(new PackedTable(packTable(content)));
+function createLexicon(words: readonly Word[]): Lexicon {
+  const content = new Map(words.map((word) => [word.text, encodeWord(word)]));
+  return new Lexicon(new PackedTable(packTable(content)));
+}
+
+/** Detects a mistake of the phrase source, such as a 著作 read with ㄓㄜ˙ inside a longer phrase. */
+function contradictsHeadwords({ headwords }: SourceData, lexicon: Lexicon, phrase: Word): boolean {
+  if (headwords.has(phrase.text)) return false;
+  const parts = lexicon.splitIntoHeadwords(phrase.text);
+  return parts.some(
+    (part) =>
+      part.zhuyin.length > 1 &&
+      headwords.get(part.text)?.length === 1 &&
+      !`${phrase.zhuyin.join()},`.includes(`${part.zhuyin.join()},`),
+  );
+}
+
+function pruneWords(data: SourceData, words: readonly Word[]): Word[] {
+  const lexicon = createLexicon(words.filter(isEssential));
+  const isMisread = ({ text, zhuyin }: Word) =>
+    resolveReadings(lexicon.splitIntoWords(text)).join() !== zhuyin.join();
   return words.filter(
-    (word) =>
-      isEssential(word) ||
-      resolveReadings(lexicon.splitIntoWords(word.text)).join() !== word.zhuyin.join(),
+    (word) => isEssential(word) || (isMisread(word) && !contradictsHeadwords(data, lexicon, word)),
   );
 }
 
@@ -112,6 +135,6 @@ export function buildWords(data: SourceData): Map<string, Word> {
     .map((word) => penalizeCoincidence(data, word));
   // Corrections come last, so that they replace the sources' entries.
   const corrections = WORD_READINGS.map(({ text, zhuyin }) => createWord(data, text, zhuyin, true));
-  const words = removeRedundantWords([...characters, ...sourceWords, ...corrections]);
+  const words = pruneWords(data, [...characters, ...sourceWords, ...corrections]);
   return new Map(words.map((word) => [word.text, word]));
 }

@@ -1,6 +1,6 @@
 /** A record starts with this marker plus the length of its key. No other unit reaches it. */
-const RECORD_MARKER = 0xff00;
-const MAX_KEY_LENGTH = 0xff;
+const RECORD_MARKER = 0xffc0;
+const MAX_KEY_LENGTH = 0xffff - RECORD_MARKER;
 
 export type TableContent = ReadonlyMap<string, readonly number[]>;
 

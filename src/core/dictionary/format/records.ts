@@ -48,19 +48,22 @@ export function decodeReadingOptions(value: Uint16Array): ReadingOption[] {
     }));
 }
 
+/** 学 is only Simplified, 后 is shared by both scripts, and 裏 is a Traditional variant. */
+const CHARACTER_KINDS = ['simplified', 'shared', 'variant'] as const;
+
 export interface CharacterForm {
-  /** The commonest Traditional form of a Simplified or variant character. */
+  readonly kind: (typeof CHARACTER_KINDS)[number];
+  /** The character's commonest form in Taiwan. */
   readonly traditional: string;
-  /** Whether the character is also written in Traditional text, as 后 is in 皇后. */
-  readonly isShared: boolean;
 }
 
-export function encodeCharacterForm({ traditional, isShared }: CharacterForm): number[] {
-  return [Number(isShared), ...encodeText(traditional)];
+export function encodeCharacterForm({ kind, traditional }: CharacterForm): number[] {
+  return [CHARACTER_KINDS.indexOf(kind), ...encodeText(traditional)];
 }
 
 export function decodeCharacterForm(value: Uint16Array): CharacterForm {
-  return { isShared: value[0] === 1, traditional: decodeText(value.subarray(1)) };
+  const kind = CHARACTER_KINDS[value[0] ?? 0] ?? 'simplified';
+  return { kind, traditional: decodeText(value.subarray(1)) };
 }
 
 /** A word that conversion by character gets wrong: `text` is 頭發 and `traditional` is 頭髮. */

@@ -38,9 +38,14 @@ export function isBeforePartOfSpeech(...partsOfSpeech: PartOfSpeech[]): Conditio
 
 export const startsClause: Condition = ({ textBefore }) => textBefore.trim() === '';
 export const endsClause: Condition = ({ textAfter }) => textAfter.trim() === '';
+export const isBeforeLastWord: Condition = ({ wordsAfter }) => wordsAfter.length === 1;
 export const isAfterDigit: Condition = ({ textBefore }) => /[0-9０-９] ?$/.test(textBefore);
 export const isAfterSingleCharacter: Condition = ({ previousWord }) =>
   previousWord?.zhuyin.length === 1;
+
+/** The clause ends with two characters that form no word and hold no aspect marker. */
+export const isBeforeGivenName: Condition = ({ wordsAfter, textAfter }) =>
+  wordsAfter.length === 2 && /^[^了著過]{2}$/.test(textAfter);
 
 /** As after 慢慢 or 一步一步. */
 export const isAfterReduplication: Condition = ({ textBefore }) => /(..?)\1$/.test(textBefore);

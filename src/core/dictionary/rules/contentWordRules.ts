@@ -7,19 +7,26 @@ import {
   isAfterPartOfSpeech,
   isAfterWord,
   isBefore,
+  isBeforeGivenName,
+  isBeforePartOfSpeech,
+  isBeforeWord,
   isShortlyAfter,
   isShortlyBefore,
   not,
+  startsClause,
 } from './conditions';
 import type { RuleTable } from './contextRule';
-import { ASPECT_MARKERS, DEGREE_ADVERBS, DEMONSTRATIVES, NUMERALS } from './wordClasses';
+import { ASPECT_MARKERS, DEGREE_ADVERBS, DEMONSTRATIVES, NUMERALS, PRONOUNS } from './wordClasses';
 
+const COURTESY_TITLES = '先生 小姐 太太 女士';
 const INSTITUTIONS = '部 局 處 科 組 隊 院 所 廠 店 班 校 會 館 縣 市 里 鄉';
 
 const isClassifier = anyOf(isAfter(`${NUMERALS} ${DEMONSTRATIVES}`), isAfterDigit);
+const isHeadNoun = anyOf(isClassifier, isAfterPartOfSpeech('noun'));
+const isInVerbPosition = anyOf(startsClause, isAfter(`${PRONOUNS} 要 會 想 在 去 來 先 再 可以`));
 const isSurname = anyOf(
   isAfter('姓'),
-  isBefore('先生 小姐 太太 老師 同學 醫師 醫生 教授 經理 老闆 女士'),
+  isBefore(`${COURTESY_TITLES} 老師 同學 醫師 醫生 教授 經理 老闆`),
 );
 
 /** Verbs, nouns, adjectives, classifiers and surnames. */
@@ -33,9 +40,22 @@ export const CONTENT_WORD_RULES: RuleTable = {
         not(isAfter(`${DEGREE_ADVERBS} 變 拉 加 延`)),
       ],
     },
+    {
+      reading: 'ㄓㄤˇ',
+      example: '莖上長刺',
+      when: [
+        isBeforeWord('毛 角 葉 葉子 芽 根 刺 蟲 斑 瘡 肉'),
+        isAfterPartOfSpeech('location', 'verb', 'adverb'),
+      ],
+    },
     { reading: 'ㄓㄤˇ', example: '他是圖書館長', when: [endsClause, isAfter(INSTITUTIONS)] },
   ],
   種: [
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '我們種番茄',
+      when: [isInVerbPosition, isBeforePartOfSpeech('noun')],
+    },
     {
       reading: 'ㄓㄨㄥˋ',
       example: '院子裡種了花',
@@ -74,9 +94,12 @@ export const CONTENT_WORD_RULES: RuleTable = {
   ],
   待: [
     {
-      reading: 'ㄉㄞ',
-      example: '我待了三天',
-      when: [isBefore(`${ASPECT_MARKERS} ${NUMERALS} 在 到 下 不 多`)],
+      reading: 'ㄉㄞˋ',
+      example: '他待我很好',
+      when: [
+        not(endsClause),
+        not(isBefore(`${ASPECT_MARKERS} ${NUMERALS} 在 到 下 不 多 得 很 太`)),
+      ],
     },
   ],
   覺: [
@@ -89,6 +112,11 @@ export const CONTENT_WORD_RULES: RuleTable = {
   數: [
     {
       reading: 'ㄕㄨˇ',
+      example: '他在數硬幣',
+      when: [isInVerbPosition, isBeforePartOfSpeech('noun')],
+    },
+    {
+      reading: 'ㄕㄨˇ',
       example: '他數了三次',
       when: [
         anyOf(isBefore(`${ASPECT_MARKERS} 一數 到 不 得 錢 數 看 一下 完`), isAfter('數 數一')),
@@ -96,6 +124,11 @@ export const CONTENT_WORD_RULES: RuleTable = {
     },
   ],
   量: [
+    {
+      reading: 'ㄌㄧㄤˊ',
+      example: '先量腰圍',
+      when: [isInVerbPosition, isBeforePartOfSpeech('noun')],
+    },
     {
       reading: 'ㄌㄧㄤˊ',
       example: '先量一下',
@@ -142,7 +175,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
     {
       reading: 'ㄓㄨㄥˋ',
       example: '他中過大獎',
-      when: [isBefore('了 過'), not(isAfterPartOfSpeech('noun'))],
+      when: [isBeforeWord('了 過'), not(isAfterPartOfSpeech('noun'))],
     },
     { reading: 'ㄓㄨㄥˋ', example: '被球砸中', when: [isAfterWord('射 猜 打 擊 選 考 說 砸 抽')] },
   ],
@@ -162,9 +195,40 @@ export const CONTENT_WORD_RULES: RuleTable = {
   盛: [
     {
       reading: 'ㄔㄥˊ',
+      example: '用來盛果汁',
+      when: [isInVerbPosition, isBeforePartOfSpeech('noun')],
+    },
+    {
+      reading: 'ㄔㄥˊ',
       example: '盛一碗飯',
       when: [isBefore(`${ASPECT_MARKERS} 飯 湯 滿 一 水 酒 菜 物 食 放 裝 東西`)],
     },
   ],
-  曾: [{ reading: 'ㄗㄥ', example: '曾先生', when: [isSurname] }],
+  匹: [
+    { reading: 'ㄆㄧ', example: '那匹馬', when: [isClassifier, isShortlyBefore('馬 狼 騾 駱駝')] },
+  ],
+  相: [{ reading: 'ㄒㄧㄤˋ', example: '照張相', when: [endsClause] }],
+  將: [{ reading: 'ㄐㄧㄤˋ', example: '有兵無將', when: [endsClause] }],
+  彈: [{ reading: 'ㄉㄢˋ', example: '橡膠彈', when: [isHeadNoun, endsClause] }],
+  鋪: [{ reading: 'ㄆㄨˋ', example: '包子鋪', when: [isHeadNoun, endsClause] }],
+  釘: [
+    {
+      reading: 'ㄉㄧㄥˋ',
+      example: '釘在牆上',
+      when: [isBefore(`${ASPECT_MARKERS} 在 上 好 住 到 起`)],
+    },
+  ],
+  吐: [{ reading: 'ㄊㄨˋ', example: '我想吐', when: [anyOf(isAfter('想 快 又'), endsClause)] }],
+  曾: [
+    { reading: 'ㄗㄥ', example: '曾先生', when: [isSurname] },
+    { reading: 'ㄗㄥ', example: '曾雅婷', when: [startsClause, isBeforeGivenName] },
+  ],
+  任: [
+    {
+      reading: 'ㄖㄣˊ',
+      example: '任小姐',
+      when: [anyOf(isAfter('姓'), isBefore(COURTESY_TITLES))],
+    },
+  ],
+  單: [{ reading: 'ㄕㄢˋ', example: '單老師', when: [isSurname] }],
 };

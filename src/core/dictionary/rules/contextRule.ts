@@ -1,6 +1,6 @@
 import type { Word } from '../word';
 
-/** What surrounds a character that segmentation left alone, within its clause. */
+/** What surrounds a word within its clause. */
 export interface RuleContext {
   /** The adjacent words, unless they are punctuation, digits or other non-Han text. */
   readonly previousWord: Word | undefined;
@@ -13,6 +13,7 @@ export interface RuleContext {
 export type Condition = (context: RuleContext) => boolean;
 
 export interface ContextRule {
+  /** The reading of the word's first character. */
   readonly reading: string;
   /** Text in which this rule decides the reading. A test runs it. */
   readonly example: string;
@@ -20,5 +21,5 @@ export interface ContextRule {
   readonly when: readonly Condition[];
 }
 
-/** The first rule that applies to a character wins. With none, it keeps its default reading. */
+/** Keyed by word. The first rule that applies wins; with none, the stored reading stays. */
 export type RuleTable = Readonly<Record<string, readonly ContextRule[]>>;

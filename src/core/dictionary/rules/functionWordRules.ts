@@ -10,6 +10,7 @@ import {
   isAfterSingleCharacter,
   isAfterWord,
   isBefore,
+  isBeforeLastWord,
   isBeforePartOfSpeech,
   isBeforeWord,
   isShortlyAfter,
@@ -20,7 +21,7 @@ import {
 import type { RuleTable } from './contextRule';
 import { DEGREE_ADVERBS, PRONOUNS } from './wordClasses';
 
-const ADVERBS_BEFORE_MUST = '可 總 又 非 才 只 先 必須 一定 至少 可能 恐怕 是不是 還是 所以';
+const ADVERBS_BEFORE_MUST = '可 總 又 非 才 只 先 必須 一定 至少 可能 大概 恐怕 是不是 還是 所以';
 const VERBS_OF_NAMING = '稱 視 改 變 化 選 封 分 譽 列 評 定';
 const VERBS_OF_SERVING = '服務 提供 做 準備 感到 著想 加油 擔心 舉行 帶來 付出';
 const VERBS_BEFORE_LIAO = '吃 喝 做 走 去 來 受 忘 拿 用 跑 辦 管 改 幫 動 救';
@@ -39,6 +40,11 @@ export const FUNCTION_WORD_RULES: RuleTable = {
       when: [anyOf(isBeforeWord('了 過'), isBefore('第 冠軍 滿分 高分'), endsClause)],
     },
     { reading: 'ㄉㄜˊ', example: '因此而得此名', when: [isAfterWord('不 而 以 所 未')] },
+    {
+      reading: 'ㄉㄜˊ',
+      example: '他得金牌',
+      when: [isBeforeLastWord, isBeforePartOfSpeech('noun'), hasLater('獎 牌 分 病 症 癌 子 名')],
+    },
     { reading: 'ㄉㄟˇ', example: '我得走了', when: [anyOf(startsClause, isAfter(PRONOUNS))] },
     {
       reading: 'ㄉㄟˇ',
@@ -53,10 +59,25 @@ export const FUNCTION_WORD_RULES: RuleTable = {
         not(isAfterSingleCharacter),
       ],
     },
+    {
+      reading: 'ㄉㄟˇ',
+      example: '媽媽得上班',
+      when: [
+        isAfterPartOfSpeech('noun', 'name'),
+        anyOf(not(isAfterSingleCharacter), isAfter('人 事 錢')),
+        anyOf(isBeforePartOfSpeech('verb'), isBefore('先 在 問 用 把 再 趕快 馬上')),
+        not(isBefore('像 要命 要死 讓 令')),
+        not(isShortlyBefore('不 起來')),
+      ],
+    },
     { reading: 'ㄉㄜ˙', example: '她唱得很好', when: [] },
   ],
   地: [
-    { reading: 'ㄉㄧˋ', example: '購買地的人', when: [anyOf(endsClause, isBefore('的 是 之 、'))] },
+    {
+      reading: 'ㄉㄧˋ',
+      example: '購買地的人',
+      when: [anyOf(endsClause, isBefore('的 是 之 、 都 及 或 有 為'))],
+    },
     { reading: 'ㄉㄜ˙', example: '一步一步地走', when: [isAfterReduplication] },
     {
       reading: 'ㄉㄜ˙',
@@ -76,7 +97,7 @@ export const FUNCTION_WORD_RULES: RuleTable = {
     {
       reading: 'ㄨㄟˊ',
       example: '為大家所熟知',
-      when: [anyOf(endsClause, hasLater('所 之一'), isBefore('一種'))],
+      when: [anyOf(endsClause, hasLater('所 之一'), isBefore('一種 、'))],
     },
     {
       reading: 'ㄨㄟˊ',
@@ -84,6 +105,11 @@ export const FUNCTION_WORD_RULES: RuleTable = {
       when: [hasEarlier('以'), not(hasEarlier('可以 所以 以後 以前'))],
     },
     { reading: 'ㄨㄟˊ', example: '大家選他為班長', when: [isShortlyAfter(VERBS_OF_NAMING)] },
+    {
+      reading: 'ㄨㄟˊ',
+      example: '他為人很好',
+      when: [isBeforeWord('人'), not(hasLater(VERBS_OF_SERVING))],
+    },
     {
       reading: 'ㄨㄟˋ',
       example: '我真為你高興',
@@ -131,6 +157,11 @@ export const FUNCTION_WORD_RULES: RuleTable = {
       reading: 'ㄏㄨㄢˊ',
       example: '借了就要還',
       when: [anyOf(endsClause, isBefore('了 清 債 回去 回來 貸'))],
+    },
+    {
+      reading: 'ㄏㄨㄢˊ',
+      example: '明天還你錢',
+      when: [isBefore(PRONOUNS), isShortlyBefore('錢 塊 元 書')],
     },
     {
       reading: 'ㄏㄨㄢˊ',

@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+import { loadDictionaryFromDisk } from '../../../tools/dictionary/loadDictionaryFromDisk';
+import { COURSE_ITEMS } from '../course/course';
+
+const { convertToTraditional } = loadDictionaryFromDisk();
+
+test.each([
+  ['by character', '我在台湾学中文。', '我在台灣學中文。'],
+  ['by word', '发现头发很干净', '發現頭髮很乾淨'],
+  ['across a word boundary', '这里面条件很好', '這裡面條件很好'],
+  ["to Taiwan's forms", '为你看着', '為你看著'],
+  ['without changing vocabulary', '软件', '軟件'],
+  ['around a shared character that stays', '皇后走了两公里', '皇后走了兩公里'],
+  ['a word of shared characters', '以后', '以後'],
+  ['a word of shared characters in a sentence', '面包在哪里？', '麵包在哪裡？'],
+])('converts %s', (_name, text, expected) => {
+  expect(convertToTraditional(text)).toBe(expected);
+});
+
+test.each([
+  '',
+  ...'皇后 皇后來了 公里 台北 臺灣 面對 只有 范先生 周末 那裏 拮据 這方面包括很多'.split(' '),
+])('leaves "%s" unchanged', (text) => {
+  expect(convertToTraditional(text)).toBe(text);
+});
+
+test('leaves every course item unchanged', () => {
+  const texts = COURSE_ITEMS.map((item) => item.hanzi);
+  expect(texts.map(convertToTraditional)).toEqual(texts);
+});
+
+test('replaces Han characters one for one and keeps all other text', () => {
+  const maskHan = (text) => text.replace(/\p{Script=Han}/gu, '字');
+  const unit = fc.constantFrom(...'头发面条后里干净只学台𩵚㓆😀a，\n');
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => {
+      expect(maskHan(convertToTraditional(text))).toBe(maskHan(text));
+    }),
+  );
+});
