@@ -82,8 +82,8 @@ export function createGloss(definitions: readonly string[]): string {
   let gloss = shortenSense(firstSense);
   for (const sense of otherSenses) {
     const extendedGloss = `${gloss}; ${sense}`;
-    if (extendedGloss.length <= PREFERRED_GLOSS_LENGTH && !NUMERAL_OR_SUFFIX.test(sense))
-      gloss = extendedGloss;
+    const isShort = extendedGloss.length <= PREFERRED_GLOSS_LENGTH;
+    if (isShort && !NUMERAL_OR_SUFFIX.test(sense)) gloss = extendedGloss;
   }
   return gloss;
 }

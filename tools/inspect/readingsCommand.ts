@@ -13,6 +13,7 @@ export const readingsCommand = new Command('readings')
       input: process.stdin,
       crlfDelay: Infinity,
     })) {
-      printJsonLine({ text, zhuyin: dictionary.getReadings(text) });
+      const zhuyin = dictionary.getReadings(dictionary.convertToTraditional(text));
+      printJsonLine({ text, zhuyin });
     }
   });

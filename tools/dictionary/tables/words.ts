@@ -12,7 +12,7 @@ const MAX_HEADWORD_LENGTH = 4;
 /** Rarer names and phrases are stored only if they would otherwise be misread. */
 const RARE_WORD_COST = 63;
 
-/** These are so common alone that a rare word which reads them otherwise is usually a coincidence. */
+/** These are so common alone that a rare word that reads them otherwise is a coincidence: 美的. */
 const GRAMMAR_CHARACTERS = new Set('的了都還著和');
 const COMMON_WORD_COST = 55;
 const COINCIDENCE_PENALTY = 10;
@@ -71,8 +71,8 @@ function listPhrases(data: SourceData): Word[] {
     if (characters.length === 1 || characters.length > MAX_WORD_LENGTH) return [];
     if (!characters.some((character) => polyphones.has(character))) return [];
     const text = orthography.convertToTraditional(simplified);
-    if (headwords.has(text) || FALSE_PHRASE_PATTERNS.some(({ pattern }) => pattern.test(text)))
-      return [];
+    if (headwords.has(text)) return [];
+    if (FALSE_PHRASE_PATTERNS.some(({ pattern }) => pattern.test(text))) return [];
     const mainlandZhuyin = parseWordPinyin(text, pinyin);
     if (!mainlandZhuyin) return [];
     const zhuyin = readings.convertWord(text, mainlandZhuyin);
