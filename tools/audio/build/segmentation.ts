@@ -1,0 +1,69 @@
+import { isAspirated, startsVoiceless } from '../initials';
+import { countFrames } from '../signal/samples';
+
+/** Each track has one value per frame. */
+export interface RecordingTracks {
+  /** Decibels relative to the loudest frame. */
+  readonly envelope: readonly number[];
+  readonly lowBandEnvelope: readonly number[];
+  /** In hertz; 0 where unvoiced. */
+  readonly pitch: readonly number[];
+}
+
+/** Frame indices. The voiceless consonant runs from `start` to `voiceOnset`. */
+export interface Segmentation {
+  readonly start: number;
+  readonly voiceOnset: number;
+  readonly end: number;
+}
+
+// Thresholds in decibels relative to the loudest frame.
+const CONSONANT_THRESHOLD = -40;
+const ONSET_THRESHOLD = -26;
+const TAIL_THRESHOLD = -23;
+const VOWEL_THRESHOLD = -10;
+
+/** A breath that hits the microphone has a pitch, so voicing is not sought this early. */
+const MINIMUM_ASPIRATION_FRAMES = countFrames(0.055);
+const MINIMUM_VOICED_FRAMES = countFrames(0.025);
+const MAXIMUM_UNVOICED_TAIL_FRAMES = countFrames(0.04);
+const MAXIMUM_STEADY_STEP_OCTAVES = 0.08;
+
+function findVoiceOnset({ lowBandEnvelope, pitch }: RecordingTracks, earliest: number): number {
+  const isVowel = lowBandEnvelope.map(
+    (level, frame) => frame >= earliest && level > VOWEL_THRESHOLD,
+  );
+  const periodicFrame = isVowel.findIndex(
+    (value, frame) => value && pitch.slice(frame, frame + MINIMUM_VOICED_FRAMES).every(Boolean),
+  );
+  return periodicFrame === -1 ? isVowel.indexOf(true) : periodicFrame;
+}
+
+/** Keeps the weak tail, which carries the final, but stops before a later click or breath. */
+function findEnd({ lowBandEnvelope, pitch }: RecordingTracks): number {
+  const vowelEnd = lowBandEnvelope.findLastIndex((level) => level > VOWEL_THRESHOLD);
+  const tailEnd = lowBandEnvelope.findIndex(
+    (level, frame) => frame > vowelEnd && level < TAIL_THRESHOLD,
+  );
+  const voicingEnd = pitch.slice(0, tailEnd).findLastIndex(Boolean);
+  return tailEnd - voicingEnd <= MAXIMUM_UNVOICED_TAIL_FRAMES ? voicingEnd : tailEnd;
+}
+
+/** The tracks must begin and end with silence. */
+export function segmentRecording(toneless: string, tracks: RecordingTracks): Segmentation {
+  const onset = tracks.envelope.findIndex((level) => level > ONSET_THRESHOLD);
+  const end = findEnd(tracks);
+  if (!startsVoiceless(toneless)) return { start: onset, voiceOnset: onset, end };
+
+  const start = tracks.envelope.findIndex((level) => level > CONSONANT_THRESHOLD);
+  const earliest = isAspirated(toneless) ? onset + MINIMUM_ASPIRATION_FRAMES : start;
+  return { start, voiceOnset: findVoiceOnset(tracks, earliest), end };
+}
+
+/** Returns the values of `pitch` that are voiced and close to the previous frame's value. */
+export function listSteadyPitches(pitch: readonly number[]): number[] {
+  return pitch.filter((hertz, frame) => {
+    const previous = pitch[frame - 1] ?? hertz;
+    return hertz > 0 && Math.abs(Math.log2(hertz / previous)) < MAXIMUM_STEADY_STEP_OCTAVES;
+  });
+}
