@@ -1,0 +1,20 @@
+import { USAGE_PATH } from '../../core/api/usage';
+import type { UsageSink } from '../../services/usageSink';
+import { postJson } from './postJson';
+
+const USAGE_TIMEOUT_MS = 10_000;
+
+export function createHttpUsageSink(apiUrl: string | undefined): UsageSink {
+  return {
+    async sendReport({ date, counts }) {
+      const { status } = await postJson({
+        apiUrl,
+        path: USAGE_PATH,
+        body: { date, counts },
+        timeoutMs: USAGE_TIMEOUT_MS,
+      });
+      // A captive portal or a static host answers any request with status 200.
+      if (status !== 204) throw new Error(`POST ${USAGE_PATH} returned status ${status}`);
+    },
+  };
+}
