@@ -1,0 +1,27 @@
+import lemmatizer from 'wink-lemmatizer';
+
+import type { EnglishTerm } from './englishTerm';
+
+/** CC-CEDICT uses American spelling. */
+function convertToAmericanSpelling(headword: string): string {
+  return headword
+    .replace(/(\w{3})our(?=s?\b|ite|hood|ful)/g, '$1or')
+    .replace(/(\w{2}[tb])re(?=s?\b)/g, '$1er')
+    .replace(/(\w{4})is(?=(e[sd]?|ing|ations?)\b)/g, '$1iz')
+    .replace(/(lic|def|off)ence/g, '$1ense');
+}
+
+/**
+ * Returns the terms to look up when `term` itself has no good entry: its American spelling, its
+ * singular, and for a single word its infinitive. Chinese nouns and verbs do not inflect.
+ */
+export function listBaseForms(term: EnglishTerm): EnglishTerm[] {
+  const headword = convertToAmericanSpelling(term.headword);
+  const singular = headword.replace(/[a-z]+$/, (word) => lemmatizer.noun(word));
+  const forms: EnglishTerm[] = [
+    { headword, marker: term.marker },
+    { headword: singular, marker: term.marker },
+    { headword: lemmatizer.verb(headword), marker: 'infinitive' },
+  ];
+  return forms.filter((form) => form.headword !== term.headword);
+}
