@@ -52,7 +52,7 @@ function scoreFrequency({ frequency, readingShare }: WordStatistics): number {
 /** Estimates how much of the word's frequency belongs to this gloss. Main senses come first. */
 function scorePosition({ entry, senseIndex, glossIndex }: GlossMatch): number {
   return -(
-    0.55 * Math.log2(1 + senseIndex) +
+    0.85 * Math.log2(1 + senseIndex) +
     0.35 * Math.log2(1 + glossIndex) +
     0.2 * Math.log2(entry.senses.length)
   );
