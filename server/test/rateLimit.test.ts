@@ -22,47 +22,37 @@ test('translations do not count towards the usage limit', async (context) => {
   assert.equal((await postUsage(server)).status, 204);
 });
 
-const FORWARDING_CASES = [
-  {
-    name: 'X-Forwarded-For is ignored by default',
-    trustedProxies: '',
-    forwardedFor: ['192.0.2.1', '192.0.2.2'],
-    expectedStatus: 429,
-  },
-  {
-    name: 'X-Forwarded-For is ignored from a peer that is not the proxy',
-    trustedProxies: '198.51.100.0/24',
-    forwardedFor: ['192.0.2.1', '192.0.2.2'],
-    expectedStatus: 429,
-  },
-  {
-    name: 'clients behind the proxy have separate limits',
-    trustedProxies: '127.0.0.1',
-    forwardedFor: ['192.0.2.1', '192.0.2.2'],
-    expectedStatus: 200,
-  },
-  {
-    name: 'addresses that a client puts before its own are ignored',
-    trustedProxies: '127.0.0.1',
-    forwardedFor: ['203.0.113.1, 192.0.2.1', '203.0.113.2, 127.0.0.1, 192.0.2.1'],
-    expectedStatus: 429,
-  },
-  {
-    name: 'addresses in one IPv6 /64 network share a limit',
-    trustedProxies: '127.0.0.1',
-    forwardedFor: ['2001:db8::1', '2001:db8::2'],
-    expectedStatus: 429,
-  },
-];
-
-for (const { name, trustedProxies, forwardedFor, expectedStatus } of FORWARDING_CASES) {
-  test(name, async (context) => {
-    const environment = { ...ONE_PER_MINUTE, TRUSTED_PROXIES: trustedProxies };
-    const server = await startGlossaryServer(context, environment);
-    const statuses = [];
-    for (const header of forwardedFor) {
-      statuses.push((await postTranslation(server, {}, { 'X-Forwarded-For': header })).status);
-    }
-    assert.deepEqual(statuses, [200, expectedStatus]);
-  });
+/** Posts once with each X-Forwarded-For value, to a server that allows one request a client. */
+async function getStatuses(context, trustedProxies, forwardedForValues) {
+  const environment = { ...ONE_PER_MINUTE, TRUSTED_PROXIES: trustedProxies };
+  const server = await startGlossaryServer(context, environment);
+  const statuses = [];
+  for (const value of forwardedForValues) {
+    statuses.push((await postTranslation(server, {}, { 'X-Forwarded-For': value })).status);
+  }
+  return statuses;
 }
+
+const TWO_CLIENTS = ['192.0.2.1', '192.0.2.2'];
+
+test('X-Forwarded-For is ignored by default', async (context) => {
+  assert.deepEqual(await getStatuses(context, '', TWO_CLIENTS), [200, 429]);
+});
+
+test('X-Forwarded-For is ignored from a peer that is not the proxy', async (context) => {
+  assert.deepEqual(await getStatuses(context, '198.51.100.0/24', TWO_CLIENTS), [200, 429]);
+});
+
+test('clients behind the proxy have separate limits', async (context) => {
+  assert.deepEqual(await getStatuses(context, '127.0.0.1', TWO_CLIENTS), [200, 200]);
+});
+
+test('addresses that a client puts before its own are ignored', async (context) => {
+  const values = ['203.0.113.1, 192.0.2.1', '203.0.113.2, 127.0.0.1, 192.0.2.1'];
+  assert.deepEqual(await getStatuses(context, '127.0.0.1', values), [200, 429]);
+});
+
+test('addresses in one IPv6 /64 network share a limit', async (context) => {
+  const values = ['2001:db8::1', '2001:db8::2'];
+  assert.deepEqual(await getStatuses(context, '127.0.0.1', values), [200, 429]);
+});
