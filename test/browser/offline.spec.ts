@@ -23,6 +23,12 @@ async function installApp(page) {
   await waitForServiceWorker(page);
 }
 
+/** Shortens installation in tests that publish their own version and need no audio. */
+function removeClips(deployment) {
+  const clipUrls = deployment.listUrls().filter((url) => url.endsWith('.mp3'));
+  for (const url of clipUrls) deployment.removeFile(url);
+}
+
 test('Chromium finds the app installable', async ({ playwright, launchOptions, baseURL }) => {
   // The default context is incognito, where no app is installable.
   const context = await playwright.chromium.launchPersistentContext('', launchOptions);
@@ -125,6 +131,7 @@ test.describe('an update', () => {
   const NEW_VERSION = { '/index.html': '<title>New version</title>', [NEW_CHUNK_URL]: 'new' };
 
   test.beforeEach(async ({ page, deployment }) => {
+    removeClips(deployment);
     await deployment.publishFiles({ [OLD_CHUNK_URL]: 'old' });
     await installApp(page);
     deployment.removeFile(OLD_CHUNK_URL);
@@ -172,9 +179,10 @@ test.describe('the recognition engine', () => {
     return expect.poll(isCached).toBe(true);
   }
 
-  test.beforeEach(({ deployment }) =>
-    deployment.publishFiles({ [SCRIPT_URL]: 'script', [MODEL_URL]: 'model' }),
-  );
+  test.beforeEach(async ({ deployment }) => {
+    removeClips(deployment);
+    await deployment.publishFiles({ [SCRIPT_URL]: 'script', [MODEL_URL]: 'model' });
+  });
 
   test('is not precached', async ({ page, deployment }) => {
     await installApp(page);
