@@ -1,5 +1,5 @@
 import type { Tone } from '../../../src/core/zhuyin/syllable';
-import { startsWithClosure } from '../initials';
+import { getManner, startsWithClosure } from '../initials';
 import {
   applyFades,
   applyGain,
@@ -22,10 +22,18 @@ const VOICED_RMS_BY_TONE: Record<Tone, number> = { 1: 0.1, 2: 0.1, 3: 0.075, 4: 
 const BURST_FADE_SECONDS = 0.001;
 const PHRASE_FINAL_FADE_SECONDS = 0.05;
 
+/** A vowel that starts abruptly after silence resembles a stop. */
+const VOWEL_FADE_SECONDS = 0.03;
+
+function getFadeInSeconds({ toneless }: SpokenSyllable, { gap }: Timing): number {
+  if (startsWithClosure(toneless)) return BURST_FADE_SECONDS;
+  return getManner(toneless) === 'none' && gap >= 0 ? VOWEL_FADE_SECONDS : OVERLAP_SECONDS;
+}
+
 function shapeAmplitude({ syllable, timing, samples }: RenderedSyllable): Samples {
   const faded = applyFades(
     samples,
-    startsWithClosure(syllable.toneless) ? BURST_FADE_SECONDS : OVERLAP_SECONDS,
+    getFadeInSeconds(syllable, timing),
     syllable.isPhraseFinal ? PHRASE_FINAL_FADE_SECONDS : OVERLAP_SECONDS,
   );
   const voicedRms = measureRms(faded.subarray(countSamples(timing.consonant)));

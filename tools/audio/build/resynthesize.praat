@@ -27,6 +27,18 @@ for row to object[jobs].nrow
     unitEnd = padding + unitDuration
     sound = Extract part: -padding, unitDuration + padding, "rectangular", 1, "no"
 
+    # Strong low frequencies in a voiceless consonant are a breath on the microphone, which sounds
+    # like a thump or like voicing.
+    if voiceOnset > padding + 0.02
+        rumble = Filter (pass Hann band): 0, 300, 100
+        consonantRms = Get root-mean-square: padding, voiceOnset - 0.01
+        voicedRms = Get root-mean-square: voiceOnset, unitEnd
+        selectObject: sound
+        if consonantRms > 0.25 * voicedRms
+            Formula: "self - 0.9 * object[rumble] * max(0, min(1, (voiceOnset - x) / 0.01))"
+        endif
+    endif
+
     pitchFloor = object[jobs, row, "pitchFloor"] * formantRatio
     pitchCeiling = object[jobs, row, "pitchCeiling"] * formantRatio
     Filter (pass Hann band): 0, 900 * formantRatio, 100
@@ -47,12 +59,12 @@ for row to object[jobs].nrow
     plusObject: manipulation
     Replace duration tier
 
-    # The targets span 5% to 90% of the voiced part, so that the last is reached before the fade.
-    targets$# = splitByWhitespace$#(object$[jobs, row, "pitchTargets"])
+    positions$# = splitByWhitespace$#(object$[jobs, row, "pitchPositions"])
+    values$# = splitByWhitespace$#(object$[jobs, row, "pitchValues"])
     Create PitchTier: "contour", 0, unitEnd + padding
-    for target to size(targets$#)
-        fraction = 0.05 + 0.85 * (target - 1) / (size(targets$#) - 1)
-        Add point: voiceOnset + fraction * (unitEnd - voiceOnset), number(targets$#[target])
+    for target to size(values$#)
+        targetTime = voiceOnset + number(positions$#[target]) * (unitEnd - voiceOnset)
+        Add point: targetTime, number(values$#[target])
     endfor
     plusObject: manipulation
     Replace pitch tier

@@ -1,4 +1,4 @@
-import { isAspirated, startsVoiceless } from '../initials';
+import { isAspirated, startsVoiceless, startsWithClosure } from '../initials';
 import { countFrames } from '../signal/samples';
 
 /** Each track has one value per frame. */
@@ -18,7 +18,8 @@ export interface Segmentation {
 }
 
 // Thresholds in decibels relative to the loudest frame.
-const CONSONANT_THRESHOLD = -40;
+const FRICTION_THRESHOLD = -40;
+const BURST_THRESHOLD = -32;
 const ONSET_THRESHOLD = -26;
 const TAIL_THRESHOLD = -23;
 const VOWEL_THRESHOLD = -10;
@@ -29,14 +30,28 @@ const MINIMUM_VOICED_FRAMES = countFrames(0.025);
 const MAXIMUM_UNVOICED_TAIL_FRAMES = countFrames(0.04);
 const MAXIMUM_STEADY_STEP_OCTAVES = 0.08;
 
+function isPeriodic(pitch: readonly number[], frame: number): boolean {
+  return pitch.slice(frame, frame + MINIMUM_VOICED_FRAMES).every(Boolean);
+}
+
+function isSteady(pitch: readonly number[], frame: number): boolean {
+  const hertz = pitch[frame] ?? 0;
+  const previousHertz = pitch[frame - 1] ?? hertz;
+  return hertz > 0 && Math.abs(Math.log2(hertz / previousHertz)) < MAXIMUM_STEADY_STEP_OCTAVES;
+}
+
 function findVoiceOnset({ lowBandEnvelope, pitch }: RecordingTracks, earliest: number): number {
   const isVowel = lowBandEnvelope.map(
     (level, frame) => frame >= earliest && level > VOWEL_THRESHOLD,
   );
-  const periodicFrame = isVowel.findIndex(
-    (value, frame) => value && pitch.slice(frame, frame + MINIMUM_VOICED_FRAMES).every(Boolean),
-  );
-  return periodicFrame === -1 ? isVowel.indexOf(true) : periodicFrame;
+  const periodicFrame = isVowel.findIndex((value, frame) => value && isPeriodic(pitch, frame));
+  if (periodicFrame === -1) return isVowel.indexOf(true);
+
+  // Voicing that runs into the vowel without a break is the vowel's own, even before `earliest`.
+  const lastVoicelessFrame = lowBandEnvelope
+    .slice(0, periodicFrame)
+    .findLastIndex((level, frame) => level <= VOWEL_THRESHOLD || !isSteady(pitch, frame + 1));
+  return lastVoicelessFrame + 1;
 }
 
 /** Keeps the weak tail, which carries the final, but stops before a later click or breath. */
@@ -49,21 +64,31 @@ function findEnd({ lowBandEnvelope, pitch }: RecordingTracks): number {
   return tailEnd - voicingEnd <= MAXIMUM_UNVOICED_TAIL_FRAMES ? voicingEnd : tailEnd;
 }
 
+/** Skips the weak creak or noise that comes before some voiced onsets. */
+function findVoicedStart({ envelope, pitch }: RecordingTracks): number {
+  return envelope.findIndex(
+    (level, frame) =>
+      level > VOWEL_THRESHOLD || (level > ONSET_THRESHOLD && isPeriodic(pitch, frame)),
+  );
+}
+
 /** The tracks must begin and end with silence. */
 export function segmentRecording(toneless: string, tracks: RecordingTracks): Segmentation {
   const onset = tracks.envelope.findIndex((level) => level > ONSET_THRESHOLD);
   const end = findEnd(tracks);
-  if (!startsVoiceless(toneless)) return { start: onset, voiceOnset: onset, end };
+  if (!startsVoiceless(toneless)) {
+    // A glide needs its weak start: without it, ㄨㄛ resembles ㄅㄛ.
+    const voicedStart = /^[ㄧㄨㄩ]/.test(toneless) ? onset : findVoicedStart(tracks);
+    return { start: voicedStart, voiceOnset: voicedStart, end };
+  }
 
-  const start = tracks.envelope.findIndex((level) => level > CONSONANT_THRESHOLD);
+  const threshold = startsWithClosure(toneless) ? BURST_THRESHOLD : FRICTION_THRESHOLD;
+  const start = tracks.envelope.findIndex((level) => level > threshold);
   const earliest = isAspirated(toneless) ? onset + MINIMUM_ASPIRATION_FRAMES : start;
   return { start, voiceOnset: findVoiceOnset(tracks, earliest), end };
 }
 
 /** Returns the values of `pitch` that are voiced and close to the previous frame's value. */
 export function listSteadyPitches(pitch: readonly number[]): number[] {
-  return pitch.filter((hertz, frame) => {
-    const previous = pitch[frame - 1] ?? hertz;
-    return hertz > 0 && Math.abs(Math.log2(hertz / previous)) < MAXIMUM_STEADY_STEP_OCTAVES;
-  });
+  return pitch.filter((_, frame) => isSteady(pitch, frame));
 }

@@ -6,7 +6,7 @@ import type { ScratchDirectory } from '../programs/ScratchDirectory';
 import type { Samples } from '../signal/samples';
 import { readWavFile } from '../signal/wavFile';
 import { listSpokenSyllables, type SpokenSyllable } from '../spokenSyllables';
-import { type Contour, planContour } from './contours';
+import { type PitchTarget, planPitchTargets } from './contours';
 import { joinSyllables } from './joining';
 import { planTiming, type Timing } from './timing';
 import type { Unit } from './units';
@@ -21,7 +21,7 @@ interface SyllablePlan {
   readonly syllable: SpokenSyllable;
   readonly unit: Unit;
   readonly timing: Timing;
-  readonly contour: Contour;
+  readonly pitchTargets: readonly PitchTarget[];
   readonly outputPath: string;
 }
 
@@ -31,7 +31,7 @@ const VOICE_PROFILES: Record<Voice, VoiceProfile> = {
 };
 
 function createPraatJob(
-  { unit, timing, contour, outputPath }: SyllablePlan,
+  { unit, timing, pitchTargets, outputPath }: SyllablePlan,
   { firstToneHertz, formantRatio }: VoiceProfile,
   scratch: ScratchDirectory,
 ): PraatJob {
@@ -45,7 +45,10 @@ function createPraatJob(
     pitchCeiling: Math.max(...unit.steadyPitches) * 1.2,
     consonantDuration: timing.consonant,
     voicedDuration: timing.voiced,
-    pitchTargets: contour.map((semitones) => firstToneHertz * 2 ** (semitones / 12)).join(' '),
+    pitchPositions: pitchTargets.map(({ position }) => position).join(' '),
+    pitchValues: pitchTargets
+      .map(({ semitones }) => firstToneHertz * 2 ** (semitones / 12))
+      .join(' '),
   };
 }
 
@@ -65,8 +68,8 @@ export function synthesizeItems(
       return {
         syllable,
         unit,
-        timing: planTiming(syllable, utterance, unit.voiceOnset / profile.formantRatio),
-        contour: planContour(syllable, utterance),
+        timing: planTiming(syllable, utterance, unit.voiceOnset),
+        pitchTargets: planPitchTargets(syllable, utterance),
         outputPath: scratch.createFilePath('wav'),
       };
     });

@@ -1,5 +1,5 @@
 import { NEUTRAL_TONE } from '../../../src/core/zhuyin/syllable';
-import { getManner, startsWithClosure } from '../initials';
+import { getManner, type Manner, startsWithClosure } from '../initials';
 import type { SpokenSyllable } from '../spokenSyllables';
 import { MAXIMUM_WORD_LENGTH } from './contours';
 
@@ -13,7 +13,7 @@ export interface Timing {
 
 export const OVERLAP_SECONDS = 0.012;
 const CLOSURE_SECONDS = 0.03;
-const PAUSE_SECONDS = 0.12;
+const PAUSE_SECONDS = 0.18;
 const ISOLATED_VOICED_SECONDS = 0.38;
 const WORD_SYLLABLE_SECONDS = 0.33;
 const SENTENCE_SYLLABLE_SECONDS = 0.28;
@@ -24,6 +24,18 @@ const PHRASE_FINAL_FACTOR = 1.2;
 /** The fraction of the consonant's duration by which the voiced part is shortened. */
 const CONSONANT_COMPENSATION = 0.6;
 
+/** The shortest and longest consonant. Aspirated and unaspirated ranges do not overlap. */
+const CONSONANT_SECONDS: Record<Manner, readonly [minimum: number, maximum: number]> = {
+  stop: [0, 0.02],
+  aspiratedStop: [0.09, 0.2],
+  affricate: [0, 0.055],
+  aspiratedAffricate: [0.11, 0.2],
+  fricative: [0.07, 0.2],
+  sonorant: [0, 0],
+  none: [0, 0],
+};
+const MAXIMUM_CONNECTED_CONSONANT_SECONDS = 0.12;
+
 function getGap(syllable: SpokenSyllable, previous: SpokenSyllable | undefined): number {
   if (!previous) return 0;
   if (previous.isPhraseFinal) return PAUSE_SECONDS;
@@ -31,10 +43,10 @@ function getGap(syllable: SpokenSyllable, previous: SpokenSyllable | undefined):
 }
 
 function getConsonantDuration(toneless: string, recorded: number, isIsolated: boolean): number {
-  const manner = getManner(toneless);
-  if (manner === 'stop') return Math.min(recorded, 0.02);
-  const minimum = manner === 'aspiratedStop' ? 0.085 : 0;
-  return Math.min(Math.max(recorded, minimum), isIsolated ? 0.2 : 0.12);
+  if (recorded === 0) return 0;
+  const [minimum, maximum] = CONSONANT_SECONDS[getManner(toneless)];
+  const duration = Math.min(Math.max(recorded, minimum), maximum);
+  return isIsolated ? duration : Math.min(duration, MAXIMUM_CONNECTED_CONSONANT_SECONDS);
 }
 
 /** `syllable` must be an element of `utterance`. */

@@ -1,65 +1,75 @@
 import type { Tone } from '../../../src/core/zhuyin/syllable';
-import { applyFades, concatenateSamples, getDuration, sliceSamples } from '../signal/samples';
+import { extractVowel, replaceConsonant } from './unitRepairs';
 import type { Unit } from './units';
 
 /** Level recordings take a new pitch best. The speaker's third tones creak. */
 const TONE_PREFERENCE: readonly Tone[] = [1, 2, 4, 3, 5];
 const SUFFICIENT_STEADINESS = 0.9;
-const FRICTION_SECONDS = 0.09;
-const CROSSFADE_SECONDS = 0.005;
+const MINIMUM_FRICTION_SECONDS = 0.06;
 
-/** The syllables that other units are cut from. */
-export const DONOR_SYLLABLES: readonly string[] = ['ㄅㄟ', 'ㄈ'];
+/** Syllables whose steadiest recording has a fault, with the tone of a better recording. */
+const PINNED_TONES: Readonly<Record<string, Tone>> = {
+  // A breath on the microphone masks the consonant.
+  ㄆㄛ: 2,
+  ㄒㄩㄝ: 2,
+  // Friction masks the vowel.
+  ㄖ: 4,
+  // The vowel is rough.
+  ㄛ: 2,
+  // The aspiration is so short that it resembles ㄐ.
+  ㄑㄩ: 2,
+};
 
-function compareUnits(left: Unit, right: Unit): number {
-  const getRating = (unit: Unit) => Math.min(unit.steadiness, SUFFICIENT_STEADINESS);
-  const getRank = (unit: Unit) => TONE_PREFERENCE.indexOf(unit.recordedTone);
-  return getRating(right) - getRating(left) || getRank(left) - getRank(right);
+/** Vowels that are cut from a recording, between two fractions of its voiced part. */
+const VOWEL_DONORS: Readonly<Record<string, { donor: string; start: number; end: number }>> = {
+  // Not recorded.
+  ㄟ: { donor: 'ㄅㄟ', start: 0.08, end: 1 },
+  // The only recording is a few pitch periods long and drifts towards ㄟ.
+  ㄝ: { donor: 'ㄧㄝ', start: 0.5, end: 0.9 },
+  // The recording starts with creak, which cannot take a new pitch.
+  ㄚ: { donor: 'ㄚ', start: 0.2, end: 1 },
+};
+
+const ASPIRATION_DONOR = 'ㄆㄛ';
+const FRICTION_DONOR = 'ㄈ';
+
+export const DONOR_SYLLABLES: readonly string[] = [
+  ...Object.values(VOWEL_DONORS).map(({ donor }) => donor),
+  ASPIRATION_DONOR,
+  FRICTION_DONOR,
+];
+
+function rateUnit({ toneless, recordedTone, steadiness }: Unit): number {
+  return PINNED_TONES[toneless] === recordedTone ? 1 : Math.min(steadiness, SUFFICIENT_STEADINESS);
 }
 
-function findSteadiestUnit(units: readonly Unit[], toneless: string): Unit {
+function compareUnits(left: Unit, right: Unit): number {
+  const getRank = (unit: Unit) => TONE_PREFERENCE.indexOf(unit.recordedTone);
+  return rateUnit(right) - rateUnit(left) || getRank(left) - getRank(right);
+}
+
+function findBestUnit(units: readonly Unit[], toneless: string): Unit {
   const [unit] = units.filter((candidate) => candidate.toneless === toneless).sort(compareUnits);
   if (!unit) throw new Error(`gcin-voice has no recording of the syllable "${toneless}"`);
   return unit;
 }
 
-function removeInitial(unit: Unit): Unit {
-  const range = { start: unit.voiceOnset + 0.03, end: getDuration(unit.samples) };
-  return {
-    ...unit,
-    samples: applyFades(sliceSamples(unit.samples, range), 0.02, 0),
-    voiceOnset: 0,
-  };
-}
-
-function removeOffglide(unit: Unit): Unit {
-  const range = { start: 0, end: getDuration(unit.samples) * 0.7 };
-  return { ...unit, samples: sliceSamples(unit.samples, range) };
-}
-
-function restoreFriction(unit: Unit, donor: Unit): Unit {
-  if (unit.voiceOnset >= 0.06) return unit;
-  const missingSeconds = FRICTION_SECONDS - unit.voiceOnset;
-  const friction = sliceSamples(donor.samples, {
-    start: 0.02,
-    end: 0.02 + missingSeconds + CROSSFADE_SECONDS,
-  });
-  const samples = concatenateSamples([
-    { gap: 0, samples: applyFades(friction, 0.015, CROSSFADE_SECONDS) },
-    { gap: -CROSSFADE_SECONDS, samples: unit.samples },
-  ]);
-  return { ...unit, samples, voiceOnset: FRICTION_SECONDS };
-}
-
 /** Returns the unit from which the syllable is spoken in every tone. */
 export function selectUnit(units: readonly Unit[], toneless: string): Unit {
-  // ㄟ was not recorded.
-  if (toneless === 'ㄟ') return { ...removeInitial(findSteadiestUnit(units, 'ㄅㄟ')), toneless };
+  const vowelDonor = VOWEL_DONORS[toneless];
+  if (vowelDonor) {
+    const { donor, start, end } = vowelDonor;
+    return { ...extractVowel(findBestUnit(units, donor), start, end), toneless };
+  }
 
-  const unit = findSteadiestUnit(units, toneless);
-  // The only recording of ㄝ drifts towards ㄟ.
-  if (toneless === 'ㄝ') return removeOffglide(unit);
+  const unit = findBestUnit(units, toneless);
+  // In the name of ㄆ, a breath on the microphone masks the aspiration and the vowel's start.
+  if (toneless === 'ㄆ') {
+    return replaceConsonant(extractVowel(unit, 0.12, 1), findBestUnit(units, ASPIRATION_DONOR));
+  }
   // Many recordings with ㄈ start after the friction.
-  if (toneless.startsWith('ㄈ')) return restoreFriction(unit, findSteadiestUnit(units, 'ㄈ'));
+  if (toneless.startsWith('ㄈ') && unit.voiceOnset < MINIMUM_FRICTION_SECONDS) {
+    return replaceConsonant(unit, findBestUnit(units, FRICTION_DONOR));
+  }
   return unit;
 }
