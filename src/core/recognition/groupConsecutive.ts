@@ -1,0 +1,13 @@
+/** Splits `items` between each two consecutive items for which `areLinked` returns false. */
+export function groupConsecutive<T>(
+  items: readonly T[],
+  areLinked: (item: T, nextItem: T) => boolean,
+): T[][] {
+  const groups: T[][] = [];
+  items.forEach((item, index) => {
+    const previousItem = items[index - 1];
+    if (previousItem === undefined || !areLinked(previousItem, item)) groups.push([]);
+    groups.at(-1)?.push(item);
+  });
+  return groups;
+}

@@ -1,0 +1,54 @@
+/** An 8-bit, single-channel image in row-major order. */
+export interface GrayImage {
+  readonly width: number;
+  readonly height: number;
+  readonly pixels: Uint8Array;
+}
+
+export function createImage(width: number, height: number): GrayImage {
+  return { width, height, pixels: new Uint8Array(width * height) };
+}
+
+/** Creates an image from a function of the coordinates. Values are clamped to 0..255. */
+export function renderImage(
+  width: number,
+  height: number,
+  getValue: (x: number, y: number) => number,
+): GrayImage {
+  const pixels = new Uint8ClampedArray(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) pixels[y * width + x] = getValue(x, y);
+  }
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
+}
+
+/** Returns 0 outside the image. */
+export function getPixel({ width, height, pixels }: GrayImage, x: number, y: number): number {
+  return x < 0 || y < 0 || x >= width || y >= height ? 0 : (pixels[y * width + x] ?? 0);
+}
+
+/** Interpolates bilinearly. The centre of pixel (0, 0) is at (0.5, 0.5). */
+export function interpolatePixel(image: GrayImage, x: number, y: number): number {
+  const left = Math.floor(x - 0.5);
+  const top = Math.floor(y - 0.5);
+  const rightWeight = x - 0.5 - left;
+  const bottomWeight = y - 0.5 - top;
+  const upper =
+    getPixel(image, left, top) * (1 - rightWeight) + getPixel(image, left + 1, top) * rightWeight;
+  const lower =
+    getPixel(image, left, top + 1) * (1 - rightWeight) +
+    getPixel(image, left + 1, top + 1) * rightWeight;
+  return upper * (1 - bottomWeight) + lower * bottomWeight;
+}
+
+/** Reduces each square of `factor` by `factor` pixels to its mean. */
+export function downsampleImage(image: GrayImage, factor: number): GrayImage {
+  const width = Math.floor(image.width / factor);
+  return renderImage(width, Math.floor(image.height / factor), (column, row) => {
+    let sum = 0;
+    for (let y = row * factor; y < (row + 1) * factor; y++) {
+      for (let x = column * factor; x < (column + 1) * factor; x++) sum += getPixel(image, x, y);
+    }
+    return sum / factor ** 2;
+  });
+}

@@ -1,0 +1,22 @@
+import { drawPage } from '../test/syntheticImages';
+import { renderImage } from './grayImage';
+import { createInkMap, thresholdInkMap } from './inkMap';
+
+const getInkMask = (photo, polarity) =>
+  thresholdInkMap(createInkMap(photo, polarity)).pixels.map(Math.sign).join('');
+const expectedMask = drawPage()
+  .pixels.map((value) => Number(value < 128))
+  .join('');
+
+test('finds the same strokes in shadow as in light', () => {
+  expect(getInkMask(drawPage({ shadow: 0.6 }), 'dark')).toBe(expectedMask);
+});
+
+test('finds light strokes on a dark background', () => {
+  expect(getInkMask(drawPage({ polarity: 'light' }), 'light')).toBe(expectedMask);
+});
+
+test.each(['dark', 'light'])('finds no %s ink at the edge of a page', (polarity) => {
+  const photo = renderImage(150, 50, (x) => (x < 73 ? 40 : 240));
+  expect(getInkMask(photo, polarity)).not.toContain('1');
+});

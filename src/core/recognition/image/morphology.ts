@@ -1,0 +1,48 @@
+import { createImage, type GrayImage } from './grayImage';
+
+/** Reduces each square of `blockSize` by `blockSize` pixels to its maximum. */
+export function poolMaximum({ width, height, pixels }: GrayImage, blockSize: number): GrayImage {
+  const pooled = createImage(Math.ceil(width / blockSize), Math.ceil(height / blockSize));
+  for (let y = 0; y < height; y++) {
+    const rowOffset = Math.floor(y / blockSize) * pooled.width;
+    for (let x = 0; x < width; x++) {
+      const index = rowOffset + Math.floor(x / blockSize);
+      pooled.pixels[index] = Math.max(pooled.pixels[index] ?? 0, pixels[y * width + x] ?? 0);
+    }
+  }
+  return pooled;
+}
+
+export function invertImage({ width, height, pixels }: GrayImage): GrayImage {
+  const inverted = createImage(width, height);
+  for (let index = 0; index < pixels.length; index++) {
+    inverted.pixels[index] = 255 - (pixels[index] ?? 0);
+  }
+  return inverted;
+}
+
+/** One pass of a separable filter: the transposition makes a second pass filter the columns. */
+function dilateRowsAndTranspose({ width, height, pixels }: GrayImage, radius: number): GrayImage {
+  const result = createImage(height, width);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const lastColumn = Math.min(width - 1, x + radius);
+      let maximum = 0;
+      for (let column = Math.max(0, x - radius); column <= lastColumn; column++) {
+        maximum = Math.max(maximum, pixels[y * width + column] ?? 0);
+      }
+      result.pixels[x * height + y] = maximum;
+    }
+  }
+  return result;
+}
+
+/** Replaces each pixel with the maximum of the square of `radius` pixels around it. */
+export function dilateImage(image: GrayImage, radius: number): GrayImage {
+  return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radius), radius);
+}
+
+/** Replaces each pixel with the minimum of the square of `radius` pixels around it. */
+export function erodeImage(image: GrayImage, radius: number): GrayImage {
+  return invertImage(dilateImage(invertImage(image), radius));
+}

@@ -1,0 +1,65 @@
+import {
+  type Box,
+  getCenterX,
+  getCenterY,
+  getBounds,
+  getHeight,
+  getLongSide,
+  splitAtGaps,
+} from '../box';
+import { getQuantile, sumBy } from '../statistics';
+import { MIN_FULL_HEIGHT } from './rows';
+
+/** The path of a line of text, in line coordinates. */
+export interface CenterLine {
+  /** The extent of a typical character across the line, in pixels. */
+  readonly characterSize: number;
+  readonly getY: (x: number) => number;
+}
+
+/** The distance, in characters, at which a glyph's weight in the regression is a quarter. */
+const SMOOTHING_DISTANCE = 6;
+/** Ridge penalty that keeps a line of two or three characters close to the page's skew. */
+const SLOPE_PENALTY = 2;
+/** A taller box includes an annotation, so its centre is off the line. In characters. */
+const MAX_FULL_HEIGHT = 1.15;
+/** Punctuation and Zhuyin do not show where the line is. Relative to the tallest glyph. */
+const MAX_MARK_SIZE = 0.38;
+/** In pixels. */
+const MIN_STACKED_OVERLAP = 4;
+
+/** Fits a locally weighted linear regression, which follows perspective and curved pages. */
+export function fitCenterLine(glyphs: readonly Box[]): CenterLine {
+  const glyphHeight = Math.max(...glyphs.map(getHeight));
+  const largeGlyphs = glyphs.filter((glyph) => getLongSide(glyph) > MAX_MARK_SIZE * glyphHeight);
+  // Stacked glyphs are parts of one character.
+  const characters = splitAtGaps(largeGlyphs, -MIN_STACKED_OVERLAP).map(getBounds);
+  const heights = characters.map(getHeight);
+  const maximumHeight = Math.max(...heights);
+  const characterSize = getQuantile(
+    heights.filter((height) => height >= maximumHeight / 2),
+    0.75,
+  );
+  const centers = characters
+    .filter((glyph) => getHeight(glyph) >= MIN_FULL_HEIGHT * characterSize)
+    .filter((glyph) => getHeight(glyph) <= MAX_FULL_HEIGHT * characterSize)
+    .map((glyph) => ({ x: getCenterX(glyph), y: getCenterY(glyph) }));
+
+  function getY(targetX: number): number {
+    const samples = centers.map(({ x, y }) => {
+      const offset = (x - targetX) / characterSize;
+      return { offset, y, weight: 1 / (1 + (offset / SMOOTHING_DISTANCE) ** 2) ** 2 };
+    });
+    const totalWeight = sumBy(samples, ({ weight }) => weight);
+    const meanOffset = sumBy(samples, ({ offset, weight }) => offset * weight) / totalWeight;
+    const meanY = sumBy(samples, ({ y, weight }) => y * weight) / totalWeight;
+    const covariance = sumBy(
+      samples,
+      ({ offset, y, weight }) => weight * (offset - meanOffset) * y,
+    );
+    const variance = sumBy(samples, ({ offset, weight }) => weight * (offset - meanOffset) ** 2);
+    return meanY - (meanOffset * covariance) / (variance + SLOPE_PENALTY);
+  }
+
+  return { characterSize, getY };
+}

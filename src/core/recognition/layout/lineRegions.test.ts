@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+
+import { drawPage, PAGE_CHARACTER_SIZE, PAGE_LINE_COUNT } from '../test/syntheticImages';
+import { findLineRegions, getCharacterSize } from './lineRegions';
+
+const arbitraryPage = fc.record({
+  direction: fc.constantFrom('horizontal', 'vertical'),
+  polarity: fc.constantFrom('dark', 'light'),
+  degrees: fc.integer({ min: -25, max: 25 }),
+  shadow: fc.constantFrom(0, 0.25, 0.5),
+});
+
+/** Calls `assertLines` with random pages and the regions that have all six characters. */
+function assertOnPages(assertLines) {
+  fc.assert(
+    fc.property(arbitraryPage, (page) => {
+      const lines = findLineRegions(drawPage(page)).filter(
+        (region) =>
+          region.glyphs.length === 6 &&
+          Math.abs(getCharacterSize(region) - PAGE_CHARACTER_SIZE) < 2,
+      );
+      assertLines(lines, page);
+    }),
+    { numRuns: 8 },
+  );
+}
+
+test('finds every line and its direction, whatever the skew, polarity and shadow', () => {
+  assertOnPages((lines, { direction }) => {
+    expect(lines.map((line) => line.direction)).toEqual(Array(PAGE_LINE_COUNT).fill(direction));
+  });
+});
+
+test('measures the skew to within a degree', () => {
+  assertOnPages(([line], { degrees }) => {
+    expect(Math.abs((line.skew * 180) / Math.PI - degrees)).toBeLessThan(1.01);
+  });
+});

@@ -1,0 +1,77 @@
+import { type Box, getBounds } from '../box';
+import type { Component } from '../image/components';
+import { findMaximum, listSymmetricSteps, sumBy } from '../statistics';
+
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** Every degree up to 30 in each direction, in radians. */
+const CANDIDATE_ANGLES = listSymmetricSteps(Math.PI / 180, 30);
+const MAX_SAMPLE_COUNT = 8000;
+const BIN_COUNT = 2 ** 12;
+const FINE_BIN_WIDTH = 3;
+const COARSE_BIN_WIDTH = 15;
+
+/** Returns evenly spaced pixels of `components`. */
+export function samplePoints(components: readonly Component[]): Point[] {
+  const stride = Math.ceil(sumBy(components, ({ pixelCount }) => pixelCount) / MAX_SAMPLE_COUNT);
+  const points: Point[] = [];
+  let offset = 0;
+  for (const run of components.flatMap(({ runs }) => runs)) {
+    let x = run.left + offset;
+    for (; x < run.right; x += stride) points.push({ x, y: run.top });
+    offset = x - run.right;
+  }
+  return points;
+}
+
+/**
+ * Projects `points` onto `axis` and returns the energy of their density, which is highest when the
+ * points form lines perpendicular to `axis`. `binWidth` is in pixels.
+ */
+export function scoreProjection(points: readonly Point[], axis: Point, binWidth = 1): number {
+  const counts = new Uint16Array(BIN_COUNT);
+  let pairCount = 0;
+  for (const { x, y } of points) {
+    // The mask wraps negative indices around.
+    const index = Math.round((x * axis.x + y * axis.y) / binWidth) & (BIN_COUNT - 1);
+    pairCount += counts[index] ?? 0;
+    counts[index] = (counts[index] ?? 0) + 1;
+  }
+  return pairCount / binWidth;
+}
+
+/** Returns the clockwise rotation of the rows or columns of text, in radians. */
+export function estimateSkew(strokes: readonly Component[]): number {
+  const points = samplePoints(strokes);
+  // Subtracting the coarse score cancels the overall shape of the text and of pictures.
+  const scoreAxis = (axis: Point) =>
+    scoreProjection(points, axis, FINE_BIN_WIDTH) - scoreProjection(points, axis, COARSE_BIN_WIDTH);
+  const scoreAngle = (angle: number) =>
+    Math.max(
+      scoreAxis({ x: -Math.sin(angle), y: Math.cos(angle) }),
+      scoreAxis({ x: Math.cos(angle), y: Math.sin(angle) }),
+    );
+  return findMaximum(CANDIDATE_ANGLES, scoreAngle) ?? 0;
+}
+
+/** Returns a function that rotates a point clockwise around the origin by `angle` radians. */
+export function createRotation(angle: number): (x: number, y: number) => Point {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return (x, y) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine });
+}
+
+/** Returns the bounding box of `stroke` in page coordinates: the photo's, with `skew` undone. */
+export function getDeskewedBox(stroke: Component, skew: number): Box {
+  const rotatePoint = createRotation(-skew);
+  const endPoints = stroke.runs.flatMap(({ left, right, top }) => [
+    rotatePoint(left + 0.5, top + 0.5),
+    rotatePoint(right - 0.5, top + 0.5),
+  ]);
+  return getBounds(
+    endPoints.map(({ x, y }) => ({ left: x - 0.5, top: y - 0.5, right: x + 0.5, bottom: y + 0.5 })),
+  );
+}

@@ -1,0 +1,19 @@
+import { type GrayImage, interpolatePixel, renderImage } from '../image/grayImage';
+import { samplePoints, scoreProjection } from '../layout/skew';
+import { findMaximum, listSymmetricSteps } from '../statistics';
+import { findStripStrokes } from './strip';
+
+/** Horizontal displacement per pixel of height, up to about 15 degrees. */
+const CANDIDATE_SHEARS = listSymmetricSteps(0.03, 9);
+
+/** Shears `strip` so that the vertical strokes, which perspective has slanted, are upright. */
+export function removeSlant(strip: GrayImage): GrayImage {
+  const points = samplePoints(findStripStrokes(strip));
+  const shear = findMaximum(CANDIDATE_SHEARS, (value) =>
+    scoreProjection(points, { x: 1, y: -value }),
+  );
+  if (!shear) return strip;
+  return renderImage(strip.width, strip.height, (x, y) =>
+    interpolatePixel(strip, x + 0.5 + shear * (y - strip.height / 2), y + 0.5),
+  );
+}

@@ -1,0 +1,89 @@
+import { getBounds, getCenterY, getWidth, splitAtGaps } from '../box';
+import { type Component, findComponents } from '../image/components';
+import {
+  createImage,
+  downsampleImage,
+  type GrayImage,
+  interpolatePixel,
+  renderImage,
+} from '../image/grayImage';
+import type { LineRegion } from '../layout/lineRegions';
+import { createRotation } from '../layout/skew';
+
+// A strip is the ink map of one straightened line, scaled to a fixed character size.
+
+/** In pixels. */
+export const CHARACTER_SIZE = 48;
+export const MAX_CHARACTER_WIDTH = 1.15 * CHARACTER_SIZE;
+export const MAX_GAP_IN_CHARACTER = 0.28 * CHARACTER_SIZE;
+const MARGIN = 10;
+export const STRIP_HEIGHT = CHARACTER_SIZE + 2 * MARGIN;
+/** A strip's pixel is part of a stroke if its value exceeds this. */
+export const INK_THRESHOLD = 76;
+const MIN_PIXEL_COUNT = 5;
+const MAX_BORDER_WIDTH = 0.22 * CHARACTER_SIZE;
+// Hairlines and antialiased edges are below the threshold, but belong to the character. In pixels.
+const HAIRLINE_LENGTH = 12;
+const EDGE_WIDTH = 2;
+
+/** Maps the background to 0 and the centres of strokes to 255. */
+function stretchContrast({ width, height, pixels }: GrayImage): GrayImage {
+  const sortedValues = pixels.slice().sort();
+  const getLevel = (fraction: number) => sortedValues[Math.floor(fraction * pixels.length)] ?? 0;
+  const backgroundLevel = getLevel(0.45);
+  const range = Math.max(1, getLevel(0.98) - backgroundLevel);
+  return renderImage(
+    width,
+    height,
+    (x, y) => (255 * ((pixels[y * width + x] ?? 0) - backgroundLevel)) / range,
+  );
+}
+
+/** Resamples `region` along its centre line. The strip of a vertical line is transposed. */
+export function extractStrip(region: LineRegion): GrayImage {
+  const { centerLine, direction, inkMap } = region;
+  const bounds = getBounds(region.glyphs);
+  const reduction = centerLine.characterSize / CHARACTER_SIZE;
+  // Supersampling keeps the thin strokes of large characters.
+  const sampleCount = Math.max(1, Math.round(reduction));
+  const step = reduction / sampleCount;
+  const width = (Math.ceil(getWidth(bounds) / reduction) + 2 * MARGIN) * sampleCount;
+  const height = STRIP_HEIGHT * sampleCount;
+
+  const start = bounds.left - MARGIN * reduction;
+  const centers = Array.from({ length: width }, (_, x) => centerLine.getY(start + x * step));
+  const rotatePoint = createRotation(region.skew);
+  const samples = renderImage(width, height, (x, y) => {
+    const along = start + (x + 0.5) * step;
+    const across = (centers[x] ?? 0) + (y + 0.5 - height / 2) * step;
+    const point =
+      direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
+    return interpolatePixel(inkMap, point.x, point.y);
+  });
+  return stretchContrast(downsampleImage(samples, sampleCount));
+}
+
+/** Returns the strokes of `strip`, without noise, table borders and parts of adjacent lines. */
+export function findStripStrokes(strip: GrayImage): Component[] {
+  return findComponents(strip, INK_THRESHOLD).filter((stroke) => {
+    const isInMargin = Math.abs(getCenterY(stroke) - STRIP_HEIGHT / 2) > CHARACTER_SIZE / 2 + 2;
+    const reachesEdge = stroke.top === 0 || stroke.bottom === STRIP_HEIGHT;
+    const isBorder = reachesEdge && getWidth(stroke) <= MAX_BORDER_WIDTH;
+    return stroke.pixelCount >= MIN_PIXEL_COUNT && !isInMargin && !isBorder;
+  });
+}
+
+/** Erases everything from `strip` that is not near one of `strokes`. */
+export function isolateStrokes(strip: GrayImage, strokes: readonly Component[]): GrayImage {
+  const result = createImage(strip.width, strip.height);
+  for (const bounds of splitAtGaps(strokes, HAIRLINE_LENGTH).map(getBounds)) {
+    const left = Math.max(0, bounds.left - EDGE_WIDTH);
+    const right = Math.min(strip.width, bounds.right + EDGE_WIDTH);
+    const bottom = Math.min(strip.height, bounds.bottom + EDGE_WIDTH);
+    for (let y = Math.max(0, bounds.top - EDGE_WIDTH); y < bottom; y++) {
+      const offset = y * strip.width;
+      result.pixels.set(strip.pixels.subarray(offset + left, offset + right), offset + left);
+    }
+  }
+  return result;
+}
