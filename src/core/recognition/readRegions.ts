@@ -1,3 +1,4 @@
+import { containsHan } from '../zhuyin/han';
 import { getArea, getOverlapArea, getShortSide } from './box';
 import { getCharacterSize, getPageBox, type LineRegion } from './layout/lineRegions';
 import { extractLineParts } from './line/phrases';
@@ -15,20 +16,27 @@ export interface RegionReading {
 /** Limits the time spent on photos of foliage, crowds and other textures. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 60;
 const MIN_LATIN_CONFIDENCE = 0.4;
-// Both are relative to the character size of the annotated line.
+const MIN_CERTAIN_LINE_LENGTH = 4;
+// These are relative to the character size of a line that is already read.
+const MIN_PART_SIZE = 0.45;
 const MAX_ANNOTATION_SIZE = 0.6;
 const MAX_ANNOTATION_DISTANCE = 0.75;
 
 const getGlyphArea = (region: LineRegion) => sumBy(region.glyphs, getArea) * region.scale ** 2;
 
-/** Whether `region` is a part of `line`, or the Zhuyin or Pinyin above it or to its right. */
-function belongsToLine(region: LineRegion, line: LineRegion): boolean {
+/** Whether most of `region` is inside `line`, extended up and right by `margin` pixels. */
+function isInside(region: LineRegion, line: LineRegion, margin = 0): boolean {
   const box = getPageBox(region, line.skew);
   const lineBox = getPageBox(line, line.skew);
-  const isSmall = getShortSide(box) <= MAX_ANNOTATION_SIZE * getCharacterSize(line);
-  const margin = isSmall ? MAX_ANNOTATION_DISTANCE * getCharacterSize(line) : 0;
   const extendedBox = { ...lineBox, top: lineBox.top - margin, right: lineBox.right + margin };
   return getOverlapArea(box, extendedBox) > getArea(box) / 2;
+}
+
+/** Whether `region` is a part of `line`, or the Zhuyin or Pinyin above it or to its right. */
+function belongsToLine(region: LineRegion, line: LineRegion): boolean {
+  const size = getCharacterSize(line);
+  const isSmall = getShortSide(getPageBox(region, line.skew)) <= MAX_ANNOTATION_SIZE * size;
+  return isInside(region, line, isSmall ? MAX_ANNOTATION_DISTANCE * size : 0);
 }
 
 function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
@@ -38,9 +46,27 @@ function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
   return { region, characters, evidence: rateEvidence(characters) };
 }
 
-function isLatinText({ characters }: RegionReading): boolean {
+function isText({ characters, evidence }: RegionReading): boolean {
   const letters = characters.filter(({ text }) => /[a-z\d]/i.test(text));
-  return letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
+  const isLatinText = letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
+  return evidence !== 'none' || isLatinText;
+}
+
+/** A whole paragraph can be misread as one 三, so a short reading excludes no much smaller region. */
+function excludesRegion(reading: RegionReading, region: LineRegion): boolean {
+  const isMuchSmaller = getCharacterSize(region) < MIN_PART_SIZE * getCharacterSize(reading.region);
+  if (isMuchSmaller && reading.characters.length < MIN_CERTAIN_LINE_LENGTH) return false;
+  return belongsToLine(region, reading.region);
+}
+
+/** Of each two readings that overlap, keeps the one with more recognised text. */
+function removeOverlaps(readings: readonly RegionReading[]): RegionReading[] {
+  const getScore = ({ characters }: RegionReading) =>
+    sumBy(characters, ({ text, confidence }) => (containsHan(text) ? confidence : 0));
+  const isReplacedBy = (reading: RegionReading, other: RegionReading) =>
+    getScore(other) > getScore(reading) &&
+    (belongsToLine(reading.region, other.region) || isInside(other.region, reading.region));
+  return readings.filter((reading) => !readings.some((other) => isReplacedBy(reading, other)));
 }
 
 /**
@@ -56,18 +82,18 @@ export function readRegions(
     (first, second) => getGlyphArea(second) - getGlyphArea(first),
   );
   const readings: RegionReading[] = [];
-  let readCount = 0;
   let failureCount = 0;
   while (pendingRegions[0] && failureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
     const reading = readRegion(pendingRegions[0], readLine);
-    const isText = reading.evidence !== 'none' || isLatinText(reading);
-    if (reading.evidence !== 'none') readings.push(reading);
-    failureCount = isText ? 0 : failureCount + 1;
-    pendingRegions = pendingRegions
-      .slice(1)
-      .filter((region) => !isText || !belongsToLine(region, reading.region));
-    readCount++;
-    onProgress(readCount / (readCount + pendingRegions.length));
+    readings.push(reading);
+    pendingRegions.shift();
+    if (isText(reading)) {
+      failureCount = 0;
+      pendingRegions = pendingRegions.filter((region) => !excludesRegion(reading, region));
+    } else {
+      failureCount++;
+    }
+    onProgress(1 - pendingRegions.length / regions.length);
   }
-  return readings;
+  return removeOverlaps(readings.filter(({ evidence }) => evidence !== 'none'));
 }

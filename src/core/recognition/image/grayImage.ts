@@ -22,6 +22,18 @@ export function renderImage(
   return { width, height, pixels: new Uint8Array(pixels.buffer) };
 }
 
+/** Converts opaque RGBA pixels to their Rec. 709 luma. */
+export function convertToGray(width: number, height: number, rgba: ArrayLike<number>): GrayImage {
+  const image = createImage(width, height);
+  for (let index = 0; index < image.pixels.length; index++) {
+    const red = rgba[4 * index] ?? 0;
+    const green = rgba[4 * index + 1] ?? 0;
+    const blue = rgba[4 * index + 2] ?? 0;
+    image.pixels[index] = Math.round(0.2126 * red + 0.7152 * green + 0.0722 * blue);
+  }
+  return image;
+}
+
 /** Returns 0 outside the image. */
 export function getPixel({ width, height, pixels }: GrayImage, x: number, y: number): number {
   return x < 0 || y < 0 || x >= width || y >= height ? 0 : (pixels[y * width + x] ?? 0);

@@ -1,8 +1,8 @@
 import {
   type Box,
+  getBounds,
   getCenterX,
   getCenterY,
-  getBounds,
   getHeight,
   getLongSide,
   splitAtGaps,

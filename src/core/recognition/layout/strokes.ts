@@ -1,4 +1,4 @@
-import { getArea, getCenterX, getLongSide, containsBox, getShortSide } from '../box';
+import { containsBox, getArea, getCenterX, getLongSide, getShortSide } from '../box';
 import { type Component, findComponents } from '../image/components';
 import { getPixel, type GrayImage } from '../image/grayImage';
 import { getContrast, type Polarity, thresholdInkMap } from '../image/inkMap';

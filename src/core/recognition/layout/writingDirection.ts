@@ -3,7 +3,6 @@ import {
   getBounds,
   getGapX,
   getHeight,
-  getLongSide,
   getWidth,
   splitAtGaps,
   transposeBox,
