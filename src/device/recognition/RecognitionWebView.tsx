@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { RecognitionListener } from './engine/messages';
+import RecognitionPage from './RecognitionPage';
+
+interface RecognitionWebViewProps {
+  readonly photoUri: string;
+  readonly onEvent: RecognitionListener;
+}
+
+/** An invisible web view that recognises one photo. Unmounting it stops the work. */
+export function RecognitionWebView({ photoUri, onEvent }: RecognitionWebViewProps) {
+  const reportError = (message: string) => onEvent({ type: 'error', message });
+  const reportTermination = () => reportError('The web view process terminated');
+  return (
+    <View aria-hidden style={styles.container}>
+      <RecognitionPage
+        getPhotoUri={() => Promise.resolve(photoUri)}
+        onEvent={onEvent}
+        dom={{
+          // On iOS only react-native-webview lets a `file://` page read other files.
+          useExpoDOMWebView: false,
+          // Expo's default handlers reload the page, which would repeat an out-of-memory crash.
+          onContentProcessDidTerminate: reportTermination,
+          onRenderProcessGone: reportTermination,
+          onError: ({ nativeEvent }) => reportError(nativeEvent.description),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `display: 'none'` would remove the web view from the window, and iOS would then suspend it.
+  container: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});

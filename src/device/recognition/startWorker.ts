@@ -1,0 +1,59 @@
+import { Asset } from 'expo-asset';
+
+import modelAsset from '../../../generated/recognition/model.bin';
+import wasmAsset from '../../../generated/recognition/wasm.bin';
+import workerAsset from '../../../generated/recognition/worker.bin';
+import type { RecognitionEvent, RecognitionListener, RecognitionRequest } from './engine/messages';
+
+/** Uses XMLHttpRequest because Android's web view refuses `fetch` for `file://` URLs. */
+function loadAsset(
+  asset: number,
+  onProgress: () => void,
+  signal: AbortSignal,
+): Promise<ArrayBuffer> {
+  const { uri } = Asset.fromModule(asset);
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open('GET', uri);
+    request.responseType = 'arraybuffer';
+    request.addEventListener('progress', onProgress);
+    request.addEventListener('loadend', () => {
+      // A `file://` response has status 0.
+      if (request.response instanceof ArrayBuffer && request.status < 400)
+        resolve(request.response);
+      else reject(new Error(`Request for "${uri}" failed with status ${request.status}`));
+    });
+    signal.addEventListener('abort', () => request.abort());
+    request.send();
+  });
+}
+
+/**
+ * Recognises one photo in a new worker, from a browser tab or a web view. Aborting `signal`
+ * terminates the worker, which is also the only way to release WebAssembly memory.
+ */
+export async function startWorker(
+  photoUri: string,
+  onEvent: RecognitionListener,
+  signal: AbortSignal,
+): Promise<void> {
+  // Each event restarts the timeout, so that a slow first download can complete.
+  const reportActivity = () => onEvent({ type: 'progress', ratio: 0 });
+  const [script, wasm, model] = await Promise.all([
+    loadAsset(workerAsset, reportActivity, signal),
+    loadAsset(wasmAsset, reportActivity, signal),
+    loadAsset(modelAsset, reportActivity, signal),
+  ]);
+  if (signal.aborted) return;
+
+  const scriptUrl = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
+  const worker = new Worker(scriptUrl);
+  signal.addEventListener('abort', () => {
+    worker.terminate();
+    URL.revokeObjectURL(scriptUrl);
+  });
+  worker.addEventListener('message', ({ data }: MessageEvent<RecognitionEvent>) => onEvent(data));
+  worker.addEventListener('error', ({ message }) => onEvent({ type: 'error', message }));
+  const request: RecognitionRequest = { photoUri, wasm, model };
+  worker.postMessage(request, [wasm, model]);
+}
