@@ -2,13 +2,14 @@ import type { GrayImage } from './image/grayImage';
 import { findLineRegions, getCharacterSize, getPageBox } from './layout/lineRegions';
 import { joinCharacters, type LineReader } from './lineReader';
 import { readRegions } from './readRegions';
+import { getQuantile } from './statistics';
 import { cleanText } from './text/cleanText';
 import { sortIntoReadingOrder } from './text/readingOrder';
 import type { TextLine } from './text/textLine';
 
 /** The fraction of the time that finding the lines typically takes. */
 const LAYOUT_PROGRESS = 0.35;
-/** Relative to the character size of the photo's largest certain line. */
+/** Relative to the median character size of the lines with strong evidence. */
 const MIN_WEAK_LINE_SIZE = 0.45;
 
 /**
@@ -28,9 +29,11 @@ export function recognizeLines(
   onProgress?.(1);
 
   // Weak readings count only in a photo that certainly has text.
-  const mainReading = readings.find(({ evidence }) => evidence === 'strong');
+  const strongReadings = readings.filter(({ evidence }) => evidence === 'strong');
+  const [mainReading] = strongReadings;
   if (!mainReading) return [];
-  const minimumSize = MIN_WEAK_LINE_SIZE * getCharacterSize(mainReading.region);
+  const sizes = strongReadings.map(({ region }) => getCharacterSize(region));
+  const minimumSize = MIN_WEAK_LINE_SIZE * getQuantile(sizes, 0.5);
   const lines = readings
     .filter(
       ({ evidence, region }) => evidence === 'strong' || getCharacterSize(region) >= minimumSize,

@@ -38,14 +38,16 @@ export function createInkMap(photo: GrayImage, polarity: Polarity): GrayImage {
   const background = erodeImage(dilated, BACKGROUND_RADIUS_BLOCKS + 1);
 
   const { width, height, pixels } = source;
+  const isDark = polarity === 'dark';
   const inkMap = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * background.width;
     for (let x = 0; x < width; x++) {
       const value = pixels[y * width + x] ?? 0;
       const backgroundValue = background.pixels[rowOffset + Math.floor(x / BLOCK_SIZE)] ?? 0;
-      const brightness = polarity === 'dark' ? backgroundValue : 255 - value;
-      const difference = Math.max(0, backgroundValue - value);
+      if (value >= backgroundValue) continue;
+      const brightness = isDark ? backgroundValue : 255 - value;
+      const difference = backgroundValue - value;
       inkMap.pixels[y * width + x] = (255 * difference) / (brightness + BRIGHTNESS_OFFSET);
     }
   }

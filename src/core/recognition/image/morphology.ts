@@ -5,9 +5,13 @@ export function poolMaximum({ width, height, pixels }: GrayImage, blockSize: num
   const pooled = createImage(Math.ceil(width / blockSize), Math.ceil(height / blockSize));
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / blockSize) * pooled.width;
-    for (let x = 0; x < width; x++) {
-      const index = rowOffset + Math.floor(x / blockSize);
-      pooled.pixels[index] = Math.max(pooled.pixels[index] ?? 0, pixels[y * width + x] ?? 0);
+    for (let column = 0; column < pooled.width; column++) {
+      const endIndex = y * width + Math.min(width, (column + 1) * blockSize);
+      let maximum = pooled.pixels[rowOffset + column] ?? 0;
+      for (let index = y * width + column * blockSize; index < endIndex; index++) {
+        maximum = Math.max(maximum, pixels[index] ?? 0);
+      }
+      pooled.pixels[rowOffset + column] = maximum;
     }
   }
   return pooled;

@@ -9,7 +9,7 @@ export interface Point {
 
 /** Every degree up to 30 in each direction, in radians. */
 const CANDIDATE_ANGLES = listSymmetricSteps(Math.PI / 180, 30);
-const MAX_SAMPLE_COUNT = 8000;
+const MAX_SAMPLE_COUNT = 4000;
 const BIN_COUNT = 2 ** 12;
 const FINE_BIN_WIDTH = 3;
 const COARSE_BIN_WIDTH = 15;
@@ -33,10 +33,12 @@ export function samplePoints(components: readonly Component[]): Point[] {
  */
 export function scoreProjection(points: readonly Point[], axis: Point, binWidth = 1): number {
   const counts = new Uint16Array(BIN_COUNT);
+  const scaleX = axis.x / binWidth;
+  const scaleY = axis.y / binWidth;
   let pairCount = 0;
   for (const { x, y } of points) {
-    // The mask wraps negative indices around.
-    const index = Math.round((x * axis.x + y * axis.y) / binWidth) & (BIN_COUNT - 1);
+    // The offset makes the position positive, and the mask truncates it and wraps it around.
+    const index = (x * scaleX + y * scaleY + BIN_COUNT) & (BIN_COUNT - 1);
     pairCount += counts[index] ?? 0;
     counts[index] = (counts[index] ?? 0) + 1;
   }

@@ -9,6 +9,7 @@ import {
   CHARACTER_SIZE,
   extractStrip,
   findStripStrokes,
+  INK_THRESHOLD,
   isolateStrokes,
   MAX_CHARACTER_WIDTH,
   MAX_GAP_IN_CHARACTER,
@@ -24,6 +25,7 @@ export type LinePart =
 // A full-width mark has more space around it than a detached stroke of a character has.
 const MIN_MARK_GAP = 0.04 * CHARACTER_SIZE;
 const MIN_MARK_GAP_SUM = 0.5 * CHARACTER_SIZE;
+const MAX_INK_FRACTION = 0.6;
 const SIDE_BEARING = 4;
 
 /** Copies `strokes` from `strip` and narrows wide gaps, into which Tesseract inserts characters. */
@@ -73,9 +75,16 @@ function splitAtPunctuation(strip: GrayImage, strokes: readonly Component[]): Li
   return parts;
 }
 
+/** Detects a speech bubble or a sign that was mistaken for ink. */
+function isSolidInk({ pixels }: GrayImage): boolean {
+  return pixels.filter((value) => value > INK_THRESHOLD).length > MAX_INK_FRACTION * pixels.length;
+}
+
 /** Converts `region` into punctuation and upright, horizontal phrases without annotations. */
 export function extractLineParts(region: LineRegion): LinePart[] {
-  const strip = removeSlant(extractStrip(region));
+  const slantedStrip = extractStrip(region);
+  if (isSolidInk(slantedStrip)) return [];
+  const strip = removeSlant(slantedStrip);
   if (region.direction === 'horizontal') {
     const strokes = removeSmallPrint(findStripStrokes(strip));
     return splitAtPunctuation(strip, removeZhuyinAnnotations(strokes));

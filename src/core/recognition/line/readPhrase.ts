@@ -73,10 +73,12 @@ function needsAnotherReading(readings: readonly Reading[]): boolean {
  * an uncertain phrase is read again in other renderings, and the readings vote.
  */
 export function readPhrase(strip: GrayImage, readLine: LineReader): Reading {
+  // The model has no context for a single character, so one reading of it is unreliable.
+  const minimumReadingCount = strip.width < 1.5 * CHARACTER_SIZE ? 2 : 1;
   const readings: Reading[] = [];
   for (const rendering of RENDERINGS) {
     readings.push(readLine(renderPhrase(strip, rendering)));
-    if (!needsAnotherReading(readings)) break;
+    if (readings.length >= minimumReadingCount && !needsAnotherReading(readings)) break;
   }
   return combineReadings(readings);
 }

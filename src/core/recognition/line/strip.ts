@@ -20,6 +20,7 @@ const MARGIN = 10;
 export const STRIP_HEIGHT = CHARACTER_SIZE + 2 * MARGIN;
 /** A strip's pixel is part of a stroke if its value exceeds this. */
 export const INK_THRESHOLD = 76;
+const MIN_SUPERSAMPLED_REDUCTION = 1.5;
 const MIN_PIXEL_COUNT = 5;
 const MAX_BORDER_WIDTH = 0.22 * CHARACTER_SIZE;
 // Hairlines and antialiased edges are below the threshold, but belong to the character. In pixels.
@@ -45,7 +46,7 @@ export function extractStrip(region: LineRegion): GrayImage {
   const bounds = getBounds(region.glyphs);
   const reduction = centerLine.characterSize / CHARACTER_SIZE;
   // Supersampling keeps the thin strokes of large characters.
-  const sampleCount = Math.max(1, Math.round(reduction));
+  const sampleCount = reduction < MIN_SUPERSAMPLED_REDUCTION ? 1 : 2;
   const step = reduction / sampleCount;
   const width = (Math.ceil(getWidth(bounds) / reduction) + 2 * MARGIN) * sampleCount;
   const height = STRIP_HEIGHT * sampleCount;
@@ -60,7 +61,7 @@ export function extractStrip(region: LineRegion): GrayImage {
       direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
     return interpolatePixel(inkMap, point.x, point.y);
   });
-  return stretchContrast(downsampleImage(samples, sampleCount));
+  return stretchContrast(sampleCount === 1 ? samples : downsampleImage(samples, sampleCount));
 }
 
 /** Returns the strokes of `strip`, without noise, table borders and parts of adjacent lines. */
