@@ -34,7 +34,10 @@ const featureZones = fs.readdirSync(path.join(__dirname, 'src/features')).map((f
 }));
 
 const projectZones = [
-  { target: ['./src', './server', './index.ts'], from: ['./dev', './test', './tools'] },
+  {
+    target: ['./src', './server/src', './index.ts', './index.web.ts'],
+    from: ['./dev', './test', './tools'],
+  },
   { target: './src', from: './server' },
   { target: './server', from: './src', except: ['./core'] },
 ];

@@ -18,7 +18,6 @@ const sharedConfig = {
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
 };
 
 /** Tests of components and of phone-only adapters run once under each platform's preset. */
@@ -31,6 +30,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: PHONE_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   };
 }
@@ -42,6 +42,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupNode.ts'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
     },
     createPhoneProject('ios'),

@@ -1,11 +1,17 @@
 import { program } from 'commander';
 
 import { courseCommand } from './courseCommand';
+import { importCommand } from './importCommand';
+import { photoCommand } from './photoCommand';
+import { readingsCommand } from './readingsCommand';
 
 program
   .name('inspect')
   .description("Runs the app's own code from a terminal. Prints one JSON object per line.")
   .addCommand(courseCommand)
+  .addCommand(readingsCommand)
+  .addCommand(importCommand)
+  .addCommand(photoCommand)
   .parseAsync()
   .catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);

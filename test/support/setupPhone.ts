@@ -1,0 +1,14 @@
+// When it sees Node's Buffer, this library assumes Node's TextDecoder. A phone has no Buffer and a
+// UTF-8-only TextDecoder, so the library is loaded as it would be there.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
