@@ -1,4 +1,4 @@
-import { listItemKeys } from '../../../tools/browser/keys';
+import { listItemKeys } from '../typing/typingTarget';
 import { extractHanCharacters } from '../zhuyin/han';
 import { isZhuyinSymbol, ZHUYIN_KEYS } from '../zhuyin/keys';
 import { removeTone } from '../zhuyin/syllable';

@@ -55,3 +55,8 @@ const ITEMS_BY_ID = new Map(COURSE_ITEMS.map((item) => [item.id, item]));
 export function findCourseItem(itemId: string): CourseItem | undefined {
   return ITEMS_BY_ID.get(itemId);
 }
+
+/** False for the learner's own items. */
+export function isCourseItem(item: { readonly id: string }): boolean {
+  return ITEMS_BY_ID.has(item.id);
+}

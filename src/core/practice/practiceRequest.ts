@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { PRACTICE_MODES } from '../records/session';
+import { PRACTICE_MODES, type PracticeMode } from '../records/session';
 
 const modeSchema = z.enum(PRACTICE_MODES).default('typing');
 
@@ -12,10 +12,21 @@ export const practiceRequestSchema = z.discriminatedUnion('kind', [
     stageId: z.coerce.number().int(),
     roundIndex: z.coerce.number().int(),
   }),
+  z.object({
+    kind: z.literal('custom'),
+    mode: modeSchema,
+    /** Separated by commas. */
+    itemIds: z.string().transform((itemIds) => [...new Set(itemIds.split(','))]),
+  }),
+  z.object({ kind: z.enum(['mistakes', 'weakKeys']), mode: z.literal('typing').default('typing') }),
 ]);
 
 export type PracticeRequest = z.output<typeof practiceRequestSchema>;
 
 export function createPracticeHref(request: z.input<typeof practiceRequestSchema>) {
   return { pathname: '/practice', params: request } as const;
+}
+
+export function parsePracticeMode(queryValue: unknown): PracticeMode {
+  return modeSchema.catch('typing').parse(queryValue);
 }

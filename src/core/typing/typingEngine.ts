@@ -5,6 +5,7 @@ import {
   type KeySequence,
   type TargetSyllable,
   type TypingTarget,
+  type WordChoice,
 } from './typingTarget';
 
 export interface Keystroke {
@@ -69,17 +70,24 @@ function acceptsKeys(syllable: TargetSyllable | undefined, keys: KeySequence): b
   return syllable !== undefined && findKeySequence(syllable, keys) !== undefined;
 }
 
-function advanceCursor(state: TypingState, key: ZhuyinKey): TypingState {
-  const typedKeys = [...state.typedKeys, key];
-  if (getExpectedKey({ ...state, typedKeys }) !== undefined) return { ...state, typedKeys };
-  if (getSyllable(state, 1)) {
-    return {
-      ...state,
-      completedSyllables: [...state.completedSyllables, typedKeys],
-      typedKeys: [],
-    };
+/** Returns the choice that the learner must make before typing on, if there is one. */
+export function getPendingChoice(state: TypingState): WordChoice | undefined {
+  const choice = getSyllable(state)?.choice;
+  return choice && getExpectedKey(state) === undefined ? choice : undefined;
+}
+
+function completeSyllable(state: TypingState): TypingState {
+  if (!getSyllable(state, 1)) {
+    return { ...state, itemIndex: state.itemIndex + 1, completedSyllables: [], typedKeys: [] };
   }
-  return { ...state, itemIndex: state.itemIndex + 1, completedSyllables: [], typedKeys: [] };
+  const completedSyllables = [...state.completedSyllables, state.typedKeys];
+  return { ...state, completedSyllables, typedKeys: [] };
+}
+
+function advanceCursor(previous: TypingState, key: ZhuyinKey): TypingState {
+  const state = { ...previous, typedKeys: [...previous.typedKeys, key] };
+  const needsInput = getExpectedKey(state) !== undefined || getPendingChoice(state) !== undefined;
+  return needsInput ? state : completeSyllable(state);
 }
 
 /**
@@ -117,6 +125,12 @@ export function pressKey(previous: TypingState, key: ZhuyinKey, nowMs: number): 
   };
   const logged = { ...state, timer, keystrokes: [...state.keystrokes, keystroke] };
   return isCorrect ? advanceCursor(logged, key) : logged;
+}
+
+/** The right candidate advances the cursor. A wrong one is not a keystroke and is not logged. */
+export function pickCandidate(previous: TypingState, text: string, nowMs: number): TypingState {
+  const state = { ...previous, timer: advanceTimer(previous.timer, nowMs) };
+  return getPendingChoice(state)?.word === text ? completeSyllable(state) : state;
 }
 
 export function pauseTyping(state: TypingState, nowMs: number): TypingState {

@@ -42,6 +42,8 @@ const VARIANT_RULES: readonly VariantRule[] = [
   { prefix: '叔', character: '叔', readings: ['ㄕㄨˊ', 'ㄕㄨ˙'] },
   { prefix: '舅', character: '舅', readings: ['ㄐㄧㄡˋ', 'ㄐㄧㄡ˙'] },
   { prefix: '嬸', character: '嬸', readings: ['ㄕㄣˇ', 'ㄕㄣ˙'] },
+  { prefix: '記', character: '得', readings: ['ㄉㄜˊ', 'ㄉㄜ˙'] },
+  { prefix: '覺', character: '得', readings: ['ㄉㄜˊ', 'ㄉㄜ˙'] },
   { prefix: '饅', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },
   { prefix: '木', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },
   { prefix: '舌', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },

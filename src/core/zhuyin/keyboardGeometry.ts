@@ -73,3 +73,20 @@ export function findKeyAtPoint(
   );
   return frame?.key ?? null;
 }
+
+/** True if the two keys share an edge. */
+export function areKeysAdjacent(
+  arrangement: KeyboardArrangement,
+  firstKey: ZhuyinKey,
+  secondKey: ZhuyinKey,
+): boolean {
+  const { frames } = KEYBOARD_GEOMETRIES[arrangement];
+  const [first, second] = frames.filter(({ key }) => key === firstKey || key === secondKey);
+  if (!first || !second) return false;
+  const overlap =
+    Math.min(first.left + first.width, second.left + second.width) -
+    Math.max(first.left, second.left);
+  const rowDistance = Math.abs(first.rowIndex - second.rowIndex);
+  const tolerance = 0.01;
+  return rowDistance === 0 ? overlap > -tolerance : rowDistance === 1 && overlap > tolerance;
+}
