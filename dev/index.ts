@@ -3,5 +3,6 @@ import '@expo/metro-runtime';
 
 import { createDeviceServices } from '../src/device/deviceServices';
 import { startApp } from '../src/startApp';
+import { getDevApiUrl } from './getDevApiUrl';
 
-startApp(createDeviceServices());
+startApp(createDeviceServices({ apiUrl: getDevApiUrl() }));

@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { createProxyMiddleware } = require('http-proxy-middleware');
 
 const backendDefaults = require('../server/src/defaults.json');
@@ -11,7 +9,6 @@ const forwardToBackend = createProxyMiddleware({
 });
 
 const config = createMetroConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
   forwardToBackend(request, response, () => metroMiddleware(request, response, next));
 

@@ -1,23 +1,52 @@
 import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { v4 as createUuidV4 } from 'uuid';
 
 import type { Services } from '../services/services';
 import { createClipPlayer } from './audio/clipPlayer';
+import { loadDictionary } from './dictionary/loadDictionary';
+import { files } from './files/files';
 import { loadFonts } from './fonts/loadFonts';
 import { detectArrangement } from './input/deviceArrangement';
 import { haptics } from './input/haptics';
 import { HardwareKeyListener } from './input/HardwareKeyListener';
+import { getApiUrl } from './network/apiUrl';
+import { connectivity } from './network/connectivity';
+import { createHttpTranslator } from './network/httpTranslator';
+import { createHttpUsageSink } from './network/httpUsageSink';
+import { photoPicker } from './photos/photoPicker';
+import { createTextRecognizer } from './recognition/textRecognizer';
+import { createReminders } from './reminders/reminders';
+import { createSpeech } from './speech/speech';
 import { createKeyValueStore } from './storage/keyValueStore';
 import { STORE_NAME } from './storage/storeName';
 
-export function createDeviceServices(): Services {
+/** A learner may have set the device to Chinese, which is not a language to translate from. */
+function getDeviceLanguage(): string {
+  return getLocales().find(({ languageCode }) => languageCode !== 'zh')?.languageCode ?? 'en';
+}
+
+export function createDeviceServices({
+  apiUrl = getApiUrl(),
+  storeName = STORE_NAME,
+} = {}): Services {
   return {
-    keyValueStore: createKeyValueStore(STORE_NAME),
+    keyValueStore: createKeyValueStore(storeName),
     clipPlayer: createClipPlayer(),
+    speech: createSpeech(),
     haptics,
     HardwareKeyListener,
+    reminders: createReminders(),
+    files,
+    photoPicker,
+    textRecognizer: createTextRecognizer(),
+    connectivity,
+    translator: createHttpTranslator(apiUrl),
+    usageSink: createHttpUsageSink(apiUrl),
     deviceArrangement: detectArrangement(),
+    getDeviceLanguage,
     loadFonts,
+    loadDictionary,
     // `randomUUID` is missing in a browser page that is served over plain HTTP.
     createUuid: () => createUuidV4({ random: getRandomValues(new Uint8Array(16)) }),
   };

@@ -6,9 +6,6 @@ const mockReadBytes = jest.fn();
 jest.mock('../../../generated/dictionary/homophones.bin', () => 'homophones');
 jest.mock('../../../generated/dictionary/meanings.bin', () => 'meanings');
 jest.mock('../../../generated/dictionary/readings.bin', () => 'readings');
-jest.mock('./importDictionaryModule', () => ({
-  importDictionaryModule: async () => jest.requireActual('../../core/dictionary/createDictionary'),
-}));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: (name) => ({ downloadAsync: () => mockDownloadAsset(name) }) },
 }));

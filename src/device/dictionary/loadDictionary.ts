@@ -2,14 +2,13 @@ import homophonesAsset from '../../../generated/dictionary/homophones.bin';
 import meaningsAsset from '../../../generated/dictionary/meanings.bin';
 import readingsAsset from '../../../generated/dictionary/readings.bin';
 import type { Dictionary } from '../../core/dictionary/dictionary';
-import { importDictionaryModule } from './importDictionaryModule';
 import { readAssetBytes } from './readAssetBytes';
 
 let dictionaryPromise: Promise<Dictionary> | undefined;
 
 async function openBundledDictionary(): Promise<Dictionary> {
   const [{ createDictionary }, readings, homophones, meanings] = await Promise.all([
-    importDictionaryModule(),
+    import('../../core/dictionary/createDictionary'),
     readAssetBytes(readingsAsset),
     readAssetBytes(homophonesAsset),
     readAssetBytes(meaningsAsset),
