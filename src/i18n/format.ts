@@ -1,4 +1,9 @@
 import type { Stage } from '../core/course/course';
+import {
+  MAX_HANZI_LENGTH,
+  MAX_MEANING_LENGTH,
+  type ValidationError,
+} from '../core/words/customItem';
 import { isToneKey, type ZhuyinKey } from '../core/zhuyin/keys';
 import { getTone } from '../core/zhuyin/syllable';
 import { t } from './i18n';
@@ -27,4 +32,9 @@ export function formatKeyName(key: ZhuyinKey): string {
 
 export function formatMemoryAid(key: ZhuyinKey): string {
   return isToneKey(key) ? t(`keys.toneAids.tone${getTone(key)}`) : t(`keys.memoryAids.${key}`);
+}
+
+export function formatValidationError(error: ValidationError): string {
+  const maxLength = error === 'meaningTooLong' ? MAX_MEANING_LENGTH : MAX_HANZI_LENGTH;
+  return t(`items.validationErrors.${error}`, { maxLength });
 }

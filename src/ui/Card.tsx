@@ -14,6 +14,18 @@ export function getCardStyle(colors: Colors) {
   };
 }
 
+/** A card that is one row of a `List`. */
+export function getListCardStyle(colors: Colors) {
+  return {
+    ...getCardStyle(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.sm,
+    padding: SPACING.md,
+  } as const;
+}
+
 export function Card({ title, style, children, ...props }: ViewProps & { title?: string }) {
   const styles = useStyles();
   return (

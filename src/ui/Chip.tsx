@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme/theme';
@@ -8,24 +10,39 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
+  /** For Zhuyin and Chinese, which need a larger size to be legible. */
+  isLarge?: boolean;
   /** If given, the chip is a radio button. */
   selected?: boolean;
+  /** Disables the chip, and is shown under its label. */
+  disabledReason?: string;
 }
 
-export function Chip({ label, onPress, icon, selected }: ChipProps) {
+export function Chip({ label, onPress, icon, isLarge, selected, disabledReason }: ChipProps) {
   const styles = useStyles();
-  const color = selected ? 'primary' : 'text';
+  const isDisabled = disabledReason !== undefined;
+  const enabledColor = selected ? 'primary' : 'text';
+  const color = isDisabled ? 'muted' : enabledColor;
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={onPress}
+      disabled={isDisabled}
+      disabledStyle={styles.disabled}
       style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text preset="small" color={color} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.text}>
+        <Text preset={isLarge ? 'body' : 'small'} color={color} style={styles.label}>
+          {label}
+        </Text>
+        {isDisabled && (
+          <Text preset="caption" color="muted">
+            {disabledReason}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -49,5 +66,12 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  label: { flexShrink: 1, fontWeight: '600' },
+  // The reason must stay readable, so a disabled chip is not dimmed.
+  disabled: {
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    backgroundColor: colors.background,
+  },
+  text: { flexShrink: 1 },
+  label: { fontWeight: '600' },
 }));

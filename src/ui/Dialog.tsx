@@ -18,6 +18,8 @@ interface DialogProps {
   onDismiss: () => void;
   dismissLabel?: string;
   action?: ButtonProps;
+  /** Docked under the dialog, across the whole window. */
+  keyboard?: ReactNode;
 }
 
 /** A modal dialog that is open for as long as it is mounted. */
@@ -28,12 +30,13 @@ export function Dialog({
   onDismiss,
   dismissLabel = t('common.cancel'),
   action,
+  keyboard,
 }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeArea = {
-    marginTop: insets.top + SPACING.lg,
-    marginBottom: insets.bottom + SPACING.lg,
+    marginTop: insets.top + SPACING.sm,
+    marginBottom: (keyboard ? 0 : insets.bottom) + SPACING.sm,
   };
   return (
     <Modal
@@ -59,6 +62,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {keyboard}
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/i18n';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsShortScreen } from './theme/screenSize';
 import { createStylesHook } from './theme/theme';
 import { CONTENT_WIDTHS, SPACING } from './theme/tokens';
 
@@ -21,6 +22,8 @@ interface ScreenProps {
   isTab?: boolean;
   /** False for content that has its own scrolling list. */
   scrollable?: boolean;
+  /** Content without controls makes its scroll view focusable, so that a keyboard can scroll it. */
+  isStatic?: boolean;
   width?: keyof typeof CONTENT_WIDTHS;
   testID?: string;
 }
@@ -34,11 +37,13 @@ export function Screen({
   footer,
   isTab,
   scrollable = true,
+  isStatic,
   width = 'narrow',
   testID,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortScreen();
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,
@@ -46,6 +51,8 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: isTab ? 0 : insets.bottom,
   };
+  // On a short screen a fixed footer would leave little room, so it scrolls or shares one row.
+  const isFooterScrolled = isShort && scrollable;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -67,15 +74,19 @@ export function Screen({
         )}
         {scrollable ? (
           <ScrollView
+            tabIndex={isStatic ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrollContent]}
           >
             {children}
+            {isFooterScrolled && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fixedContent]}>{children}</View>
         )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        {footer !== undefined && !isFooterScrolled && (
+          <View style={[column, styles.footer, isShort && styles.footerRow]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -96,4 +107,5 @@ const useStyles = createStylesHook((colors) => ({
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  footerRow: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: SPACING.sm },
 }));

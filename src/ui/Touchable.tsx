@@ -13,6 +13,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children: ReactNode;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  disabledStyle?: StyleProp<ViewStyle>;
 }
 
 /** react-native-web activates only buttons with Space; checkboxes and radios need it too. */
@@ -27,7 +28,13 @@ function createSpaceKeyProps(onPress: () => void) {
 }
 
 /** The base of every control: a role, and feedback while pressed or disabled. */
-export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  style,
+  disabledStyle = DISABLED_STYLE,
+  onPress,
+  ...props
+}: TouchableProps) {
   const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
   return (
     <Pressable
@@ -35,7 +42,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Touchab
       {...(needsSpaceKey && createSpaceKeyProps(onPress))}
       role={role}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && DISABLED_STYLE]}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && disabledStyle]}
     />
   );
 }

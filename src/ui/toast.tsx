@@ -27,6 +27,10 @@ export function showToast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({ text1, isVisible, props }: ToastConfigParams<{ action?: ToastAction }>) {
   const styles = useStyles();
   const { action } = props;
@@ -42,7 +46,7 @@ function ToastMessage({ text1, isVisible, props }: ToastConfigParams<{ action?: 
             <Touchable
               style={styles.action}
               onPress={() => {
-                Toast.hide();
+                hideToast();
                 action.onPress();
               }}
             >

@@ -1,9 +1,41 @@
+import { about } from './about';
+import { addItem } from './addItem';
+import { coach } from './coach';
 import { common } from './common';
 import { course } from './course';
+import { data } from './data';
+import { folders } from './folders';
 import { intro } from './intro';
+import { items } from './items';
 import { keys } from './keys';
 import { library } from './library';
+import { mistakes } from './mistakes';
+import { picker } from './picker';
 import { practice } from './practice';
+import { records } from './records';
+import { reference } from './reference';
+import { reminder } from './reminder';
 import { settings } from './settings';
+import { words } from './words';
 
-export const english = { common, course, intro, keys, library, practice, settings };
+export const english = {
+  about,
+  addItem,
+  coach,
+  common,
+  course,
+  data,
+  folders,
+  intro,
+  items,
+  keys,
+  library,
+  mistakes,
+  picker,
+  practice,
+  records,
+  reference,
+  reminder,
+  settings,
+  words,
+};

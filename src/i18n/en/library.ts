@@ -2,12 +2,30 @@ export const library = {
   start: 'Start',
   continue: 'Continue',
   lockedToast: 'Finish the previous stage first.',
-  stageLabel: 'Stage {{stageId}}, {{title}}, {{state}}',
-  stageLabelWithAccuracy: 'Stage {{stageId}}, {{title}}, {{state}}, best accuracy {{accuracy}}',
-  states: { locked: 'locked', available: 'available', completed: 'completed' },
-  nextRound: 'Round {{number}} of {{total}}: {{theme}}',
-  bestSoFar: 'Best so far: {{accuracy}}',
+  stageLabels: {
+    locked: 'Stage {{stageId}}, {{title}}, {{subtitle}}, locked',
+    available: 'Stage {{stageId}}, {{title}}, {{subtitle}}, {{action}}, available',
+    completed: 'Stage {{stageId}}, {{title}}, {{subtitle}}, {{accuracy}} best accuracy, completed',
+  },
+  nextRound: 'Round {{number}} of {{total}}: {{theme}}\nBest so far: {{accuracy}}',
   chooseRound: 'Choose a round to replay.',
+  ownItemsDescription: 'Up to {{max}} of your own words and sentences',
+  stageKinds: { symbol: 'Lessons', word: 'Words', sentence: 'Sentences' },
+  more: {
+    title: 'More practice',
+    weakKeys: 'Weak-key drill',
+    listening: {
+      title: 'Listening',
+      description: 'Type what you hear',
+      instructions: 'Each item is played, and its characters appear as you type them.',
+    },
+    choosing: {
+      title: 'Choosing characters',
+      description: 'Pick 是 from 是事市試, as on a real keyboard',
+      instructions:
+        'After each word, pick it from the words that sound the same, by touch or by number key.',
+    },
+  },
   greetings: {
     stage1: 'Let’s start with seven symbols and the five tones. Then you can type 媽!',
     stage2: 'Eight new keys today. Then you can type 你 and 我.',

@@ -1,6 +1,5 @@
-import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Text, View, type ViewStyle } from 'react-native';
 
 import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
@@ -10,9 +9,41 @@ import { t } from '../../i18n/i18n';
 import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
+import { useComputed } from '../useComputed';
+import { getKeyTestId } from './keyTestId';
 import { ShakeView } from './ShakeView';
 
 export type KeyHighlight = 'pressed' | 'wrong' | 'expected';
+
+/** May read MobX observables. Each key tracks its own result. */
+export type HighlightGetter = (key: ZhuyinKey) => KeyHighlight | undefined;
+
+function getFaceAppearance(getHighlight: HighlightGetter, key: ZhuyinKey) {
+  return getHighlight(key) ?? (isToneKey(key) ? 'tone' : 'symbol');
+}
+
+/** A correct press leaves the labels unchanged, so it renders only the key's face. */
+function getLabelAppearance(getHighlight: HighlightGetter, key: ZhuyinKey) {
+  const highlight = getHighlight(key);
+  if (highlight && highlight !== 'pressed') return highlight;
+  return isToneKey(key) ? 'tone' : 'symbol';
+}
+
+interface KeyFaceProps {
+  zhuyinKey: ZhuyinKey;
+  getHighlight: HighlightGetter;
+  children: ReactNode;
+}
+
+const KeyFace = observer(function KeyFace({ zhuyinKey, getHighlight, children }: KeyFaceProps) {
+  const styles = useStyles();
+  const appearance = useComputed(getFaceAppearance, getHighlight, zhuyinKey);
+  return (
+    <ShakeView isShaking={appearance === 'wrong'} style={[styles.face, styles[appearance]]}>
+      {children}
+    </ShakeView>
+  );
+});
 
 interface KeyProps {
   zhuyinKey: ZhuyinKey;
@@ -20,14 +51,20 @@ interface KeyProps {
   frameStyle: ViewStyle;
   fontSize: number;
   showLatinLabel: boolean;
-  getHighlight?: (key: ZhuyinKey) => KeyHighlight | undefined;
+  getHighlight: HighlightGetter;
   /** Called by screen readers on phones. `KeyTouchSurface` handles touches. */
-  onActivate?: (key: ZhuyinKey) => void;
+  onActivate: (key: ZhuyinKey) => void;
+}
+
+/** A name starts with the visible labels, so that voice control can find the key by them. */
+function getAccessibleNames(key: ZhuyinKey, latinLabel: string) {
+  const parts = [key.trim(), latinLabel, isToneKey(key) ? formatKeyName(key) : ''];
+  const name = parts.filter((part) => part !== '').join(' ');
+  return { normal: name, expected: t('keys.expectedKey', { name }) };
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-/** Renders again only when its own highlight changes. */
 export const Key = observer(function Key({
   zhuyinKey,
   frameStyle,
@@ -37,12 +74,9 @@ export const Key = observer(function Key({
   onActivate,
 }: KeyProps) {
   const styles = useStyles();
-  const name = useMemo(() => formatKeyName(zhuyinKey), [zhuyinKey]);
-  const highlight = useMemo(
-    () => computed(() => getHighlight?.(zhuyinKey)),
-    [getHighlight, zhuyinKey],
-  ).get();
-  const appearance = highlight ?? (isToneKey(zhuyinKey) ? 'tone' : 'symbol');
+  const latinLabel = showLatinLabel ? getPhysicalKey(zhuyinKey).latinLabel : '';
+  const names = useMemo(() => getAccessibleNames(zhuyinKey, latinLabel), [zhuyinKey, latinLabel]);
+  const appearance = useComputed(getLabelAppearance, getHighlight, zhuyinKey);
   const labelStyle = styles[`${appearance}Label`];
 
   return (
@@ -50,13 +84,13 @@ export const Key = observer(function Key({
       accessible
       role="button"
       tabIndex={-1}
-      testID={`key-${zhuyinKey === FIRST_TONE_KEY ? 'space' : zhuyinKey}`}
-      aria-label={highlight === 'expected' ? t('keys.expectedKey', { name }) : name}
+      testID={getKeyTestId(zhuyinKey)}
+      aria-label={appearance === 'expected' ? names.expected : names.normal}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onActivate?.(zhuyinKey)}
+      onAccessibilityAction={() => onActivate(zhuyinKey)}
       style={frameStyle}
     >
-      <ShakeView isShaking={highlight === 'wrong'} style={[styles.face, styles[appearance]]}>
+      <KeyFace zhuyinKey={zhuyinKey} getHighlight={getHighlight}>
         <Text allowFontScaling={false} style={[styles.glyph, labelStyle, { fontSize }]}>
           {getKeyGlyph(zhuyinKey)}
         </Text>
@@ -65,12 +99,12 @@ export const Key = observer(function Key({
             {t('keys.spaceBar')}
           </Text>
         )}
-        {showLatinLabel && (
+        {latinLabel !== '' && (
           <Text allowFontScaling={false} style={[styles.latinLabel, labelStyle]}>
-            {getPhysicalKey(zhuyinKey).latinLabel}
+            {latinLabel}
           </Text>
         )}
-      </ShakeView>
+      </KeyFace>
     </View>
   );
 });
@@ -94,8 +128,7 @@ const useStyles = createStylesHook((colors) => ({
   symbolLabel: { color: colors.text },
   tone: { backgroundColor: colors.primaryTint, borderColor: colors.primaryTint },
   toneLabel: { color: colors.primary },
-  pressed: { backgroundColor: colors.primary, borderColor: colors.primary },
-  pressedLabel: { color: colors.onPrimary },
+  pressed: { backgroundColor: colors.pressedKey, borderColor: colors.pressedKey },
   wrong: { backgroundColor: colors.wrongKey, borderColor: colors.wrongKey },
   wrongLabel: { color: colors.onWrongKey },
   expected: { backgroundColor: colors.expectedKey, borderColor: colors.text },

@@ -54,6 +54,6 @@ test('a later touch that reuses an identifier registers', () => {
 
 test('a screen reader can activate a key', () => {
   const pressedKeys = renderKeyboard();
-  fireEvent(screen.getByRole('button', { name: 'third tone' }), 'accessibilityAction');
+  fireEvent(screen.getByRole('button', { name: 'ˇ third tone' }), 'accessibilityAction');
   expect(pressedKeys).toEqual(['ˇ']);
 });

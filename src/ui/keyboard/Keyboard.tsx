@@ -11,15 +11,14 @@ import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
 import { createStylesHook } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
-import { Key, type KeyHighlight } from './Key';
+import { type HighlightGetter, Key } from './Key';
 import { getKeyFrameStyle } from './keyFrameStyle';
 import { KeyTouchSurface } from './KeyTouchSurface';
 
 interface KeyboardProps {
   arrangement: KeyboardArrangement;
   onKeyPress: (key: ZhuyinKey) => void;
-  /** May read MobX observables. Each key tracks its own result. */
-  getHighlight?: (key: ZhuyinKey) => KeyHighlight | undefined;
+  getHighlight: HighlightGetter;
 }
 
 const WINDOW_HEIGHT_RATIO = 0.42;

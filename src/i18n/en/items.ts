@@ -1,0 +1,26 @@
+export const items = {
+  count_one: '{{count, number}} item',
+  count_other: '{{count, number}} items',
+  chinese: 'Chinese',
+  meaning: 'Meaning',
+  unknownReading: '?',
+  changeReading: '{{character}}, {{reading}}, change reading',
+  readingsOf: 'Readings of {{character}}',
+  typeReading: 'Type it',
+  convertedFromSimplified: 'Changed to Traditional from {{text}}',
+  dictionaryLoading: 'Loading the dictionary',
+  dictionaryFailed: 'Couldn’t load the dictionary.',
+  noVoice: 'Install a Taiwan Mandarin voice in system settings.',
+  validationErrors: {
+    noChinese: 'Needs at least one Chinese character.',
+    hanziTooLong: 'The Chinese can be at most {{maxLength}} characters long.',
+    meaningTooLong: 'The meaning can be at most {{maxLength}} characters long.',
+    missingReading: 'A character has no reading. Tap it and type its Zhuyin.',
+  },
+  entry: {
+    title: 'Zhuyin for {{character}}',
+    instructions: 'Type the symbols, then a tone key or space.',
+    backspace: 'Delete the last symbol',
+    notSyllable: 'That isn’t a Mandarin syllable.',
+  },
+} as const;

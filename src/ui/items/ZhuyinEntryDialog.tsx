@@ -1,0 +1,82 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { composeSymbols } from '../../core/zhuyin/composeSymbols';
+import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
+import { isZhuyinSymbol, type ZhuyinKey, type ZhuyinSymbol } from '../../core/zhuyin/keys';
+import { convertKeysToSyllable } from '../../core/zhuyin/syllable';
+import { TONELESS_SYLLABLES } from '../../core/zhuyin/syllableInventory';
+import { t } from '../../i18n/i18n';
+import { useServices } from '../../services/services';
+import { Dialog } from '../Dialog';
+import { IconButton } from '../IconButton';
+import { Keyboard } from '../keyboard/Keyboard';
+import { KeyFlashes } from '../keyboard/KeyFlashes';
+import { Row } from '../layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+interface ZhuyinEntryDialogProps {
+  character: string;
+  arrangement: KeyboardArrangement;
+  onSubmit: (syllable: string) => void;
+  onDismiss: () => void;
+}
+
+/** Takes one syllable from the Dachen keyboard. The tone key submits it. */
+export function ZhuyinEntryDialog({
+  character,
+  arrangement,
+  onSubmit,
+  onDismiss,
+}: ZhuyinEntryDialogProps) {
+  const { HardwareKeyListener, haptics } = useServices();
+  const [flashes] = useState(() => new KeyFlashes());
+  const [symbols, setSymbols] = useState<readonly ZhuyinSymbol[]>([]);
+  const [isRejected, setIsRejected] = useState(false);
+
+  function handleKeyPress(key: ZhuyinKey): void {
+    const isInvalid = !isZhuyinSymbol(key) && !TONELESS_SYLLABLES.has(symbols.join(''));
+    flashes.flashKey(key, isInvalid ? 'wrong' : 'pressed');
+    haptics.signalKeyPress();
+    setIsRejected(isInvalid);
+    if (isZhuyinSymbol(key)) setSymbols((current) => composeSymbols(current, key));
+    else if (!isInvalid) onSubmit(convertKeysToSyllable([...symbols, key]));
+  }
+
+  return (
+    <Dialog
+      title={t('items.entry.title', { character })}
+      onDismiss={onDismiss}
+      keyboard={
+        <Keyboard
+          arrangement={arrangement}
+          onKeyPress={handleKeyPress}
+          getHighlight={flashes.getFlash}
+        />
+      }
+    >
+      <HardwareKeyListener onKeyPress={handleKeyPress} />
+      <Row aria-live="polite">
+        {symbols.length > 0 ? (
+          <Text preset="chinese" color="primary" style={styles.syllable}>
+            {symbols.join('')}
+          </Text>
+        ) : (
+          <Text preset="small" color="muted" style={styles.syllable}>
+            {t('items.entry.instructions')}
+          </Text>
+        )}
+        <IconButton
+          icon={Delete}
+          label={t('items.entry.backspace')}
+          onPress={() => setSymbols(symbols.slice(0, -1))}
+        />
+      </Row>
+      {isRejected && <Notice isError message={t('items.entry.notSyllable')} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ syllable: { flex: 1 } });
