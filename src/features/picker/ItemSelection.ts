@@ -1,0 +1,50 @@
+import { action, makeObservable, observable } from 'mobx';
+
+import type { PracticeHistory } from '../../core/records/practiceHistory';
+import { MAX_SESSION_ITEMS } from '../../core/records/session';
+import type { CustomItem } from '../../core/words/customItem';
+
+/** The items chosen for a custom session, up to `MAX_SESSION_ITEMS`. */
+export class ItemSelection {
+  readonly itemIds = observable.set<string>();
+
+  constructor(
+    private readonly history: PracticeHistory,
+    private readonly onLimitReached: () => void,
+  ) {
+    makeObservable(this, { toggleItems: action });
+  }
+
+  getCheckedState(items: readonly CustomItem[]): boolean | 'mixed' {
+    const selectedCount = this.listSelected(items).length;
+    if (selectedCount === 0) return false;
+    return selectedCount === items.length ? true : 'mixed';
+  }
+
+  /**
+   * Deselects `items` if any is selected. Otherwise selects as many as fit, starting with those
+   * never practised, then those practised longest ago.
+   */
+  toggleItems(items: readonly CustomItem[]): void {
+    const selectedItems = this.listSelected(items);
+    const freeCount = MAX_SESSION_ITEMS - this.itemIds.size;
+    if (selectedItems.length > 0) {
+      for (const { id } of selectedItems) this.itemIds.delete(id);
+    } else if (freeCount === 0) {
+      this.onLimitReached();
+    } else {
+      for (const { id } of this.sortByLastPractice(items).slice(0, freeCount)) this.itemIds.add(id);
+    }
+  }
+
+  private listSelected(items: readonly CustomItem[]): CustomItem[] {
+    const selectedIds = new Set(this.itemIds);
+    return items.filter(({ id }) => selectedIds.has(id));
+  }
+
+  private sortByLastPractice(items: readonly CustomItem[]): CustomItem[] {
+    const getSessionNumber = ({ id }: CustomItem) =>
+      this.history.lastSessionNumberByItemId[id] ?? 0;
+    return [...items].sort((left, right) => getSessionNumber(left) - getSessionNumber(right));
+  }
+}

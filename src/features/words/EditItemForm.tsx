@@ -1,0 +1,120 @@
+import Trash from 'lucide-react-native/icons/trash';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { Dictionary } from '../../core/dictionary/dictionary';
+import { type CustomItem, validateItem } from '../../core/words/customItem';
+import { createDraft } from '../../core/words/itemDraft';
+import { t } from '../../i18n/i18n';
+import { useServices } from '../../services/services';
+import { useStores } from '../../storage/stores';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { DiscardDialog } from '../../ui/DiscardDialog';
+import { formatFolderName } from '../../ui/folders/folderNames';
+import { FolderSelect } from '../../ui/folders/FolderSelect';
+import { IconButton } from '../../ui/IconButton';
+import { DraftFields } from '../../ui/items/DraftFields';
+import { ReadingEditor } from '../../ui/items/ReadingEditor';
+import { navigateBack } from '../../ui/navigateBack';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useFormExit } from '../../ui/useFormExit';
+import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
+import { useSaveAction } from '../../ui/useSaveAction';
+import { showUndoToast } from './showUndoToast';
+
+interface EditItemFormProps {
+  item: CustomItem;
+  dictionary: Dictionary;
+}
+
+export const EditItemForm = observer(function EditItemForm({
+  item,
+  dictionary,
+}: EditItemFormProps) {
+  const { speech } = useServices();
+  const { words, settings } = useStores();
+  const isVoiceMissing = useIsVoiceMissing();
+  const [initialDraft] = useState(() => createDraft(item));
+  const [draft, setDraft] = useState(initialDraft);
+  const [folderId, setFolderId] = useState(item.folderId);
+  const { isSaving, saveError, runSave } = useSaveAction();
+  const isMoved = folderId !== item.folderId;
+  const { leaveRequest, closeForm } = useFormExit(draft !== initialDraft || isMoved);
+  // Moving several items can leave equal ones in a folder, and each must stay editable.
+  const isNewDuplicate =
+    (isMoved || draft.hanzi !== item.hanzi) &&
+    words
+      .listFolderItems(folderId)
+      .some(({ id, hanzi }) => id !== item.id && hanzi === draft.hanzi);
+
+  async function saveItem(): Promise<void> {
+    await words.updateItem(item, draft, folderId);
+    closeForm();
+  }
+
+  async function deleteItem(): Promise<void> {
+    showUndoToast(t('words.deleted', { count: 1 }), await words.deleteItems([item]));
+    closeForm();
+  }
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon={Volume2}
+        label={t('practice.play')}
+        disabled={isVoiceMissing}
+        onPress={() => speech.speakText(draft.hanzi)}
+      />
+      <IconButton icon={Trash} label={t('words.deleteItem')} onPress={() => runSave(deleteItem)} />
+    </>
+  );
+  const footer = (
+    <>
+      {saveError !== null && <Notice isError message={saveError} />}
+      <Button
+        label={t('common.save')}
+        disabled={isSaving || isNewDuplicate || validateItem(draft) !== null}
+        onPress={() => runSave(saveItem)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('words.editTitle')}
+      onBack={navigateBack}
+      headerActions={headerActions}
+      footer={footer}
+    >
+      <Card>
+        <ReadingEditor
+          isEveryCharacterEditable
+          draft={draft}
+          onChange={setDraft}
+          dictionary={dictionary}
+          arrangement={settings.keyboardArrangement}
+        />
+        <Text preset="small" color="muted">
+          {t('words.tapCharacter')}
+        </Text>
+      </Card>
+      {draft.simplifiedText !== undefined && (
+        <Notice message={t('items.convertedFromSimplified', { text: draft.simplifiedText })} />
+      )}
+      <DraftFields draft={draft} onChange={setDraft} dictionary={dictionary} />
+      <FolderSelect source={words} folderId={folderId} onChange={setFolderId} />
+      {isNewDuplicate && (
+        <Notice
+          isError
+          message={t('words.duplicate', { name: formatFolderName(words.findFolder(folderId)) })}
+        />
+      )}
+      {isVoiceMissing && <Notice message={t('items.noVoice')} />}
+      {leaveRequest && <DiscardDialog request={leaveRequest} />}
+    </Screen>
+  );
+});

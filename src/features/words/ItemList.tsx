@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CustomItem } from '../../core/words/customItem';
+import { t } from '../../i18n/i18n';
+import { Chip } from '../../ui/Chip';
+import { Column, Row } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { ItemRow } from './ItemRow';
+import { SelectionActions } from './SelectionActions';
+
+interface ItemListProps {
+  items: readonly CustomItem[];
+  emptyState: ReactElement;
+  /** Shown in the toolbar, except in selection mode. */
+  actions?: ReactNode;
+}
+
+function openItem(itemId: string): void {
+  router.navigate(`/item/${itemId}`);
+}
+
+/** Items that open for editing, or can be selected to be moved or deleted together. */
+export function ItemList({ items, emptyState, actions }: ItemListProps) {
+  // The selection is null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const selectedItems = selectedIds && items.filter(({ id }) => selectedIds.has(id));
+
+  const toggleItem = useCallback((itemId: string) => {
+    setSelectedIds((current) => {
+      const next = new Set(current);
+      if (next.has(itemId)) next.delete(itemId);
+      else next.add(itemId);
+      return next;
+    });
+  }, []);
+
+  const selectAll = () => setSelectedIds(new Set(items.map(({ id }) => id)));
+  const endSelection = () => setSelectedIds(null);
+
+  return (
+    <Column fill gap="sm">
+      {selectedItems ? (
+        <Row wrap>
+          <Text color="muted" aria-live="polite" style={styles.count}>
+            {t('words.selectedCount', { count: selectedItems.length })}
+          </Text>
+          <Chip label={t('words.selectAll')} onPress={selectAll} />
+          <Chip label={t('common.cancel')} onPress={endSelection} />
+        </Row>
+      ) : (
+        <Row wrap gap="xs">
+          <Text color="muted" aria-live="polite" style={styles.count}>
+            {t('items.count', { count: items.length })}
+          </Text>
+          {actions}
+          {items.length > 0 && (
+            <Chip label={t('words.select')} onPress={() => setSelectedIds(new Set())} />
+          )}
+        </Row>
+      )}
+      <List
+        testID="item-list"
+        data={items}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={item}
+            isSelected={selectedIds?.has(item.id)}
+            onPress={selectedIds ? toggleItem : openItem}
+            onLongPress={toggleItem}
+          />
+        )}
+        ListEmptyComponent={emptyState}
+      />
+      {selectedItems && <SelectionActions items={selectedItems} onDone={endSelection} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flexGrow: 1 } });

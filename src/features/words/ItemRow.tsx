@@ -1,0 +1,49 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+
+import type { CustomItem } from '../../core/words/customItem';
+import { getListCardStyle } from '../../ui/Card';
+import { CheckboxIcon } from '../../ui/CheckboxIcon';
+import { Icon } from '../../ui/Icon';
+import { AnnotatedText } from '../../ui/items/AnnotatedText';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/Touchable';
+
+interface ItemRowProps {
+  item: CustomItem;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress: (itemId: string) => void;
+  onLongPress: (itemId: string) => void;
+}
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  isSelected,
+  onPress,
+  onLongPress,
+}: ItemRowProps) {
+  const styles = useStyles();
+  const isSelectable = isSelected !== undefined;
+  return (
+    <Touchable
+      testID="item-row"
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => onPress(item.id)}
+      onLongPress={() => onLongPress(item.id)}
+      style={styles.row}
+    >
+      {isSelectable && <CheckboxIcon checked={isSelected} />}
+      <Column fill gap="xs">
+        <AnnotatedText hanzi={item.hanzi} zhuyin={item.zhuyin} />
+        {item.meaning !== '' && <Text color="muted">{item.meaning}</Text>}
+      </Column>
+      {!isSelectable && <Icon icon={ChevronRight} color="muted" size={18} />}
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({ row: getListCardStyle(colors) }));

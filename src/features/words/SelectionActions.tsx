@@ -1,0 +1,73 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CustomItem } from '../../core/words/customItem';
+import { t } from '../../i18n/i18n';
+import { useStores } from '../../storage/stores';
+import { Button } from '../../ui/Button';
+import { FolderChoiceDialog } from '../../ui/folders/FolderChoiceDialog';
+import { formatFolderName } from '../../ui/folders/folderNames';
+import { Row } from '../../ui/layout';
+import { showStorageError } from '../../ui/storageErrors';
+import { SPACING } from '../../ui/theme/tokens';
+import { showToast } from '../../ui/toast';
+import { showUndoToast } from './showUndoToast';
+
+interface SelectionActionsProps {
+  items: readonly CustomItem[];
+  onDone: () => void;
+}
+
+export function SelectionActions({ items, onDone }: SelectionActionsProps) {
+  const { words } = useStores();
+  const [isChoosingFolder, setIsChoosingFolder] = useState(false);
+  const count = items.length;
+
+  function moveItems(folderId: string): void {
+    setIsChoosingFolder(false);
+    words.moveItems(items, folderId).then(() => {
+      showToast(t('words.moved', { count, name: formatFolderName(words.findFolder(folderId)) }));
+      onDone();
+    }, showStorageError);
+  }
+
+  function deleteItems(): void {
+    words.deleteItems(items).then((undo) => {
+      showUndoToast(t('words.deleted', { count }), undo);
+      onDone();
+    }, showStorageError);
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Button
+        grow
+        variant="secondary"
+        icon={FolderInput}
+        label={t('words.move')}
+        disabled={count === 0}
+        onPress={() => setIsChoosingFolder(true)}
+      />
+      <Button
+        grow
+        variant="danger"
+        icon={Trash}
+        label={t('common.delete')}
+        disabled={count === 0}
+        onPress={deleteItems}
+      />
+      {isChoosingFolder && (
+        <FolderChoiceDialog
+          title={t('words.moveTitle')}
+          source={words}
+          onSelect={moveItems}
+          onDismiss={() => setIsChoosingFolder(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });
