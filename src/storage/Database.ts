@@ -5,10 +5,10 @@ import {
   StorageError,
 } from '../services/keyValueStore';
 import {
+  createQuarantinePut,
   FORMAT_RECORD_ID,
   FORMAT_TABLE,
   FORMAT_VERSION,
-  createQuarantinePut,
 } from './schemas/metadata';
 import { createPut, getRecordId, parseRecord, type Table } from './table';
 

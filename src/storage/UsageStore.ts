@@ -27,7 +27,7 @@ export class UsageStore {
   ) {
     reaction(
       () => this.isEnabled,
-      () => this.runTask(() => this.deleteExpiredReports()),
+      () => void this.runTask(() => this.deleteExpiredReports()),
       { fireImmediately: true },
     );
   }

@@ -1,13 +1,13 @@
+import { when } from 'mobx';
 import { createContext, use } from 'react';
 
 import type { Services } from '../services/services';
-import { when } from 'mobx';
-import { WordStore } from './WordStore';
-import { UsageStore } from './UsageStore';
-import { DataManager } from './DataManager';
 import { Database } from './Database';
+import { DataManager } from './DataManager';
 import { SessionStore } from './SessionStore';
 import { SettingsStore } from './SettingsStore';
+import { UsageStore } from './UsageStore';
+import { WordStore } from './WordStore';
 
 export interface Stores {
   readonly settings: SettingsStore;

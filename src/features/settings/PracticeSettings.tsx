@@ -5,21 +5,17 @@ import { type Voice, VOICES } from '../../core/course/courseItem';
 import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
-import { HINT_LEVELS, type Settings } from '../../storage/schemas/settings';
+import { HINT_LEVELS } from '../../storage/schemas/settings';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { showStorageError } from '../../ui/storageErrors';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useSettings } from './useSettings';
 
 export const PracticeSettings = observer(function PracticeSettings() {
   const { clipPlayer } = useServices();
   const { settings } = useStores();
-  const { current } = settings;
-
-  function updateSettings(patch: Partial<Settings>): void {
-    settings.updateSettings(patch).catch(showStorageError);
-  }
+  const [current, updateSettings] = useSettings();
 
   function selectVoice(voice: Voice): void {
     updateSettings({ voice });

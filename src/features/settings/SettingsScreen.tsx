@@ -1,23 +1,42 @@
 import { router } from 'expo-router';
 import CatIcon from 'lucide-react-native/icons/cat';
+import Info from 'lucide-react-native/icons/info';
 
 import { t } from '../../i18n/i18n';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
 import { Screen } from '../../ui/Screen';
+import { DataSettings } from './DataSettings';
 import { PracticeSettings } from './PracticeSettings';
+import { ReminderSettings } from './ReminderSettings';
+
+function AppLinks() {
+  return (
+    <Card>
+      <ListRow
+        icon={CatIcon}
+        title={t('settings.replayIntro')}
+        onPress={() => router.navigate('/intro')}
+      />
+      <ListRow icon={Info} title={t('about.title')} onPress={() => router.navigate('/about')} />
+    </Card>
+  );
+}
 
 export function SettingsScreen() {
   return (
-    <Screen isTab title={t('common.tabs.settings')}>
-      <PracticeSettings />
-      <Card>
-        <ListRow
-          icon={CatIcon}
-          title={t('settings.replayIntro')}
-          onPress={() => router.navigate('/intro')}
-        />
-      </Card>
+    <Screen isTab width="wide" title={t('common.tabs.settings')}>
+      <ResponsiveColumns
+        first={<PracticeSettings />}
+        second={
+          <>
+            <ReminderSettings />
+            <DataSettings />
+            <AppLinks />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useColors } from '../../ui/theme/theme';
 import { type Colors, DARK_COLORS } from '../../ui/theme/tokens';
 import { ToastHost } from '../../ui/toast';
+import { BackgroundTasks } from './BackgroundTasks';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 function createNavigationTheme(colors: Colors): Theme {
@@ -27,6 +28,7 @@ export function RootLayout() {
         unstable_screenErrorBoundary={ScreenErrorBoundary}
       />
       <ToastHost />
+      <BackgroundTasks />
     </ThemeProvider>
   );
 }

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { createTypingTarget } from '../../core/typing/typingTarget';
+import { getKeyGlyph } from '../../core/zhuyin/keys';
+import { t } from '../../i18n/i18n';
+import type { MistakeEntry } from '../../storage/queries';
+import { getListCardStyle } from '../../ui/Card';
+import { AnnotatedText } from '../../ui/items/AnnotatedText';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+
+const MAX_SHOWN_SUBSTITUTIONS = 3;
+
+/** An own item may have been edited since, so a miss counts only where its key still occurs. */
+function listMissedSyllableIndexes({ item, mistake }: MistakeEntry): number[] {
+  const { syllables } = createTypingTarget(item);
+  return mistake.latestMisses
+    .filter((miss) => syllables[miss.syllableIndex]?.keySequences.flat().includes(miss.expectedKey))
+    .map((miss) => miss.syllableIndex);
+}
+
+export const MistakeRow = memo(function MistakeRow(entry: MistakeEntry) {
+  const styles = useStyles();
+  const { item, mistake } = entry;
+  const missedIndexes = listMissedSyllableIndexes(entry);
+  const substitutions = mistake.latestMisses.map((miss) =>
+    t('mistakes.substitution', {
+      pressed: getKeyGlyph(miss.pressedKey),
+      expected: getKeyGlyph(miss.expectedKey),
+    }),
+  );
+
+  return (
+    <View accessible testID="mistake-row" style={styles.row}>
+      <Column fill gap="xs">
+        <AnnotatedText
+          hanzi={item.hanzi}
+          zhuyin={item.zhuyin}
+          getMark={(index) => (missedIndexes.includes(index) ? 'error' : undefined)}
+        />
+        {item.meaning !== '' && <Text color="muted">{item.meaning}</Text>}
+        <Text preset="small" color="danger">
+          {[...new Set(substitutions)].slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
+        </Text>
+      </Column>
+      <Text preset="small" color="muted">
+        {t('mistakes.missCount', { count: mistake.missCount })}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({ row: getListCardStyle(colors) }));

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+
+import { getCharactersPerMinute, getMinutes } from '../../core/records/totals';
+import { t } from '../../i18n/i18n';
+import { countMistakes } from '../../storage/queries';
+import { useStores } from '../../storage/stores';
+import { Button } from '../../ui/Button';
+import { CatPanel } from '../../ui/cat/CatPanel';
+import { MistakesChip } from '../../ui/MistakesChip';
+import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
+import { Screen } from '../../ui/Screen';
+import { StatTiles } from '../../ui/StatTiles';
+import { DailyCharts } from './DailyCharts';
+import { MissedKeys } from './MissedKeys';
+import { StageBests } from './StageBests';
+
+export const RecordsScreen = observer(function RecordsScreen() {
+  const stores = useStores();
+  const { history, stages } = stores.sessions;
+  const { totals } = history;
+  const title = t('common.tabs.records');
+
+  if (totals.sessionCount === 0) {
+    return (
+      <Screen isTab width="wide" title={title}>
+        <CatPanel fill mood="sleepy" title={t('records.empty')}>
+          <Button label={t('records.openLibrary')} onPress={() => router.navigate('/')} />
+        </CatPanel>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isTab
+      width="wide"
+      testID="records"
+      title={title}
+      headerActions={<MistakesChip count={countMistakes(stores)} />}
+    >
+      <StatTiles
+        statistics={[
+          {
+            label: t('records.sessions', { count: totals.sessionCount }),
+            value: totals.sessionCount,
+          },
+          { label: t('records.minutes'), value: Math.round(getMinutes(totals)) },
+          { label: t('practice.summary.speed'), value: getCharactersPerMinute(totals) },
+        ]}
+      />
+      <ResponsiveColumns
+        first={
+          <>
+            <DailyCharts history={history} />
+            <StageBests stages={stages} />
+          </>
+        }
+        second={<MissedKeys history={history} arrangement={stores.settings.keyboardArrangement} />}
+      />
+    </Screen>
+  );
+});

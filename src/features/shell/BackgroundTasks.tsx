@@ -1,0 +1,39 @@
+import { autorun } from 'mobx';
+import { useEffect } from 'react';
+
+import { t } from '../../i18n/i18n';
+import { useServices } from '../../services/services';
+import { useStores } from '../../storage/stores';
+import { showToast } from '../../ui/toast';
+import { useIsOnline } from '../../ui/useIsOnline';
+import { useToday } from '../../ui/useToday';
+import { startReminderSync } from './startReminderSync';
+
+/** The work that belongs to no screen. Renders nothing. */
+export function BackgroundTasks() {
+  const { reminders, usageSink } = useServices();
+  const { settings, usage, data } = useStores();
+  const isOnline = useIsOnline();
+  const today = useToday();
+
+  useEffect(() => startReminderSync(settings, reminders), [settings, reminders]);
+
+  useEffect(() => {
+    void usage.recordEvent('app_opened');
+  }, [usage]);
+
+  useEffect(() => {
+    if (isOnline) void usage.sendDueReports(usageSink);
+  }, [isOnline, today, usage, usageSink]);
+
+  useEffect(
+    () =>
+      autorun(() => {
+        const count = data.newlyQuarantinedCount;
+        if (count > 0) showToast(t('data.quarantined', { count }));
+      }),
+    [data],
+  );
+
+  return null;
+}
