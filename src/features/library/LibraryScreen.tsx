@@ -1,58 +1,48 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
-import { View } from 'react-native';
 
-import { createPracticeHref } from '../../core/practice/practiceRequest';
-import type { StageProgress } from '../../core/records/stageProgress';
 import { t } from '../../i18n/i18n';
+import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
+import { KeyboardGuideLink } from '../../ui/KeyboardGuideLink';
 import { Row } from '../../ui/layout';
+import { MistakesChip } from '../../ui/MistakesChip';
+import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
 import { Screen } from '../../ui/Screen';
-import { showToast } from '../../ui/toast';
-import { RoundDialog } from './RoundDialog';
-import { StageRow } from './StageRow';
+import { MorePracticeCard } from './MorePracticeCard';
+import { OwnItemsCard } from './OwnItemsCard';
+import { StagePath } from './StagePath';
 
 export const LibraryScreen = observer(function LibraryScreen() {
-  const { sessions } = useStores();
-  const [replayedStage, setReplayedStage] = useState<StageProgress | null>(null);
-  const currentStage = sessions.stages.find(({ state }) => state === 'available')?.stage;
+  const stores = useStores();
+  const { stages, isPathCompleted } = stores.sessions;
+  const currentStage = stages.find(({ state }) => state === 'available')?.stage;
   const greeting = currentStage
     ? t(`library.greetings.stage${currentStage.id}`)
     : t('library.greetings.completed');
 
-  function openRound(stageId: number, roundIndex: number): void {
-    setReplayedStage(null);
-    router.navigate(createPracticeHref({ kind: 'stage', stageId, roundIndex }));
-  }
-
-  function openStage(progress: StageProgress): void {
-    const { stage, state, nextRoundIndex } = progress;
-    if (state === 'locked') showToast(t('library.lockedToast'));
-    else if (state === 'completed' && stage.rounds.length > 1) setReplayedStage(progress);
-    else openRound(stage.id, nextRoundIndex ?? 0);
-  }
-
   return (
-    <Screen isTab title={t('common.tabs.library')}>
+    <Screen
+      isTab
+      width="wide"
+      title={t('common.tabs.library')}
+      headerActions={<MistakesChip count={countMistakes(stores)} />}
+    >
       <Row>
         <Cat size={68} mood={currentStage ? 'calm' : 'happy'} />
         <SpeechBubble message={greeting} />
       </Row>
-      <View>
-        {sessions.stages.map((progress) => (
-          <StageRow key={progress.stage.id} progress={progress} onPress={openStage} />
-        ))}
-      </View>
-      {replayedStage && (
-        <RoundDialog
-          progress={replayedStage}
-          onSelect={(roundIndex) => openRound(replayedStage.stage.id, roundIndex)}
-          onDismiss={() => setReplayedStage(null)}
-        />
-      )}
+      <ResponsiveColumns
+        first={<StagePath stages={stages} />}
+        second={
+          <>
+            {isPathCompleted && <OwnItemsCard mode="typing" />}
+            {isPathCompleted && <KeyboardGuideLink />}
+            <MorePracticeCard />
+          </>
+        }
+      />
     </Screen>
   );
 });

@@ -19,12 +19,13 @@ function getStagePreview(stage: Stage): string {
   return previewedRounds.map((round) => round.items[0]?.hanzi).join(' ');
 }
 
-function getStageSubtitle({ stage, nextRoundIndex }: StageProgress): string {
-  if (!nextRoundIndex) return getStagePreview(stage);
+function getStageSubtitle({ stage, nextRoundIndex, bestAccuracy }: StageProgress): string {
+  if (nextRoundIndex === null || bestAccuracy === null) return getStagePreview(stage);
   return t('library.nextRound', {
     number: nextRoundIndex + 1,
     total: stage.rounds.length,
     theme: formatRoundTitle(stage, nextRoundIndex),
+    accuracy: formatPercent(bestAccuracy),
   });
 }
 
@@ -37,11 +38,16 @@ export function StageRow({ progress, onPress }: StageRowProps) {
   const styles = useStyles();
   const { stage, state, bestAccuracy } = progress;
   const title = t(`course.stageTitles.stage${stage.id}`);
-  const accuracy = bestAccuracy === null ? null : formatPercent(bestAccuracy);
-  const labelValues = { stageId: stage.id, title, state: t(`library.states.${state}`) };
-  const label = accuracy
-    ? t('library.stageLabelWithAccuracy', { ...labelValues, accuracy })
-    : t('library.stageLabel', labelValues);
+  const accuracy = bestAccuracy === null ? '' : formatPercent(bestAccuracy);
+  const subtitle = getStageSubtitle(progress);
+  const action = accuracy ? t('library.continue') : t('library.start');
+  const label = t(`library.stageLabels.${state}`, {
+    stageId: stage.id,
+    title,
+    subtitle,
+    action,
+    accuracy,
+  });
 
   return (
     <Touchable
@@ -57,15 +63,10 @@ export function StageRow({ progress, onPress }: StageRowProps) {
             {title}
           </Text>
           <Text preset="small" color="muted">
-            {getStageSubtitle(progress)}
+            {subtitle}
           </Text>
-          {state === 'available' && accuracy && (
-            <Text preset="small" color="muted">
-              {t('library.bestSoFar', { accuracy })}
-            </Text>
-          )}
         </View>
-        {state === 'completed' && accuracy && (
+        {state === 'completed' && (
           <Text preset="strong" color="primary">
             {accuracy}
           </Text>
@@ -73,7 +74,7 @@ export function StageRow({ progress, onPress }: StageRowProps) {
         {state === 'available' && (
           <View style={styles.startLabel}>
             <Text preset="strong" color="onPrimary">
-              {accuracy ? t('library.continue') : t('library.start')}
+              {action}
             </Text>
           </View>
         )}

@@ -2,33 +2,73 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
+import { isCourseItem } from '../../core/course/course';
 import { t } from '../../i18n/i18n';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 import type { PracticeSession } from './PracticeSession';
 import { useItemAudio } from './useItemAudio';
 
-const Meaning = observer(function Meaning({ session }: { session: PracticeSession }) {
+/** By ear, the meaning would give the answer away, so the previous item is shown instead. */
+function getCaption({ plan, itemIndex }: PracticeSession): string {
+  if (plan.origin.mode !== 'listening') return plan.items[itemIndex]?.meaning ?? '';
+  const previousItem = plan.items[itemIndex - 1];
+  if (!previousItem) return t('practice.listeningPrompt');
+  return t('practice.previousItem', { hanzi: previousItem.hanzi, meaning: previousItem.meaning });
+}
+
+interface CaptionProps {
+  session: PracticeSession;
+  lineCount: number;
+}
+
+const Caption = observer(function Caption({ session, lineCount }: CaptionProps) {
   return (
-    <Text preset="strong" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.meaning}>
-      {session.target?.item.meaning ?? ''}
+    <Text
+      preset="strong"
+      color={session.plan.origin.mode === 'listening' ? 'muted' : 'text'}
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={1.2}
+    >
+      {getCaption(session)}
     </Text>
   );
 });
 
 /** The play button and the meaning of the current item. */
-export function ItemCaption({ session }: { session: PracticeSession }) {
+export const ItemCaption = observer(function ItemCaption({
+  session,
+}: {
+  session: PracticeSession;
+}) {
+  const isVoiceMissing = useIsVoiceMissing(!session.plan.items.every(isCourseItem));
   const playItem = useItemAudio(session);
+  const isMuted =
+    isVoiceMissing && session.target !== undefined && !isCourseItem(session.target.item);
   return (
     <Row gap="md" style={styles.row}>
-      <IconButton tinted icon={Volume2} label={t('practice.play')} onPress={playItem} />
-      <Meaning session={session} />
+      <IconButton
+        tinted
+        icon={Volume2}
+        label={t('practice.play')}
+        disabled={isMuted}
+        onPress={playItem}
+      />
+      <Column style={styles.text}>
+        <Caption session={session} lineCount={isMuted ? 1 : 2} />
+        {isMuted && (
+          <Text preset="caption" color="muted" allowFontScaling={false}>
+            {t('items.noVoice')}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { height: 54, justifyContent: 'center' },
-  meaning: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

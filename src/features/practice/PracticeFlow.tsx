@@ -2,10 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import type { Dictionary } from '../../core/dictionary/dictionary';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { Dialog } from '../../ui/Dialog';
+import { hideToast } from '../../ui/toast';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import type { PracticePlan } from './practicePlan';
 import { PracticeSession } from './PracticeSession';
@@ -13,14 +15,25 @@ import { Summary } from './summary/Summary';
 import { TypingView } from './TypingView';
 import { useSessionResult } from './useSessionResult';
 
+interface PracticeFlowProps {
+  plan: PracticePlan;
+  dictionary?: Dictionary;
+}
+
 /** Runs one session: typing, then the summary. */
-export const PracticeFlow = observer(function PracticeFlow({ plan }: { plan: PracticePlan }) {
+export const PracticeFlow = observer(function PracticeFlow({
+  plan,
+  dictionary,
+}: PracticeFlowProps) {
   const { haptics, HardwareKeyListener } = useServices();
   const { settings } = useStores();
-  const [session] = useState(() => new PracticeSession(plan, settings.current, haptics));
+  const [session] = useState(() => new PracticeSession(plan, settings, haptics, dictionary));
   const result = useSessionResult(session);
   const leaveRequest = useLeaveGuard(!result || result.saveError !== null);
   const isConfirmingLeave = leaveRequest !== null;
+
+  // A toast from the previous screen would cover keys.
+  useEffect(hideToast, []);
 
   useEffect(() => {
     session.setPaused(isConfirmingLeave);
@@ -32,8 +45,10 @@ export const PracticeFlow = observer(function PracticeFlow({ plan }: { plan: Pra
 
   return (
     <>
-      {result ? <Summary result={result} /> : <TypingView session={session} />}
-      {!result && !isConfirmingLeave && <HardwareKeyListener onKeyPress={session.pressKey} />}
+      {result ? <Summary session={session} result={result} /> : <TypingView session={session} />}
+      {!result && !isConfirmingLeave && (
+        <HardwareKeyListener onKeyPress={session.pressHardwareKey} />
+      )}
       {leaveRequest && (
         <Dialog
           title={t('practice.leave.title')}

@@ -1,12 +1,15 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 
 import { findCourseItem } from '../../core/course/course';
+import type { Dictionary } from '../../core/dictionary/dictionary';
 import {
   getExpectedKey,
+  getPendingChoice,
   isFinished,
   isMiss,
   type Keystroke,
   pauseTyping,
+  pickCandidate,
   pressKey,
   resumeTyping,
   startTyping,
@@ -16,13 +19,28 @@ import {
   createTypingTarget,
   type KeySequence,
   type TypingTarget,
+  type WordCandidate,
+  type WordChoice,
 } from '../../core/typing/typingTarget';
+import { addWordChoices } from '../../core/typing/wordChoices';
+import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
+import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
 import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import type { Haptics } from '../../services/haptics';
 import type { Settings } from '../../storage/schemas/settings';
+import type { SettingsStore } from '../../storage/SettingsStore';
 import type { KeyHighlight } from '../../ui/keyboard/Key';
 import { KeyFlashes } from '../../ui/keyboard/KeyFlashes';
 import type { PracticePlan } from './practicePlan';
+
+/** By ear, audio always plays, and hints must not show the answer before an error. */
+function getListeningSettings(settings: Settings): Settings {
+  return {
+    ...settings,
+    autoplay: true,
+    hints: settings.hints === 'never' ? 'never' : 'afterError',
+  };
+}
 
 /**
  * The observable state of one running session. Views read the narrowest computed value that they
@@ -30,17 +48,30 @@ import type { PracticePlan } from './practicePlan';
  */
 export class PracticeSession {
   readonly startedAt = new Date();
+  readonly settings: Settings;
   typing: TypingState;
+  /** The last wrong pick of the pending choice. */
+  rejectedCandidate: WordCandidate | undefined = undefined;
+  isUsingHardwareKeyboard = false;
   private readonly flashes = new KeyFlashes();
 
   constructor(
     readonly plan: PracticePlan,
-    readonly settings: Settings,
+    private readonly settingsStore: SettingsStore,
     private readonly haptics: Haptics,
+    /** If given, each word is followed by a choice among its homophones. */
+    dictionary?: Dictionary,
   ) {
-    this.typing = startTyping(plan.items.map(createTypingTarget), performance.now());
+    const { current } = settingsStore;
+    this.settings = plan.origin.mode === 'listening' ? getListeningSettings(current) : current;
+    const targets = plan.items
+      .map(createTypingTarget)
+      .map((target) => (dictionary ? addWordChoices(target, dictionary) : target));
+    this.typing = startTyping(targets, performance.now());
     makeObservable(this, {
       typing: observableRef,
+      rejectedCandidate: observableRef,
+      pendingChoice: computed,
       isFinished: computed,
       itemIndex: computed,
       target: computed,
@@ -49,7 +80,9 @@ export class PracticeSession {
       latestMiss: computed,
       isHintVisible: computed,
       guidedKey: computed,
-      pressKey: action,
+      pressScreenKey: action,
+      pressHardwareKey: action,
+      pickCandidate: action,
       setPaused: action,
     });
   }
@@ -78,6 +111,15 @@ export class PracticeSession {
     return this.target && findCourseItem(this.target.item.id)?.introducedKey;
   }
 
+  get pendingChoice(): WordChoice | undefined {
+    return getPendingChoice(this.typing);
+  }
+
+  /** The arrangement of the keyboard that the learner last typed on. */
+  get arrangement(): KeyboardArrangement {
+    return this.isUsingHardwareKeyboard ? 'computer' : this.settingsStore.keyboardArrangement;
+  }
+
   /** The last keystroke, if it was wrong. */
   get latestMiss(): Keystroke | undefined {
     const keystroke = this.typing.keystrokes.at(-1);
@@ -94,7 +136,8 @@ export class PracticeSession {
   /** The expected key is lit after a miss, and when a lesson introduces it. */
   get guidedKey(): ZhuyinKey | undefined {
     const expectedKey = getExpectedKey(this.typing);
-    const isIntroduction = expectedKey === this.introducedKey && this.isHintVisible;
+    const isIntroduction =
+      this.plan.origin.kind === 'stage' && expectedKey === this.introducedKey && this.isHintVisible;
     const isGuided = this.latestMiss !== undefined || isIntroduction;
     return this.settings.keyGuidance && isGuided ? expectedKey : undefined;
   }
@@ -102,16 +145,40 @@ export class PracticeSession {
   readonly getKeyHighlight = (key: ZhuyinKey): KeyHighlight | undefined =>
     key === this.guidedKey ? 'expected' : this.flashes.getFlash(key);
 
-  readonly pressKey = (key: ZhuyinKey): void => {
-    if (this.isFinished) return;
-    this.typing = pressKey(this.typing, key, performance.now());
-    this.flashes.flashKey(key, this.latestMiss ? 'wrong' : 'pressed');
-    if (this.latestMiss) this.haptics.signalKeyError();
-    else this.haptics.signalKeyPress();
+  readonly pressScreenKey = (key: ZhuyinKey): void => {
+    this.isUsingHardwareKeyboard = false;
+    this.typeKey(key);
   };
+
+  /** While a choice is pending, the number keys pick a candidate. */
+  readonly pressHardwareKey = (key: ZhuyinKey): void => {
+    this.isUsingHardwareKeyboard = true;
+    if (this.pendingChoice) this.pickCandidate(Number(getPhysicalKey(key).latinLabel) - 1);
+    else this.typeKey(key);
+  };
+
+  pickCandidate(index: number): void {
+    const candidate = this.pendingChoice?.candidates[index];
+    if (!candidate) return;
+    this.typing = pickCandidate(this.typing, candidate.text, performance.now());
+    this.rejectedCandidate = this.pendingChoice ? candidate : undefined;
+    this.signalResult(this.rejectedCandidate === undefined);
+  }
 
   setPaused(isPaused: boolean): void {
     const nowMs = performance.now();
     this.typing = isPaused ? pauseTyping(this.typing, nowMs) : resumeTyping(this.typing, nowMs);
+  }
+
+  private typeKey(key: ZhuyinKey): void {
+    if (this.isFinished || this.pendingChoice) return;
+    this.typing = pressKey(this.typing, key, performance.now());
+    this.flashes.flashKey(key, this.latestMiss ? 'wrong' : 'pressed');
+    this.signalResult(this.latestMiss === undefined);
+  }
+
+  private signalResult(isCorrect: boolean): void {
+    if (isCorrect) this.haptics.signalKeyPress();
+    else this.haptics.signalKeyError();
   }
 }

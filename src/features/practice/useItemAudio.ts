@@ -1,29 +1,43 @@
 import { autorun } from 'mobx';
 import { useCallback, useEffect } from 'react';
 
+import { isCourseItem } from '../../core/course/course';
 import { useServices } from '../../services/services';
 import type { PracticeSession } from './PracticeSession';
 
+/** Starting a clip takes a few milliseconds, so it waits until the new item has been drawn. */
+const AUTOPLAY_DELAY_MS = 50;
+
 /** Autoplays each item if the setting is on, and returns a function that plays the current one. */
 export function useItemAudio(session: PracticeSession): () => void {
-  const { clipPlayer } = useServices();
+  const { clipPlayer, speech } = useServices();
   const { voice, autoplay } = session.settings;
 
   const playItem = useCallback(() => {
-    if (session.target) clipPlayer.playClip(session.target.item.id, voice);
-  }, [clipPlayer, session, voice]);
+    const item = session.target?.item;
+    if (!item) return;
+    if (isCourseItem(item)) {
+      speech.stopSpeaking();
+      clipPlayer.playClip(item.id, voice);
+    } else {
+      clipPlayer.stopClip();
+      speech.speakText(item.hanzi);
+    }
+  }, [clipPlayer, session, speech, voice]);
 
   useEffect(() => {
-    const dispose = autorun(() => {
+    function startItem(): void {
       if (autoplay) playItem();
       const nextItem = session.plan.items[session.itemIndex + (autoplay ? 1 : 0)];
-      if (nextItem) clipPlayer.preloadClip(nextItem.id, voice);
-    });
+      if (nextItem && isCourseItem(nextItem)) clipPlayer.preloadClip(nextItem.id, voice);
+    }
+    const dispose = autorun(startItem, { delay: AUTOPLAY_DELAY_MS });
     return () => {
       dispose();
       clipPlayer.stopClip();
+      speech.stopSpeaking();
     };
-  }, [autoplay, clipPlayer, playItem, session, voice]);
+  }, [autoplay, clipPlayer, playItem, session, speech, voice]);
 
   return playItem;
 }

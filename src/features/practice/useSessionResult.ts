@@ -1,13 +1,21 @@
 import { when } from 'mobx';
 import { useEffect, useState } from 'react';
 
+import type { UsageEvent } from '../../core/api/usage';
 import { createSession } from '../../core/records/createSession';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
-import type { Session } from '../../core/records/session';
+import type { Session, SessionKind } from '../../core/records/session';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
 import type { PracticeSession } from './PracticeSession';
+
+const USAGE_EVENTS_BY_KIND: Readonly<Record<SessionKind, UsageEvent>> = {
+  stage: 'stage_session_finished',
+  custom: 'custom_session_finished',
+  mistakes: 'mistakes_session_finished',
+  weakKeys: 'weak_keys_session_finished',
+};
 
 export interface SessionResult {
   readonly record: Session;
@@ -21,7 +29,7 @@ export interface SessionResult {
 /** Saves `session` when it finishes. Returns null until the first attempt has settled. */
 export function useSessionResult(session: PracticeSession): SessionResult | null {
   const { createUuid } = useServices();
-  const { sessions } = useStores();
+  const { sessions, usage } = useStores();
   const [result, setResult] = useState<SessionResult | null>(null);
 
   useEffect(() => {
@@ -35,10 +43,11 @@ export function useSessionResult(session: PracticeSession): SessionResult | null
       const { typing, plan, startedAt } = session;
       const details = { ...plan.origin, id: createUuid(), startedAt, endedAt: new Date() };
       void saveRecord(createSession(typing, details), sessions.history);
+      void usage.recordEvent(USAGE_EVENTS_BY_KIND[plan.origin.kind]);
     }
 
     return when(() => session.isFinished, finishSession);
-  }, [session, sessions, createUuid]);
+  }, [session, sessions, usage, createUuid]);
 
   return result;
 }

@@ -56,6 +56,7 @@ function createMetrics(characterSize: number): CellMetrics {
 
 const SMALLEST_METRICS = createMetrics(34);
 const LARGER_METRICS = [112, 96, 84, 72, 62, 54, 48, 40].map(createMetrics);
+export const ALL_METRICS = [...LARGER_METRICS, SMALLEST_METRICS];
 
 function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: number): number {
   if (cell.syllableIndex !== null) return metrics.width;

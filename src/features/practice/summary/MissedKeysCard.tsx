@@ -1,3 +1,4 @@
+import type { MissPattern } from '../../../core/coach/diagnoseMiss';
 import { countKeys, rankKeys } from '../../../core/records/keyHistory';
 import type { KeyMiss } from '../../../core/records/session';
 import { t } from '../../../i18n/i18n';
@@ -5,8 +6,14 @@ import { Card } from '../../../ui/Card';
 import { KeyCap } from '../../../ui/keyboard/KeyCap';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { formatDiagnosis } from '../coachText';
 
-export function MissedKeysCard({ misses }: { misses: readonly KeyMiss[] }) {
+interface MissedKeysCardProps {
+  misses: readonly KeyMiss[];
+  mainPattern: MissPattern | undefined;
+}
+
+export function MissedKeysCard({ misses, mainPattern }: MissedKeysCardProps) {
   const missCounts = countKeys(misses.map((miss) => miss.expectedKey));
   return (
     <Card title={t('practice.summary.missedKeys')} testID="missed-keys">
@@ -23,6 +30,14 @@ export function MissedKeysCard({ misses }: { misses: readonly KeyMiss[] }) {
             </Column>
           ))}
         </Row>
+      )}
+      {mainPattern && (
+        <Column>
+          <Text preset="small" color="muted">
+            {t('practice.summary.mainPattern', { count: mainPattern.count })}
+          </Text>
+          <Text>{formatDiagnosis(mainPattern.example)}</Text>
+        </Column>
       )}
     </Card>
   );

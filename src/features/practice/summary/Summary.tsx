@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
+import { findMainPattern } from '../../../core/coach/diagnoseMiss';
 import { createPracticeHref } from '../../../core/practice/practiceRequest';
 import {
   getAccuracy,
@@ -16,7 +17,9 @@ import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
+import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
+import { FewerHintsOffer } from './FewerHintsOffer';
 import { MissedKeysCard } from './MissedKeysCard';
 import { getSummaryMessage, getSummaryTitle } from './summaryText';
 
@@ -49,17 +52,25 @@ function SummaryActions({ result }: { result: SessionResult }) {
         <Button
           grow
           variant="secondary"
+          label={t('practice.summary.reviewMistakes')}
+          onPress={() => router.dismissTo('/mistakes')}
+        />
+        <Button
+          grow
+          variant="secondary"
           testID="summary-done"
           label={t('common.done')}
           onPress={() => router.dismissTo('/')}
         />
       </Row>
-      {record.kind === 'stage' && saveError === null && <NextRoundButton />}
+      {record.kind === 'stage' && record.mode === 'typing' && saveError === null && (
+        <NextRoundButton />
+      )}
     </>
   );
 }
 
-export function Summary({ result }: { result: SessionResult }) {
+export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
   const { record, previousHistory } = result;
   const totals = getSessionTotals(record);
   return (
@@ -76,7 +87,11 @@ export function Summary({ result }: { result: SessionResult }) {
           { label: t('practice.summary.speed'), value: getCharactersPerMinute(totals) },
         ]}
       />
-      <MissedKeysCard misses={record.misses} />
+      <MissedKeysCard
+        misses={record.misses}
+        mainPattern={findMainPattern(session.plan.items, record.misses, session.arrangement)}
+      />
+      {record.mode !== 'listening' && <FewerHintsOffer accuracy={getAccuracy(totals)} />}
     </Screen>
   );
 }

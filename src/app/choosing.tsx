@@ -1,0 +1,1 @@
+export { ChoosingScreen as default } from '../features/library/ModeScreen';

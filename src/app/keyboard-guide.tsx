@@ -1,0 +1,1 @@
+export { KeyboardGuideScreen as default } from '../features/reference/KeyboardGuideScreen';

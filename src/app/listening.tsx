@@ -1,0 +1,1 @@
+export { ListeningScreen as default } from '../features/library/ModeScreen';

@@ -1,0 +1,1 @@
+export { SymbolChartScreen as default } from '../features/reference/SymbolChartScreen';

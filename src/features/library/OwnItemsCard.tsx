@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
+
+import { MAX_SESSION_ITEMS, type PracticeMode } from '../../core/records/session';
+import { t } from '../../i18n/i18n';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { createStylesHook } from '../../ui/theme/theme';
+
+export function OwnItemsCard({ mode }: { mode: PracticeMode }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={FolderHeart}
+        title={t('picker.title')}
+        description={t('library.ownItemsDescription', { max: MAX_SESSION_ITEMS })}
+        onPress={() => router.navigate({ pathname: '/picker', params: { mode } })}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
+}));

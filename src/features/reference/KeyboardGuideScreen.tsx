@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { t } from '../../i18n/i18n';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigateBack';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+const PLATFORMS = ['iphone', 'android', 'macos', 'windows'] as const;
+const STEPS = ['open', 'add', 'switch'] as const;
+
+export function KeyboardGuideScreen() {
+  return (
+    <Screen isStatic title={t('reference.guide.title')} onBack={navigateBack}>
+      <Text color="muted">{t('reference.guide.help')}</Text>
+      {PLATFORMS.map((platform) => (
+        <Card key={platform} title={t(`reference.guide.${platform}.name`)}>
+          {STEPS.map((step, index) => (
+            <Row key={step} gap="md" style={styles.step}>
+              <Text preset="strong" color="primary">
+                {index + 1}
+              </Text>
+              <Text style={styles.instruction}>{t(`reference.guide.${platform}.${step}`)}</Text>
+            </Row>
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  instruction: { flex: 1 },
+});
