@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../../tools/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
