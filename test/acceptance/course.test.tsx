@@ -58,6 +58,13 @@ describe('acceptance check 3: wrong key', () => {
   test('the correct key is highlighted', () => {
     expect(getKeyColor('ㄋ')).toBe(LIGHT_COLORS.expectedKey);
   });
+
+  test('the error appears among the missed keys in Records', async () => {
+    await typeItems(STAGES[5].rounds[0].items);
+    await pressButton('Done');
+    await pressControl('tab', 'Records');
+    expect(screen.getByLabelText('ㄋ, missed once, typed as ㄌ')).toBeOnTheScreen();
+  });
 });
 
 describe('acceptance check 4: stage completion', () => {

@@ -16,5 +16,5 @@ test('a newcomer plays the whole path, and the progress survives a reload', asyn
   }
 
   await page.reload();
-  await expect(page.getByRole('button', { name: /completed, best accuracy 100%/ })).toHaveCount(7);
+  await expect(page.getByRole('button', { name: /100% best accuracy, completed/ })).toHaveCount(7);
 });

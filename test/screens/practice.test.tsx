@@ -1,13 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 
 import { STAGES } from '../../src/core/course/course';
 import { LIGHT_COLORS } from '../../src/ui/theme/tokens';
 import {
   advanceTime,
+  emitAppState,
   getKeyColor,
   pressButton,
+  pressHardwareKey,
   renderAppForLearner,
   typeItems,
   typeKeys,
@@ -109,19 +110,16 @@ describe('leaving a session', () => {
 
 test('a hardware key types', async () => {
   await openStage(1);
-  fireEvent(screen.getByTestId('hardware-keyboard'), 'keyPress', 'ㄅ');
+  await pressHardwareKey('ㄅ');
   expect(getPrompt()).toHaveAccessibleName('ㄆ');
 });
 
 test('time in the background is not counted', async () => {
-  const emitAppState = (state) =>
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-  AppState.addEventListener.mockClear();
   await openStage(1);
   await advanceTime(5000);
-  emitAppState('background');
+  await emitAppState('background');
   await advanceTime(20_000);
-  emitAppState('active');
+  await emitAppState('active');
   await typeItems(FIRST_LESSON);
   expect(screen.getByText('0:05')).toBeOnTheScreen();
 });

@@ -1,20 +1,23 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
+import { listItemKeys } from '../../src/core/typing/typingTarget';
 import { AppProviders } from '../../src/features/shell/AppProviders';
-import { getKeyTestId, listItemKeys } from '../../tools/browser/keys';
+import { StorageError } from '../../src/services/keyValueStore';
+import { getKeyTestId } from '../../src/ui/keyboard/keyTestId';
 import { createLearnerEntries, openTestStores } from './stores';
 import { createTestServices } from './testServices';
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
-export function advanceTime(durationMs = 0) {
+export function advanceTime(durationMs = 60) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the whole app on the store `entries`. The default is a fresh install. */
 export async function renderApp({ entries = new Map(), url = '/', services: overrides } = {}) {
   const services = createTestServices({ keyValueStore: createMemoryStore(entries), ...overrides });
+  AppState.addEventListener.mockClear();
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
@@ -59,4 +62,40 @@ export async function typeKeys(keys) {
 
 export function typeItems(items) {
   return typeKeys(items.flatMap(listItemKeys));
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function setSwitch(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await advanceTime();
+}
+
+/** Makes the next pick of a file return `content`, which is a string or bytes. */
+export function mockPickedFile(services, content) {
+  services.files.pickFile.mockResolvedValueOnce({
+    status: 'picked',
+    bytes: Uint8Array.from(Buffer.from(content)),
+  });
+}
+
+/** Makes every commit fail as if the storage were full. Returns a function that ends the failure. */
+export function mockFullStorage(services) {
+  const spy = jest
+    .spyOn(services.keyValueStore, 'commit')
+    .mockRejectedValue(new StorageError('full'));
+  return () => spy.mockRestore();
+}
+
+export async function emitAppState(appState) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  await advanceTime();
+}
+
+export async function pressHardwareKey(key) {
+  fireEvent(screen.getByTestId('hardware-keyboard'), 'keyPress', key);
+  await advanceTime();
 }

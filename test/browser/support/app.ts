@@ -1,7 +1,8 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+import { STAGES } from '../../../src/core/course/course';
+import { listItemKeys } from '../../../src/core/typing/typingTarget';
 import { getPhysicalKey } from '../../../src/core/zhuyin/dachenLayout';
-import { listItemKeys } from '../../../tools/browser/keys';
 import { seedBrowserStore } from '../../../tools/browser/seedBrowserStore';
 import { createLearnerEntries } from '../../support/stores';
 
@@ -52,4 +53,31 @@ export async function typeItems(page, items) {
 
 export function expectPrompt(page, hanzi) {
   return expect(page.getByTestId('prompt')).toHaveAttribute('aria-label', hanzi);
+}
+
+export async function openAddItemMode(page, mode, learner = {}) {
+  await openAppForLearner(page, { url: '/words', ...learner });
+  await getButton(page, 'Add item').first().click();
+  await page.getByRole('radio', { name: mode }).click();
+}
+
+/** `file` is a path, or an object with `name`, `mimeType` and `buffer`. */
+export async function chooseFile(page, buttonName, file) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await chooserPromise).setFiles(file);
+}
+
+/** Returns the path of the downloaded file. */
+export async function downloadFile(page, buttonName) {
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  return (await downloadPromise).path();
+}
+
+/** Plays stage 1 from the Library without an error, and returns to the Library. */
+export async function playFirstStage(page) {
+  await page.getByTestId('stage-1').click();
+  await typeItems(page, STAGES[0].rounds[0].items);
+  await page.getByTestId('summary-done').click();
 }

@@ -1,0 +1,211 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { generateItems } from '../../dev/sampleData/sampleWords';
+import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
+import { TranslationError } from '../../src/services/translator';
+import { HELLO } from '../support/items';
+import {
+  advanceTime,
+  enterText,
+  mockFullStorage,
+  mockPickedFile,
+  pressButton,
+  pressControl,
+  renderAppForLearner,
+  typeKeys,
+} from '../support/renderApp';
+
+/** A Han character that is in no dictionary source. */
+const UNKNOWN_CHARACTER = '𱁬';
+
+async function openMode(mode, options) {
+  const app = await renderAppForLearner({ url: '/add-item', ...options });
+  await pressControl('radio', mode);
+  return { ...app, readItems: async () => (await app.readStores()).words.items };
+}
+
+async function pasteText(text, options) {
+  const app = await openMode('Paste', options);
+  await enterText('Text or word list', text);
+  await pressButton('Continue');
+  return app;
+}
+
+describe('the review list', () => {
+  test('saves a reading chosen among the alternatives', async () => {
+    const { readItems } = await pasteText('還');
+    await pressButton(/^還, .*change reading/);
+    await pressControl('radio', /^ㄏㄨㄢˊ \S*還/);
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([{ zhuyin: ['ㄏㄨㄢˊ'] }]);
+  });
+
+  test('saves an unknown character once its Zhuyin is typed', async () => {
+    const { readItems } = await pasteText(UNKNOWN_CHARACTER);
+    expect(screen.getByRole('button', { name: 'Nothing to save' })).toBeDisabled();
+    await pressButton(/change reading/);
+    await typeKeys('ㄉㄚˋ');
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([{ zhuyin: ['ㄉㄚˋ'] }]);
+  });
+
+  test('saves the valid rows and keeps an invalid one on screen', async () => {
+    const { readItems } = await pasteText(`你好\n${UNKNOWN_CHARACTER}`);
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([{ hanzi: '你好' }]);
+    expect(screen.getByTestId('candidate-row')).toHaveTextContent(/has no reading/);
+  });
+
+  test('flags and skips duplicates in the folder and in the import', async () => {
+    const seed = ({ words }) => words.addItems([HELLO], UNSORTED_FOLDER_ID, 'typed');
+    await pasteText('你好\n再見\n再見', { seed });
+    expect(screen.getByText('Already in Unsorted: skipped')).toBeOnTheScreen();
+    expect(screen.getByText('Already in this list: skipped')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save 1 item' })).toBeEnabled();
+  });
+
+  test('leaves out an unchecked row', async () => {
+    const { readItems } = await pasteText('你好\n再見');
+    await pressControl('checkbox', 'Include 你好');
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([{ hanzi: '再見' }]);
+  });
+
+  test('saves an edited row with regenerated Zhuyin', async () => {
+    const { readItems } = await pasteText('你好');
+    await pressButton('Edit 你好');
+    await enterText('Chinese', '您好');
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([{ hanzi: '您好', zhuyin: ['ㄋㄧㄣˊ', 'ㄏㄠˇ'] }]);
+  });
+
+  test('shows a conversion from Simplified', async () => {
+    await pasteText('学习');
+    expect(screen.getByText('Changed to Traditional from 学习')).toBeOnTheScreen();
+  });
+
+  test('offers more than 500 lines in parts, and loses none', async () => {
+    const { readItems } = await pasteText(
+      generateItems(502)
+        .map(({ hanzi }) => hanzi)
+        .join('\n'),
+    );
+    await pressButton('Save 500 items');
+    await pressButton('Save 2 items');
+    expect(await readItems()).toHaveLength(502);
+  });
+
+  test('keeps the rows when the storage is full, and saves them on a retry', async () => {
+    const { services, readItems } = await pasteText('你好');
+    const freeStorage = mockFullStorage(services);
+    await pressButton('Save 1 item');
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    freeStorage();
+    await pressButton('Save 1 item');
+    expect(await readItems()).toHaveLength(1);
+  });
+});
+
+test('leaving with typed text asks first', async () => {
+  await openMode('Chinese directly');
+  await enterText('Chinese', '你好');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('File', () => {
+  test('offers to open a file that is not Unicode as Big5', async () => {
+    const { services } = await openMode('File');
+    mockPickedFile(services, [0xa7, 0x41, 0xa6, 0x6e]);
+    await pressButton('Choose a file');
+    await pressButton('Open as Big5');
+    expect(screen.getByRole('checkbox', { name: 'Include 你好' })).toBeChecked();
+  });
+
+  test('names the limit for an oversized file', async () => {
+    const { services } = await openMode('File');
+    services.files.pickFile.mockResolvedValue({ status: 'tooLarge' });
+    await pressButton('Choose a file');
+    expect(screen.getByText(/larger than 1 MB/)).toBeOnTheScreen();
+  });
+});
+
+describe('From my language', () => {
+  async function translateText(text, services) {
+    const app = await openMode('From my language', { services });
+    await enterText('Word or sentence', text);
+    await pressButton('Translate');
+    return app;
+  }
+
+  test("saves the translation with the learner's text as its meaning", async () => {
+    const { readItems } = await translateText('Taxi');
+    await pressButton('Save 1 item');
+    expect(await readItems()).toMatchObject([
+      { hanzi: '計程車', meaning: 'Taxi', source: 'translate' },
+    ]);
+  });
+
+  test("starts from the device's language", async () => {
+    const translate = jest.fn(async () => ({ translatedText: '貓' }));
+    await translateText('ねこ', { getDeviceLanguage: () => 'ja', translator: { translate } });
+    expect(translate).toHaveBeenCalledWith({ text: 'ねこ', source: 'ja', target: 'zh-TW' });
+  });
+
+  test.each([
+    ['failed', "Couldn't translate; try again or type Chinese directly."],
+    ['unsupportedLanguage', /can’t translate from 日本語/],
+  ])('explains the failure "%s" and keeps the text', async (reason, expectedMessage) => {
+    const translate = () => Promise.reject(new TranslationError(reason));
+    await translateText('ねこ', { getDeviceLanguage: () => 'ja', translator: { translate } });
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('ねこ')).toBeOnTheScreen();
+  });
+
+  test('follows the connection as it goes and comes back', async () => {
+    const { services } = await openMode('From my language');
+    await enterText('Word or sentence', 'taxi');
+    act(() => services.connectivity.setOnline(false));
+    expect(screen.getByRole('button', { name: 'Translate' })).toBeDisabled();
+    act(() => services.connectivity.setOnline(true));
+    expect(screen.getByRole('button', { name: 'Translate' })).toBeEnabled();
+  });
+});
+
+describe('Photo', () => {
+  const PICKED = { status: 'picked', photo: { uri: 'data:,' } };
+
+  async function takePhoto(pickResult, services) {
+    const app = await openMode('Photo', { services });
+    app.services.photoPicker.pickPhoto.mockResolvedValue(pickResult);
+    await pressButton('Take a photo');
+    await advanceTime(5000);
+  }
+
+  test('ends in the review list', async () => {
+    await takePhoto(PICKED);
+    expect(screen.getByRole('button', { name: /^Save \d+ items?$/ })).toBeEnabled();
+  });
+
+  test.each([
+    ['no text', async () => []],
+    ['an engine failure', () => Promise.reject(new Error('Out of memory'))],
+  ])('shows "No text found." after %s', async (_result, recognizeText) => {
+    await takePhoto(PICKED, { textRecognizer: { recognizeText } });
+    expect(screen.getByText('No text found.')).toBeOnTheScreen();
+  });
+
+  test('aborts the recognition when it is cancelled', async () => {
+    const recognizeText = jest.fn(() => new Promise(() => {}));
+    await takePhoto(PICKED, { textRecognizer: { recognizeText } });
+    await pressButton('Cancel');
+    expect(recognizeText.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+
+  test('links to the system settings after a denied permission', async () => {
+    await takePhoto({ status: 'permissionDenied' });
+    await pressButton('Open system settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});

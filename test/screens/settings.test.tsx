@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { STAGES } from '../../src/core/course/course';
+import { seedLessonFolder } from '../support/items';
+import {
+  emitAppState,
+  enterText,
+  mockFullStorage,
+  mockPickedFile,
+  pressButton,
+  renderApp,
+  renderAppForLearner,
+  setSwitch,
+  typeItems,
+} from '../support/renderApp';
+import { createLearnerEntries, openLearnerStores } from '../support/stores';
+import { createFakeReminders } from '../support/testServices';
+
+const openSettings = (options) => renderAppForLearner({ url: '/settings', ...options });
+
+describe('the reminder', () => {
+  function expectReminderRefused() {
+    expect(screen.getByLabelText('Daily reminder')).not.toBeChecked();
+    expect(screen.getByText(/Notifications aren’t allowed/)).toBeOnTheScreen();
+  }
+
+  test('is cancelled when it is turned off', async () => {
+    const { services } = await openSettings();
+    await setSwitch('Daily reminder', true);
+    await setSwitch('Daily reminder', false);
+    expect(services.reminders.scheduledReminder).toBeNull();
+  });
+
+  test('turns itself off when the permission is denied', async () => {
+    await openSettings({ services: { reminders: createFakeReminders(false) } });
+    await setSwitch('Daily reminder', true);
+    expectReminderRefused();
+  });
+
+  test('turns itself off when the permission is withdrawn later', async () => {
+    const { services } = await openSettings({ settings: { reminderOn: true } });
+    services.reminders.isPermitted = false;
+    await emitAppState('active');
+    expectReminderRefused();
+  });
+});
+
+describe('restoring a backup', () => {
+  async function pickBackup() {
+    const source = await openLearnerStores({
+      completedStageCount: 3,
+      settings: { reminderOn: true, reminderTime: '07:30' },
+      seed: seedLessonFolder,
+    });
+    const app = await openSettings();
+    mockPickedFile(app.services, JSON.stringify(await source.data.createBackup()));
+    await pressButton('Restore a backup');
+    return app;
+  }
+
+  test('changes nothing if it is cancelled', async () => {
+    const { readStores } = await pickBackup();
+    await pressButton('Cancel');
+    expect((await readStores()).words.items).toEqual([]);
+  });
+
+  test('reschedules the reminder', async () => {
+    const { services } = await pickBackup();
+    await pressButton('Replace everything');
+    expect(services.reminders.scheduledReminder).toMatchObject({ hour: 7, minute: 30 });
+  });
+
+  test('names the cause when the file is refused', async () => {
+    const { services } = await openSettings();
+    mockPickedFile(services, '{"app":"zhuyin-typing-tutor","formatVersion":99}');
+    await pressButton('Restore a backup');
+    expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  });
+});
+
+test('reset needs the typed confirmation', async () => {
+  const { readStores } = await openSettings({ completedStageCount: 2 });
+  await pressButton('Reset all progress');
+  expect(screen.getByRole('button', { name: 'Reset' })).toBeDisabled();
+  await enterText('Type RESET to confirm', 'reset ');
+  await pressButton('Reset');
+  expect((await readStores()).sessions.history.totals.sessionCount).toBe(0);
+});
+
+test('the intro can be replayed, and ends in the Library', async () => {
+  await openSettings();
+  await pressButton('Replay intro');
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Start learning');
+  expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+});
+
+describe('storage faults', () => {
+  test('a session that cannot be saved stays on screen and saves on a retry', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { services, readStores } = await renderAppForLearner();
+    await pressButton(/^Stage 1/);
+    const freeStorage = mockFullStorage(services);
+    await typeItems(STAGES[0].rounds[0].items);
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    freeStorage();
+    await pressButton('Try saving again');
+    expect((await readStores()).sessions.stages[0].state).toBe('completed');
+  });
+
+  test('an unreadable record is reported', async () => {
+    await renderApp({ entries: (await createLearnerEntries()).set('item:1', '{') });
+    expect(screen.getByText(/1 saved record couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('data from a newer version is explained', async () => {
+    await renderApp({ entries: new Map([['format:version', '2']]) });
+    expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  });
+});
+
+test('a screen that throws offers a way back', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  function HardwareKeyListener() {
+    throw new Error('Render failure');
+  }
+  await renderAppForLearner({ services: { HardwareKeyListener } });
+  await pressButton(/^Stage 1/);
+  await pressButton('Back to Library');
+  consoleError.mockRestore();
+  expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+});
