@@ -13,9 +13,6 @@ export interface RegionReading {
   readonly evidence: TextEvidence;
 }
 
-/** Limits the time spent on photos of foliage, crowds and other textures. */
-const MAX_CONSECUTIVE_FAILURE_COUNT = 60;
-const MIN_LATIN_CONFIDENCE = 0.4;
 const MIN_CERTAIN_LINE_LENGTH = 4;
 // These are relative to the character size of a line that is already read.
 const MIN_PART_SIZE = 0.45;
@@ -46,6 +43,8 @@ function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
   return { region, characters, evidence: rateEvidence(characters) };
 }
 
+const MIN_LATIN_CONFIDENCE = 0.4;
+
 function isText({ characters, evidence }: RegionReading): boolean {
   const letters = characters.filter(({ text }) => /[a-z\d]/i.test(text));
   const isLatinText = letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
@@ -68,6 +67,9 @@ function removeOverlaps(readings: readonly RegionReading[]): RegionReading[] {
     (belongsToLine(reading.region, other.region) || isInside(other.region, reading.region));
   return readings.filter((reading) => !readings.some((other) => isReplacedBy(reading, other)));
 }
+
+/** Limits the time spent on photos of foliage, crowds and other textures. */
+const MAX_CONSECUTIVE_FAILURE_COUNT = 60;
 
 /**
  * Reads `regions` from the largest, skipping those that belong to a line that is already read.

@@ -11,8 +11,8 @@ export interface Point {
 const CANDIDATE_ANGLES = listSymmetricSteps(Math.PI / 180, 30);
 const MAX_SAMPLE_COUNT = 4000;
 const BIN_COUNT = 2 ** 12;
-const FINE_BIN_WIDTH = 3;
-const COARSE_BIN_WIDTH = 15;
+const FINE_WINDOW_SIZE = 3;
+const COARSE_WINDOW_SIZE = 25;
 
 /** Returns evenly spaced pixels of `components`. */
 export function samplePoints(components: readonly Component[]): Point[] {
@@ -27,30 +27,42 @@ export function samplePoints(components: readonly Component[]): Point[] {
   return points;
 }
 
-/**
- * Projects `points` onto `axis` and returns the energy of their density, which is highest when the
- * points form lines perpendicular to `axis`. `binWidth` is in pixels.
- */
-export function scoreProjection(points: readonly Point[], axis: Point, binWidth = 1): number {
-  const counts = new Uint16Array(BIN_COUNT);
-  const scaleX = axis.x / binWidth;
-  const scaleY = axis.y / binWidth;
-  let pairCount = 0;
+/** Returns the histogram of the positions of `points` along `axis`, with one bin per pixel. */
+export function projectPoints(points: readonly Point[], axis: Point): Uint16Array {
+  const profile = new Uint16Array(BIN_COUNT);
   for (const { x, y } of points) {
     // The offset makes the position positive, and the mask truncates it and wraps it around.
-    const index = (x * scaleX + y * scaleY + BIN_COUNT) & (BIN_COUNT - 1);
-    pairCount += counts[index] ?? 0;
-    counts[index] = (counts[index] ?? 0) + 1;
+    const index = (x * axis.x + y * axis.y + BIN_COUNT / 3) & (BIN_COUNT - 1);
+    profile[index] = (profile[index] ?? 0) + 1;
   }
-  return pairCount / binWidth;
+  return profile;
+}
+
+/**
+ * Returns the sum of squares of the moving average of `profile`, which is highest when the points
+ * form lines perpendicular to the axis of projection.
+ */
+export function getProfileEnergy(profile: Uint16Array, windowSize: number): number {
+  let windowSum = 0;
+  let energy = 0;
+  for (let index = 0; index < profile.length; index++) {
+    windowSum += profile[index] ?? 0;
+    if (index >= windowSize) windowSum -= profile[index - windowSize] ?? 0;
+    energy += windowSum * windowSum;
+  }
+  return energy / windowSize ** 2;
 }
 
 /** Returns the clockwise rotation of the rows or columns of text, in radians. */
 export function estimateSkew(strokes: readonly Component[]): number {
   const points = samplePoints(strokes);
   // Subtracting the coarse score cancels the overall shape of the text and of pictures.
-  const scoreAxis = (axis: Point) =>
-    scoreProjection(points, axis, FINE_BIN_WIDTH) - scoreProjection(points, axis, COARSE_BIN_WIDTH);
+  const scoreAxis = (axis: Point) => {
+    const profile = projectPoints(points, axis);
+    return (
+      getProfileEnergy(profile, FINE_WINDOW_SIZE) - getProfileEnergy(profile, COARSE_WINDOW_SIZE)
+    );
+  };
   const scoreAngle = (angle: number) =>
     Math.max(
       scoreAxis({ x: -Math.sin(angle), y: Math.cos(angle) }),

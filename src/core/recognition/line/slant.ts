@@ -1,5 +1,5 @@
 import { type GrayImage, interpolatePixel, renderImage } from '../image/grayImage';
-import { samplePoints, scoreProjection } from '../layout/skew';
+import { getProfileEnergy, projectPoints, samplePoints } from '../layout/skew';
 import { findMaximum, listSymmetricSteps } from '../statistics';
 import { findStripStrokes } from './strip';
 
@@ -10,7 +10,7 @@ const CANDIDATE_SHEARS = listSymmetricSteps(0.03, 9);
 export function removeSlant(strip: GrayImage): GrayImage {
   const points = samplePoints(findStripStrokes(strip));
   const shear = findMaximum(CANDIDATE_SHEARS, (value) =>
-    scoreProjection(points, { x: 1, y: -value }),
+    getProfileEnergy(projectPoints(points, { x: 1, y: -value }), 1),
   );
   if (!shear) return strip;
   return renderImage(strip.width, strip.height, (x, y) =>

@@ -3,33 +3,41 @@ import fc from 'fast-check';
 import { extractHanCharacters } from '../../zhuyin/han';
 import { cleanText } from './cleanText';
 
+function expectCleanedText(rawText, expectedText) {
+  expect(cleanText(rawText)).toBe(expectedText);
+}
+
 test.each([
   ['好啊!幾點見面?', '好啊！幾點見面？'],
   ['沒 問題 , 待會見', '沒問題，待會見'],
+])('normalises the punctuation of %j', expectCleanedText);
+
+test.each([
   ['滷肉飯....$35', '滷肉飯'],
   ['牛肉麵 NT$1,500', '牛肉麵'],
   ['貢丸湯 30元', '貢丸湯'],
+  ['120元', ''],
+])('removes the price from %j', expectCleanedText);
+
+test.each([
   ['計程車 jichengche taxi', '計程車'],
   ['護照(huzhao)', '護照'],
   ['郵局: post office', '郵局'],
-  ['12. 請把門關起來。', '請把門關起來。'],
-  ['|雨_傘~', '雨傘'],
-  ['120元', ''],
   ['9:41 Amy', ''],
-])('cleans %j to %j', (rawText, expectedText) => {
-  expect(cleanText(rawText)).toBe(expectedText);
-});
+])('removes the Latin text from %j', expectCleanedText);
 
-test.each([
-  '這本書350元。',
-  '7點在MRT站見',
-  '我們9:30見面',
-  '我想去KTV。',
-  '老闆說：「歡迎光臨。」',
-  '「你好」',
-])('keeps %j', (text) => {
-  expect(cleanText(text)).toBe(text);
-});
+test('removes a list number', () => expectCleanedText('12. 請把門關起來。', '請把門關起來。'));
+
+test('removes stray symbols', () => expectCleanedText('|雨_傘~', '雨傘'));
+
+test.each(['這本書350元。', '7點在MRT站見', '我們9:30見面', '我想去KTV。'])(
+  'keeps the letters and digits of %j',
+  (text) => expectCleanedText(text, text),
+);
+
+test.each(['老闆說：「歡迎光臨。」', '「你好」'])('keeps the brackets of %j', (text) =>
+  expectCleanedText(text, text),
+);
 
 test('keeps every Han character of a line without a price', () => {
   const arbitraryText = fc.string({ unit: fc.constantFrom(...'你好嗎ab12 ,.?!:()$「」。|') });
