@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import { readError } from './support/requests';
 import { startTestServer } from './support/testServer';
@@ -10,6 +11,8 @@ import { startTestServer } from './support/testServer';
 const HASH = '0adbe7d050b8d953dbe26d607c130ce0';
 const BUNDLE_PATH = `/_expo/static/js/web/index-${HASH}.js`;
 const AUDIO_PATH = `/assets/clip.${HASH}.mp3`;
+const GZIP_PATH = `/assets/model.${HASH}.bin`;
+const GZIP_CONTENT = gzipSync('Model data');
 const IMMUTABLE = 'public, max-age=31536000, immutable';
 
 const FILES = [
@@ -37,6 +40,7 @@ describe('the web build', () => {
       fs.mkdirSync(path.dirname(absolutePath), { recursive: true });
       fs.writeFileSync(absolutePath, getContent(filePath));
     }
+    fs.writeFileSync(path.join(webDirectory, GZIP_PATH), GZIP_CONTENT);
     const environment = { WEB_DIRECTORY: webDirectory, RATE_LIMIT_PER_MINUTE: '1' };
     server = await startTestServer({ environment, translationProviders: [] });
   });
@@ -84,6 +88,11 @@ describe('the web build', () => {
       assert.equal(response.headers.get('content-encoding'), encoding);
       assert.match(response.headers.get('vary'), /accept-encoding/i);
       assert.equal(await response.text(), getContent(BUNDLE_PATH));
+    });
+
+    test(`delivers a gzip file unchanged through ${encoding}`, async () => {
+      const response = await fetchPath(GZIP_PATH, { 'Accept-Encoding': encoding });
+      assert.deepEqual(Buffer.from(await response.arrayBuffer()), GZIP_CONTENT);
     });
   }
 

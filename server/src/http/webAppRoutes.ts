@@ -22,7 +22,8 @@ export async function registerWebAppRoutes(
   app: FastifyInstance,
   { webDirectory }: { readonly webDirectory: string },
 ): Promise<void> {
-  await app.register(compress, { encodings: ['br', 'gzip'] });
+  // With detection on, a file that is itself gzip data is sent as it is but labelled as encoded.
+  await app.register(compress, { encodings: ['br', 'gzip'], detectAlreadyCompressed: false });
 
   app.get<{ Params: { '*': string } }>('/*', async (request, reply) => {
     const urlPath = `/${request.params['*']}`;
