@@ -1,14 +1,14 @@
 import { ExpoRoot } from 'expo-router';
 
+import type { AppLoader } from './features/shell/AppLoader';
 import { AppProviders } from './features/shell/AppProviders';
-import type { Services } from './services/services';
 
 // Fast Refresh needs the route context in a module that has no entry-point side effects.
 const routes = require.context('./app');
 
-export function RootComponent({ services }: { services: Services }) {
+export function RootComponent({ loader }: { loader: AppLoader }) {
   return (
-    <AppProviders services={services}>
+    <AppProviders loader={loader}>
       <ExpoRoot context={routes} />
     </AppProviders>
   );

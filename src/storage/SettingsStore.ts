@@ -1,3 +1,5 @@
+import { computed, makeObservable } from 'mobx';
+
 import type { KeyboardArrangement } from '../core/zhuyin/keyboardGeometry';
 import { Collection } from './Collection';
 import type { Database } from './Database';
@@ -17,7 +19,9 @@ export class SettingsStore {
     private readonly database: Database,
     private readonly collection: Collection<Settings>,
     private readonly deviceArrangement: KeyboardArrangement,
-  ) {}
+  ) {
+    makeObservable(this, { isIntroDone: computed, keyboardArrangement: computed });
+  }
 
   static async load(database: Database, deviceArrangement: KeyboardArrangement) {
     const collection = await Collection.load(database, SETTINGS_TABLE);
@@ -26,6 +30,10 @@ export class SettingsStore {
 
   get current(): Settings {
     return this.collection.records.get(SETTINGS_RECORD_ID) ?? DEFAULT_SETTINGS;
+  }
+
+  get isIntroDone(): boolean {
+    return this.current.introDone;
   }
 
   get keyboardArrangement(): KeyboardArrangement {

@@ -3,6 +3,7 @@ import { AppState, StyleSheet } from 'react-native';
 
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { listItemKeys } from '../../src/core/typing/typingTarget';
+import { AppLoader } from '../../src/features/shell/AppLoader';
 import { AppProviders } from '../../src/features/shell/AppProviders';
 import { StorageError } from '../../src/services/keyValueStore';
 import { getKeyTestId } from '../../src/ui/keyboard/keyTestId';
@@ -18,9 +19,10 @@ export function advanceTime(durationMs = 60) {
 export async function renderApp({ entries = new Map(), url = '/', services: overrides } = {}) {
   const services = createTestServices({ keyValueStore: createMemoryStore(entries), ...overrides });
   AppState.addEventListener.mockClear();
+  const loader = new AppLoader(services);
   renderRouter('./src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => <AppProviders loader={loader}>{children}</AppProviders>,
   });
   await advanceTime();
   return { services, entries, readStores: () => openTestStores(createMemoryStore(entries)) };

@@ -24,7 +24,9 @@ export async function registerServiceWorker(): Promise<void> {
   if (!('serviceWorker' in navigator)) return;
   await waitForIdlePage();
   try {
-    reportRecognitionUse(await navigator.serviceWorker.register(`/${SERVICE_WORKER_FILE}`));
+    const registration = await navigator.serviceWorker.register(`/${SERVICE_WORKER_FILE}`);
+    // Tools that block service workers resolve `register` without a registration.
+    if (registration) reportRecognitionUse(registration);
   } catch (error) {
     console.warn('Service worker registration failed:', error);
   }

@@ -4,12 +4,6 @@ import { Platform } from 'react-native';
 
 import { TimePicker } from './TimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Returns the props that the platform's native picker received. */
 function openNativePicker(onChange) {
   render(<TimePicker label="Time" value="20:05" onChange={onChange} />);

@@ -1,53 +1,51 @@
 import { SplashScreen } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n/i18n';
-import { type Services, ServicesContext } from '../../services/services';
-import { openStores, type Stores, StoresContext } from '../../storage/stores';
+import { ServicesContext } from '../../services/services';
+import { StoresContext } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
 import { ColorsContext } from '../../ui/theme/theme';
 import { DARK_COLORS, LIGHT_COLORS } from '../../ui/theme/tokens';
+import type { AppLoader } from './AppLoader';
 import { ErrorScreen } from './ErrorScreen';
 
-type StartupResult = { stores: Stores } | { errorMessage: string };
-
-async function loadApp(services: Services): Promise<StartupResult> {
-  try {
-    const [stores] = await Promise.all([openStores(services), services.loadFonts()]);
-    return { stores };
-  } catch (error) {
-    return { errorMessage: describeStorageError(error) };
-  }
+interface AppProvidersProps {
+  loader: AppLoader;
+  children: ReactNode;
 }
 
-/** Opens the stores and loads the fonts behind the splash screen, then renders `children`. */
-export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+/** Keeps the splash screen until `loader` finishes, then renders `children` or the failure. */
+export const AppProviders = observer(function AppProviders({
+  loader,
+  children,
+}: AppProvidersProps) {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-  const [result, setResult] = useState<StartupResult | null>(null);
+  const { result } = loader;
 
   useEffect(() => {
     if (result) SplashScreen.hide();
-    else void loadApp(services).then(setResult);
-  }, [result, services]);
+  }, [result]);
 
   if (!result) return null;
   return (
     <ColorsContext value={colors}>
       {'stores' in result ? (
-        <ServicesContext value={services}>
+        <ServicesContext value={loader.services}>
           <StoresContext value={result.stores}>{children}</StoresContext>
         </ServicesContext>
       ) : (
         <SafeAreaProvider>
           <ErrorScreen
             title={t('common.errors.openTitle')}
-            message={result.errorMessage}
-            actions={[{ label: t('common.tryAgain'), onPress: () => setResult(null) }]}
+            message={describeStorageError(result.error)}
+            actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
           />
         </SafeAreaProvider>
       )}
     </ColorsContext>
   );
-}
+});

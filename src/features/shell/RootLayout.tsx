@@ -1,7 +1,9 @@
 import { DefaultTheme, Stack, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 
+import { useStores } from '../../storage/stores';
 import { useColors } from '../../ui/theme/theme';
 import { type Colors, DARK_COLORS } from '../../ui/theme/tokens';
 import { ToastHost } from '../../ui/toast';
@@ -17,7 +19,8 @@ function createNavigationTheme(colors: Colors): Theme {
   };
 }
 
-export function RootLayout() {
+export const RootLayout = observer(function RootLayout() {
+  const { settings } = useStores();
   const colors = useColors();
   const navigationTheme = useMemo(() => createNavigationTheme(colors), [colors]);
   return (
@@ -26,9 +29,15 @@ export function RootLayout() {
       <Stack
         screenOptions={{ headerShown: false }}
         unstable_screenErrorBoundary={ScreenErrorBoundary}
-      />
+      >
+        {/* While the tabs are unavailable, the router opens the next screen, the intro. */}
+        <Stack.Protected guard={settings.isIntroDone}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Screen name="intro" />
+      </Stack>
       <ToastHost />
       <BackgroundTasks />
     </ThemeProvider>
   );
-}
+});
