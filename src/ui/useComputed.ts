@@ -1,9 +1,9 @@
-import { compareStructural, computed } from 'mobx';
+import { compareShallow, computed } from 'mobx';
 import { useMemo } from 'react';
 
 /**
  * Returns `select(source, argument)` in an observer component, which then renders again only if the
- * result changes structurally. `select` must keep its identity between renders.
+ * result or one of its fields changes. `select` must keep its identity between renders.
  */
 export function useComputed<Source, Argument, Result>(
   select: (source: Source, argument: Argument) => Result,
@@ -11,7 +11,7 @@ export function useComputed<Source, Argument, Result>(
   argument: Argument,
 ): Result {
   return useMemo(
-    () => computed(() => select(source, argument), { equals: compareStructural }),
+    () => computed(() => select(source, argument), { equals: compareShallow }),
     [select, source, argument],
   ).get();
 }

@@ -140,7 +140,7 @@ for (const [reducedMotion, expectedCount] of [
     await page.emulateMedia({ reducedMotion });
     await openStage(page, 1);
     const animationCount = await page.evaluate(async () => {
-      window.dispatchEvent(new KeyboardEvent('keydown', { code: 'KeyP' }));
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { code: 'KeyP' }));
       await new Promise(requestAnimationFrame);
       return document.getAnimations().length;
     });

@@ -16,8 +16,8 @@ export const HardwareKeyListener: Listener = ({ onKeyPress }) => {
 
     const controller = new AbortController();
     const options = { capture: true, signal: controller.signal };
-    window.addEventListener('keydown', handleKeyEvent, options);
-    window.addEventListener('keyup', handleKeyEvent, options);
+    document.addEventListener('keydown', handleKeyEvent, options);
+    document.addEventListener('keyup', handleKeyEvent, options);
     return () => controller.abort();
   }, [onKeyPress]);
   return null;

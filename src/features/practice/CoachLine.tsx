@@ -1,24 +1,44 @@
-import { observer } from 'mobx-react-lite';
+import { reaction } from 'mobx';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
 import { Row } from '../../ui/layout';
-import { Coach } from './Coach';
-import type { PracticeSession } from './PracticeSession';
+import { getCoachMessage, getToneReminder } from './coachMessage';
+import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
 
-const CoachMessage = observer(function CoachMessage({ coach }: { coach: Coach }) {
-  return coach.message && <SpeechBubble message={coach.message} maxFontSizeMultiplier={1.2} />;
-});
+const IDLE_TIMEOUT_MS = 1200;
+
+function CoachBubble({ session }: { session: PracticeSession }) {
+  const [message, setMessage] = useState(() => getCoachMessage(session));
+
+  useEffect(() => {
+    let idleTimeout: ReturnType<typeof setTimeout> | undefined;
+    function updateMessage(): void {
+      const newMessage = getCoachMessage(session);
+      setMessage(newMessage);
+      clearTimeout(idleTimeout);
+      if (newMessage) return;
+      idleTimeout = setTimeout(() => setMessage(getToneReminder(session)), IDLE_TIMEOUT_MS);
+    }
+    const dispose = reaction(() => session.typing, updateMessage, {
+      delay: DEFERRED_WORK_DELAY_MS,
+    });
+    return () => {
+      dispose();
+      clearTimeout(idleTimeout);
+    };
+  }, [session]);
+
+  return message && <SpeechBubble message={message} maxFontSizeMultiplier={1.2} />;
+}
 
 export function CoachLine({ session }: { session: PracticeSession }) {
-  const [coach] = useState(() => new Coach(session));
-  useEffect(() => coach.startIdleTimer(), [coach]);
   return (
     <Row aria-live="polite" testID="coach" style={styles.row}>
       <Cat size={56} />
-      <CoachMessage coach={coach} />
+      <CoachBubble session={session} />
     </Row>
   );
 }

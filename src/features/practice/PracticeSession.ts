@@ -33,6 +33,9 @@ import type { KeyHighlight } from '../../ui/keyboard/Key';
 import { KeyFlashes } from '../../ui/keyboard/KeyFlashes';
 import type { PracticePlan } from './practicePlan';
 
+/** Audio and the cat's message wait this long, so that a keystroke's own result is drawn first. */
+export const DEFERRED_WORK_DELAY_MS = 50;
+
 /** By ear, audio always plays, and hints must not show the answer before an error. */
 function getListeningSettings(settings: Settings): Settings {
   return {
@@ -178,6 +181,7 @@ export class PracticeSession {
   }
 
   private signalResult(isCorrect: boolean): void {
+    if (this.isUsingHardwareKeyboard) return;
     if (isCorrect) this.haptics.signalKeyPress();
     else this.haptics.signalKeyError();
   }

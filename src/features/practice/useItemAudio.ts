@@ -3,10 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { isCourseItem } from '../../core/course/course';
 import { useServices } from '../../services/services';
-import type { PracticeSession } from './PracticeSession';
-
-/** Starting a clip takes a few milliseconds, so it waits until the new item has been drawn. */
-const AUTOPLAY_DELAY_MS = 50;
+import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
 
 /** Autoplays each item if the setting is on, and returns a function that plays the current one. */
 export function useItemAudio(session: PracticeSession): () => void {
@@ -31,7 +28,7 @@ export function useItemAudio(session: PracticeSession): () => void {
       const nextItem = session.plan.items[session.itemIndex + (autoplay ? 1 : 0)];
       if (nextItem && isCourseItem(nextItem)) clipPlayer.preloadClip(nextItem.id, voice);
     }
-    const dispose = autorun(startItem, { delay: AUTOPLAY_DELAY_MS });
+    const dispose = autorun(startItem, { delay: DEFERRED_WORK_DELAY_MS });
     return () => {
       dispose();
       clipPlayer.stopClip();

@@ -29,7 +29,6 @@ const FolderRow = observer(function FolderRow({ folderId, isSelected, onOpen }: 
   const itemCount = t('items.count', { count: words.listFolderItems(folderId).length });
   return (
     <Touchable
-      testID="folder-row"
       aria-label={t('words.folderLabel', { name, itemCount })}
       onPress={() => onOpen(folderId)}
       style={[styles.row, isSelected && styles.selected]}

@@ -13,7 +13,11 @@ function renderKeyboard() {
   View.prototype.measure.mockImplementation((callback) => callback(0, 0, 400, 250, 0, 500));
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <Keyboard arrangement="android" onKeyPress={(key) => pressedKeys.push(key)} />
+      <Keyboard
+        arrangement="android"
+        getHighlight={() => undefined}
+        onKeyPress={(key) => pressedKeys.push(key)}
+      />
     </SafeAreaInsetsContext>,
   );
   return pressedKeys;

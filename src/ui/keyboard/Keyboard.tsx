@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import {
   KEYBOARD_GEOMETRIES,
   KEYBOARD_ROW_COUNT,
   type KeyboardArrangement,
+  type KeyFrame,
 } from '../../core/zhuyin/keyboardGeometry';
 import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
@@ -45,6 +46,20 @@ export const Keyboard = memo(function Keyboard({
     paddingBottom: Math.max(insets.bottom, SPACING.sm),
   };
 
+  function renderKey(frame: KeyFrame) {
+    return (
+      <Key
+        key={frame.key}
+        zhuyinKey={frame.key}
+        frameStyle={getKeyFrameStyle(frame, geometry, height)}
+        fontSize={fontSize}
+        showLatinLabel={arrangement === 'computer'}
+        getHighlight={getHighlight}
+        onActivate={onKeyPress}
+      />
+    );
+  }
+
   return (
     <View role="group" aria-label={t('keys.keyboard')} style={[styles.tray, safeArea]}>
       <KeyTouchSurface
@@ -52,16 +67,11 @@ export const Keyboard = memo(function Keyboard({
         onKeyPress={onKeyPress}
         style={[styles.surface, { height }]}
       >
-        {geometry.frames.map((frame) => (
-          <Key
-            key={frame.key}
-            zhuyinKey={frame.key}
-            frameStyle={getKeyFrameStyle(frame, geometry, height)}
-            fontSize={fontSize}
-            showLatinLabel={arrangement === 'computer'}
-            getHighlight={getHighlight}
-            onActivate={onKeyPress}
-          />
+        {/* With the keys grouped, React skips whole rows when one key changes. */}
+        {Array.from({ length: KEYBOARD_ROW_COUNT }, (_, rowIndex) => (
+          <Fragment key={rowIndex}>
+            {geometry.frames.filter((frame) => frame.rowIndex === rowIndex).map(renderKey)}
+          </Fragment>
         ))}
       </KeyTouchSurface>
     </View>

@@ -1,46 +1,39 @@
-import { autorun } from 'mobx';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react-lite';
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../../ui/Icon';
 import { CHINESE_TEXT_PROPS } from '../../../ui/theme/fontFamilies';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useComputed } from '../../../ui/useComputed';
 import type { PracticeSession } from '../PracticeSession';
-import { computePromptLayout, type PromptLayout, type Size } from './promptLayout';
-import { SyllableCell } from './SyllableCell';
-import { UntypedCell } from './UntypedCell';
+import {
+  computePromptLayout,
+  getFirstVisibleRow,
+  type PromptLayout,
+  type Size,
+} from './promptLayout';
+import { PromptRow } from './PromptRow';
 
-const UNMEASURED_AREA: Size = { width: 0, height: 0 };
+const UNMEASURED_AREA: Size = { width: Infinity, height: Infinity };
+/** Longer rows are hard to follow. */
+const MAX_ROW_WIDTH = 900;
 
-/** Returns the offset that brings the current syllable's row to the top of the visible area. */
-function getScrollOffset(layout: PromptLayout, area: Size, syllableIndex: number): number {
-  const frame = layout.frames.find(({ cell }) => cell.syllableIndex === syllableIndex);
-  return Math.max(0, Math.min(frame?.top ?? 0, layout.height - area.height));
+function getFirstRowIndex(session: PracticeSession, layout: PromptLayout): number {
+  return getFirstVisibleRow(layout, session.syllableIndex);
 }
 
-interface PromptCellsProps {
+interface PromptRowsProps {
   session: PracticeSession;
   area: Size;
-  scrollViewRef: RefObject<ScrollView | null>;
 }
 
-const PromptCells = observer(function PromptCells({
-  session,
-  area,
-  scrollViewRef,
-}: PromptCellsProps) {
+const PromptRows = observer(function PromptRows({ session, area }: PromptRowsProps) {
   const { target } = session;
   const layout = useMemo(() => computePromptLayout(target?.cells ?? [], area), [target, area]);
-
-  useEffect(() => {
-    if (layout.height <= area.height) return;
-    let lastOffset: number | undefined;
-    return autorun(() => {
-      const offset = getScrollOffset(layout, area, session.syllableIndex);
-      if (offset !== lastOffset) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-      lastOffset = offset;
-    });
-  }, [area, layout, scrollViewRef, session]);
+  const startIndex = useComputed(getFirstRowIndex, session, layout);
+  const endIndex = startIndex + layout.visibleRowCount;
 
   return (
     <View
@@ -48,44 +41,44 @@ const PromptCells = observer(function PromptCells({
       role="group"
       testID="prompt"
       aria-label={target?.item.hanzi}
-      style={{ height: layout.height, opacity: area === UNMEASURED_AREA ? 0 : 1 }}
+      style={area === UNMEASURED_AREA && styles.unmeasured}
     >
-      {/* Keys are indexes, so that the next item reuses the mounted cells. */}
-      {layout.frames.map((frame, index) =>
-        frame.cell.syllableIndex === null ? (
-          <UntypedCell key={index} frame={frame} metrics={layout.metrics} />
-        ) : (
-          <SyllableCell
-            key={index}
-            session={session}
-            syllableIndex={frame.cell.syllableIndex}
-            frame={frame}
-            metrics={layout.metrics}
-          />
-        ),
+      {/* Keys are indexes, so that the next item reuses the mounted rows. */}
+      {layout.rows.slice(startIndex, endIndex).map((cells, offset) => (
+        <PromptRow
+          key={startIndex + offset}
+          session={session}
+          cells={cells}
+          metrics={layout.metrics}
+          maxWidth={area.width}
+        />
+      ))}
+      {endIndex < layout.rows.length && (
+        <View style={styles.continuation}>
+          <Icon icon={Ellipsis} color="muted" size={18} />
+        </View>
       )}
     </View>
   );
 });
 
-/** The current item and its cursor. A long item scrolls to keep the cursor in view. */
+/** The current item and its cursor. A long item shows the rows from the cursor onwards. */
 export function Prompt({ session }: { session: PracticeSession }) {
-  const scrollViewRef = useRef<ScrollView>(null);
   const [area, setArea] = useState(UNMEASURED_AREA);
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      showsVerticalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-      onLayout={(event: LayoutChangeEvent) => setArea(event.nativeEvent.layout)}
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setArea({ width: Math.min(layout.width, MAX_ROW_WIDTH), height: layout.height })
+      }
     >
-      <PromptCells session={session} area={area} scrollViewRef={scrollViewRef} />
-    </ScrollView>
+      <PromptRows session={session} area={area} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1, marginHorizontal: SPACING.sm },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: SPACING.sm },
+  unmeasured: { opacity: 0 },
+  continuation: { position: 'absolute', right: SPACING.xs, bottom: -SPACING.md },
 });

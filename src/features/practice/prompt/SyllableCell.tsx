@@ -7,14 +7,14 @@ import type { PracticeSession } from '../PracticeSession';
 import { getCellState } from './cellState';
 import { getSizeStyles, useCellStyles } from './cellStyles';
 import { KeySlots } from './KeySlots';
-import type { CellFrame, CellMetrics } from './promptLayout';
+import type { CellMetrics } from './promptLayout';
 
 const CONCEALED_CHARACTER = '？';
 
 interface SyllableCellProps {
   session: PracticeSession;
   syllableIndex: number;
-  frame: CellFrame;
+  text: string;
   metrics: CellMetrics;
 }
 
@@ -22,7 +22,7 @@ interface SyllableCellProps {
 export const SyllableCell = observer(function SyllableCell({
   session,
   syllableIndex,
-  frame: { cell, left, top },
+  text,
   metrics,
 }: SyllableCellProps) {
   const styles = useCellStyles();
@@ -30,12 +30,12 @@ export const SyllableCell = observer(function SyllableCell({
   const { state, isHintVisible } = useComputed(getCellState, session, syllableIndex);
   const isConcealed = session.plan.origin.mode === 'listening' && state !== 'completed';
   // A symbol that is shown is its own hint.
-  const isShownSymbol = isZhuyinSymbol(cell.text) && !isConcealed;
+  const isShownSymbol = isZhuyinSymbol(text) && !isConcealed;
 
   return (
     <View
       testID={state === 'current' ? 'current-syllable' : undefined}
-      style={[styles.cell, sizes.cell, state === 'current' && styles.currentCell, { left, top }]}
+      style={[styles.cell, sizes.cell, state === 'current' && styles.currentCell]}
     >
       <Text
         allowFontScaling={false}
@@ -46,7 +46,7 @@ export const SyllableCell = observer(function SyllableCell({
           isConcealed && styles.concealed,
         ]}
       >
-        {isConcealed ? CONCEALED_CHARACTER : cell.text}
+        {isConcealed ? CONCEALED_CHARACTER : text}
       </Text>
       <View style={styles.slots}>
         <KeySlots

@@ -31,7 +31,6 @@ export function getSizeStyles(metrics: CellMetrics) {
 
 export const useCellStyles = createStylesHook((colors) => ({
   cell: {
-    position: 'absolute',
     alignItems: 'center',
     paddingTop: 3,
     borderRadius: RADII.md,

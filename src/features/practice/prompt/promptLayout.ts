@@ -12,13 +12,6 @@ export interface CellMetrics {
   readonly height: number;
 }
 
-export interface CellFrame {
-  readonly cell: TextCell;
-  readonly left: number;
-  readonly top: number;
-  readonly width: number;
-}
-
 export interface Size {
   readonly width: number;
   readonly height: number;
@@ -26,8 +19,9 @@ export interface Size {
 
 export interface PromptLayout {
   readonly metrics: CellMetrics;
-  readonly frames: readonly CellFrame[];
-  readonly height: number;
+  readonly rows: readonly (readonly TextCell[])[];
+  /** How many of the rows fit at once. At least 1. */
+  readonly visibleRowCount: number;
 }
 
 const MAX_KEYS_PER_SYLLABLE = 4;
@@ -58,7 +52,7 @@ const SMALLEST_METRICS = createMetrics(34);
 const LARGER_METRICS = [112, 96, 84, 72, 62, 54, 48, 40].map(createMetrics);
 export const ALL_METRICS = [...LARGER_METRICS, SMALLEST_METRICS];
 
-function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: number): number {
+export function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: number): number {
   if (cell.syllableIndex !== null) return metrics.width;
   const narrowCount = cell.text.match(/[ -~]/g)?.length ?? 0;
   const emCount = Array.from(cell.text).length - 0.3 * narrowCount;
@@ -81,7 +75,11 @@ function groupCells(cells: readonly TextCell[]): TextCell[][] {
   return groups;
 }
 
-function layOutCells(cells: readonly TextCell[], metrics: CellMetrics, maxWidth: number) {
+function wrapCells(
+  cells: readonly TextCell[],
+  metrics: CellMetrics,
+  maxWidth: number,
+): TextCell[][] {
   const measureCells = (row: readonly TextCell[]) =>
     row.reduce((width, cell) => width + getCellWidth(cell, metrics, maxWidth), 0);
 
@@ -91,25 +89,32 @@ function layOutCells(cells: readonly TextCell[], metrics: CellMetrics, maxWidth:
     if (lastRow && measureCells([...lastRow, ...group]) <= maxWidth) lastRow.push(...group);
     else rows.push(group);
   }
-
-  const frames = rows.flatMap((row, rowIndex) =>
-    row.map((cell, columnIndex) => ({
-      cell,
-      left:
-        Math.floor((maxWidth - measureCells(row)) / 2) + measureCells(row.slice(0, columnIndex)),
-      top: rowIndex * metrics.height,
-      width: measureCells([cell]),
-    })),
-  );
-  return { metrics, frames, height: rows.length * metrics.height };
+  return rows;
 }
 
-/** Uses the largest size at which all cells fit `area`. If none does, the result overflows it. */
+function createLayout(cells: readonly TextCell[], metrics: CellMetrics, area: Size): PromptLayout {
+  const visibleRowCount = Math.max(1, Math.floor(area.height / metrics.height));
+  return { metrics, visibleRowCount, rows: wrapCells(cells, metrics, area.width) };
+}
+
+/** Uses the largest size at which all cells fit `area`, or else the smallest size. */
 export function computePromptLayout(cells: readonly TextCell[], area: Size): PromptLayout {
   for (const metrics of LARGER_METRICS) {
-    const layout = layOutCells(cells, metrics, area.width);
-    const isWordWrapped = cells.length <= MAX_WORD_LENGTH && layout.height > metrics.height;
-    if (layout.height <= area.height && !isWordWrapped) return layout;
+    const layout = createLayout(cells, metrics, area);
+    const rowCount = layout.rows.length;
+    const isWordWrapped = cells.length <= MAX_WORD_LENGTH && rowCount > 1;
+    if (rowCount * metrics.height <= area.height && !isWordWrapped) return layout;
   }
-  return layOutCells(cells, SMALLEST_METRICS, area.width);
+  return createLayout(cells, SMALLEST_METRICS, area);
+}
+
+/** Returns the syllable's row, or an earlier one if the rows from there would not fill the area. */
+export function getFirstVisibleRow(
+  { rows, visibleRowCount }: PromptLayout,
+  syllableIndex: number,
+): number {
+  const rowIndex = rows.findIndex((row) =>
+    row.some((cell) => cell.syllableIndex === syllableIndex),
+  );
+  return Math.max(0, Math.min(rowIndex, rows.length - visibleRowCount));
 }
