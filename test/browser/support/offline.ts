@@ -3,11 +3,19 @@ import { createDeployment } from './deployment';
 
 const INSTALL_TIMEOUT_MS = 90_000;
 
+/** Hundreds of clips take most of the installation time. */
+async function keepOnlyFirstClip(deployment) {
+  const clipUrls = deployment.listUrls().filter((url) => url.endsWith('.mp3'));
+  clipUrls.filter((url) => !url.includes('/symbol-b.')).forEach(deployment.removeFile);
+  await deployment.publishFiles({});
+}
+
 /** Gives each test its own server. Stopping it disconnects the service worker as well as the page. */
 export const test = appTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  deployment: async ({}, runTest) => {
+  includeAllClips: [false, { option: true }],
+  deployment: async ({ includeAllClips }, runTest) => {
     const deployment = await createDeployment();
+    if (!includeAllClips) await keepOnlyFirstClip(deployment);
     await runTest(deployment);
     deployment.dispose();
   },
