@@ -1,6 +1,6 @@
 import type { TextRecognizer } from '../../src/services/textRecognizer';
 
-export const FIXED_PASSAGES: readonly string[] = ['珍珠奶茶', '滷肉飯', '請問捷運站在哪裡？'];
+const FIXED_PASSAGES: readonly string[] = ['珍珠奶茶', '滷肉飯', '請問捷運站在哪裡？'];
 
 /** Returns `FIXED_PASSAGES` for every photo. */
 export const fixedTextRecognizer: TextRecognizer = {

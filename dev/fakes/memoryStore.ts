@@ -13,5 +13,5 @@ export function createMemorySyncStore(entries: Map<string, string>): SyncStore {
 
 /** The phone's store, with its data in `entries`. */
 export function createMemoryStore(entries = new Map<string, string>()): KeyValueStore {
-  return createJournaledStore(createMemorySyncStore(entries));
+  return createJournaledStore(() => createMemorySyncStore(entries));
 }

@@ -6,7 +6,7 @@ export interface StorageChange {
 
 export type StorageEntry = readonly [key: string, value: string];
 
-export type StorageFailure = 'full' | 'unavailable' | 'newerFormat';
+type StorageFailure = 'full' | 'unavailable' | 'newerFormat';
 
 export class StorageError extends Error {
   constructor(
@@ -27,6 +27,8 @@ export interface KeyValueStore {
   commit(changes: readonly StorageChange[]): Promise<void>;
   /** Asks the platform not to evict the data. Absent where data is never evicted. */
   requestPersistence?(): void;
+  /** Runs `task` while no other instance of the app runs one. Absent where only one runs. */
+  runExclusively?<T>(task: () => Promise<T>): Promise<T>;
   /** Reports the commits of other instances of the app. Absent where only one instance runs. */
   subscribeToExternalCommits?(listener: (changes: readonly StorageChange[]) => void): void;
 }

@@ -1,7 +1,7 @@
 import type { Translation, TranslationRequest } from '../core/api/translation';
 
 /** Only `failed` can succeed on a retry. The others mean that the server has no answer. */
-export type TranslationFailure = 'unsupportedLanguage' | 'unsupportedText' | 'failed';
+type TranslationFailure = 'unsupportedLanguage' | 'unsupportedText' | 'failed';
 
 export class TranslationError extends Error {
   constructor(

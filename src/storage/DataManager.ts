@@ -35,8 +35,7 @@ export class DataManager {
 
   /** The number of records that were quarantined since the app started. */
   get newlyQuarantinedCount(): number {
-    const { openedAt } = this.database;
-    return this.quarantinedRecords.filter(({ quarantinedAt }) => quarantinedAt >= openedAt).length;
+    return this.database.unreadableKeys.size;
   }
 
   async createBackup(): Promise<Backup> {

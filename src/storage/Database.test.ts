@@ -2,6 +2,7 @@ import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { seedLessonFolder } from '../../test/support/items';
 import { createLearnerEntries, openTestStores } from '../../test/support/stores';
 import { UNSORTED_FOLDER_ID } from '../core/words/folder';
+import { StorageError } from '../services/keyValueStore';
 
 async function openWithCorruptRecord(prefix, value) {
   const entries = await createLearnerEntries({ completedStageCount: 2, seed: seedLessonFolder });
@@ -58,4 +59,33 @@ test('concurrent changes to the settings are both kept', async () => {
     settings.updateSettings({ hints: 'never' }),
   ]);
   expect(settings.current).toMatchObject({ voice: 'male', hints: 'never' });
+});
+
+test('unreadable settings do not switch usage counts back on', async () => {
+  const { entries } = await openWithCorruptRecord('settings:', '{');
+  const { settings } = await openTestStores(createMemoryStore(entries));
+  expect(settings.current.analyticsOn).toBe(false);
+});
+
+describe('an unreadable record in a full store', () => {
+  async function openFullStore() {
+    const entries = (await createLearnerEntries({ seed: seedLessonFolder })).set(
+      'settings:current',
+      '{',
+    );
+    const store = createMemoryStore(entries);
+    const commitSpy = jest.spyOn(store, 'commit').mockRejectedValue(new StorageError('full'));
+    return { commitSpy, stores: await openTestStores(store) };
+  }
+
+  test('does not stop the other records from opening', async () => {
+    expect((await openFullStore()).stores.words.itemCount).toBe(2);
+  });
+
+  test('is quarantined before a later write replaces it', async () => {
+    const { commitSpy, stores } = await openFullStore();
+    commitSpy.mockRestore();
+    await stores.settings.updateSettings({ voice: 'male' });
+    expect(stores.data.quarantinedRecords).toMatchObject([{ value: '{' }]);
+  });
 });

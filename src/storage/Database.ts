@@ -1,16 +1,13 @@
-import {
-  type KeyValueStore,
-  type StorageChange,
-  type StorageEntry,
-  StorageError,
-} from '../services/keyValueStore';
+import { observable, runInAction } from 'mobx';
+
+import { type KeyValueStore, type StorageChange, StorageError } from '../services/keyValueStore';
 import {
   createQuarantinePut,
   FORMAT_RECORD_ID,
   FORMAT_TABLE,
   FORMAT_VERSION,
 } from './schemas/metadata';
-import { createPut, getRecordId, parseRecord, type Table } from './table';
+import { createDelete, createPut, getRecordId, parseRecord, type Table } from './table';
 
 /** The records of one table that a commit changed, by id. A deleted record is undefined. */
 export type RecordChanges<T> = ReadonlyMap<string, T | undefined>;
@@ -19,7 +16,10 @@ type CommitListener = (changes: readonly StorageChange[]) => void | Promise<void
 
 /** Validated, versioned records on top of a key-value store. */
 export class Database {
-  readonly openedAt = new Date().toISOString();
+  /** The keys of the records that were found unreadable since the app started. */
+  readonly unreadableKeys = observable.set<string>();
+  /** For each such key, the changes that quarantine it, until a commit has written them. */
+  private readonly pendingQuarantines = new Map<string, StorageChange[]>();
   private readonly listeners: CommitListener[] = [];
   private storedVersion = FORMAT_VERSION;
 
@@ -51,22 +51,37 @@ export class Database {
   /** Returns the records after `afterId` in id order, and quarantines the unreadable ones. */
   async readRecords<T>(table: Table<T>, afterId = ''): Promise<Map<string, T>> {
     const records = new Map<string, T>();
-    const unreadableEntries: StorageEntry[] = [];
     for (const [key, value] of await this.store.readEntries(table.prefix, table.prefix + afterId)) {
-      const record = parseRecord(table, value);
-      if (record === undefined) unreadableEntries.push([key, value]);
-      else records.set(getRecordId(table, key), record);
+      const record = parseRecord(table, value) ?? this.quarantineRecord(table, key, value);
+      if (record !== undefined) records.set(getRecordId(table, key), record);
     }
-    if (!table.isCache) await this.quarantineEntries(unreadableEntries);
+    await this.tryCommit([]);
     return records;
   }
 
   /** Writes all of `changes` or none, and resolves once every subscriber has seen them. */
   async commit(changes: readonly StorageChange[]): Promise<void> {
-    if (changes.length === 0) return;
+    const quarantines = [...this.pendingQuarantines];
+    const allChanges = [...quarantines.flatMap(([, moves]) => moves), ...changes];
+    if (allChanges.length === 0) return;
     if (this.storedVersion > FORMAT_VERSION) throw new StorageError('newerFormat');
-    await this.store.commit(changes);
-    await this.notifyListeners(changes);
+    await this.store.commit(allChanges);
+    for (const [key] of quarantines) this.pendingQuarantines.delete(key);
+    await this.notifyListeners(allChanges);
+  }
+
+  /** Commits housekeeping changes. A full store must not fail the read that led to them. */
+  async tryCommit(changes: readonly StorageChange[]): Promise<void> {
+    try {
+      await this.commit(changes);
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+    }
+  }
+
+  /** Runs `task` while no other instance of the app runs one. */
+  runExclusively<T>(task: () => Promise<T>): Promise<T> {
+    return this.store.runExclusively?.(task) ?? task();
   }
 
   /** Calls `listener` after each commit to `table`, from this instance of the app or another. */
@@ -91,13 +106,16 @@ export class Database {
     await Promise.all(this.listeners.map(async (listener) => listener(changes)));
   }
 
-  private quarantineEntries(entries: readonly StorageEntry[]): Promise<void> {
-    const quarantinedAt = new Date().toISOString();
-    return this.commit(
-      entries.flatMap(([key, value]) => [
-        createQuarantinePut({ key, value, quarantinedAt }),
-        { key, value: null },
-      ]),
-    );
+  /** Queues the record's move to the quarantine, and returns the table's replacement for it. */
+  private quarantineRecord<T>(table: Table<T>, key: string, value: string): T | undefined {
+    if (table.isCache) return undefined;
+    const { replacement } = table;
+    const id = getRecordId(table, key);
+    this.pendingQuarantines.set(key, [
+      createQuarantinePut({ key, value, quarantinedAt: new Date().toISOString() }),
+      replacement === undefined ? createDelete(table, id) : createPut(table, id, replacement),
+    ]);
+    runInAction(() => this.unreadableKeys.add(key));
+    return replacement;
   }
 }

@@ -3,7 +3,6 @@ import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { addSessions, EMPTY_HISTORY, type PracticeHistory } from '../core/records/practiceHistory';
 import type { Session } from '../core/records/session';
 import { listStageProgress, type StageProgress } from '../core/records/stageProgress';
-import { StorageError } from '../services/keyValueStore';
 import type { Database, RecordChanges } from './Database';
 import { type Checkpoint, CHECKPOINT_RECORD_ID, CHECKPOINT_TABLE } from './schemas/checkpoint';
 import { createSessionRecordId, getSequenceNumber, SESSION_TABLE } from './schemas/session';
@@ -73,7 +72,8 @@ export class SessionStore {
     const checkpoint = await this.readCheckpoint();
     const sessions = await this.database.readRecords(SESSION_TABLE, checkpoint.lastRecordId);
     this.appendSessions(checkpoint, sessions);
-    if (sessions.size >= CHECKPOINT_INTERVAL) await this.writeCheckpoint();
+    if (sessions.size < CHECKPOINT_INTERVAL) return;
+    await this.database.tryCommit([createPut(CHECKPOINT_TABLE, CHECKPOINT_RECORD_ID, this.state)]);
   }
 
   /** A checkpoint is valid only if no session before its last one was added or removed. */
@@ -85,14 +85,5 @@ export class SessionStore {
     const checkpoint = checkpoints.get(CHECKPOINT_RECORD_ID) ?? EMPTY_CHECKPOINT;
     const { sessionCount } = checkpoint.history.totals;
     return recordIds[sessionCount - 1] === checkpoint.lastRecordId ? checkpoint : EMPTY_CHECKPOINT;
-  }
-
-  private async writeCheckpoint(): Promise<void> {
-    try {
-      await this.database.commit([createPut(CHECKPOINT_TABLE, CHECKPOINT_RECORD_ID, this.state)]);
-    } catch (error) {
-      // The checkpoint only shortens the next load, so a full store must not fail this one.
-      if (!(error instanceof StorageError)) throw error;
-    }
   }
 }

@@ -87,7 +87,7 @@ export class UsageStore {
 
   private async runTask<T>(task: () => Promise<T>): Promise<T | undefined> {
     try {
-      return await this.queue.runTask(task);
+      return await this.queue.runTask(() => this.database.runExclusively(task));
     } catch (error) {
       console.warn('Usage counts could not be updated:', error);
       return undefined;

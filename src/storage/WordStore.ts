@@ -131,12 +131,18 @@ export class WordStore {
     return this.database.commit(items.map(createItemPut));
   }
 
-  updateItem(item: CustomItem, content: ItemContent, folderId: string): Promise<void> {
+  /** Writes only what differs from `original`, so that another tab's edit of the rest is kept. */
+  updateItem(original: CustomItem, content: ItemContent, folderId: string): Promise<void> {
     const { hanzi, zhuyin, meaning } = content;
-    const updatedAt = new Date().toISOString();
-    return this.database.commit([
-      createItemPut({ ...item, hanzi, zhuyin, meaning, folderId, updatedAt }),
-    ]);
+    const isTextEdited = hanzi !== original.hanzi || zhuyin.join() !== original.zhuyin.join();
+    const item = {
+      ...(this.findItem(original.id) ?? original),
+      ...(isTextEdited && { hanzi, zhuyin }),
+      ...(meaning !== original.meaning && { meaning }),
+      ...(folderId !== original.folderId && { folderId }),
+      updatedAt: new Date().toISOString(),
+    };
+    return this.database.commit([createItemPut(item)]);
   }
 
   moveItems(items: readonly CustomItem[], folderId: string): Promise<void> {

@@ -9,7 +9,7 @@ import { FOLDER_TABLE, ITEM_TABLE } from './schemas/words';
 export const BACKUP_APP_ID = 'zhuyin-typing-tutor';
 export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
-export type BackupFailure = 'notBackup' | 'newerFormat' | 'damaged';
+type BackupFailure = 'notBackup' | 'newerFormat' | 'damaged';
 
 export class BackupError extends Error {
   constructor(

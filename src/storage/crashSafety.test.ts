@@ -6,19 +6,19 @@ import { createLearnerEntries, openTestStores } from '../../test/support/stores'
 import { UNSORTED_FOLDER_ID } from '../core/words/folder';
 import { createJournaledStore } from '../device/storage/journaledStore';
 
-/** After `allowedWriteCount` writes every write fails, as if the process had been killed. */
+/** After `allowedWriteCount` writes every write fails, in the way that MMKV reports it. */
 function createCrashingStore(entries, allowedWriteCount) {
   const store = createMemorySyncStore(entries);
   let writeCount = 0;
-  const limitWrite = (write) => (key, value) => {
-    if (writeCount++ >= allowedWriteCount) throw new Error('Simulated crash');
-    write(key, value);
-  };
-  return createJournaledStore({
+  const canWrite = () => writeCount++ < allowedWriteCount;
+  return createJournaledStore(() => ({
     ...store,
-    set: limitWrite(store.set),
-    remove: limitWrite(store.remove),
-  });
+    set(key, value) {
+      if (!canWrite()) throw new Error(`Failed to set value for key "${key}"`);
+      store.set(key, value);
+    },
+    remove: (key) => canWrite() && store.remove(key),
+  }));
 }
 
 async function createOtherBackup() {

@@ -8,6 +8,8 @@ export interface Table<T> {
   readonly schema: z.ZodType<T, z.ZodTypeDef, unknown>;
   /** Cached records can be recomputed, so an unreadable one is ignored instead of quarantined. */
   readonly isCache?: boolean;
+  /** If present, this takes the place of a quarantined record. */
+  readonly replacement?: T;
 }
 
 /** Throws if `record` fails the schema, so that nothing is written that could not be read back. */

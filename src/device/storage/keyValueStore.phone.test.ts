@@ -5,8 +5,9 @@ import { createKeyValueStore } from './keyValueStore';
 
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 
-test('asks MMKV to recover from a checksum error instead of discarding the store', () => {
-  createKeyValueStore('name');
+test('asks MMKV to recover from a checksum error instead of discarding the store', async () => {
+  createMMKV.mockReturnValue(createMemorySyncStore(new Map()));
+  await createKeyValueStore('name').listKeys('a:');
   expect(createMMKV).toHaveBeenCalledWith({ id: 'name', recoveryStrategy: 'recover-on-error' });
 });
 
@@ -18,4 +19,13 @@ test('writes a commit to MMKV', async () => {
     { key: 'a:2', value: 'two' },
   ]);
   expect(Object.fromEntries(entries)).toEqual({ 'a:1': 'one', 'a:2': 'two' });
+});
+
+test('reports a store that MMKV cannot open as unavailable', async () => {
+  createMMKV.mockImplementationOnce(() => {
+    throw new Error('Failed to create MMKV instance!');
+  });
+  await expect(createKeyValueStore('name').listKeys('a:')).rejects.toMatchObject({
+    reason: 'unavailable',
+  });
 });

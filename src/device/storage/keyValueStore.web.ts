@@ -73,6 +73,8 @@ export function createKeyValueStore(name: string): KeyValueStore {
       // `navigator.storage` exists only in a secure context.
       if ('storage' in navigator) void navigator.storage.persist();
     },
+    // `navigator.locks` exists only in a secure context.
+    runExclusively: (task) => ('locks' in navigator ? navigator.locks.request(name, task) : task()),
     subscribeToExternalCommits(listener) {
       channel.addEventListener('message', (event: MessageEvent<StorageChange[]>) =>
         listener(event.data),

@@ -5,7 +5,6 @@ import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
 import type { Table } from '../table';
 
 export const HINT_LEVELS = ['always', 'afterError', 'never'] as const;
-export type HintLevel = (typeof HINT_LEVELS)[number];
 
 const settingsSchema = z.object({
   introDone: z.boolean(),
@@ -39,5 +38,10 @@ export const DEFAULT_SETTINGS: Settings = {
   analyticsOn: true,
 };
 
-export const SETTINGS_TABLE: Table<Settings> = { prefix: 'settings:', schema: settingsSchema };
+export const SETTINGS_TABLE: Table<Settings> = {
+  prefix: 'settings:',
+  schema: settingsSchema,
+  // The unreadable settings may have held an opt-out.
+  replacement: { ...DEFAULT_SETTINGS, analyticsOn: false },
+};
 export const SETTINGS_RECORD_ID = 'current';
