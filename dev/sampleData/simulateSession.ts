@@ -28,7 +28,7 @@ export const PATH_PLANS: readonly SessionPlan[] = STAGES.flatMap((stage) =>
   })),
 );
 
-export function createSeededUuid(random: Random): string {
+function createSeededUuid(random: Random): string {
   return createUuidV4({ random: Uint8Array.from({ length: 16 }, () => random() * 256) });
 }
 

@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -18,9 +19,7 @@ interface NoticeProps {
 /** A message that stays on screen. Screen readers announce an error when it appears. */
 export function Notice({ message, isError, children }: NoticeProps) {
   const styles = useStyles();
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : null);
 
   return (
     <View style={[styles.notice, isError && styles.error]}>

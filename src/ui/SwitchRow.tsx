@@ -30,7 +30,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       </Column>
       <Switch
         {...(Platform.OS === 'web' && WEB_SWITCH_PROPS)}
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={THUMB_COLOR}

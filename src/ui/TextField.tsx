@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { FONT_FAMILIES } from './theme/fontFamilies';
 import { createStylesHook, useColors } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -16,6 +17,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, hideLabel, error, ...props }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!hideLabel && (

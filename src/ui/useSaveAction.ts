@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { describeStorageError } from './storageErrors';
 
-export interface SaveAction {
+interface SaveAction {
   /** True while a save runs. Controls use it to prevent a second submission. */
   readonly isSaving: boolean;
   /** The message for the learner if the last save failed. */

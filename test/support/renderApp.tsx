@@ -33,7 +33,7 @@ export async function renderAppForLearner({ url, services, ...learner } = {}) {
   return renderApp({ url, services, entries: await createLearnerEntries(learner) });
 }
 
-export async function pressElement(element) {
+async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime();
 }
@@ -47,7 +47,7 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function getKey(key) {
+function getKey(key) {
   return screen.getByTestId(getKeyTestId(key));
 }
 

@@ -1,5 +1,6 @@
 import type { KeyMiss } from '../records/session';
 import type { PracticeItem } from '../typing/typingTarget';
+import { listCharacterContexts, startsWithHan } from '../zhuyin/han';
 import type { KeyboardArrangement } from '../zhuyin/keyboardGeometry';
 import { isZhuyinSymbol } from '../zhuyin/keys';
 import { getTone, removeTone } from '../zhuyin/syllable';
@@ -16,12 +17,13 @@ export function diagnoseMiss(
   arrangement: KeyboardArrangement,
 ): Diagnosis | undefined {
   const [syllable = '', nextSyllable] = item.zhuyin.slice(syllableIndex);
+  const textAfter = listCharacterContexts(item.hanzi)[syllableIndex]?.textAfter ?? '';
   const context: MissContext = {
     expectedKey,
     pressedKey,
     arrangement,
     tonelessSyllable: isZhuyinSymbol(item.hanzi) ? '' : removeTone(syllable),
-    nextSyllableTone: nextSyllable === undefined ? undefined : getTone(nextSyllable),
+    nextSyllableTone: nextSyllable && startsWithHan(textAfter) ? getTone(nextSyllable) : undefined,
   };
   const cause = findMissCause(context);
   return cause && { ...context, cause };

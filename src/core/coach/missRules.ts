@@ -7,6 +7,7 @@ export interface MissContext {
   readonly pressedKey: ZhuyinKey;
   /** The symbols of the syllable being typed, or the empty string in a symbol item. */
   readonly tonelessSyllable: string;
+  /** Undefined at the end of a phrase. */
   readonly nextSyllableTone: Tone | undefined;
   readonly arrangement: KeyboardArrangement;
 }

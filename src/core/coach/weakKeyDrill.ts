@@ -16,8 +16,8 @@ export function listTaughtItems(stages: readonly StageProgress[]): PracticeItem[
 }
 
 /**
- * Picks the items in which `weakKeys` have the largest share of the keystrokes. The keys take
- * turns to pick, so a common key cannot crowd out a rare one.
+ * Picks the items in which `weakKeys` have the largest share of the keystrokes. Selection is
+ * round-robin over the keys, so that a rare key gets as many items as a common one.
  */
 export function selectDrillItems(
   items: readonly PracticeItem[],
@@ -34,7 +34,7 @@ export function selectDrillItems(
     .sort((left, right) => right.score - left.score);
 
   const selectedItems = new Map<string, PracticeItem>();
-  for (let turn = 0; turn < MAX_SESSION_ITEMS / weakKeys.length; turn++) {
+  for (let pass = 0; pass < MAX_SESSION_ITEMS / weakKeys.length; pass++) {
     for (const weakKey of weakKeys) {
       const match = rankedItems.find(
         ({ item, keys }) => keys.includes(weakKey) && !selectedItems.has(item.hanzi),

@@ -11,7 +11,7 @@ import { SENTENCE_ROUNDS } from './sentences';
 import { WORD_ROUNDS } from './words';
 
 export type StageId = 1 | 2 | 3 | 4 | 5 | 6 | 7;
-export type RoundTheme = (typeof WORD_ROUNDS | typeof SENTENCE_ROUNDS)[number]['theme'];
+type RoundTheme = (typeof WORD_ROUNDS | typeof SENTENCE_ROUNDS)[number]['theme'];
 
 /** The items of one session. */
 export interface Round {

@@ -19,7 +19,7 @@ import { splitSentences } from './text/sentences';
 import { shortenMeaning } from './text/shortenMeaning';
 import { splitEntry } from './text/splitEntry';
 
-export type { ImportRow, ImportSource };
+export type { ImportRow };
 
 function isLine(rowOrLine: ImportRow | string | undefined): rowOrLine is string {
   return typeof rowOrLine === 'string';

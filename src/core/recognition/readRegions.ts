@@ -7,7 +7,7 @@ import { getMeanConfidence, type LineReader, type RecognizedCharacter } from './
 import { sumBy } from './statistics';
 import { rateEvidence, type TextEvidence } from './text/textFilter';
 
-export interface RegionReading {
+interface RegionReading {
   readonly region: LineRegion;
   readonly characters: readonly RecognizedCharacter[];
   readonly evidence: TextEvidence;

@@ -1,5 +1,5 @@
 /** The longest interval between two events that counts as practice time. */
-export const MAX_IDLE_MS = 30_000;
+const MAX_IDLE_MS = 30_000;
 
 export interface ActiveTimer {
   readonly activeMs: number;

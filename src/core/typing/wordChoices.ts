@@ -3,7 +3,7 @@ import { extractHanCharacters } from '../zhuyin/han';
 import type { TypingTarget, WordChoice } from './typingTarget';
 
 /** This many one-character candidates fit on the narrowest phone. */
-export const MAX_CANDIDATES = 7;
+const MAX_CANDIDATES = 7;
 
 function createWordChoice(
   word: string,

@@ -12,7 +12,7 @@ export interface Folder {
   readonly createdAt: string;
 }
 
-export type FolderNameError = 'empty' | 'tooLong' | 'duplicate';
+type FolderNameError = 'empty' | 'tooLong' | 'duplicate';
 
 /** `name` must already be trimmed. Names that differ only in case are duplicates. */
 export function validateFolderName(

@@ -24,9 +24,9 @@ const FINGERS_BY_COLUMN = [
   'rightIndex', 'rightIndex', 'rightMiddle', 'rightRing', 'rightLittle',
 ] as const;
 
-export type Finger = (typeof FINGERS_BY_COLUMN)[number] | 'thumb';
+type Finger = (typeof FINGERS_BY_COLUMN)[number] | 'thumb';
 
-export interface PhysicalKey {
+interface PhysicalKey {
   readonly key: ZhuyinKey;
   /** The W3C `KeyboardEvent.code`, which names a position whatever the system layout is. */
   readonly code: string;
@@ -60,7 +60,7 @@ export function getPhysicalKey(key: ZhuyinKey): PhysicalKey {
   return CHARACTER_KEYS.find((physicalKey) => physicalKey.key === key) ?? SPACE_BAR;
 }
 
-export interface HardwareKeyEvent {
+interface HardwareKeyEvent {
   readonly code: string;
   readonly ctrlKey?: boolean;
   readonly metaKey?: boolean;

@@ -5,6 +5,10 @@ export function containsHan(text: string): boolean {
   return HAN_CHARACTER.test(text);
 }
 
+export function startsWithHan(text: string): boolean {
+  return text.search(HAN_CHARACTER) === 0;
+}
+
 /** Returns the characters of `text` that take a syllable, in order. */
 export function extractHanCharacters(text: string): string[] {
   return text.match(ALL_HAN_CHARACTERS) ?? [];

@@ -15,9 +15,6 @@ export const FIRST_TONE_KEY = ' ';
 export const TONE_KEYS = [FIRST_TONE_KEY, 'ˊ', 'ˇ', 'ˋ', '˙'] as const;
 export const ZHUYIN_KEYS = [...SYMBOLS, ...TONE_KEYS] as const;
 
-export type Initial = (typeof INITIALS)[number];
-export type Medial = (typeof MEDIALS)[number];
-export type Final = (typeof FINALS)[number];
 export type ZhuyinSymbol = (typeof SYMBOLS)[number];
 export type ToneKey = (typeof TONE_KEYS)[number];
 export type ZhuyinKey = (typeof ZHUYIN_KEYS)[number];

@@ -12,7 +12,7 @@ const TONES_BY_MARK: Readonly<Record<string, Tone>> = { ˊ: 2, ˇ: 3, ˋ: 4, '˙
 const SYLLABLE_PARTS = /^([ㄅ-ㄙ]?)([ㄧㄨㄩ]?)([ㄚ-ㄦ]?)[ˊˇˋ˙]?$/;
 
 /** An absent part is the empty string. */
-export interface SyllableParts {
+interface SyllableParts {
   readonly initial: string;
   readonly medial: string;
   readonly final: string;

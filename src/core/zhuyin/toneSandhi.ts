@@ -1,4 +1,4 @@
-import { type CharacterContext, listCharacterContexts } from './han';
+import { type CharacterContext, listCharacterContexts, startsWithHan } from './han';
 import { getTone, NEUTRAL_TONE, removeTone, type Tone } from './syllable';
 
 /** Contexts in which 一 keeps the first tone, as patterns for the text before and after it. */
@@ -17,8 +17,6 @@ const FIRST_TONE_YI_CONTEXTS: readonly { before?: RegExp; after?: RegExp }[] = [
   { before: /買一送$/ },
 ];
 
-const STARTS_WITH_HAN = /^\p{Script=Han}/u;
-
 function keepsFirstTone({ textBefore, textAfter }: CharacterContext): boolean {
   return FIRST_TONE_YI_CONTEXTS.some(
     ({ before, after }) => (before?.test(textBefore) ?? true) && (after?.test(textAfter) ?? true),
@@ -27,7 +25,7 @@ function keepsFirstTone({ textBefore, textAfter }: CharacterContext): boolean {
 
 /** Returns null at the end of a phrase. A neutral 個 acts as its underlying fourth tone. */
 function getFollowingTone(textAfter: string, nextSyllable: string | undefined): Tone | null {
-  if (!nextSyllable || !STARTS_WITH_HAN.test(textAfter)) return null;
+  if (!nextSyllable || !startsWithHan(textAfter)) return null;
   if (textAfter.startsWith('一')) return 1;
   return textAfter.startsWith('個') ? 4 : getTone(nextSyllable);
 }

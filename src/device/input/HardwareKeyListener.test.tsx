@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { useKeyEventListener } from 'expo-key-event';
+import { Platform } from 'react-native';
 
 import { HardwareKeyListener } from './HardwareKeyListener';
 
@@ -18,10 +19,16 @@ test('reports the Dachen key at the physical position', () => {
   expect(onKeyPress.mock.calls).toEqual([['ㄆ']]);
 });
 
-test.each([{ repeat: true }, { metaKey: true }])('ignores an event with %j', (flags) => {
+test('ignores a shortcut', () => {
   const { onKeyPress, emitEvent } = renderListener();
-  emitEvent({ key: 'KeyQ', ...flags });
+  emitEvent({ key: 'KeyQ', metaKey: true });
   expect(onKeyPress).not.toHaveBeenCalled();
+});
+
+test('trusts the repeat flag only on Android', () => {
+  const { onKeyPress, emitEvent } = renderListener();
+  emitEvent({ key: 'KeyQ', repeat: true });
+  expect(onKeyPress).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
 });
 
 test('asks for modifiers and disables the reload shortcut', () => {

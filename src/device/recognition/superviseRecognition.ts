@@ -2,7 +2,7 @@ import type { RecognitionOptions } from '../../services/textRecognizer';
 import type { RecognitionEvent, RecognitionListener } from './engine/messages';
 
 /** Starts a recognition that reports to `onEvent` and releases its resources when `signal` aborts. */
-export type RecognitionStarter = (
+type RecognitionStarter = (
   onEvent: RecognitionListener,
   signal: AbortSignal,
 ) => Promise<void> | void;

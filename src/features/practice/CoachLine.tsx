@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
 import { Row } from '../../ui/layout';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { getCoachMessage, getToneReminder } from './coachMessage';
 import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
 
@@ -12,6 +13,7 @@ const IDLE_TIMEOUT_MS = 1200;
 
 function CoachBubble({ session }: { session: PracticeSession }) {
   const [message, setMessage] = useState(() => getCoachMessage(session));
+  useAnnouncement(message);
 
   useEffect(() => {
     let idleTimeout: ReturnType<typeof setTimeout> | undefined;

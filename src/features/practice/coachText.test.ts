@@ -48,6 +48,7 @@ test.each([
   ['你好', 'ㄋㄧˇ ㄏㄠˇ', 'ㄋㄧㄏ', 'This syllable still needs its tone: ˇ.'],
   ['你好', 'ㄋㄧˇ ㄏㄠˇ', 'ㄋㄧˊ', 'Before another ˇ it is spoken as ˊ, but it is still typed ˇ.'],
   ['老師', 'ㄌㄠˇ ㄕ', 'ㄌㄠˊ', 'ˊ rises straight up, and ˇ stays low. This one is ˇ.'],
+  ['好，走', 'ㄏㄠˇ ㄗㄡˇ', 'ㄏㄠˊ', 'ˊ rises straight up, and ˇ stays low. This one is ˇ.'],
   ['茶', 'ㄔㄚˊ', 'ㄔㄚˋ', 'Read the marks from left to right: ˊ rises and ˋ falls.'],
   ['怕', 'ㄆㄚˋ', 'ㄅ', 'ㄆ has a puff of air, and ㄅ has none.'],
   ['四', 'ㄙˋ', 'ㄕ', 'The tongue curls back for ㄕ and lies flat for ㄙ.'],

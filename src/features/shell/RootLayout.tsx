@@ -35,6 +35,8 @@ export const RootLayout = observer(function RootLayout() {
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
         <Stack.Screen name="intro" />
+        {/* From iOS 26, a thumb that slides on a key would otherwise start the back gesture. */}
+        <Stack.Screen name="practice" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
       <ToastHost />
       <BackgroundTasks />

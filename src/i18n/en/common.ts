@@ -1,8 +1,6 @@
 export const common = {
-  appName: 'Zhuyin Typing Tutor',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   done: 'Done',
   save: 'Save',
   delete: 'Delete',

@@ -23,7 +23,7 @@ interface KeyboardProps {
 }
 
 const WINDOW_HEIGHT_RATIO = 0.42;
-const MAX_HEIGHT = 400;
+const MAX_HEIGHT = 500;
 const MAX_WIDTH = 860;
 
 /** The Dachen keyboard, sized to be docked at the bottom of the window. */

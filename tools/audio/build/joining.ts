@@ -11,7 +11,7 @@ import {
 import type { SpokenSyllable } from '../spokenSyllables';
 import { OVERLAP_SECONDS, type Timing } from './timing';
 
-export interface RenderedSyllable {
+interface RenderedSyllable {
   readonly syllable: SpokenSyllable;
   readonly timing: Timing;
   readonly samples: Samples;

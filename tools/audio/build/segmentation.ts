@@ -2,7 +2,7 @@ import { isAspirated, startsVoiceless, startsWithClosure } from '../initials';
 import { countFrames } from '../signal/samples';
 
 /** Each track has one value per frame. */
-export interface RecordingTracks {
+interface RecordingTracks {
   /** Decibels relative to the loudest frame. */
   readonly envelope: readonly number[];
   readonly lowBandEnvelope: readonly number[];
@@ -11,7 +11,7 @@ export interface RecordingTracks {
 }
 
 /** Frame indices. The voiceless consonant runs from `start` to `voiceOnset`. */
-export interface Segmentation {
+interface Segmentation {
   readonly start: number;
   readonly voiceOnset: number;
   readonly end: number;

@@ -7,7 +7,7 @@ import type { ScratchDirectory } from '../programs/ScratchDirectory';
 import { measurePeak, type Samples } from '../signal/samples';
 import { readWavFile } from '../signal/wavFile';
 
-export interface StudioRecording {
+interface StudioRecording {
   readonly itemId: string;
   readonly filePath: string;
 }

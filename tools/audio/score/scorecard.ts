@@ -19,7 +19,7 @@ export interface Score {
 }
 
 /** What clips are compared with. All of it comes from untouched recordings. */
-export interface Reference {
+interface Reference {
   readonly inventory: Inventory;
   readonly toneExamples: readonly RecordedToneExample[];
 }

@@ -77,7 +77,7 @@ export function applyFades(samples: Samples, inSeconds: number, outSeconds: numb
   );
 }
 
-export interface SpacedSamples {
+interface SpacedSamples {
   /** Seconds of silence before `samples`. A negative gap overlaps the previous part. */
   readonly gap: number;
   readonly samples: Samples;

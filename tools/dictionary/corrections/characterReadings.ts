@@ -68,7 +68,7 @@ export const IGNORED_TAIWAN_NOTES: ReadonlySet<string> = new Set(
   '炸法括南姊體曝累潰應澎喔咋呱榜磅腋載',
 );
 
-export interface SenseReplacement {
+interface SenseReplacement {
   readonly character: string;
   readonly mainlandReading: string;
   readonly taiwanReading: string;

@@ -1,4 +1,4 @@
-export interface TableRow {
+interface TableRow {
   readonly text: string;
   readonly zhuyin: readonly string[];
 }

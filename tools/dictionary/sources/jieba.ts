@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from '../../../src/core/dictionary/word';
 import { readPackageFile } from './packageFiles';
 
-export interface CorpusEntry {
+interface CorpusEntry {
   readonly count: number;
   readonly partOfSpeech: PartOfSpeech;
 }

@@ -6,7 +6,7 @@ import type { Candidate, Lexicon } from './lexicon';
 
 const GLOSSARY_DIRECTORY = path.resolve(__dirname, '../../../glossary');
 
-export interface GlossaryRow {
+interface GlossaryRow {
   readonly english: string;
   readonly translations: readonly string[];
 }

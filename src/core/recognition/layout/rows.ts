@@ -17,7 +17,7 @@ const CENTER_UPDATE_WEIGHT = 0.8;
 /** The fraction of a glyph's own height that must be inside the row. */
 const MIN_OVERLAP_FRACTION = 0.4;
 
-export interface Row<T extends Box> {
+interface Row<T extends Box> {
   /** The tallest glyph. */
   readonly seed: T;
   /** From left to right. */

@@ -2,7 +2,7 @@ import { type Box, getBounds } from '../box';
 import type { Component } from '../image/components';
 import { findMaximum, listSymmetricSteps, sumBy } from '../statistics';
 
-export interface Point {
+interface Point {
   readonly x: number;
   readonly y: number;
 }

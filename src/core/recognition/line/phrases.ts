@@ -18,7 +18,7 @@ import { rearrangeAsRow } from './verticalText';
 import { removeZhuyinAnnotations } from './zhuyinAnnotations';
 
 /** A line is a sequence of punctuation marks and of the phrases between them. */
-export type LinePart =
+type LinePart =
   | { readonly kind: 'punctuation'; readonly text: string }
   | { readonly kind: 'phrase'; readonly strip: GrayImage };
 
