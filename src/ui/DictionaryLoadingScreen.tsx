@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { t } from '../i18n/i18n';
 import { Button } from './Button';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './navigation/navigateBack';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
 import { useColors } from './theme/theme';

@@ -40,6 +40,7 @@ export function Notice({ message, isError, children }: NoticeProps) {
 
 const useStyles = createStylesHook((colors) => ({
   notice: {
+    flexShrink: 1,
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.md,

@@ -16,8 +16,10 @@ interface ScreenProps {
   /** Shows a back button. */
   onBack?: () => void;
   headerActions?: ReactNode;
-  /** Stays at the bottom while the content scrolls. */
+  /** Stays at the bottom while the content scrolls. On a short screen it is one row. */
   footer?: ReactNode;
+  /** Makes the footer ignore touches. */
+  isFooterBlocked?: boolean;
   /** The tab bar already keeps a tab's content clear of the home indicator. */
   isTab?: boolean;
   /** False for content that has its own scrolling list. */
@@ -35,6 +37,7 @@ export function Screen({
   onBack,
   headerActions,
   footer,
+  isFooterBlocked,
   isTab,
   scrollable = true,
   isStatic,
@@ -51,8 +54,6 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: isTab ? 0 : insets.bottom,
   };
-  // On a short screen a fixed footer would leave little room, so it scrolls or shares one row.
-  const isFooterScrolled = isShort && scrollable;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -65,7 +66,7 @@ export function Screen({
               preset={onBack ? 'title' : 'display'}
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -79,13 +80,21 @@ export function Screen({
             contentContainerStyle={[column, styles.scrollContent]}
           >
             {children}
-            {isFooterScrolled && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fixedContent]}>{children}</View>
         )}
-        {footer !== undefined && !isFooterScrolled && (
-          <View style={[column, styles.footer, isShort && styles.footerRow]}>{footer}</View>
+        {footer !== undefined && (
+          <View
+            style={[
+              column,
+              styles.footer,
+              isShort && styles.footerRow,
+              isFooterBlocked && styles.blocked,
+            ]}
+          >
+            {footer}
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -98,14 +107,17 @@ const useStyles = createStylesHook((colors) => ({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
   header: {
     minHeight: 64,
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
   headerWithBack: { paddingLeft: SPACING.xs },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-  footerRow: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: SPACING.sm },
+  blocked: { pointerEvents: 'box-only' },
+  footerRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.sm },
 }));

@@ -37,6 +37,7 @@ const useStyles = createStylesHook((colors) => ({
   button: {
     ...getCardStyle(colors),
     flexShrink: 1,
+    minWidth: '45%',
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,14 +7,18 @@ import { createStylesHook, useColors } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
 import { useAnnouncement } from './useAnnouncement';
 
+const LINE_HEIGHT = 24;
+
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Leaves the label to screen readers, as a search field does. */
   hideLabel?: boolean;
+  /** The height in lines. Above 1, the text wraps. */
+  lineCount?: number;
   error?: string | null;
 }
 
-export function TextField({ label, hideLabel, error, ...props }: TextFieldProps) {
+export function TextField({ label, hideLabel, lineCount = 1, error, ...props }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   useAnnouncement(error);
@@ -28,8 +32,13 @@ export function TextField({ label, hideLabel, error, ...props }: TextFieldProps)
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
+        multiline={lineCount > 1}
         {...props}
-        style={[styles.input, props.multiline && styles.multiline, !!error && styles.invalid]}
+        style={[
+          styles.input,
+          lineCount > 1 && [styles.multiline, { height: (lineCount + 1) * LINE_HEIGHT }],
+          !!error && styles.invalid,
+        ]}
       />
       {!!error && (
         <Text preset="small" color="danger" role="alert">
@@ -53,6 +62,6 @@ const useStyles = createStylesHook((colors) => ({
     fontFamily: FONT_FAMILIES.input,
     fontSize: 17,
   },
-  multiline: { height: 160, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
 }));

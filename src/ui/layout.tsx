@@ -12,11 +12,24 @@ export function Column({ gap, fill, style, ...props }: StackProps) {
   return <View {...props} style={[gap && gaps[gap], fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 'sm', fill, wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Shares the width of a parent row, like a `Button` with the same prop. */
+  grow?: boolean;
+}
+
+export function Row({ gap = 'sm', fill, wrap, grow, style, ...props }: RowProps) {
   return (
     <View
       {...props}
-      style={[styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        gaps[gap],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }
@@ -29,4 +42,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
 });

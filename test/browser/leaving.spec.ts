@@ -36,3 +36,16 @@ test('closing the tab asks first', async ({ page }) => {
   expect(dialog.type()).toBe('beforeunload');
   await dialog.dismiss();
 });
+
+test("the browser's back button asks in a form that was opened after a tab switch", async ({
+  page,
+}) => {
+  await getButton(page, 'Close practice').click();
+  await getButton(page, 'Leave').click();
+  await page.getByRole('tab', { name: 'My Words' }).click();
+  await getButton(page, 'Add item').first().click();
+  await page.getByRole('textbox', { name: 'Chinese' }).fill('你好');
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Chinese' })).toHaveValue('你好');
+});

@@ -18,3 +18,13 @@ test('a newcomer plays the whole path, and the progress survives a reload', asyn
   await page.reload();
   await expect(page.getByRole('button', { name: /100% best accuracy, completed/ })).toHaveCount(7);
 });
+
+for (const url of ['/picker', '/add-item', '/no-such-page']) {
+  test(`a link to ${url} on a fresh install opens the intro, which leads to the Library`, async ({
+    page,
+  }) => {
+    await page.goto(url);
+    for (let panel = 0; panel < 3; panel++) await page.getByTestId('intro-next').click();
+    await expect(page.getByTestId('stage-1')).toBeVisible();
+  });
+}

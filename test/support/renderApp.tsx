@@ -62,8 +62,10 @@ export async function typeKeys(keys) {
   await advanceTime();
 }
 
-export function typeItems(items) {
-  return typeKeys(items.flatMap(listItemKeys));
+/** Also waits until a summary that follows accepts touches. */
+export async function typeItems(items) {
+  await typeKeys(items.flatMap(listItemKeys));
+  await advanceTime(1000);
 }
 
 export async function enterText(label, text) {

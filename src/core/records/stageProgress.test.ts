@@ -39,3 +39,7 @@ test("a stage's best accuracy pools the keystrokes of each round's best run", ()
   const progress = getProgress([createPoorSession(7, 0), perfect, poor])[6];
   expect(progress.bestAccuracy).toBeCloseTo(expected, 10);
 });
+
+test('no stage before a completed one is locked', () => {
+  expect(formatStates([createRoundSession(3)])).toBe('aacalll');
+});

@@ -26,8 +26,11 @@ function isStageCompleted(history: PracticeHistory, stage: Stage): boolean {
 
 function getStageState(history: PracticeHistory, stage: Stage): StageState {
   if (isStageCompleted(history, stage)) return 'completed';
-  const previousStage = STAGES.find(({ id }) => id === stage.id - 1);
-  return !previousStage || isStageCompleted(history, previousStage) ? 'available' : 'locked';
+  // A later stage also unlocks this one, so a missing session leaves no locked gap in the path.
+  const isUnlocked =
+    stage.id === 1 ||
+    STAGES.some((other) => other.id >= stage.id - 1 && isStageCompleted(history, other));
+  return isUnlocked ? 'available' : 'locked';
 }
 
 export function listStageProgress(history: PracticeHistory): StageProgress[] {

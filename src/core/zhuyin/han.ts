@@ -46,3 +46,16 @@ export function listCharacterContexts(text: string): CharacterContext[] {
     textAfter: text.slice(match.index + match[0].length),
   }));
 }
+
+const TRAILING_PUNCTUATION = /^[\p{Po}\p{Pe}\p{Pf}]{1,3}$/u;
+
+/** Returns the groups that a line must not break within: punctuation joins the cell before it. */
+export function groupCells(cells: readonly TextCell[]): TextCell[][] {
+  const groups: TextCell[][] = [];
+  for (const cell of cells) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.length === 1 && TRAILING_PUNCTUATION.test(cell.text)) lastGroup.push(cell);
+    else groups.push([cell]);
+  }
+  return groups;
+}

@@ -1,7 +1,7 @@
 import { t } from '../../i18n/i18n';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 

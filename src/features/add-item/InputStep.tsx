@@ -8,7 +8,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n/i18n';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { useIsOnline } from '../../ui/useIsOnline';
 import type { AddItemForm } from './AddItemForm';

@@ -8,6 +8,7 @@ import { CatPanel } from '../../ui/cat/CatPanel';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { showStorageError } from '../../ui/storageErrors';
+import { useIsTouchBlocked } from '../../ui/useIsTouchBlocked';
 import { KeyboardExample, SyllableExample } from './examples';
 import { PageDots } from './PageDots';
 import { VoicePicker } from './VoicePicker';
@@ -20,6 +21,7 @@ export function IntroScreen() {
   const [voice, setVoice] = useState(settings.current.voice);
   const panel = PANELS[panelIndex] ?? 'library';
   const isLastPanel = panel === 'library';
+  const isTouchBlocked = useIsTouchBlocked(isLastPanel);
 
   function finishIntro(): void {
     settings
@@ -30,7 +32,7 @@ export function IntroScreen() {
   const footer = (
     <>
       <PageDots index={panelIndex} count={PANELS.length} />
-      <Row>
+      <Row grow>
         {panelIndex > 0 && (
           <Button
             variant="secondary"
@@ -49,7 +51,7 @@ export function IntroScreen() {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} isFooterBlocked={isTouchBlocked}>
       <CatPanel
         fill
         mood={panel === 'zhuyin' ? 'happy' : 'calm'}

@@ -21,7 +21,7 @@ export function PageDots({ index, count }: { index: number; count: number }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, margin: SPACING.xs },
   dot: { width: 10, height: 10, borderRadius: RADII.full, backgroundColor: colors.line },
   currentDot: { width: 24, backgroundColor: colors.primary },
 }));

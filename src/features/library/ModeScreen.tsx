@@ -6,7 +6,7 @@ import { isModeUnlocked } from '../../core/practice/stageModes';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { OwnItemsCard } from './OwnItemsCard';

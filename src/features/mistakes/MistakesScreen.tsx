@@ -9,7 +9,7 @@ import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
 import { CatPanel } from '../../ui/cat/CatPanel';
 import { List } from '../../ui/List';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { MistakeRow } from './MistakeRow';
@@ -37,7 +37,7 @@ export const MistakesScreen = observer(function MistakesScreen() {
       scrollable={false}
       title={t('mistakes.title')}
       onBack={navigateBack}
-      footer={<Button label={t('mistakes.drill')} onPress={startDrill} />}
+      footer={<Button grow label={t('mistakes.drill')} onPress={startDrill} />}
     >
       <Text preset="small" color="muted">
         {t('mistakes.help', { max: MAX_SESSION_ITEMS })}

@@ -8,7 +8,7 @@ import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
 import { CatPanel } from '../../ui/cat/CatPanel';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -55,6 +55,7 @@ export const PickerScreen = observer(function PickerScreen() {
       }
       footer={
         <Button
+          grow
           label={t('picker.start')}
           disabled={count === 0 || isVoiceMissing}
           onPress={startSession}

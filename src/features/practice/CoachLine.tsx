@@ -45,5 +45,5 @@ export function CoachLine({ session }: { session: PracticeSession }) {
   );
 }
 
-// The height is fixed, so that the prompt does not move when a message appears.
-const styles = StyleSheet.create({ row: { height: 78 } });
+// The space is reserved, so that the prompt does not move when a message appears.
+const styles = StyleSheet.create({ row: { minHeight: 78 } });

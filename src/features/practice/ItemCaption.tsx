@@ -69,6 +69,6 @@ export const ItemCaption = observer(function ItemCaption({
 });
 
 const styles = StyleSheet.create({
-  row: { height: 54, justifyContent: 'center' },
+  row: { minHeight: 54, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

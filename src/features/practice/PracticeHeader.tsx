@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores } from '../../storage/stores';
@@ -23,8 +23,12 @@ export const TypingView = observer(function TypingView({ session }: { session: P
 
   return (
     <View role="main" style={styles.screen}>
-      <View style={[styles.fill, isSideBySide && styles.sideBySide, safeArea]}>
-        <View style={styles.fill}>
+      {/* This scrolls only if the window is too low for one row of the prompt and the cat. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.grow, isSideBySide && styles.sideBySide, safeArea]}
+      >
+        <View style={isSideBySide ? styles.fill : styles.grow}>
           <PracticeHeader session={session} />
           <Prompt session={session} />
         </View>
@@ -32,7 +36,7 @@ export const TypingView = observer(function TypingView({ session }: { session: P
           <ItemCaption session={session} />
           <CoachLine session={session} />
         </View>
-      </View>
+      </ScrollView>
       {session.plan.origin.mode === 'choosing' && <CandidateBar session={session} />}
       <Keyboard
         arrangement={settings.keyboardArrangement}
@@ -45,6 +49,7 @@ export const TypingView = observer(function TypingView({ session }: { session: P
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  grow: { flexGrow: 1 },
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   details: { width: '100%', maxWidth: 520, alignSelf: 'center', paddingHorizontal: SPACING.md },

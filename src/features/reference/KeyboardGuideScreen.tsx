@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 

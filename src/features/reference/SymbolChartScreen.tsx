@@ -12,7 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { KeyCap } from '../../ui/keyboard/KeyCap';
 import { KeyboardGuideLink } from '../../ui/KeyboardGuideLink';
 import { Column } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';

@@ -12,6 +12,7 @@ export function ResetDialog({ onClose }: { onClose: () => void }) {
   const { isSaving, saveError, runSave } = useSaveAction();
   const [text, setText] = useState('');
   const word = t('data.reset.confirmationWord');
+  const isConfirmed = text.trim().toUpperCase() === word;
 
   async function resetProgress(): Promise<void> {
     await data.resetProgress();
@@ -27,7 +28,7 @@ export function ResetDialog({ onClose }: { onClose: () => void }) {
       action={{
         label: t('data.reset.confirm'),
         variant: 'danger',
-        disabled: isSaving || text.trim().toUpperCase() !== word,
+        disabled: isSaving || !isConfirmed,
         onPress: () => runSave(resetProgress),
       }}
     >
@@ -35,6 +36,7 @@ export function ResetDialog({ onClose }: { onClose: () => void }) {
         label={t('data.reset.prompt', { word })}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={isConfirmed ? () => runSave(resetProgress) : undefined}
         autoCapitalize="characters"
         autoCorrect={false}
         error={saveError}

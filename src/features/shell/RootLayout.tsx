@@ -10,6 +10,27 @@ import { ToastHost } from '../../ui/toast';
 import { BackgroundTasks } from './BackgroundTasks';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
+const PROTECTED_ROUTES = [
+  '(tabs)',
+  'about',
+  'add-item',
+  'choosing',
+  'folder/[folderId]',
+  'item/[itemId]',
+  'keyboard-guide',
+  'listening',
+  'mistakes',
+  'picker',
+  'practice',
+  'symbol-chart',
+];
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a thumb that slides on a key would otherwise start the back gesture.
+  fullScreenGestureEnabled: false,
+};
+
 function createNavigationTheme(colors: Colors): Theme {
   const { primary, background, card, text, line: border, danger: notification } = colors;
   return {
@@ -26,17 +47,14 @@ export const RootLayout = observer(function RootLayout() {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false }}
-        unstable_screenErrorBoundary={ScreenErrorBoundary}
-      >
-        {/* While the tabs are unavailable, the router opens the next screen, the intro. */}
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ScreenErrorBoundary}>
+        {/* While these routes are unavailable, the router opens the next one, the intro. */}
         <Stack.Protected guard={settings.isIntroDone}>
-          <Stack.Screen name="(tabs)" />
+          {PROTECTED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
         <Stack.Screen name="intro" />
-        {/* From iOS 26, a thumb that slides on a key would otherwise start the back gesture. */}
-        <Stack.Screen name="practice" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
       <ToastHost />
       <BackgroundTasks />

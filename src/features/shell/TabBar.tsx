@@ -38,7 +38,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(routeName)}
               style={[styles.tab, isShort && styles.shortTab]}
             >
-              <View style={[styles.iconArea, isSelected && styles.selectedIconArea]}>
+              <View
+                style={[
+                  styles.iconArea,
+                  isShort && styles.shortIconArea,
+                  isSelected && styles.selectedIconArea,
+                ]}
+              >
                 <Icon icon={icon} color={color} />
               </View>
               <Text preset="caption" color={color} centered maxFontSizeMultiplier={1.4}>
@@ -61,7 +67,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   tabs: { width: '100%', maxWidth: CONTENT_WIDTHS.narrow, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  shortTab: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  shortTab: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   iconArea: { paddingHorizontal: SPACING.lg, paddingVertical: 3, borderRadius: RADII.md },
+  shortIconArea: { paddingHorizontal: 6 },
   selectedIconArea: { backgroundColor: colors.primaryTint },
 }));

@@ -11,17 +11,17 @@ import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DiscardDialog } from '../../ui/DiscardDialog';
 import { formatFolderName } from '../../ui/folders/folderNames';
 import { FolderSelect } from '../../ui/folders/FolderSelect';
 import { IconButton } from '../../ui/IconButton';
 import { DraftFields } from '../../ui/items/DraftFields';
 import { ReadingEditor } from '../../ui/items/ReadingEditor';
-import { navigateBack } from '../../ui/navigateBack';
+import { DiscardDialog } from '../../ui/navigation/DiscardDialog';
+import { navigateBack } from '../../ui/navigation/navigateBack';
+import { useFormExit } from '../../ui/navigation/useFormExit';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useFormExit } from '../../ui/useFormExit';
 import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 import { useSaveAction } from '../../ui/useSaveAction';
 import { showUndoToast } from './showUndoToast';
@@ -76,6 +76,7 @@ export const EditItemForm = observer(function EditItemForm({
     <>
       {saveError !== null && <Notice isError message={saveError} />}
       <Button
+        grow
         label={t('common.save')}
         disabled={isSaving || isNewDuplicate || validateItem(draft) !== null}
         onPress={() => runSave(saveItem)}

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 
 import { useStores } from '../../storage/stores';
 import { formatFolderName } from '../../ui/folders/folderNames';
-import { navigateBack } from '../../ui/navigateBack';
+import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { AddItemIconButton } from './addItemControls';
 import { FolderItems } from './FolderItems';

@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 
-import { splitIntoCells } from '../../core/zhuyin/han';
+import { groupCells, splitIntoCells, type TextCell } from '../../core/zhuyin/han';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
 import { CHINESE_TEXT_PROPS, FONT_FAMILIES } from '../theme/fontFamilies';
@@ -22,7 +22,14 @@ interface AnnotatedTextProps {
 export function AnnotatedText({ hanzi, zhuyin, getMark, onPressCharacter }: AnnotatedTextProps) {
   const styles = useStyles();
 
-  function renderCharacter(character: string, syllableIndex: number, key: number) {
+  function renderCell({ text: character, syllableIndex }: TextCell, key: number) {
+    if (syllableIndex === null) {
+      return (
+        <Text key={key} style={[styles.character, isZhuyinSymbol(character) && styles.symbol]}>
+          {character}
+        </Text>
+      );
+    }
     const mark = getMark?.(syllableIndex, character);
     const reading = zhuyin[syllableIndex] || t('items.unknownReading');
     const style = [styles.cell, mark && styles[mark]];
@@ -52,21 +59,18 @@ export function AnnotatedText({ hanzi, zhuyin, getMark, onPressCharacter }: Anno
 
   return (
     <View {...CHINESE_TEXT_PROPS} style={styles.row}>
-      {splitIntoCells(hanzi).map(({ text, syllableIndex }, index) =>
-        syllableIndex === null ? (
-          <Text key={index} style={[styles.character, isZhuyinSymbol(text) && styles.symbol]}>
-            {text}
-          </Text>
-        ) : (
-          renderCharacter(text, syllableIndex, index)
-        ),
-      )}
+      {groupCells(splitIntoCells(hanzi)).map((cells, index) => (
+        <View key={index} style={styles.group}>
+          {cells.map(renderCell)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  group: { maxWidth: '100%', flexDirection: 'row' },
   cell: {
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',

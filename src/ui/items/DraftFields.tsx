@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Dictionary } from '../../core/dictionary/dictionary';
 import { validateItem } from '../../core/words/customItem';
 import { editDraftText, type ItemDraft } from '../../core/words/itemDraft';
@@ -11,20 +13,33 @@ interface DraftFieldsProps {
   dictionary: Dictionary;
 }
 
+const MAX_LINE_COUNT = 4;
+
+function countLines(text: string, charactersPerLine: number): number {
+  return Math.min(MAX_LINE_COUNT, Math.ceil(text.length / charactersPerLine));
+}
+
 /** The text fields of an item, each with its validation error. */
 export function DraftFields({ draft, onChange, dictionary }: DraftFieldsProps) {
+  // The heights are fixed on opening, because a field loses the focus when it becomes multiline.
+  const [lineCounts] = useState({
+    hanzi: countLines(draft.inputText, 14),
+    meaning: countLines(draft.meaning, 30),
+  });
   const error = validateItem(draft);
   const message = error && formatValidationError(error);
   return (
     <>
       <TextField
         label={t('items.chinese')}
+        lineCount={lineCounts.hanzi}
         value={draft.inputText}
         onChangeText={(text) => onChange(editDraftText(draft, text, dictionary))}
         error={error === 'meaningTooLong' ? null : message}
       />
       <TextField
         label={t('items.meaning')}
+        lineCount={lineCounts.meaning}
         value={draft.meaning}
         onChangeText={(meaning) => onChange({ ...draft, meaning })}
         autoCapitalize="none"

@@ -95,7 +95,7 @@ export const Key = observer(function Key({
           {getKeyGlyph(zhuyinKey)}
         </Text>
         {zhuyinKey === FIRST_TONE_KEY && (
-          <Text allowFontScaling={false} style={[styles.spaceLabel, labelStyle]}>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.spaceLabel, labelStyle]}>
             {t('keys.spaceBar')}
           </Text>
         )}
@@ -121,7 +121,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 2,
   },
   glyph: { fontFamily: FONT_FAMILIES.zhuyin, includeFontPadding: false },
-  spaceLabel: { fontSize: 14, fontWeight: '500' },
+  spaceLabel: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
   latinLabel: { position: 'absolute', top: 0, left: 2, fontSize: 10, lineHeight: 12 },
 
   symbol: { backgroundColor: colors.key, borderColor: colors.key },

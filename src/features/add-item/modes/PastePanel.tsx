@@ -28,7 +28,7 @@ export const PastePanel = observer(function PastePanel({ form }: { form: AddItem
   return (
     <>
       <TextField
-        multiline
+        lineCount={6}
         label={t('addItem.paste.text')}
         value={form.fields.pastedText}
         onChangeText={changeText}

@@ -76,7 +76,9 @@ export const CandidateRow = observer(function CandidateRow({
         {!isEditing && meaning !== '' && <Text color="muted">{meaning}</Text>}
         {alternativeMeaning !== undefined && (
           <Text preset="small" color="primary">
-            {t('addItem.review.alternative', { meaning: alternativeMeaning })}
+            {alternativeMeaning === meaning
+              ? t('addItem.review.alternative')
+              : t('addItem.review.alternativeWithMeaning', { meaning: alternativeMeaning })}
           </Text>
         )}
         {simplifiedText !== undefined && (

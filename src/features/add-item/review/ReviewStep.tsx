@@ -6,10 +6,10 @@ import type { ItemSource } from '../../../core/words/customItem';
 import { t } from '../../../i18n/i18n';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
-import { DiscardDialog } from '../../../ui/DiscardDialog';
 import { formatFolderName } from '../../../ui/folders/folderNames';
 import { FolderSelect } from '../../../ui/folders/FolderSelect';
 import { List } from '../../../ui/List';
+import { DiscardDialog } from '../../../ui/navigation/DiscardDialog';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { showToast } from '../../../ui/toast';
@@ -57,6 +57,7 @@ export const ReviewStep = observer(function ReviewStep({
     <>
       <FolderSelect source={words} folderId={review.folderId} onChange={review.setFolder} />
       <Button
+        grow
         label={t('addItem.review.save', { count })}
         disabled={count === 0 || isSaving}
         onPress={() => runSave(saveRows)}

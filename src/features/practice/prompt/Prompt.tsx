@@ -13,6 +13,7 @@ import {
   getFirstVisibleRow,
   type PromptLayout,
   type Size,
+  SMALLEST_METRICS,
 } from './promptLayout';
 import { PromptRow } from './PromptRow';
 
@@ -78,7 +79,13 @@ export function Prompt({ session }: { session: PracticeSession }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: SPACING.sm },
+  area: {
+    flexGrow: 1,
+    height: SMALLEST_METRICS.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: SPACING.sm,
+  },
   unmeasured: { opacity: 0 },
-  continuation: { position: 'absolute', right: SPACING.xs, bottom: -SPACING.md },
+  continuation: { position: 'absolute', right: SPACING.xs, bottom: -SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import type { TextCell } from '../../../core/zhuyin/han';
+import { groupCells, type TextCell } from '../../../core/zhuyin/han';
 
 /** Sizes in points of the parts of a cell: a character above its key slots and its Pinyin. */
 export interface CellMetrics {
@@ -48,7 +48,7 @@ function createMetrics(characterSize: number): CellMetrics {
   };
 }
 
-const SMALLEST_METRICS = createMetrics(34);
+export const SMALLEST_METRICS = createMetrics(34);
 const LARGER_METRICS = [112, 96, 84, 72, 62, 54, 48, 40].map(createMetrics);
 export const ALL_METRICS = [...LARGER_METRICS, SMALLEST_METRICS];
 
@@ -60,19 +60,6 @@ export function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: num
     maxWidth,
     Math.ceil((emCount + 0.3) * metrics.characterSize * UNTYPED_TEXT_SCALE),
   );
-}
-
-const TRAILING_PUNCTUATION = /^[\p{Po}\p{Pe}\p{Pf}]{1,3}$/u;
-
-/** Punctuation stays on the row of the cell before it. */
-function groupCells(cells: readonly TextCell[]): TextCell[][] {
-  const groups: TextCell[][] = [];
-  for (const cell of cells) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.length === 1 && TRAILING_PUNCTUATION.test(cell.text)) lastGroup.push(cell);
-    else groups.push([cell]);
-  }
-  return groups;
 }
 
 function wrapCells(

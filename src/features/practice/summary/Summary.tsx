@@ -17,6 +17,7 @@ import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
+import { useIsTouchBlocked } from '../../../ui/useIsTouchBlocked';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
 import { FewerHintsOffer } from './FewerHintsOffer';
@@ -30,6 +31,7 @@ const NextRoundButton = observer(function NextRoundButton() {
   const roundIndex = progress.nextRoundIndex ?? 0;
   return (
     <Button
+      grow
       testID="summary-next"
       label={t('practice.summary.nextRound', { title: formatRoundTitle(stage, roundIndex) })}
       onPress={() =>
@@ -48,7 +50,7 @@ function SummaryActions({ result }: { result: SessionResult }) {
           <Button label={t('practice.summary.saveAgain')} onPress={retrySave} />
         </Notice>
       )}
-      <Row wrap>
+      <Row wrap grow>
         <Button
           grow
           variant="secondary"
@@ -72,9 +74,14 @@ function SummaryActions({ result }: { result: SessionResult }) {
 
 export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
   const { record, previousHistory } = result;
+  const isTouchBlocked = useIsTouchBlocked();
   const totals = getSessionTotals(record);
   return (
-    <Screen testID="summary" footer={<SummaryActions result={result} />}>
+    <Screen
+      testID="summary"
+      isFooterBlocked={isTouchBlocked}
+      footer={<SummaryActions result={result} />}
+    >
       <CatPanel
         mood="happy"
         title={getSummaryTitle(record)}
@@ -91,7 +98,7 @@ export function Summary({ session, result }: { session: PracticeSession; result:
         misses={record.misses}
         mainPattern={findMainPattern(session.plan.items, record.misses, session.arrangement)}
       />
-      {record.mode !== 'listening' && <FewerHintsOffer accuracy={getAccuracy(totals)} />}
+      {record.mode !== 'listening' && <FewerHintsOffer totals={totals} />}
     </Screen>
   );
 }

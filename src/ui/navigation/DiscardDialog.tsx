@@ -1,5 +1,5 @@
-import { t } from '../i18n/i18n';
-import { Dialog } from './Dialog';
+import { t } from '../../i18n/i18n';
+import { Dialog } from '../Dialog';
 import type { LeaveRequest } from './useLeaveGuard';
 
 export function DiscardDialog({ request }: { request: LeaveRequest }) {
