@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { observer } from 'mobx-react-lite';
+import { autorun } from 'mobx';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '../../i18n/i18n';
@@ -9,19 +10,24 @@ import { navigateBack } from '../../ui/navigation/navigateBack';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import type { PracticeSession } from './PracticeSession';
+import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
 
-const Progress = observer(function Progress({ session }: { session: PracticeSession }) {
+function Progress({ session }: { session: PracticeSession }) {
+  const [itemIndex, setItemIndex] = useState(0);
+  useEffect(
+    () => autorun(() => setItemIndex(session.itemIndex), { delay: DEFERRED_WORK_DELAY_MS }),
+    [session],
+  );
   const total = session.plan.items.length;
   return (
     <>
-      <ProgressBar label={t('practice.progress')} ratio={session.itemIndex / total} />
+      <ProgressBar label={t('practice.progress')} ratio={itemIndex / total} />
       <Text preset="small" color="muted" maxFontSizeMultiplier={1.4} style={styles.position}>
-        {t('practice.position', { number: Math.min(session.itemIndex + 1, total), total })}
+        {t('practice.position', { number: Math.min(itemIndex + 1, total), total })}
       </Text>
     </>
   );
-});
+}
 
 export function PracticeHeader({ session }: { session: PracticeSession }) {
   return (

@@ -33,7 +33,7 @@ import type { KeyHighlight } from '../../ui/keyboard/Key';
 import { KeyFlashes } from '../../ui/keyboard/KeyFlashes';
 import type { PracticePlan } from './practicePlan';
 
-/** Audio and the cat's message wait this long, so that a keystroke's own result is drawn first. */
+/** Audio, the cat and the progress bar wait this long, so that a key's own result is drawn first. */
 export const DEFERRED_WORK_DELAY_MS = 50;
 
 /** By ear, audio always plays, and hints must not show the answer before an error. */
@@ -176,7 +176,8 @@ export class PracticeSession {
   private typeKey(key: ZhuyinKey): void {
     if (this.isFinished || this.pendingChoice) return;
     this.typing = pressKey(this.typing, key, performance.now());
-    this.flashes.flashKey(key, this.latestMiss ? 'wrong' : 'pressed');
+    if (this.latestMiss) this.flashes.flashKey(key, 'wrong');
+    else if (!this.isUsingHardwareKeyboard) this.flashes.flashKey(key, 'pressed');
     this.signalResult(this.latestMiss === undefined);
   }
 
