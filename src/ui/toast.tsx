@@ -61,6 +61,8 @@ function ToastMessage({ text1, isVisible, props }: ToastConfigParams<{ action?: 
   );
 }
 
+/** The library's slide ignores the system's reduced-motion setting. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
 export function ToastHost() {
@@ -68,6 +70,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={NO_ANIMATION}
       type="message"
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
