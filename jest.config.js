@@ -36,6 +36,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   // The first test of a file compiles the routes.
   testTimeout: 120_000,
   projects: [

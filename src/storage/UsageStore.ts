@@ -82,7 +82,7 @@ export class UsageStore {
     const dates = [...this.reports.records.keys()].sort();
     const recentDates = dates.filter((date) => date >= oldestDate).slice(-MAX_REPORT_AGE_DAYS);
     const expiredDates = dates.filter((date) => !this.isEnabled || !recentDates.includes(date));
-    return this.database.commit(expiredDates.map((date) => createDelete(USAGE_TABLE, date)));
+    return this.database.tryCommit(expiredDates.map((date) => createDelete(USAGE_TABLE, date)));
   }
 
   private async runTask<T>(task: () => Promise<T>): Promise<T | undefined> {

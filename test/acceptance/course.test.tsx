@@ -10,6 +10,7 @@ import {
   renderAppForLearner,
   typeItems,
   typeKeys,
+  waitUntilTouchable,
 } from '../support/renderApp';
 
 describe('acceptance check 1: first launch', () => {
@@ -18,6 +19,7 @@ describe('acceptance check 1: first launch', () => {
     await pressButton('Next');
     await pressButton('Next');
     await pressControl('radio', 'Male');
+    await waitUntilTouchable();
     await pressButton('Start learning');
     return app;
   }

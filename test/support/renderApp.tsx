@@ -62,10 +62,14 @@ export async function typeKeys(keys) {
   await advanceTime();
 }
 
-/** Also waits until a summary that follows accepts touches. */
+/** The summary and the intro's last panel ignore touches for a moment. */
+export function waitUntilTouchable() {
+  return advanceTime(1000);
+}
+
 export async function typeItems(items) {
   await typeKeys(items.flatMap(listItemKeys));
-  await advanceTime(1000);
+  await waitUntilTouchable();
 }
 
 export async function enterText(label, text) {
