@@ -33,6 +33,11 @@ function listCommonCharacters(): Set<string> {
   return extractChinese(characters.join(''));
 }
 
+/** Printable ASCII and Pinyin's vowels. */
+function listLatinCharacters(): string {
+  return `${String.fromCodePoint(...listRange(0x20, 0x7e))}āáǎàēéěèêīíǐìōóǒòūúǔùüǖǘǚǜ`;
+}
+
 function listAllCharacters(): Set<string> {
   const characters = listRange(0x2e80, 0x323af).map((codePoint) => String.fromCodePoint(codePoint));
   return extractChinese(characters.join(' '));
@@ -51,7 +56,10 @@ export const courseFontsBuilder: AssetBuilder = {
     const sourceText = COURSE_TEXT_DIRECTORIES.flatMap(listFiles)
       .map((file) => fs.readFileSync(file, 'utf8'))
       .join('');
-    await writeSubset(path.join(outputDirectory, 'han.woff2'), extractChinese(sourceText));
+    await writeSubset(path.join(outputDirectory, 'han.woff2'), [
+      ...extractChinese(sourceText),
+      ...listLatinCharacters(),
+    ]);
     fs.writeFileSync(path.join(outputDirectory, 'zhuyin.otf'), createZhuyinFont(readSourceFont()));
   },
 };

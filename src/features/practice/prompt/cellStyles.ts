@@ -43,7 +43,8 @@ export const useCellStyles = createStylesHook((colors) => ({
   symbol: { fontFamily: FONT_FAMILIES.zhuyin, color: colors.text, includeFontPadding: false },
   concealed: { fontFamily: FONT_FAMILIES.han, color: colors.muted },
   completed: { color: colors.primary },
-  pinyin: { color: colors.muted },
+  // Many system fonts lack Pinyin's third-tone vowels, and finding a fallback font is slow.
+  pinyin: { fontFamily: FONT_FAMILIES.han, color: colors.muted, includeFontPadding: false },
 
   slots: { flexDirection: 'row', gap: 2 },
   slot: {
