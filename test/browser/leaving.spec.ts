@@ -23,7 +23,7 @@ test("the browser's back button asks again after a cancellation", async ({ page 
 
 test('the close button asks again after a cancellation', async ({ page }) => {
   await getButton(page, 'Close practice').click();
-  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').locator(':focus').press('Escape');
   await getButton(page, 'Close practice').click();
   await getButton(page, 'Leave').click();
   await expect(page).toHaveURL('/');
