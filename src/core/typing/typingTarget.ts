@@ -71,6 +71,6 @@ export function findKeySequence(
 }
 
 /** Returns the keys that type `item` in the reading that is shown. */
-export function listItemKeys({ hanzi, zhuyin }: PracticeItem): ZhuyinKey[] {
+export function listItemKeys({ hanzi, zhuyin }: Omit<PracticeItem, 'id'>): ZhuyinKey[] {
   return isZhuyinSymbol(hanzi) ? [hanzi] : zhuyin.flatMap(convertSyllableToKeys);
 }
