@@ -22,9 +22,14 @@ export const test = baseTest.extend({
   },
 });
 
+/** Fills the store without starting the app. Takes the options of `createLearnerEntries`. */
+export async function seedLearner(page, learner) {
+  await seedBrowserStore(page, await createLearnerEntries(learner));
+}
+
 /** Takes a `url` and the options of `createLearnerEntries`. */
 export async function openAppForLearner(page, { url = '/', ...learner } = {}) {
-  await seedBrowserStore(page, await createLearnerEntries(learner));
+  await seedLearner(page, learner);
   await page.goto(url);
 }
 

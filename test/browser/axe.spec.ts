@@ -1,0 +1,131 @@
+import axe from 'axe-core';
+
+import { seedSampleSessions } from '../../dev/sampleData/sampleSessions';
+import { seedSampleWords } from '../../dev/sampleData/sampleWords';
+import { STAGES } from '../../src/core/course/course';
+import {
+  expect,
+  getButton,
+  openAddItemMode,
+  openAppForLearner,
+  openStage,
+  seedLearner,
+  test,
+  typeItems,
+  typeKeys,
+} from './support/app';
+
+/**
+ * Each scenario is a sequence of states, reached by opening `url` or by clicking the control named
+ * `click`. axe runs in each state once the element with the `expected` role and name exists.
+ */
+const SCENARIOS = {
+  'the intro': [
+    { url: '/intro', expected: ['heading', 'Momo'] },
+    { click: 'Next', expected: ['heading', 'One keyboard'] },
+    { click: 'Next', expected: ['radio', /^Male/] },
+  ],
+  'the Library and a session': [
+    { url: '/', expected: ['button', 'Symbol chart'] },
+    { click: /^Stage 6/, expected: ['button', 'Food and drink'] },
+    { click: 'Food and drink', expected: ['button', 'Play sound'] },
+    { click: 'Close practice', expected: ['dialog', 'Leave this session?'] },
+  ],
+  'the picker': [
+    { url: '/listening', expected: ['heading', 'Listening'] },
+    { click: 'Practise my items', expected: ['checkbox', 'Lesson 4'] },
+  ],
+  'the reference screens': [
+    { url: '/symbol-chart', expected: ['heading', 'Symbol chart'] },
+    { click: 'Get the real Zhuyin keyboard', expected: ['heading', 'iPhone and iPad'] },
+  ],
+  'Records and Mistakes': [
+    { url: '/records', expected: ['heading', 'Keys you miss most'] },
+    { click: /mistakes$/, expected: ['heading', /^Mistakes$/] },
+  ],
+  'Settings and About': [
+    { url: '/settings', expected: ['heading', 'Settings'] },
+    { click: 'Daily reminder', expected: ['textbox', 'Reminder time'] },
+    { click: 'Reset all progress', expected: ['dialog', 'Reset all progress?'] },
+    { url: '/about', expected: ['heading', 'Credits'] },
+  ],
+  'My Words': [
+    { url: '/words', expected: ['button', 'Lesson 4'] },
+    { click: 'Lesson 4', expected: ['button', 'classroom'] },
+    { click: /^Select$/, expected: ['button', 'Select all'] },
+    { click: 'Select all', expected: ['button', /^Move$/] },
+    { click: /^Move$/, expected: ['dialog', 'Move to'] },
+  ],
+  'the item editor': [
+    { url: '/words', expected: ['button', 'Lesson 4'] },
+    { click: 'Lesson 4', expected: ['button', 'classroom'] },
+    { click: 'classroom', expected: ['button', /^教, /] },
+    { click: /^教, /, expected: ['button', 'Type it'] },
+    { click: 'Type it', expected: ['dialog', 'Zhuyin for 教'] },
+  ],
+  'Add Item': [
+    { url: '/add-item', expected: ['textbox', 'Chinese'] },
+    { click: 'From my language', expected: ['textbox', 'Word or sentence'] },
+    { click: 'Paste', expected: ['textbox', 'Text or word list'] },
+    { click: 'File', expected: ['button', 'Choose a file'] },
+    { click: 'Photo', expected: ['button', 'Choose a photo'] },
+  ],
+};
+
+async function seedSampleLearner(stores) {
+  await seedSampleWords(stores);
+  await seedSampleSessions(stores, 14);
+}
+
+function getControl(page, name) {
+  const [button, radio, toggle] = ['button', 'radio', 'switch'].map((role) =>
+    page.getByRole(role, { name }),
+  );
+  return button.or(radio).or(toggle).last();
+}
+
+async function expectNoSeriousViolation(page) {
+  const violations = await page.evaluate(async () => (await window.axe.run()).violations);
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  expect.soft(findings, page.url()).toEqual([]);
+}
+
+test.use({ permissions: ['notifications'] });
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(`axe in ${colorScheme} mode finds nothing serious in`, () => {
+    test.use({ colorScheme });
+
+    for (const [title, states] of Object.entries(SCENARIOS)) {
+      test(title, async ({ page }) => {
+        await seedLearner(page, { seed: seedSampleLearner });
+        for (const { url, click, expected } of states) {
+          if (url) await page.goto(url);
+          else await getControl(page, click).click();
+          const [role, name] = expected;
+          await page.getByRole(role, { name }).last().waitFor();
+          await expectNoSeriousViolation(page);
+        }
+      });
+    }
+
+    test('the summary', async ({ page }) => {
+      await openStage(page, 1);
+      await typeKeys(page, 'ㄆ');
+      await typeItems(page, STAGES[0].rounds[0].items);
+      await page.getByTestId('summary').waitFor();
+      await expectNoSeriousViolation(page);
+    });
+
+    test('the review list', async ({ page }) => {
+      await openAddItemMode(page, 'Paste');
+      await page.getByLabel('Text or word list').fill('还钱\n還錢\n𱁬');
+      await getButton(page, 'Continue').click();
+      await expect(page.getByTestId('candidate-row')).toHaveCount(3);
+      await expectNoSeriousViolation(page);
+    });
+  });
+}
