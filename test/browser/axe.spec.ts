@@ -7,7 +7,6 @@ import {
   expect,
   getButton,
   openAddItemMode,
-  openAppForLearner,
   openStage,
   seedLearner,
   test,
