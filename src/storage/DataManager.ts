@@ -4,6 +4,7 @@ import { Collection } from './Collection';
 import type { Database } from './Database';
 import { CHECKPOINT_TABLE } from './schemas/checkpoint';
 import {
+  createQuarantineDelete,
   createQuarantinePut,
   FORMAT_VERSION,
   QUARANTINE_TABLE,
@@ -30,7 +31,7 @@ export class DataManager {
   }
 
   get quarantinedRecords(): QuarantinedRecord[] {
-    return [...this.quarantine.records.values()];
+    return [...this.quarantine.records.values(), ...this.database.pendingQuarantinedRecords];
   }
 
   /** The number of records that were quarantined since the app started. */
@@ -56,6 +57,7 @@ export class DataManager {
     const analyticsOn = backup.settings.analyticsOn && this.settings.current.analyticsOn;
     await this.database.commit([
       ...(await this.createDeletes([...PROGRESS_TABLES, FOLDER_TABLE, ITEM_TABLE])),
+      ...this.quarantinedRecords.map(createQuarantineDelete),
       createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, { ...backup.settings, analyticsOn }),
       ...backup.folders.map((folder) => createPut(FOLDER_TABLE, folder.id, folder)),
       ...backup.items.map((item) => createPut(ITEM_TABLE, item.id, item)),
@@ -68,7 +70,13 @@ export class DataManager {
 
   /** Deletes every session, and with them all progress, records and mistakes. */
   async resetProgress(): Promise<void> {
-    await this.database.commit(await this.createDeletes(PROGRESS_TABLES));
+    const quarantinedSessions = this.quarantinedRecords.filter(({ key }) =>
+      key.startsWith(SESSION_TABLE.prefix),
+    );
+    await this.database.commit([
+      ...(await this.createDeletes(PROGRESS_TABLES)),
+      ...quarantinedSessions.map(createQuarantineDelete),
+    ]);
   }
 
   private async readTable<T>(table: Table<T>): Promise<T[]> {

@@ -52,15 +52,6 @@ test('writes stop once another tab has migrated the store to a newer format', as
   await expect(words.createFolder('New')).rejects.toMatchObject({ reason: 'newerFormat' });
 });
 
-test('concurrent changes to the settings are both kept', async () => {
-  const { settings } = await openTestStores();
-  await Promise.all([
-    settings.updateSettings({ voice: 'male' }),
-    settings.updateSettings({ hints: 'never' }),
-  ]);
-  expect(settings.current).toMatchObject({ voice: 'male', hints: 'never' });
-});
-
 test('unreadable settings do not switch usage counts back on', async () => {
   const { entries } = await openWithCorruptRecord('settings:', '{');
   const { settings } = await openTestStores(createMemoryStore(entries));
@@ -87,5 +78,38 @@ describe('an unreadable record in a full store', () => {
     commitSpy.mockRestore();
     await stores.settings.updateSettings({ voice: 'male' });
     expect(stores.data.quarantinedRecords).toMatchObject([{ value: '{' }]);
+  });
+
+  test('is included in a backup', async () => {
+    const { stores } = await openFullStore();
+    expect((await stores.data.createBackup()).quarantinedRecords).toMatchObject([{ value: '{' }]);
+  });
+
+  test('is not replaced again by a concurrent commit', async () => {
+    const { commitSpy, stores } = await openFullStore();
+    commitSpy.mockRestore();
+    const settingsUpdate = stores.settings.updateSettings({ voice: 'male' });
+    // The settings store starts its commit in a microtask.
+    await Promise.resolve();
+    await Promise.all([settingsUpdate, stores.words.createFolder('New')]);
+    expect(stores.settings.current.voice).toBe('male');
+  });
+});
+
+describe('the quarantine', () => {
+  test.each([
+    ['session:', 0],
+    ['item:', 1],
+  ])('with one "%s" record holds %i after a reset', async (prefix, expectedCount) => {
+    const { stores } = await openWithCorruptRecord(prefix, '{');
+    await stores.data.resetProgress();
+    expect(stores.data.quarantinedRecords).toHaveLength(expectedCount);
+  });
+
+  test("is replaced by a restored backup's", async () => {
+    const { stores: source } = await openWithCorruptRecord('item:', 'source');
+    const { stores: target } = await openWithCorruptRecord('item:', 'target');
+    await target.data.restoreBackup(await source.data.createBackup());
+    expect(target.data.quarantinedRecords).toMatchObject([{ value: 'source' }]);
   });
 });

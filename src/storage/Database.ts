@@ -6,20 +6,31 @@ import {
   FORMAT_RECORD_ID,
   FORMAT_TABLE,
   FORMAT_VERSION,
+  type QuarantinedRecord,
 } from './schemas/metadata';
 import { createDelete, createPut, getRecordId, parseRecord, type Table } from './table';
+import { TaskQueue } from './TaskQueue';
 
 /** The records of one table that a commit changed, by id. A deleted record is undefined. */
 export type RecordChanges<T> = ReadonlyMap<string, T | undefined>;
 
 type CommitListener = (changes: readonly StorageChange[]) => void | Promise<void>;
 
+interface PendingQuarantine {
+  readonly record: QuarantinedRecord;
+  /** Deletes or replaces the record under its original key. */
+  readonly removal: StorageChange;
+}
+
 /** Validated, versioned records on top of a key-value store. */
 export class Database {
   /** The keys of the records that were found unreadable since the app started. */
   readonly unreadableKeys = observable.set<string>();
-  /** For each such key, the changes that quarantine it, until a commit has written them. */
-  private readonly pendingQuarantines = new Map<string, StorageChange[]>();
+  /** The unreadable records that no commit has moved to the quarantine yet, by key. */
+  private readonly pendingQuarantines = observable.map<string, PendingQuarantine>([], {
+    deep: false,
+  });
+  private readonly writeQueue = new TaskQueue();
   private readonly listeners: CommitListener[] = [];
   private storedVersion = FORMAT_VERSION;
 
@@ -43,6 +54,11 @@ export class Database {
     return database;
   }
 
+  /** Stays non-empty for as long as the store refuses writes. */
+  get pendingQuarantinedRecords(): QuarantinedRecord[] {
+    return [...this.pendingQuarantines.values()].map(({ record }) => record);
+  }
+
   async listIds(table: Table<unknown>): Promise<string[]> {
     const keys = await this.store.listKeys(table.prefix);
     return keys.map((key) => getRecordId(table, key));
@@ -55,22 +71,17 @@ export class Database {
       const record = parseRecord(table, value) ?? this.quarantineRecord(table, key, value);
       if (record !== undefined) records.set(getRecordId(table, key), record);
     }
-    await this.tryCommit([]);
+    if (this.pendingQuarantines.size > 0) await this.tryCommit([]);
     return records;
   }
 
   /** Writes all of `changes` or none, and resolves once every subscriber has seen them. */
   async commit(changes: readonly StorageChange[]): Promise<void> {
-    const quarantines = [...this.pendingQuarantines];
-    const allChanges = [...quarantines.flatMap(([, moves]) => moves), ...changes];
-    if (allChanges.length === 0) return;
-    if (this.storedVersion > FORMAT_VERSION) throw new StorageError('newerFormat');
-    await this.store.commit(allChanges);
-    for (const [key] of quarantines) this.pendingQuarantines.delete(key);
-    await this.notifyListeners(allChanges);
+    const writtenChanges = await this.writeQueue.runTask(() => this.writeChanges(changes));
+    await this.notifyListeners(writtenChanges);
   }
 
-  /** Commits housekeeping changes. A full store must not fail the read that led to them. */
+  /** Like `commit`, but ignores a `StorageError`, so that a full store does not fail a read. */
   async tryCommit(changes: readonly StorageChange[]): Promise<void> {
     try {
       await this.commit(changes);
@@ -102,6 +113,22 @@ export class Database {
     });
   }
 
+  /** Writes the pending quarantines and then `changes` in one commit, and returns both. */
+  private async writeChanges(changes: readonly StorageChange[]): Promise<StorageChange[]> {
+    const quarantines = [...this.pendingQuarantines.values()];
+    const allChanges = [
+      ...quarantines.flatMap(({ record, removal }) => [createQuarantinePut(record), removal]),
+      ...changes,
+    ];
+    if (allChanges.length === 0) return [];
+    if (this.storedVersion > FORMAT_VERSION) throw new StorageError('newerFormat');
+    await this.store.commit(allChanges);
+    runInAction(() => {
+      for (const { record } of quarantines) this.pendingQuarantines.delete(record.key);
+    });
+    return allChanges;
+  }
+
   private async notifyListeners(changes: readonly StorageChange[]): Promise<void> {
     await Promise.all(this.listeners.map(async (listener) => listener(changes)));
   }
@@ -111,11 +138,13 @@ export class Database {
     if (table.isCache) return undefined;
     const { replacement } = table;
     const id = getRecordId(table, key);
-    this.pendingQuarantines.set(key, [
-      createQuarantinePut({ key, value, quarantinedAt: new Date().toISOString() }),
-      replacement === undefined ? createDelete(table, id) : createPut(table, id, replacement),
-    ]);
-    runInAction(() => this.unreadableKeys.add(key));
+    const record = { key, value, quarantinedAt: new Date().toISOString() };
+    const removal =
+      replacement === undefined ? createDelete(table, id) : createPut(table, id, replacement);
+    runInAction(() => {
+      this.pendingQuarantines.set(key, { record, removal });
+      this.unreadableKeys.add(key);
+    });
     return replacement;
   }
 }

@@ -53,10 +53,13 @@ export class SessionStore {
   }
 
   private async applyChanges(changes: RecordChanges<Session>): Promise<void> {
-    const [[recordId, session] = ['']] = changes;
-    const isAppend = changes.size === 1 && session && recordId > this.state.lastRecordId;
-    if (isAppend) this.appendSessions(this.state, new Map([[recordId, session]]));
-    else await this.replayLog();
+    const [change] = changes;
+    if (change && changes.size === 1) {
+      const [recordId, session] = change;
+      const isAppend = session !== undefined && recordId > this.state.lastRecordId;
+      if (isAppend) return this.appendSessions(this.state, new Map([[recordId, session]]));
+    }
+    await this.replayLog();
   }
 
   private appendSessions(base: Checkpoint, sessions: ReadonlyMap<string, Session>): void {

@@ -27,7 +27,7 @@ export class UsageStore {
   ) {
     reaction(
       () => this.isEnabled,
-      () => void this.runTask(() => this.deleteExpiredReports()),
+      () => void this.tryRunTask(() => this.deleteExpiredReports()),
       { fireImmediately: true },
     );
   }
@@ -41,7 +41,7 @@ export class UsageStore {
   }
 
   async recordEvent(event: UsageEvent): Promise<void> {
-    await this.runTask(async () => {
+    await this.tryRunTask(async () => {
       if (!this.isEnabled) return;
       const date = formatLocalDate(new Date());
       const counts = { ...this.reports.records.get(date)?.counts };
@@ -53,13 +53,16 @@ export class UsageStore {
 
   /** Sends one report for each finished day, unless there was an attempt today. */
   async sendDueReports(sink: UsageSink): Promise<void> {
-    const dueReports = await this.runTask(() => this.claimDueReports());
+    const dueReports = await this.tryRunTask(() => this.claimDueReports());
     for (const report of dueReports ?? []) {
       if (!this.isEnabled) return;
-      const [result] = await Promise.allSettled([sink.sendReport(report)]);
-      // A report that failed stays in the store for the next day's attempt.
-      if (result.status === 'rejected') continue;
-      await this.runTask(() => this.database.commit([createDelete(USAGE_TABLE, report.date)]));
+      try {
+        await sink.sendReport(report);
+      } catch {
+        // The report stays in the store for the next day's attempt.
+        continue;
+      }
+      await this.tryRunTask(() => this.database.commit([createDelete(USAGE_TABLE, report.date)]));
     }
   }
 
@@ -85,7 +88,8 @@ export class UsageStore {
     return this.database.tryCommit(expiredDates.map((date) => createDelete(USAGE_TABLE, date)));
   }
 
-  private async runTask<T>(task: () => Promise<T>): Promise<T | undefined> {
+  /** Resolves to undefined if `task` rejects. */
+  private async tryRunTask<T>(task: () => Promise<T>): Promise<T | undefined> {
     try {
       return await this.queue.runTask(() => this.database.runExclusively(task));
     } catch (error) {

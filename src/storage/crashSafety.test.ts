@@ -29,7 +29,7 @@ async function createOtherBackup() {
   return (await openTestStores(createMemoryStore(entries))).data.createBackup();
 }
 
-test.each([
+describe.each([
   ['saving a session', 1, ({ sessions }) => sessions.saveSession(createRoundSession(3))],
   ['importing', 7, ({ words }) => words.addItems(generateItems(5), UNSORTED_FOLDER_ID, 'file')],
   [
@@ -40,29 +40,38 @@ test.each([
   ['deleting a folder', 5, ({ words }) => words.deleteFolder(words.folders[0], 'delete')],
   ['restoring', 11, async ({ data }) => data.restoreBackup(await createOtherBackup())],
   ['resetting', 4, ({ data }) => data.resetProgress()],
-])(
-  'a crash at any write of %s leaves the store as it was',
-  async (_name, writeCount, runOperation) => {
-    const initialEntries = await createLearnerEntries({
-      completedStageCount: 2,
-      seed: seedLessonFolder,
-    });
+])('%s', (_name, writeCount, runOperation) => {
+  let initialEntries;
 
-    async function runAndRestart(allowedWriteCount) {
-      const entries = new Map(initialEntries);
-      const stores = await openTestStores(createCrashingStore(entries, allowedWriteCount));
-      const [{ status }] = await Promise.allSettled([runOperation(stores)]);
-      await openTestStores(createMemoryStore(entries));
-      return { status, entries };
-    }
+  beforeAll(async () => {
+    initialEntries = await createLearnerEntries({ completedStageCount: 2, seed: seedLessonFolder });
+  });
 
+  async function runWithWriteLimit(allowedWriteCount) {
+    const entries = new Map(initialEntries);
+    const store = createCrashingStore(entries, allowedWriteCount);
+    const [{ status }] = await Promise.allSettled([runOperation(await openTestStores(store))]);
+    return { status, entries, store };
+  }
+
+  test(`takes ${writeCount} writes`, async () => {
+    expect((await runWithWriteLimit(writeCount - 1)).status).toBe('rejected');
+    expect((await runWithWriteLimit(writeCount)).status).toBe('fulfilled');
+  });
+
+  test('is invisible to reads after any write fails, while writes still fail', async () => {
     for (let allowedWriteCount = 0; allowedWriteCount < writeCount; allowedWriteCount++) {
-      expect(await runAndRestart(allowedWriteCount)).toEqual({
-        status: 'rejected',
-        entries: initialEntries,
-      });
+      const { store } = await runWithWriteLimit(allowedWriteCount);
+      expect(new Map(await store.readEntries(''))).toEqual(initialEntries);
     }
-    // This proves that the loop covered every write.
-    expect((await runAndRestart(writeCount)).status).toBe('fulfilled');
-  },
-);
+  });
+
+  test('is rolled back by the first commit after a crash at any write', async () => {
+    const expectedEntries = new Map(initialEntries).set('key', 'value');
+    for (let allowedWriteCount = 0; allowedWriteCount < writeCount; allowedWriteCount++) {
+      const { entries } = await runWithWriteLimit(allowedWriteCount);
+      await createMemoryStore(entries).commit([{ key: 'key', value: 'value' }]);
+      expect(entries).toEqual(expectedEntries);
+    }
+  });
+});

@@ -32,12 +32,12 @@ function expectFixtureContent({ settings, words, sessions, data }) {
   expect(Object.keys(sessions.history.mistakesByItemId)).toEqual([words.items[1].id]);
 }
 
-test('a store in format 1 opens whole', async () => {
+test('a store in format 1 opens with every record', async () => {
   const entries = new Map(Object.entries(JSON.parse(readFixture('store.json'))));
   expectFixtureContent(await openTestStores(createMemoryStore(entries)));
 });
 
-test('a backup in format 1 restores whole', async () => {
+test('a backup in format 1 restores every record', async () => {
   const stores = await openTestStores();
   await stores.data.restoreBackup(parseBackupFile(readFixture('backup.json')));
   expectFixtureContent(stores);

@@ -8,7 +8,7 @@ export interface Table<T> {
   readonly schema: z.ZodType<T, z.ZodTypeDef, unknown>;
   /** Cached records can be recomputed, so an unreadable one is ignored instead of quarantined. */
   readonly isCache?: boolean;
-  /** If present, this takes the place of a quarantined record. */
+  /** If present, this replaces a quarantined record. */
   readonly replacement?: T;
 }
 

@@ -1,4 +1,9 @@
-import { type KeyValueStore, type StorageChange, StorageError } from '../../services/keyValueStore';
+import {
+  type KeyValueStore,
+  type StorageChange,
+  type StorageEntry,
+  StorageError,
+} from '../../services/keyValueStore';
 
 /** A synchronous store in which each single write is atomic, as in MMKV. */
 export interface SyncStore {
@@ -26,19 +31,24 @@ function applyChanges(store: SyncStore, changes: readonly StorageChange[]): void
   }
 }
 
+/** Returns undefined if `journal` is malformed. */
+function parseJournal(journal: string): StorageChange[] | undefined {
+  try {
+    return JSON.parse(journal) as StorageChange[];
+  } catch {
+    return undefined;
+  }
+}
+
 function rollBackIncompleteCommit(store: SyncStore): void {
   const journal = store.getString(JOURNAL_KEY);
   if (journal === undefined) return;
-  try {
-    applyChanges(store, JSON.parse(journal) as StorageChange[]);
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-    store.set(UNREADABLE_JOURNAL_KEY, journal);
-  }
+  applyChanges(store, parseJournal(journal) ?? [{ key: UNREADABLE_JOURNAL_KEY, value: journal }]);
   removeKey(store, JOURNAL_KEY);
 }
 
 function commitChanges(store: SyncStore, changes: readonly StorageChange[]): void {
+  rollBackIncompleteCommit(store);
   if (changes.length === 1) return applyChanges(store, changes);
   const undoChanges = changes.map(({ key }) => ({ key, value: store.getString(key) ?? null }));
   store.set(JOURNAL_KEY, JSON.stringify(undoChanges));
@@ -46,16 +56,35 @@ function commitChanges(store: SyncStore, changes: readonly StorageChange[]): voi
   removeKey(store, JOURNAL_KEY);
 }
 
+/**
+ * Returns the values from before an incomplete commit, with null for a key that it added. Reads
+ * overlay these instead of rolling back, because a full store refuses the rollback's writes.
+ */
+function readUndoValues(store: SyncStore): Map<string, string | null> {
+  const undoChanges = parseJournal(store.getString(JOURNAL_KEY) ?? '[]') ?? [];
+  return new Map(undoChanges.map(({ key, value }) => [key, value]));
+}
+
 function listKeys(store: SyncStore, prefix: string): string[] {
-  return store
-    .getAllKeys()
-    .filter((key) => key.startsWith(prefix))
-    .sort();
+  const keys = new Set(store.getAllKeys());
+  keys.delete(JOURNAL_KEY);
+  for (const [key, value] of readUndoValues(store)) {
+    if (value === null) keys.delete(key);
+    else keys.add(key);
+  }
+  return [...keys].filter((key) => key.startsWith(prefix)).sort();
+}
+
+function readEntries(store: SyncStore, prefix: string, afterKey: string): StorageEntry[] {
+  const undoValues = readUndoValues(store);
+  return listKeys(store, prefix)
+    .filter((key) => key > afterKey)
+    .map((key) => [key, undoValues.get(key) ?? store.getString(key) ?? '']);
 }
 
 /**
  * Makes multi-key commits atomic with an undo journal: the previous values are written under one
- * key before the changes, and restored by the next operation if that key is still present.
+ * key before the changes, and restored by the next commit if that key is still present.
  * `openStore` is called by the first operation, so that its failure is reported like any other.
  */
 export function createJournaledStore(openStore: () => SyncStore): KeyValueStore {
@@ -64,7 +93,6 @@ export function createJournaledStore(openStore: () => SyncStore): KeyValueStore 
   function runOperation<T>(operation: (store: SyncStore) => T): Promise<T> {
     try {
       openedStore ??= openStore();
-      rollBackIncompleteCommit(openedStore);
       return Promise.resolve(operation(openedStore));
     } catch (cause) {
       // An open MMKV store fails only when it cannot grow its file.
@@ -75,11 +103,7 @@ export function createJournaledStore(openStore: () => SyncStore): KeyValueStore 
   return {
     listKeys: (prefix) => runOperation((store) => listKeys(store, prefix)),
     readEntries: (prefix, afterKey = '') =>
-      runOperation((store) =>
-        listKeys(store, prefix)
-          .filter((key) => key > afterKey)
-          .map((key) => [key, store.getString(key) ?? ''] as const),
-      ),
+      runOperation((store) => readEntries(store, prefix, afterKey)),
     commit: (changes) => runOperation((store) => commitChanges(store, changes)),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { StorageChange } from '../../services/keyValueStore';
-import { createPut, type Table } from '../table';
+import { createDelete, createPut, type Table } from '../table';
 import { instantSchema } from './primitives';
 
 /** The version of the stored records and of backup files. See docs/data.md before changing it. */
@@ -27,6 +27,14 @@ export const QUARANTINE_TABLE: Table<QuarantinedRecord> = {
   schema: quarantinedRecordSchema,
 };
 
+function getQuarantineId({ quarantinedAt, key }: QuarantinedRecord): string {
+  return `${quarantinedAt}:${key}`;
+}
+
 export function createQuarantinePut(record: QuarantinedRecord): StorageChange {
-  return createPut(QUARANTINE_TABLE, `${record.quarantinedAt}:${record.key}`, record);
+  return createPut(QUARANTINE_TABLE, getQuarantineId(record), record);
+}
+
+export function createQuarantineDelete(record: QuarantinedRecord): StorageChange {
+  return createDelete(QUARANTINE_TABLE, getQuarantineId(record));
 }
