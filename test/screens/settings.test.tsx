@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { STAGES } from '../../src/core/course/course';
+import { formatLocalDate } from '../../src/core/records/localDate';
 import { seedLessonFolder } from '../support/items';
 import {
   emitAppState,
@@ -31,6 +32,20 @@ describe('the reminder', () => {
     await setSwitch('Daily reminder', true);
     await setSwitch('Daily reminder', false);
     expect(services.reminders.scheduledReminder).toBeNull();
+  });
+
+  test('is not rescheduled when the app returns to the foreground', async () => {
+    const { services } = await openSettings({ settings: { reminderOn: true } });
+    const scheduleReminder = jest.spyOn(services.reminders, 'scheduleReminder');
+    await emitAppState('active');
+    expect(scheduleReminder).not.toHaveBeenCalled();
+  });
+
+  test('is scheduled again when it is turned back on', async () => {
+    const { services } = await openSettings({ settings: { reminderOn: true } });
+    await setSwitch('Daily reminder', false);
+    await setSwitch('Daily reminder', true);
+    expect(services.reminders.scheduledReminder).toMatchObject({ hour: 20 });
   });
 
   test('turns itself off when the permission is denied', async () => {
@@ -124,14 +139,40 @@ describe('storage faults', () => {
   });
 });
 
-test('a screen that throws offers a way back', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  function HardwareKeyListener() {
+test.each([
+  ['background', 2],
+  ['inactive', 1],
+])('after a return from the "%s" state, app_opened is %i', async (appState, expectedCount) => {
+  const { entries } = await openSettings();
+  await emitAppState(appState);
+  await emitAppState('active');
+  const { counts } = JSON.parse(entries.get(`usage:${formatLocalDate(new Date())}`));
+  expect(counts).toEqual({ app_opened: expectedCount });
+});
+
+describe('"Back to Library" leaves', () => {
+  function throwRenderError() {
     throw new Error('Render failure');
   }
-  await renderAppForLearner({ services: { HardwareKeyListener } });
-  await pressButton(/^Stage 1/);
-  await pressButton('Back to Library');
-  consoleError.mockRestore();
-  expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+
+  let consoleError;
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  test('a stack screen that throws', async () => {
+    await renderAppForLearner({ services: { HardwareKeyListener: throwRenderError } });
+    await pressButton(/^Stage 1/);
+    await pressButton('Back to Library');
+    expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+  });
+
+  test('a tab that throws', async () => {
+    const reminders = createFakeReminders(true);
+    Object.defineProperty(reminders, 'requiresOpenApp', { get: throwRenderError });
+    await openSettings({ services: { reminders } });
+    await pressButton('Back to Library');
+    expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { countCodePoints, MAX_MEANING_LENGTH } from '../words/customItem';
 
 export const TRANSLATE_PATH = '/v1/translate';
-/** The app gives up on a translation after this long. */
+/** The app's timeout for a translation request. */
 export const TRANSLATION_TIMEOUT_MS = 10_000;
 /** The source text becomes the item's meaning, so it has the same limit. */
 export const MAX_SOURCE_TEXT_LENGTH = MAX_MEANING_LENGTH;

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 export const USAGE_PATH = '/v1/usage';
 
+/** An `items_added_*` event is one save, whatever its number of items. */
 export const USAGE_EVENTS = [
   'app_opened',
   'stage_session_finished',

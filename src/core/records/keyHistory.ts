@@ -3,7 +3,7 @@ import type { KeyMiss, KeyStatistics } from './session';
 
 export type KeyCounts = Readonly<Partial<Record<ZhuyinKey, number>>>;
 
-/** Sums in which a result loses half of its weight after `RECENT_HALF_LIFE` later attempts. */
+/** Sums in which a result loses half of its weight after `HALF_LIFE_ATTEMPTS` later attempts. */
 export interface RecentKeyResults {
   readonly attemptCount: number;
   readonly missCount: number;
@@ -19,7 +19,7 @@ export interface KeyHistory {
   readonly recent: RecentKeyResults;
 }
 
-const RECENT_HALF_LIFE = 20;
+const HALF_LIFE_ATTEMPTS = 20;
 
 export const EMPTY_KEY_HISTORY: KeyHistory = {
   attemptCount: 0,
@@ -53,7 +53,7 @@ export function addKeyResults(
   misses: readonly KeyMiss[],
 ): KeyHistory {
   const { recent } = history;
-  const decay = 0.5 ** (statistics.attemptCount / RECENT_HALF_LIFE);
+  const decay = 0.5 ** (statistics.attemptCount / HALF_LIFE_ATTEMPTS);
   const pressedKeys = misses.map((miss) => miss.pressedKey);
   return {
     attemptCount: history.attemptCount + statistics.attemptCount,

@@ -2,7 +2,10 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { createClipPlayer } from './clipPlayer';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+}));
 jest.mock('./getClipAsset', () => ({ getClipAsset: (itemId, voice) => `${voice}/${itemId}` }));
 
 let calls;
@@ -61,4 +64,13 @@ test('releases a clip once it is neither current nor next', () => {
   player.playClip('b', 'male');
   player.preloadClip('c', 'male');
   expect(filterCalls(/^release/)).toEqual(['release male/a']);
+});
+
+test('logs a playback failure instead of rejecting', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const error = new Error('Audio session activation failed');
+  createAudioPlayer.mockReturnValueOnce({ seekTo: () => Promise.reject(error) });
+  createClipPlayer().playClip('a', 'male');
+  await flushPromises();
+  expect(consoleWarn).toHaveBeenCalledWith(expect.any(String), error);
 });

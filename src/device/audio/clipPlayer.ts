@@ -4,6 +4,10 @@ import type { Voice } from '../../core/course/courseItem';
 import type { ClipPlayer } from '../../services/clipPlayer';
 import { getClipAsset } from './getClipAsset';
 
+function logAudioError(error: unknown): void {
+  console.warn('Audio playback failed:', error);
+}
+
 export function createClipPlayer(): ClipPlayer {
   const playersByAsset = new Map<number, AudioPlayer>();
   let currentPlayer: AudioPlayer | undefined;
@@ -36,14 +40,16 @@ export function createClipPlayer(): ClipPlayer {
     currentPlayer = undefined;
   }
 
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
+    logAudioError,
+  );
 
   return {
     preloadClip: loadPlayer,
     playClip(itemId, voice) {
       stopClip();
       currentPlayer = loadPlayer(itemId, voice);
-      void playFromStart(currentPlayer);
+      playFromStart(currentPlayer).catch(logAudioError);
     },
     stopClip,
   };

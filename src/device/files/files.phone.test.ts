@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { files } from './files';
 
@@ -37,9 +38,15 @@ test('refuses an oversized file without reading it', async () => {
   expect(file.bytes).not.toHaveBeenCalled();
 });
 
-test.each([2, 3])("deletes the picker's copy with a limit of %i bytes", async (maxBytes) => {
+test('requests a copy of the file only on iOS', async () => {
+  await files.pickFile(3);
+  const copyToCacheDirectory = Platform.select({ ios: true, android: false });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory });
+});
+
+test.each([2, 3])('deletes a copy but not an original, with maxBytes %i', async (maxBytes) => {
   await files.pickFile(maxBytes);
-  expect(file.delete).toHaveBeenCalledTimes(1);
+  expect(file.delete).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });
 
 test('reports a cancelled pick', async () => {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files } from '../../services/files';
 
@@ -11,15 +12,17 @@ const IOS_TYPE_IDENTIFIERS = {
 
 export const files: Files = {
   async pickFile(maxBytes) {
+    // Android would copy a file of any size on the main thread, so it reads the original.
+    const isCopy = Platform.OS === 'ios';
     // There is no type filter, because Android providers report CSV under many MIME types.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: isCopy })).assets?.[0];
     if (!asset) return { status: 'cancelled' };
-    const cachedCopy = new File(asset.uri);
+    const file = new File(asset.uri);
     try {
-      if (cachedCopy.size > maxBytes) return { status: 'tooLarge' };
-      return { status: 'picked', bytes: await cachedCopy.bytes() };
+      if (file.size > maxBytes) return { status: 'tooLarge' };
+      return { status: 'picked', bytes: await file.bytes() };
     } finally {
-      cachedCopy.delete();
+      if (isCopy) file.delete();
     }
   },
 

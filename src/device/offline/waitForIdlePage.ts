@@ -12,7 +12,7 @@ function waitForFirstScreen(): Promise<void> {
   });
 }
 
-/** `requestIdleCallback` would not do: it fires between keystrokes, and Safari lacks it. */
+/** `requestIdleCallback` is unsuitable: it fires between keystrokes, and Safari lacks it. */
 function waitForInputPause(): Promise<void> {
   return new Promise((resolve) => {
     const listeners = new AbortController();

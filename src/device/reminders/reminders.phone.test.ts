@@ -1,11 +1,14 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createReminders } from './reminders';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DAILY: 'daily' },
   cancelScheduledNotificationAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(async () => ({ importance: 5 })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -45,3 +48,15 @@ test('creates the channel before it asks for permission', async () => {
 test('reports a denied permission', async () => {
   expect(await reminders.requestPermission(REMINDER)).toBe(false);
 });
+
+test('reports a granted permission', async () => {
+  expect(await reminders.hasPermission()).toBe(true);
+});
+
+if (Platform.OS === 'android') {
+  test('reports a blocked channel as a denied permission', async () => {
+    const importance = Notifications.AndroidImportance.NONE;
+    Notifications.getNotificationChannelAsync.mockResolvedValueOnce({ importance });
+    expect(await reminders.hasPermission()).toBe(false);
+  });
+}

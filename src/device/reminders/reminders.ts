@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { DailyReminder, Reminders } from '../../services/reminders';
 
@@ -11,6 +12,13 @@ async function createChannel({ channelName }: DailyReminder): Promise<void> {
     name: channelName,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+}
+
+/** Android can block one channel while the app's permission stays granted. */
+async function isDeliveryAllowed({ granted }: Notifications.PermissionResponse): Promise<boolean> {
+  if (!granted || Platform.OS !== 'android') return granted;
+  const channel = await Notifications.getNotificationChannelAsync(REMINDER_ID);
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
 /** Without a handler, a notification that is due while the app is open is dropped. */
@@ -29,11 +37,11 @@ function showNotificationsInForeground(): void {
 export function createReminders(): Reminders {
   return {
     requiresOpenApp: false,
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission: async () => isDeliveryAllowed(await Notifications.getPermissionsAsync()),
     async requestPermission(reminder) {
       // Android 13 and later show the prompt only after a channel exists.
       await createChannel(reminder);
-      return (await Notifications.requestPermissionsAsync()).granted;
+      return isDeliveryAllowed(await Notifications.requestPermissionsAsync());
     },
     async scheduleReminder(reminder) {
       const { hour, minute, title, body } = reminder;

@@ -1,5 +1,6 @@
 import { autorun } from 'mobx';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
@@ -8,6 +9,16 @@ import { showToast } from '../../ui/toast';
 import { useIsOnline } from '../../ui/useIsOnline';
 import { useToday } from '../../ui/useToday';
 import { startReminderSync } from './startReminderSync';
+
+/** Calls `listener` on each return from the background, but not from iOS's "inactive" state. */
+function subscribeToResume(listener: () => void): () => void {
+  let wasInBackground = false;
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active' && wasInBackground) listener();
+    if (appState !== 'inactive') wasInBackground = appState === 'background';
+  });
+  return () => subscription.remove();
+}
 
 /** The work that belongs to no screen. Renders nothing. */
 export function BackgroundTasks() {
@@ -20,6 +31,7 @@ export function BackgroundTasks() {
 
   useEffect(() => {
     void usage.recordEvent('app_opened');
+    return subscribeToResume(() => void usage.recordEvent('app_opened'));
   }, [usage]);
 
   useEffect(() => {

@@ -23,6 +23,9 @@ function createReminder(time: string): DailyReminder {
  * another tab or through a restore. Returns a function that stops it.
  */
 export function startReminderSync(settings: SettingsStore, reminders: Reminders): () => void {
+  /** The time and UTC offset of the reminder that was last scheduled. */
+  let scheduledTime: string | null = null;
+
   async function disableReminder(message: string): Promise<void> {
     showToast(message);
     await settings.updateSettings({ reminderOn: false }).catch(showStorageError);
@@ -30,13 +33,21 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
 
   async function applySettings(canPrompt: boolean): Promise<void> {
     const { reminderOn, reminderTime } = settings.current;
-    if (!reminderOn) return reminders.cancelReminder();
+    if (!reminderOn) {
+      scheduledTime = null;
+      return reminders.cancelReminder();
+    }
     const reminder = createReminder(reminderTime);
     const isPermitted = canPrompt
       ? await reminders.requestPermission(reminder)
       : await reminders.hasPermission();
     if (!isPermitted) return disableReminder(t('reminder.denied'));
+
+    // Android's alarms are inexact, so rescheduling can cancel one that is due but undelivered.
+    const requestedTime = `${reminderTime} ${new Date().getTimezoneOffset()}`;
+    if (requestedTime === scheduledTime) return;
     await reminders.scheduleReminder(reminder);
+    scheduledTime = requestedTime;
   }
 
   const queue = new TaskQueue();
@@ -51,7 +62,7 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
 
   syncReminder({ canPrompt: false });
   const dispose = reaction(
-    () => settings.current.reminderOn && settings.current.reminderTime,
+    () => (settings.current.reminderOn ? settings.current.reminderTime : null),
     () => syncReminder({ canPrompt: true }),
   );
   // The permission can be withdrawn in the system settings while the app is in the background.

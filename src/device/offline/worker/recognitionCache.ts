@@ -29,7 +29,7 @@ async function deleteStaleFiles(currentUrls: readonly string[]): Promise<void> {
   }
 }
 
-/** Caches the recognition engine on first use, so that only photo import pays for its download. */
+/** Caches the recognition engine on first use, so that only photo import downloads it. */
 export function registerRecognitionCache(relativeUrls: readonly string[]): void {
   const urls = relativeUrls.map((url) => new URL(url, self.location.href).href);
   registerRoute(({ url }) => isRecognitionUrl(url.pathname), strategy);

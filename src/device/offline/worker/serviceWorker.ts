@@ -9,6 +9,7 @@ import { RangeRequestsPlugin } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 import { missingFilePlugin } from './missingFilePlugin';
+import { handleNotificationClicks } from './notificationClicks';
 import { registerRecognitionCache } from './recognitionCache';
 
 // tools/build/buildServiceWorker.ts defines these from the exported files.
@@ -24,6 +25,7 @@ registerRecognitionCache(RECOGNITION_URLS);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [API_PATH] }),
 );
+handleNotificationClicks();
 
 // The first version takes control of the open page. An update never calls `skipWaiting`, so it
 // activates, and deletes the previous version's files, only after every tab has closed.
