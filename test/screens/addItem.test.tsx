@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { generateItems } from '../../dev/sampleData/sampleWords';
 import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
 import { TranslationError } from '../../src/services/translator';
-import { HELLO } from '../support/items';
+import { HELLO, seedLessonFolder } from '../support/items';
 import {
   advanceTime,
   enterText,
@@ -48,6 +49,15 @@ describe('the review list', () => {
     await typeKeys('ㄉㄚˋ');
     await pressButton('Save 1 item');
     expect(await readItems()).toMatchObject([{ zhuyin: ['ㄉㄚˋ'] }]);
+  });
+
+  test('takes every key of a typed Zhuyin when the touches are simultaneous', async () => {
+    await pasteText(UNKNOWN_CHARACTER);
+    await pressButton(/change reading/);
+    await typeKeys('ㄋㄧ');
+    const keys = [screen.getByTestId('key-ㄠ'), screen.getByTestId('key-ˇ')];
+    act(() => keys.forEach((key) => key.props.onAccessibilityAction()));
+    expect(screen.getByTestId('candidate-row')).toHaveTextContent(/ㄋㄧㄠˇ/);
   });
 
   test('saves the valid rows and keeps an invalid one on screen', async () => {
@@ -96,6 +106,23 @@ describe('the review list', () => {
     expect(await readItems()).toHaveLength(502);
   });
 
+  test('can skip a part that has only duplicates', async () => {
+    const items = generateItems(501);
+    const seed = ({ words }) => words.addItems(items.slice(0, 500), UNSORTED_FOLDER_ID, 'file');
+    await pasteText(items.map(({ hanzi }) => hanzi).join('\n'), { seed });
+    await pressButton('Skip this part');
+    expect(screen.getByRole('button', { name: 'Save 1 item' })).toBeEnabled();
+  });
+
+  test('keeps the chosen folder after a return to the input', async () => {
+    await pasteText('再見', { seed: seedLessonFolder });
+    await pressButton('Folder: Unsorted');
+    await pressControl('radio', 'Lesson 1');
+    await pressButton('Back');
+    await pressButton('Continue');
+    expect(screen.getByRole('button', { name: 'Folder: Lesson 1' })).toBeOnTheScreen();
+  });
+
   test('keeps the rows when the storage is full, and saves them on a retry', async () => {
     const { services, readItems } = await pasteText('你好');
     const freeStorage = mockFullStorage(services);
@@ -104,6 +131,26 @@ describe('the review list', () => {
     freeStorage();
     await pressButton('Save 1 item');
     expect(await readItems()).toHaveLength(1);
+  });
+});
+
+describe("the system's back action in the review list", () => {
+  beforeEach(async () => {
+    await renderAppForLearner({ url: '/words' });
+    await pressButton('Add item');
+    await enterText('Chinese', '你好');
+    await pressButton('Continue');
+  });
+
+  test('returns to the input with its text', () => {
+    act(() => router.back());
+    expect(screen.getByDisplayValue('你好')).toBeOnTheScreen();
+  });
+
+  test('asks first if a row was edited', async () => {
+    await pressControl('checkbox', 'Include 你好');
+    act(() => router.back());
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 

@@ -16,7 +16,7 @@ test('a saved reading that differs from the dictionary survives edits on both si
 });
 
 test('a chosen reading survives even if it was the default when it was chosen', () => {
-  const draft = chooseDraftReading(editText(EMPTY_DRAFT, '行'), 0, 'ㄒㄧㄥˊ');
+  const draft = chooseDraftReading(editText(EMPTY_DRAFT, '行'), 0, 'ㄒㄧㄥˊ', dictionary);
   expect(editText(draft, '銀行').zhuyin).toEqual(['ㄧㄣˊ', 'ㄒㄧㄥˊ']);
 });
 
@@ -34,6 +34,11 @@ test('Simplified input is converted, and stays in the field as typed', () => {
 
 test('a suggested meaning follows the text', () => {
   expect(editText(EMPTY_DRAFT, '狗', '貓').meaning).toMatch(/cat/);
+});
+
+test('a suggested meaning follows the chosen reading', () => {
+  const draft = chooseDraftReading(editText(EMPTY_DRAFT, '還'), 0, 'ㄏㄨㄢˊ', dictionary);
+  expect(draft.meaning).toMatch(/return/);
 });
 
 test("the learner's own meaning stays", () => {

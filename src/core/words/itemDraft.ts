@@ -18,12 +18,30 @@ export function createDraft({ hanzi, zhuyin, meaning, simplifiedText }: Candidat
   return { hanzi, zhuyin, meaning, simplifiedText, inputText: hanzi, chosenReadings: [] };
 }
 
-export function chooseDraftReading(draft: ItemDraft, index: number, reading: string): ItemDraft {
+/** Returns the meaning for a new `hanzi` and `zhuyin`. The learner's own meaning is kept. */
+function getUpdatedMeaning(
+  draft: ItemDraft,
+  hanzi: string,
+  zhuyin: readonly string[],
+  dictionary: Dictionary,
+): string {
+  const isMeaningSuggested =
+    draft.meaning === '' || draft.meaning === dictionary.findMeaning(draft.hanzi, draft.zhuyin);
+  return isMeaningSuggested ? (dictionary.findMeaning(hanzi, zhuyin) ?? '') : draft.meaning;
+}
+
+export function chooseDraftReading(
+  draft: ItemDraft,
+  index: number,
+  reading: string,
+  dictionary: Dictionary,
+): ItemDraft {
   const zhuyin = [...draft.zhuyin];
   const chosenReadings = [...draft.chosenReadings];
   zhuyin[index] = reading;
   chosenReadings[index] = reading;
-  return { ...draft, zhuyin, chosenReadings };
+  const meaning = getUpdatedMeaning(draft, draft.hanzi, zhuyin, dictionary);
+  return { ...draft, zhuyin, chosenReadings, meaning };
 }
 
 /** A saved or imported reading that differs from the dictionary's also counts as chosen. */
@@ -57,14 +75,12 @@ export function editDraftText(
   const zhuyin = dictionary
     .getReadings(hanzi)
     .map((reading, index) => chosenReadings[index] ?? reading);
-  const isMeaningSuggested =
-    draft.meaning === '' || draft.meaning === dictionary.findMeaning(draft.hanzi, draft.zhuyin);
   return {
     inputText,
     hanzi,
     zhuyin,
     chosenReadings,
-    meaning: isMeaningSuggested ? (dictionary.findMeaning(hanzi, zhuyin) ?? '') : draft.meaning,
+    meaning: getUpdatedMeaning(draft, hanzi, zhuyin, dictionary),
     simplifiedText: hanzi === trimmedText ? undefined : trimmedText,
   };
 }

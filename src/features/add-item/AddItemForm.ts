@@ -5,7 +5,7 @@ import { type ImportTools, Review, type ReviewInput } from './review/Review';
 
 type FieldName = 'chinese' | 'meaning' | 'sourceText' | 'pastedText';
 
-/** The state of Add Item. Typed text survives a change of mode and a return from the review. */
+/** The state of Add Item. The text and the folder persist across modes and reviews. */
 export class AddItemForm {
   mode: ItemSource = 'typed';
   fields: Record<FieldName, string> = { chinese: '', meaning: '', sourceText: '', pastedText: '' };
@@ -13,13 +13,13 @@ export class AddItemForm {
 
   constructor(
     readonly tools: ImportTools,
-    private readonly initialFolderId: string,
+    private folderId: string,
   ) {
     makeObservable(this, {
       mode: observable,
       fields: observable,
       review: observableRef,
-      hasUnsavedInput: computed,
+      hasTypedText: computed,
       setMode: action,
       setField: action,
       startReview: action,
@@ -27,8 +27,8 @@ export class AddItemForm {
     });
   }
 
-  get hasUnsavedInput(): boolean {
-    return this.review !== null || Object.values(this.fields).some((text) => text.trim() !== '');
+  get hasTypedText(): boolean {
+    return Object.values(this.fields).some((text) => text.trim() !== '');
   }
 
   setMode(mode: ItemSource): void {
@@ -40,10 +40,11 @@ export class AddItemForm {
   }
 
   startReview(inputs: readonly ReviewInput[], source: ItemSource): void {
-    this.review = new Review(this.tools, inputs, source, this.initialFolderId);
+    this.review = new Review(this.tools, inputs, source, this.folderId);
   }
 
   readonly closeReview = (): void => {
+    if (this.review) this.folderId = this.review.folderId;
     this.review = null;
   };
 }

@@ -14,7 +14,8 @@ import { InputStep } from './InputStep';
 import { ReviewStep } from './review/ReviewStep';
 
 const AddItemSteps = observer(function AddItemSteps({ form }: { form: AddItemForm }) {
-  const { leaveRequest, closeForm } = useFormExit(form.hasUnsavedInput);
+  // `ReviewStep` intercepts navigation itself, and returns to the input.
+  const { leaveRequest, closeForm } = useFormExit(form.review === null && form.hasTypedText);
   return (
     <>
       {form.review ? (

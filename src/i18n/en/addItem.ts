@@ -82,6 +82,7 @@ export const addItem = {
     parts:
       'This list has {{rowCount, number}} lines. One import takes up to {{maxRows}}, so it comes in {{partCount}} parts.',
     part: 'Part {{number}} of {{total}}',
+    skipPart: 'Skip this part',
     previousPart: 'Previous part',
     nextPart: 'Next part',
   },

@@ -57,7 +57,7 @@ export function ReadingEditor({
   }
 
   function chooseReading(reading: string): void {
-    onChange(chooseDraftReading(draft, selectedIndex, reading));
+    onChange(chooseDraftReading(draft, selectedIndex, reading, dictionary));
     setIsTypingReading(false);
   }
 

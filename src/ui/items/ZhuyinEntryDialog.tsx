@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { composeSymbols } from '../../core/zhuyin/composeSymbols';
@@ -16,6 +16,7 @@ import { KeyFlashes } from '../keyboard/KeyFlashes';
 import { Row } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+import { LIVE_REGION_PROPS, useAnnouncement } from '../useAnnouncement';
 
 interface ZhuyinEntryDialogProps {
   character: string;
@@ -34,15 +35,24 @@ export function ZhuyinEntryDialog({
   const { HardwareKeyListener, haptics } = useServices();
   const [flashes] = useState(() => new KeyFlashes());
   const [symbols, setSymbols] = useState<readonly ZhuyinSymbol[]>([]);
+  // Simultaneous touches call `handleKeyPress` several times before the next render.
+  const latestSymbols = useRef(symbols);
   const [isRejected, setIsRejected] = useState(false);
+  useAnnouncement(symbols.join(''));
+
+  function updateSymbols(newSymbols: readonly ZhuyinSymbol[]): void {
+    latestSymbols.current = newSymbols;
+    setSymbols(newSymbols);
+  }
 
   function handleKeyPress(key: ZhuyinKey): void {
-    const isInvalid = !isZhuyinSymbol(key) && !TONELESS_SYLLABLES.has(symbols.join(''));
+    const typedSymbols = latestSymbols.current;
+    const isInvalid = !isZhuyinSymbol(key) && !TONELESS_SYLLABLES.has(typedSymbols.join(''));
     flashes.flashKey(key, isInvalid ? 'wrong' : 'pressed');
     haptics.signalKeyPress();
     setIsRejected(isInvalid);
-    if (isZhuyinSymbol(key)) setSymbols((current) => composeSymbols(current, key));
-    else if (!isInvalid) onSubmit(convertKeysToSyllable([...symbols, key]));
+    if (isZhuyinSymbol(key)) updateSymbols(composeSymbols(typedSymbols, key));
+    else if (!isInvalid) onSubmit(convertKeysToSyllable([...typedSymbols, key]));
   }
 
   return (
@@ -58,7 +68,7 @@ export function ZhuyinEntryDialog({
       }
     >
       <HardwareKeyListener onKeyPress={handleKeyPress} />
-      <Row aria-live="polite">
+      <Row {...LIVE_REGION_PROPS}>
         {symbols.length > 0 ? (
           <Text preset="chinese" color="primary" style={styles.syllable}>
             {symbols.join('')}
@@ -71,7 +81,7 @@ export function ZhuyinEntryDialog({
         <IconButton
           icon={Delete}
           label={t('items.entry.backspace')}
-          onPress={() => setSymbols(symbols.slice(0, -1))}
+          onPress={() => updateSymbols(symbols.slice(0, -1))}
         />
       </Row>
       {isRejected && <Notice isError message={t('items.entry.notSyllable')} />}

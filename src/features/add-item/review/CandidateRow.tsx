@@ -21,7 +21,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { isDuplicateError, type ReviewRow, type RowError } from './Review';
 
 function formatRowError(error: RowError, folderName: string): string {
-  return error === 'duplicateInFolder' || error === 'duplicateInImport'
+  return isDuplicateError(error)
     ? t(`addItem.review.${error}`, { name: folderName })
     : formatValidationError(error);
 }

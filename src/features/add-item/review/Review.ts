@@ -37,9 +37,10 @@ export interface ReviewRow {
   readonly alternativeMeaning?: string;
 }
 
-export type RowError = ValidationError | 'duplicateInFolder' | 'duplicateInImport';
+type DuplicateError = 'duplicateInFolder' | 'duplicateInImport';
+export type RowError = ValidationError | DuplicateError;
 
-export function isDuplicateError(error: RowError | undefined): boolean {
+export function isDuplicateError(error: RowError | undefined): error is DuplicateError {
   return error === 'duplicateInFolder' || error === 'duplicateInImport';
 }
 
@@ -60,7 +61,7 @@ export class Review {
   ) {
     this.parts = splitIntoParts(inputs);
     this.inputCount = inputs.length;
-    makeObservable<this, 'rowsByPart' | 'folderHanzi' | 'keepRows'>(this, {
+    makeObservable<this, 'rowsByPart' | 'folderHanzi' | 'completePart'>(this, {
       partIndex: observable,
       isEdited: observable,
       folderId: observableRef,
@@ -71,7 +72,7 @@ export class Review {
       openPart: action,
       setFolder: action,
       updateRow: action,
-      keepRows: action,
+      completePart: action,
     });
     this.openPart(0);
   }
@@ -101,6 +102,20 @@ export class Review {
   get savableRows(): readonly ReviewRow[] {
     const { errorsByRowId } = this;
     return this.rows.filter((row) => row.isIncluded && !errorsByRowId.has(row.id));
+  }
+
+  /** The included rows that the learner must correct before they can be saved. */
+  private get invalidRows(): readonly ReviewRow[] {
+    const { errorsByRowId } = this;
+    return this.rows.filter(({ id, isIncluded }) => {
+      const error = errorsByRowId.get(id);
+      return isIncluded && error !== undefined && !isDuplicateError(error);
+    });
+  }
+
+  /** True if this is one of several parts, and each of its rows is a duplicate or excluded. */
+  get canSkipPart(): boolean {
+    return this.parts.length > 1 && this.savableRows.length === 0 && this.invalidRows.length === 0;
   }
 
   /** True once every part is saved and no included row is left to correct. */
@@ -136,20 +151,20 @@ export class Review {
     this.rowsByPart.set(this.partIndex, rows);
   };
 
-  /** Saves the valid rows. Included rows that are invalid stay, so the learner can correct them. */
   async saveRows(): Promise<void> {
-    const { partIndex, errorsByRowId } = this;
+    const { partIndex, invalidRows } = this;
     const drafts = this.savableRows.map(({ draft }) => draft);
-    const invalidRows = this.rows.filter(({ id, isIncluded }) => {
-      const error = errorsByRowId.get(id);
-      return isIncluded && error !== undefined && !isDuplicateError(error);
-    });
     await this.tools.words.addItems(drafts, this.folderId, this.source);
-    this.keepRows(partIndex, invalidRows);
+    this.completePart(partIndex, invalidRows);
   }
 
-  private keepRows(partIndex: number, rows: readonly ReviewRow[]): void {
-    this.rowsByPart.set(partIndex, rows);
+  skipPart(): void {
+    this.completePart(this.partIndex, []);
+  }
+
+  /** Leaves `remainingRows` in the part, and opens the next part that has unsaved rows. */
+  private completePart(partIndex: number, remainingRows: readonly ReviewRow[]): void {
+    this.rowsByPart.set(partIndex, remainingRows);
     const unsavedIndexes = this.listUnsavedPartIndexes();
     const nextIndex = unsavedIndexes.find((index) => index >= partIndex) ?? unsavedIndexes[0];
     if (nextIndex !== undefined) this.openPart(nextIndex);

@@ -10,6 +10,7 @@ import { formatFolderName } from '../../../ui/folders/folderNames';
 import { FolderSelect } from '../../../ui/folders/FolderSelect';
 import { List } from '../../../ui/List';
 import { DiscardDialog } from '../../../ui/navigation/DiscardDialog';
+import { useLeaveInterceptor } from '../../../ui/navigation/useLeaveInterceptor';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { showToast } from '../../../ui/toast';
@@ -46,6 +47,17 @@ export const ReviewStep = observer(function ReviewStep({
   const count = review.savableRows.length;
   const folderName = formatFolderName(words.findFolder(review.folderId));
 
+  function handleBack(): void {
+    if (review.isEdited) setIsConfirmingBack(true);
+    else onBack();
+  }
+  useLeaveInterceptor(!review.isComplete, handleBack);
+
+  function skipPart(): void {
+    review.skipPart();
+    if (review.isComplete) onComplete();
+  }
+
   async function saveRows(): Promise<void> {
     await review.saveRows();
     void usage.recordEvent(USAGE_EVENTS_BY_SOURCE[review.source]);
@@ -56,12 +68,16 @@ export const ReviewStep = observer(function ReviewStep({
   const footer = (
     <>
       <FolderSelect source={words} folderId={review.folderId} onChange={review.setFolder} />
-      <Button
-        grow
-        label={t('addItem.review.save', { count })}
-        disabled={count === 0 || isSaving}
-        onPress={() => runSave(saveRows)}
-      />
+      {review.canSkipPart ? (
+        <Button grow label={t('addItem.review.skipPart')} disabled={isSaving} onPress={skipPart} />
+      ) : (
+        <Button
+          grow
+          label={t('addItem.review.save', { count })}
+          disabled={count === 0 || isSaving}
+          onPress={() => runSave(saveRows)}
+        />
+      )}
     </>
   );
 
@@ -69,7 +85,7 @@ export const ReviewStep = observer(function ReviewStep({
     <Screen
       scrollable={false}
       title={t('addItem.review.title', { count: rows.length })}
-      onBack={review.isEdited ? () => setIsConfirmingBack(true) : onBack}
+      onBack={handleBack}
       footer={footer}
     >
       {saveError !== null && <Notice isError message={saveError} />}
