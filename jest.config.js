@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
   'standard-navigation',
   'uuid',
+  'yoga-layout',
 ];
 
 const sharedConfig = {

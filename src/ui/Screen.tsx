@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/i18n';
@@ -9,6 +9,10 @@ import { Text } from './Text';
 import { useIsShortScreen } from './theme/screenSize';
 import { createStylesHook } from './theme/theme';
 import { CONTENT_WIDTHS, SPACING } from './theme/tokens';
+import { useSystemKeyboardHeight } from './useSystemKeyboardHeight';
+
+/** The height above the system keyboard that the header, two fields and the footer need. */
+const MIN_HEIGHT_WITH_FOOTER = 380;
 
 interface ScreenProps {
   children: ReactNode;
@@ -18,14 +22,16 @@ interface ScreenProps {
   headerActions?: ReactNode;
   /** Stays at the bottom while the content scrolls. On a short screen it is one row. */
   footer?: ReactNode;
+  /** Shown above the footer, for the result of its action. */
+  footerNotice?: ReactNode;
   /** Makes the footer ignore touches. */
   isFooterBlocked?: boolean;
   /** The tab bar already keeps a tab's content clear of the home indicator. */
   isTab?: boolean;
   /** False for content that has its own scrolling list. */
   scrollable?: boolean;
-  /** Content without controls makes its scroll view focusable, so that a keyboard can scroll it. */
-  isStatic?: boolean;
+  /** Lets a hardware keyboard scroll content that has no controls. */
+  isScrollViewFocusable?: boolean;
   width?: keyof typeof CONTENT_WIDTHS;
   testID?: string;
 }
@@ -37,22 +43,28 @@ export function Screen({
   onBack,
   headerActions,
   footer,
+  footerNotice,
   isFooterBlocked,
   isTab,
   scrollable = true,
-  isStatic,
+  isScrollViewFocusable,
   width = 'narrow',
   testID,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortScreen();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useSystemKeyboardHeight();
+  const isKeyboardVisible = keyboardHeight > 0;
+  const isFooterCollapsed =
+    isKeyboardVisible && windowHeight - keyboardHeight < MIN_HEIGHT_WITH_FOOTER;
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: isTab || isKeyboardVisible ? 0 : insets.bottom,
   };
 
   return (
@@ -75,7 +87,7 @@ export function Screen({
         )}
         {scrollable ? (
           <ScrollView
-            tabIndex={isStatic ? 0 : undefined}
+            tabIndex={isScrollViewFocusable ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrollContent]}
           >
@@ -84,13 +96,16 @@ export function Screen({
         ) : (
           <View style={[column, styles.fixedContent]}>{children}</View>
         )}
+        {!!footerNotice && <View style={[column, styles.footerNotice]}>{footerNotice}</View>}
         {footer !== undefined && (
           <View
+            testID="footer"
             style={[
               column,
               styles.footer,
               isShort && styles.footerRow,
               isFooterBlocked && styles.blocked,
+              isFooterCollapsed && styles.collapsed,
             ]}
           >
             {footer}
@@ -118,6 +133,9 @@ const useStyles = createStylesHook((colors) => ({
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  footerNotice: { paddingTop: SPACING.sm },
+  // The footer stays mounted, because it can hold the dialog that opened the keyboard.
+  collapsed: { height: 0, paddingTop: 0, paddingBottom: 0, overflow: 'hidden' },
   blocked: { pointerEvents: 'box-only' },
   footerRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.sm },
 }));

@@ -4,11 +4,14 @@ import { SPACING } from './theme/tokens';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACING;
+}
+
+interface ColumnProps extends StackProps {
   /** Takes the free space of its parent. */
   fill?: boolean;
 }
 
-export function Column({ gap, fill, style, ...props }: StackProps) {
+export function Column({ gap, fill, style, ...props }: ColumnProps) {
   return <View {...props} style={[gap && gaps[gap], fill && styles.fill, style]} />;
 }
 
@@ -18,18 +21,11 @@ interface RowProps extends StackProps {
   grow?: boolean;
 }
 
-export function Row({ gap = 'sm', fill, wrap, grow, style, ...props }: RowProps) {
+export function Row({ gap = 'sm', wrap, grow, style, ...props }: RowProps) {
   return (
     <View
       {...props}
-      style={[
-        styles.row,
-        gaps[gap],
-        fill && styles.fill,
-        wrap && styles.wrap,
-        grow && styles.grow,
-        style,
-      ]}
+      style={[styles.row, gaps[gap], wrap && styles.wrap, grow && styles.grow, style]}
     />
   );
 }
@@ -42,5 +38,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
+  // On phones, Yoga gives a row with growing children all of the available width.
+  grow: { flexGrow: 1, flexShrink: 1 },
 });

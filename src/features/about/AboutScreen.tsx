@@ -30,7 +30,7 @@ function TopicCard({ title, topics }: { title: string; topics: readonly Topic[] 
 
 export function AboutScreen() {
   return (
-    <Screen isStatic title={t('about.title')} onBack={navigateBack}>
+    <Screen isScrollViewFocusable title={t('about.title')} onBack={navigateBack}>
       <TopicCard title={t('about.privacy')} topics={PRIVACY_TOPICS} />
       <TopicCard title={t('about.credits')} topics={CREDITS} />
     </Screen>

@@ -12,7 +12,7 @@ const STEPS = ['open', 'add', 'switch'] as const;
 
 export function KeyboardGuideScreen() {
   return (
-    <Screen isStatic title={t('reference.guide.title')} onBack={navigateBack}>
+    <Screen isScrollViewFocusable title={t('reference.guide.title')} onBack={navigateBack}>
       <Text color="muted">{t('reference.guide.help')}</Text>
       {PLATFORMS.map((platform) => (
         <Card key={platform} title={t(`reference.guide.${platform}.name`)}>

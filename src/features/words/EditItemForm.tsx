@@ -73,15 +73,12 @@ export const EditItemForm = observer(function EditItemForm({
     </>
   );
   const footer = (
-    <>
-      {saveError !== null && <Notice isError message={saveError} />}
-      <Button
-        grow
-        label={t('common.save')}
-        disabled={isSaving || isNewDuplicate || validateItem(draft) !== null}
-        onPress={() => runSave(saveItem)}
-      />
-    </>
+    <Button
+      grow
+      label={t('common.save')}
+      disabled={isSaving || isNewDuplicate || validateItem(draft) !== null}
+      onPress={() => runSave(saveItem)}
+    />
   );
 
   return (
@@ -89,6 +86,7 @@ export const EditItemForm = observer(function EditItemForm({
       title={t('words.editTitle')}
       onBack={navigateBack}
       headerActions={headerActions}
+      footerNotice={saveError !== null && <Notice isError message={saveError} />}
       footer={footer}
     >
       <Card>

@@ -17,6 +17,7 @@ import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
+import { useIsShortScreen } from '../../../ui/theme/screenSize';
 import { useIsTouchBlocked } from '../../../ui/useIsTouchBlocked';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
@@ -42,29 +43,28 @@ const NextRoundButton = observer(function NextRoundButton() {
 });
 
 function SummaryActions({ result }: { result: SessionResult }) {
-  const { record, saveError, retrySave } = result;
+  const { record, saveError } = result;
+  const isFooterRow = useIsShortScreen();
+  const exitButtons = (
+    <>
+      <Button
+        grow
+        variant="secondary"
+        label={t('practice.summary.reviewMistakes')}
+        onPress={() => router.dismissTo('/mistakes')}
+      />
+      <Button
+        grow
+        variant="secondary"
+        testID="summary-done"
+        label={t('common.done')}
+        onPress={() => router.dismissTo('/')}
+      />
+    </>
+  );
   return (
     <>
-      {saveError !== null && (
-        <Notice isError message={saveError}>
-          <Button label={t('practice.summary.saveAgain')} onPress={retrySave} />
-        </Notice>
-      )}
-      <Row wrap grow>
-        <Button
-          grow
-          variant="secondary"
-          label={t('practice.summary.reviewMistakes')}
-          onPress={() => router.dismissTo('/mistakes')}
-        />
-        <Button
-          grow
-          variant="secondary"
-          testID="summary-done"
-          label={t('common.done')}
-          onPress={() => router.dismissTo('/')}
-        />
-      </Row>
+      {isFooterRow ? exitButtons : <Row wrap>{exitButtons}</Row>}
       {record.kind === 'stage' && record.mode === 'typing' && saveError === null && (
         <NextRoundButton />
       )}
@@ -73,13 +73,20 @@ function SummaryActions({ result }: { result: SessionResult }) {
 }
 
 export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
-  const { record, previousHistory } = result;
+  const { record, previousHistory, saveError, retrySave } = result;
   const isTouchBlocked = useIsTouchBlocked();
   const totals = getSessionTotals(record);
   return (
     <Screen
       testID="summary"
       isFooterBlocked={isTouchBlocked}
+      footerNotice={
+        saveError !== null && (
+          <Notice isError message={saveError}>
+            <Button label={t('practice.summary.saveAgain')} onPress={retrySave} />
+          </Notice>
+        )
+      }
       footer={<SummaryActions result={result} />}
     >
       <CatPanel

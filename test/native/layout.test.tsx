@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
+import { Errata } from 'yoga-layout/load';
+
+import { STAGES } from '../../src/core/course/course';
+import { seedLessonFolder } from '../support/items';
+import {
+  enterText,
+  mockFullStorage,
+  pressButton,
+  renderAppForLearner,
+  typeItems,
+} from '../support/renderApp';
+import { computeViewSizes } from './yogaLayout';
+
+// React Native runs Yoga with its errata, which are deviations from CSS. A screen that they affect
+// has a different layout on a phone than in the browser tests.
+
+const FIRST_STAGE_URL = '/practice?kind=stage&stageId=1&roundIndex=0';
+const ROUNDING_TOLERANCE = 2;
+const WINDOW_SIZES = [
+  { width: 390, height: 844 },
+  { width: 844, height: 390 },
+];
+
+function setWindowSize(windowSize) {
+  const metrics = { ...windowSize, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
+
+async function openReviewList() {
+  await enterText('Chinese', '還好');
+  await pressButton('Continue');
+}
+
+function listScreenElements(element) {
+  if (element.props?.role === 'main') return [element];
+  return (element.children ?? []).flatMap(listScreenElements);
+}
+
+async function listViewsAffectedByErrata(windowSize) {
+  const element = [screen.toJSON()].flat().flatMap(listScreenElements).at(-1);
+  const nativeSizes = await computeViewSizes(element, windowSize, Errata.All);
+  const standardSizes = await computeViewSizes(element, windowSize, Errata.None);
+  return nativeSizes.filter(
+    ({ width, height }, index) =>
+      Math.abs(width - standardSizes[index].width) > ROUNDING_TOLERANCE ||
+      Math.abs(height - standardSizes[index].height) > ROUNDING_TOLERANCE,
+  );
+}
+
+describe.each(WINDOW_SIZES)('at $width×$height', (windowSize) => {
+  beforeAll(() => setWindowSize(windowSize));
+
+  test.each([
+    { name: 'the intro', url: '/intro' },
+    { name: 'the Library', url: '/' },
+    { name: 'My Words', url: '/words' },
+    { name: 'Records', url: '/records' },
+    { name: 'Settings', url: '/settings' },
+    { name: 'the picker', url: '/picker' },
+    { name: 'Add Item', url: '/add-item' },
+    { name: 'the review list', url: '/add-item', openState: openReviewList },
+    { name: 'a session', url: FIRST_STAGE_URL },
+    {
+      name: 'the summary',
+      url: FIRST_STAGE_URL,
+      completedStageCount: 0,
+      openState: () => typeItems(STAGES[0].rounds[0].items),
+    },
+    {
+      name: 'the summary after a failed save',
+      url: FIRST_STAGE_URL,
+      openState: ({ services }) => {
+        mockFullStorage(services);
+        return typeItems(STAGES[0].rounds[0].items);
+      },
+    },
+  ])("Yoga's errata do not affect $name", async ({ url, completedStageCount = 7, openState }) => {
+    const app = await renderAppForLearner({ url, completedStageCount, seed: seedLessonFolder });
+    await openState?.(app);
+    expect(await listViewsAffectedByErrata(windowSize)).toEqual([]);
+  });
+});
+
+test.each([
+  { width: 390, height: 844, keyboardHeight: 336, expectedHeight: undefined },
+  { width: 320, height: 568, keyboardHeight: 253, expectedHeight: 0 },
+  { width: 844, height: 390, keyboardHeight: 209, expectedHeight: 0 },
+])(
+  "with the system keyboard open at $width×$height, the footer's height is $expectedHeight",
+  async ({ width, height, keyboardHeight, expectedHeight }) => {
+    setWindowSize({ width, height });
+    await renderAppForLearner({ url: '/add-item' });
+    await openReviewList();
+    const endCoordinates = { screenY: height - keyboardHeight, height: keyboardHeight };
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    expect(StyleSheet.flatten(screen.getByTestId('footer').props.style).height).toBe(
+      expectedHeight,
+    );
+  },
+);
