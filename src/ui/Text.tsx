@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { CHINESE_TEXT_PROPS, FONT_FAMILIES } from './theme/fontFamilies';
+import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from './theme/fontFamilies';
 import { useColors } from './theme/theme';
 import type { ColorName } from './theme/tokens';
 
@@ -41,6 +41,10 @@ function renderScriptRuns(text: string) {
   );
 }
 
+function isChineseText(text: string): boolean {
+  return CHINESE_RUN.test(text) && !/[a-z]/i.test(text);
+}
+
 interface TextProps extends NativeTextProps {
   children: string | number;
   preset?: keyof typeof presets;
@@ -57,12 +61,14 @@ export function Text({
   ...nativeProps
 }: TextProps) {
   const colors = useColors();
+  const text = String(children);
   return (
     <NativeText
+      accessibilityLanguage={isChineseText(text) ? CHINESE_LANGUAGE : undefined}
       {...nativeProps}
       style={[presets[preset], { color: colors[color] }, centered && styles.centered, style]}
     >
-      {renderScriptRuns(String(children))}
+      {renderScriptRuns(text)}
     </NativeText>
   );
 }

@@ -6,12 +6,12 @@ import { createPracticeHref, parsePracticeMode } from '../../core/practice/pract
 import { MAX_SESSION_ITEMS } from '../../core/records/session';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Button } from '../../ui/Button';
 import { CatPanel } from '../../ui/cat/CatPanel';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 import { ItemSelection } from './ItemSelection';
@@ -49,9 +49,9 @@ export const PickerScreen = observer(function PickerScreen() {
       title={t('picker.title')}
       onBack={navigateBack}
       headerActions={
-        <Text preset="strong" color="primary" aria-live="polite">
+        <AnnouncedText preset="strong" color="primary">
           {t('picker.counter', { count, max: MAX_SESSION_ITEMS })}
-        </Text>
+        </AnnouncedText>
       }
       footer={
         <Button

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
 import { Row } from '../../ui/layout';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { LIVE_REGION_PROPS, useAnnouncement } from '../../ui/useAnnouncement';
 import { getCoachMessage, getToneReminder } from './coachMessage';
 import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
 
@@ -38,7 +38,7 @@ function CoachBubble({ session }: { session: PracticeSession }) {
 
 export function CoachLine({ session }: { session: PracticeSession }) {
   return (
-    <Row aria-live="polite" testID="coach" style={styles.row}>
+    <Row {...LIVE_REGION_PROPS} testID="coach" style={styles.row}>
       <Cat size={56} />
       <CoachBubble session={session} />
     </Row>

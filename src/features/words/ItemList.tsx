@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { CustomItem } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
-import { Text } from '../../ui/Text';
 import { ItemRow } from './ItemRow';
 import { SelectionActions } from './SelectionActions';
 
@@ -44,17 +44,17 @@ export function ItemList({ items, emptyState, actions }: ItemListProps) {
     <Column fill gap="sm">
       {selectedItems ? (
         <Row wrap>
-          <Text color="muted" aria-live="polite" style={styles.count}>
+          <AnnouncedText color="muted" style={styles.count}>
             {t('words.selectedCount', { count: selectedItems.length })}
-          </Text>
+          </AnnouncedText>
           <Chip label={t('words.selectAll')} onPress={selectAll} />
           <Chip label={t('common.cancel')} onPress={endSelection} />
         </Row>
       ) : (
         <Row wrap gap="xs">
-          <Text color="muted" aria-live="polite" style={styles.count}>
+          <AnnouncedText color="muted" style={styles.count}>
             {t('items.count', { count: items.length })}
-          </Text>
+          </AnnouncedText>
           {actions}
           {items.length > 0 && (
             <Chip label={t('words.select')} onPress={() => setSelectedIds(new Set())} />

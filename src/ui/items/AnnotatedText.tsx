@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { groupCells, splitIntoCells, type TextCell } from '../../core/zhuyin/han';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
-import { CHINESE_TEXT_PROPS, FONT_FAMILIES } from '../theme/fontFamilies';
+import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
@@ -36,8 +36,12 @@ export function AnnotatedText({ hanzi, zhuyin, getMark, onPressCharacter }: Anno
     const textStyle = mark === 'selected' && styles.selectedText;
     const content = (
       <>
-        <Text style={[styles.character, textStyle]}>{character}</Text>
-        <Text style={[styles.reading, textStyle]}>{reading}</Text>
+        <Text accessibilityLanguage={CHINESE_LANGUAGE} style={[styles.character, textStyle]}>
+          {character}
+        </Text>
+        <Text accessibilityLanguage={CHINESE_LANGUAGE} style={[styles.reading, textStyle]}>
+          {reading}
+        </Text>
       </>
     );
     return mark && onPressCharacter ? (

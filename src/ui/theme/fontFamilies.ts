@@ -15,8 +15,8 @@ export const FONT_FAMILIES = {
   }),
 };
 
-/** Tags Chinese text for browsers and screen readers. */
-export const CHINESE_TEXT_PROPS = Platform.select<object>({
-  web: { lang: 'zh-TW' },
-  default: { accessibilityLanguage: 'zh-TW' },
-});
+/** VoiceOver reads `accessibilityLanguage` only from an outermost Text or an accessible view. */
+export const CHINESE_LANGUAGE = 'zh-TW';
+
+/** Tags an element and its descendants as Chinese in a browser. */
+export const CHINESE_TEXT_PROPS = Platform.select<object>({ web: { lang: CHINESE_LANGUAGE } });

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { getKeyGlyph } from '../../../core/zhuyin/keys';
+import { CHINESE_LANGUAGE } from '../../../ui/theme/fontFamilies';
 import { useComputed } from '../../../ui/useComputed';
 import type { PracticeSession } from '../PracticeSession';
 import { type CursorState, getCursorState, getSyllableKeys } from './cellState';
@@ -19,6 +20,7 @@ const KeySlot = memo(function KeySlot({ glyph, state, metrics }: KeySlotProps) {
   const styles = useCellStyles();
   return (
     <Text
+      accessibilityLanguage={CHINESE_LANGUAGE}
       allowFontScaling={false}
       style={[styles.slot, getSizeStyles(metrics).slot, styles[`${state}Slot`]]}
     >

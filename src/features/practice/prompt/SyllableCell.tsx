@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { Text, View } from 'react-native';
 
 import { isZhuyinSymbol } from '../../../core/zhuyin/keys';
+import { CHINESE_LANGUAGE } from '../../../ui/theme/fontFamilies';
 import { useComputed } from '../../../ui/useComputed';
 import type { PracticeSession } from '../PracticeSession';
 import { getCellState } from './cellState';
@@ -38,6 +39,7 @@ export const SyllableCell = observer(function SyllableCell({
       style={[styles.cell, sizes.cell, state === 'current' && styles.currentCell]}
     >
       <Text
+        accessibilityLanguage={CHINESE_LANGUAGE}
         allowFontScaling={false}
         style={[
           isShownSymbol ? styles.symbol : styles.han,
