@@ -14,6 +14,11 @@ export function getCardStyle(colors: Colors) {
   };
 }
 
+/** The surface of a selected or current control. Its border is 1 point wider than a card's. */
+export function getSelectedStyle(colors: Colors) {
+  return { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint };
+}
+
 /** A card that is one row of a `List`. */
 export function getListCardStyle(colors: Colors) {
   return {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { getSelectedStyle } from './Card';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme/theme';
@@ -62,9 +63,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: {
     paddingHorizontal: SPACING.md + 1,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
+    ...getSelectedStyle(colors),
   },
   // The reason must stay readable, so a disabled chip is not dimmed.
   disabled: {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { getSelectedStyle } from './Card';
 import { Column } from './layout';
 import { Text } from './Text';
 import { createStylesHook } from './theme/theme';
@@ -63,9 +64,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: {
     paddingHorizontal: SPACING.sm - 1,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
+    ...getSelectedStyle(colors),
   },
   label: { fontWeight: '600' },
 }));

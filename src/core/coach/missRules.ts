@@ -45,7 +45,8 @@ const MISS_RULES = [
   { cause: 'spelledFinal', syllable: /./, expected: 'ㄞㄠㄢㄤ', pressed: 'ㄚ' },
   { cause: 'spelledFinal', syllable: /./, expected: 'ㄟㄣㄥㄦ', pressed: 'ㄜ' },
   { cause: 'spelledFinal', syllable: /./, expected: 'ㄡ', pressed: 'ㄛ' },
-  { cause: 'spelledFinal', syllable: /[ㄢㄣㄤㄥ]$/, expected: 'ˊˇˋ˙', pressed: 'ㄋㄍ' },
+  { cause: 'spelledFinal', syllable: /[ㄢㄣ]$/, expected: 'ˊˇˋ˙', pressed: 'ㄋ' },
+  { cause: 'spelledFinal', syllable: /[ㄤㄥ]$/, expected: 'ˊˇˋ˙', pressed: 'ㄋㄍ' },
   // On a computer, ㄗ is on the Y key and ㄊ is on the W key.
   { cause: 'letterY', syllable: /^[ㄧㄩ]/, expected: 'ㄧㄩ', pressed: 'ㄗㄧㄚ' },
   { cause: 'letterY', syllable: /^ㄧ[ㄣㄥ]?$/, pressed: 'ㄧ' },

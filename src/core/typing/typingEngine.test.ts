@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createItem } from '../../../test/support/items';
 import { COURSE_ITEMS } from '../course/course';
 import { ZHUYIN_KEYS } from '../zhuyin/keys';
 import {
@@ -14,8 +15,7 @@ import {
 import { createTypingTarget } from './typingTarget';
 
 function startItem(hanzi, zhuyin) {
-  const item = { id: 'item', hanzi, zhuyin: zhuyin.split(' '), meaning: '' };
-  return startTyping([createTypingTarget(item)], 0);
+  return startTyping([createTypingTarget(createItem(hanzi, zhuyin))], 0);
 }
 
 function pressKeys(state, keys) {

@@ -4,7 +4,7 @@ import { VOICE_SAMPLE_ITEM_ID } from '../../core/course/course';
 import { type Voice, VOICES } from '../../core/course/courseItem';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
-import { getCardStyle } from '../../ui/Card';
+import { getCardStyle, getSelectedStyle } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -48,8 +48,6 @@ const useStyles = createStylesHook((colors) => ({
   option: { ...getCardStyle(colors), flex: 1, alignItems: 'center', paddingVertical: SPACING.lg },
   selected: {
     paddingVertical: SPACING.lg - 1,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
+    ...getSelectedStyle(colors),
   },
 }));

@@ -3,7 +3,7 @@ import FolderHeart from 'lucide-react-native/icons/folder-heart';
 
 import { MAX_SESSION_ITEMS, type PracticeMode } from '../../core/records/session';
 import { t } from '../../i18n/i18n';
-import { Card } from '../../ui/Card';
+import { Card, getSelectedStyle } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { createStylesHook } from '../../ui/theme/theme';
 
@@ -22,5 +22,5 @@ export function OwnItemsCard({ mode }: { mode: PracticeMode }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  card: getSelectedStyle(colors),
 }));

@@ -5,7 +5,7 @@ import type { StageProgress } from '../../core/records/stageProgress';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { formatPercent, formatRoundTitle } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { getCardStyle } from '../../ui/Card';
+import { getCardStyle, getSelectedStyle } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { RADII, SPACING } from '../../ui/theme/tokens';
@@ -101,9 +101,7 @@ const useStyles = createStylesHook((colors) => ({
   available: {
     ...getCardStyle(colors),
     paddingVertical: SPACING.lg,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
+    ...getSelectedStyle(colors),
   },
   startLabel: {
     paddingHorizontal: SPACING.lg,

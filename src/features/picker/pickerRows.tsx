@@ -9,6 +9,7 @@ import { useStores } from '../../storage/stores';
 import { getCardStyle } from '../../ui/Card';
 import { CheckboxIcon } from '../../ui/CheckboxIcon';
 import { formatFolderName } from '../../ui/folders/folderNames';
+import { FolderSummary, formatFolderSummary } from '../../ui/folders/FolderSummary';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -34,24 +35,19 @@ export const PickerFolderRow = observer(function PickerFolderRow({
   const { words } = useStores();
   const items = words.listFolderItems(folderId);
   const name = formatFolderName(words.findFolder(folderId));
-  const itemCount = t('items.count', { count: items.length });
+  const itemCount = items.length;
   const checked = selection.getCheckedState(items);
   return (
     <View style={styles.folder}>
       <Touchable
         role="checkbox"
         aria-checked={checked}
-        aria-label={t('words.folderLabel', { name, itemCount })}
+        aria-label={formatFolderSummary({ name, itemCount })}
         onPress={() => selection.toggleItems(items)}
         style={[styles.checkboxRow, styles.folderCheckbox]}
       >
         <CheckboxIcon checked={checked} />
-        <Column fill>
-          <Text preset="strong">{name}</Text>
-          <Text preset="small" color="muted">
-            {itemCount}
-          </Text>
-        </Column>
+        <FolderSummary name={name} itemCount={itemCount} />
       </Touchable>
       <IconButton
         icon={isExpanded ? ChevronUp : ChevronDown}

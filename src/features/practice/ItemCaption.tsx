@@ -11,7 +11,7 @@ import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 import type { PracticeSession } from './PracticeSession';
 import { useItemAudio } from './useItemAudio';
 
-/** By ear, the meaning would give the answer away, so the previous item is shown instead. */
+/** In listening mode, the meaning would reveal the answer, so the previous item is shown. */
 function getCaption({ plan, itemIndex }: PracticeSession): string {
   if (plan.origin.mode !== 'listening') return plan.items[itemIndex]?.meaning ?? '';
   const previousItem = plan.items[itemIndex - 1];
@@ -45,7 +45,7 @@ export const ItemCaption = observer(function ItemCaption({
 }) {
   const isVoiceMissing = useIsVoiceMissing(!session.plan.items.every(isCourseItem));
   const playItem = useItemAudio(session);
-  const isMuted =
+  const isSpeechUnavailable =
     isVoiceMissing && session.target !== undefined && !isCourseItem(session.target.item);
   return (
     <Row gap="md" style={styles.row}>
@@ -53,12 +53,12 @@ export const ItemCaption = observer(function ItemCaption({
         tinted
         icon={Volume2}
         label={t('practice.play')}
-        disabled={isMuted}
+        disabled={isSpeechUnavailable}
         onPress={playItem}
       />
       <Column style={styles.text}>
-        <Caption session={session} lineCount={isMuted ? 1 : 2} />
-        {isMuted && (
+        <Caption session={session} lineCount={isSpeechUnavailable ? 1 : 2} />
+        {isSpeechUnavailable && (
           <Text preset="caption" color="muted" allowFontScaling={false}>
             {t('items.noVoice')}
           </Text>

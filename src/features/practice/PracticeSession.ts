@@ -33,10 +33,16 @@ import type { KeyHighlight } from '../../ui/keyboard/Key';
 import { KeyFlashes } from '../../ui/keyboard/KeyFlashes';
 import type { PracticePlan } from './practicePlan';
 
-/** Audio, the cat and the progress bar wait this long, so that a key's own result is drawn first. */
+/** Delays audio, the coach message and the progress bar, so that a key's result is drawn first. */
 export const DEFERRED_WORK_DELAY_MS = 50;
 
-/** By ear, audio always plays, and hints must not show the answer before an error. */
+/** Returns the candidate index of the number keys 1 to 9, and undefined for any other key. */
+function getCandidateIndex(key: ZhuyinKey): number | undefined {
+  const { latinLabel } = getPhysicalKey(key);
+  return /^[1-9]$/.test(latinLabel) ? Number(latinLabel) - 1 : undefined;
+}
+
+/** In listening mode, audio always plays, and hints must not reveal the answer before an error. */
 function getListeningSettings(settings: Settings): Settings {
   return {
     ...settings,
@@ -136,7 +142,7 @@ export class PracticeSession {
     return miss?.itemIndex === this.itemIndex && miss.syllableIndex === this.syllableIndex;
   }
 
-  /** The expected key is lit after a miss, and when a lesson introduces it. */
+  /** The expected key is highlighted after a miss, and when a lesson introduces it. */
   get guidedKey(): ZhuyinKey | undefined {
     const expectedKey = getExpectedKey(this.typing);
     const isIntroduction =
@@ -156,8 +162,9 @@ export class PracticeSession {
   /** While a choice is pending, the number keys pick a candidate. */
   readonly pressHardwareKey = (key: ZhuyinKey): void => {
     this.isUsingHardwareKeyboard = true;
-    if (this.pendingChoice) this.pickCandidate(Number(getPhysicalKey(key).latinLabel) - 1);
-    else this.typeKey(key);
+    if (!this.pendingChoice) return this.typeKey(key);
+    const candidateIndex = getCandidateIndex(key);
+    if (candidateIndex !== undefined) this.pickCandidate(candidateIndex);
   };
 
   pickCandidate(index: number): void {

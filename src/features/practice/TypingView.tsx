@@ -23,7 +23,7 @@ export const TypingView = observer(function TypingView({ session }: { session: P
 
   return (
     <View role="main" style={styles.screen}>
-      {/* This scrolls only if the window is too low for one row of the prompt and the cat. */}
+      {/* This scrolls only if the window is too short for one prompt row and `CoachLine`. */}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.grow, isSideBySide && styles.sideBySide, safeArea]}

@@ -30,7 +30,7 @@ function getIntroduction({ introducedKey, isHintVisible }: PracticeSession): str
   return introducedKey && isHintVisible ? formatMemoryAid(introducedKey) : null;
 }
 
-/** Returns what the cat says after the latest input, or null if it has nothing to say. */
+/** Returns the coach message for the latest input, or null if there is none. */
 export function getCoachMessage(session: PracticeSession): string | null {
   return explainWrongCandidate(session) ?? explainMiss(session) ?? getIntroduction(session);
 }

@@ -4,14 +4,12 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { getListCardStyle } from '../../ui/Card';
 import { formatFolderName } from '../../ui/folders/folderNames';
+import { FolderSummary, formatFolderSummary } from '../../ui/folders/FolderSummary';
 import { Icon } from '../../ui/Icon';
-import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
-import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -26,20 +24,15 @@ const FolderRow = observer(function FolderRow({ folderId, isSelected, onOpen }: 
   const { words } = useStores();
   const folder = words.findFolder(folderId);
   const name = formatFolderName(folder);
-  const itemCount = t('items.count', { count: words.listFolderItems(folderId).length });
+  const itemCount = words.listFolderItems(folderId).length;
   return (
     <Touchable
-      aria-label={t('words.folderLabel', { name, itemCount })}
+      aria-label={formatFolderSummary({ name, itemCount })}
       onPress={() => onOpen(folderId)}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Icon icon={folder ? FolderIcon : Inbox} color="primary" />
-      <Column fill>
-        <Text preset="strong">{name}</Text>
-        <Text preset="small" color="muted">
-          {itemCount}
-        </Text>
-      </Column>
+      <FolderSummary name={name} itemCount={itemCount} />
       <Icon icon={ChevronRight} color="muted" size={18} />
     </Touchable>
   );

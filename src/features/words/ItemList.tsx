@@ -37,6 +37,7 @@ export function ItemList({ items, emptyState, actions }: ItemListProps) {
     });
   }, []);
 
+  const startSelection = useCallback((itemId: string) => setSelectedIds(new Set([itemId])), []);
   const selectAll = () => setSelectedIds(new Set(items.map(({ id }) => id)));
   const endSelection = () => setSelectedIds(null);
 
@@ -69,7 +70,7 @@ export function ItemList({ items, emptyState, actions }: ItemListProps) {
             item={item}
             isSelected={selectedIds?.has(item.id)}
             onPress={selectedIds ? toggleItem : openItem}
-            onLongPress={toggleItem}
+            onLongPress={selectedIds ? toggleItem : startSelection}
           />
         )}
         ListEmptyComponent={emptyState}

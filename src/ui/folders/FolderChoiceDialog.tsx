@@ -1,10 +1,10 @@
-import { type Folder, UNSORTED_FOLDER_ID } from '../../core/words/folder';
+import type { Folder } from '../../core/words/folder';
 import { t } from '../../i18n/i18n';
 import { Chip } from '../Chip';
 import { Dialog } from '../Dialog';
 import { Row } from '../layout';
 import { TextField } from '../TextField';
-import { formatFolderName } from './folderNames';
+import { prependUnsorted } from './folderNames';
 import { useFolderNameForm } from './useFolderNameForm';
 
 export interface FolderSource {
@@ -39,17 +39,14 @@ export function FolderChoiceDialog({
       action={{ label: t('folders.create'), onPress: submitName, disabled: !fieldProps.value }}
     >
       <Row wrap role="radiogroup" aria-label={title}>
-        {[undefined, ...source.folders].map((folder) => {
-          const folderId = folder?.id ?? UNSORTED_FOLDER_ID;
-          return (
-            <Chip
-              key={folderId}
-              label={formatFolderName(folder)}
-              selected={folderId === selectedFolderId}
-              onPress={() => onSelect(folderId)}
-            />
-          );
-        })}
+        {prependUnsorted(source.folders).map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={id === selectedFolderId}
+            onPress={() => onSelect(id)}
+          />
+        ))}
       </Row>
       <TextField label={t('folders.orNewFolder')} {...fieldProps} />
     </Dialog>

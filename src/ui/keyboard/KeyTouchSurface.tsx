@@ -5,8 +5,8 @@ import { findKeyAtPoint } from '../../core/zhuyin/keyboardGeometry';
 import type { KeyTouchSurfaceProps } from './KeyTouchSurface.types';
 
 /**
- * Finds the pressed key from the touch's coordinates. Handlers on the keys would not do, because
- * Android sends every finger of a gesture to the view that the first finger touched.
+ * Finds the pressed key from the touch's coordinates. Per-key handlers would report the wrong key,
+ * because Android sends every finger of a gesture to the view that the first finger touched.
  */
 export function KeyTouchSurface({ arrangement, onKeyPress, ...viewProps }: KeyTouchSurfaceProps) {
   const viewRef = useRef<View>(null);
