@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { englishDictionaryBuilder } from '../../server/scripts/englishDictionaryBuilder';
 import { dictionaryBuilder } from '../dictionary/dictionaryBuilder';
 import { courseFontsBuilder, fallbackFontsBuilder } from '../fonts/fontBuilders';
 import { listFiles, resolveProjectPath } from '../paths';
 import { recognitionBuilder } from '../recognition/recognitionBuilder';
+import { englishDictionaryBuilder } from '../translation/englishDictionaryBuilder';
 import type { AssetBuilder } from './assetBuilder';
 
 const BUILDERS: readonly AssetBuilder[] = [

@@ -14,11 +14,23 @@ export interface CedictEntry {
   readonly definitions: readonly string[];
 }
 
-type CedictRow = [
+/** A line of CC-CEDICT, with its Pinyin unparsed. */
+export interface CedictRow {
+  readonly traditional: string;
+  readonly simplified: string;
+  readonly pinyin: string;
+  readonly definitions: readonly string[];
+  readonly isVariant: boolean;
+  readonly hasClassifier: boolean;
+}
+
+type PackedRow = [
   traditional: string,
   simplified: string,
   pinyin: string,
   definitions: string | string[],
+  variants: unknown[],
+  classifiers: unknown[],
 ];
 
 const TAIWAN_NOTE = /Taiwan pr\. \[([^\]]*)\]/;
@@ -32,15 +44,26 @@ function findTaiwanZhuyin(word: string, definitions: readonly string[]): string[
   return undefined;
 }
 
+/** Returns every row in file order. */
+export function readCedictRows(): CedictRow[] {
+  const { all } = parseDataModule(readPackageFile('cc-cedict', 'data/all.js')) as {
+    all: PackedRow[];
+  };
+  return all.map(([traditional, simplified, pinyin, definitions, variants, classifiers]) => ({
+    traditional,
+    simplified,
+    pinyin,
+    definitions: [definitions].flat(),
+    isVariant: variants.length > 0,
+    hasClassifier: classifiers.length > 0,
+  }));
+}
+
 /** Returns the entries whose headword is all Han characters. */
 export function readCedict(): CedictEntry[] {
-  const { all } = parseDataModule(readPackageFile('cc-cedict', 'data/all.js')) as {
-    all: CedictRow[];
-  };
-  return all.flatMap(([traditional, simplified, pinyin, definitionField]) => {
+  return readCedictRows().flatMap(({ traditional, simplified, pinyin, definitions }) => {
     const zhuyin = parseWordPinyin(traditional, pinyin);
     if (!zhuyin) return [];
-    const definitions = [definitionField].flat();
     const taiwanZhuyin = findTaiwanZhuyin(traditional, definitions);
     return {
       traditional,

@@ -11,7 +11,7 @@ export type DictionaryFile = [headword: string, rows: DictionaryRow[]][];
 
 const GENERATED_DIRECTORY = path.resolve(__dirname, '../../../../generated');
 
-/** Loads the ranked English index of CC-CEDICT that `server/scripts/` builds. */
+/** Loads the ranked English index of CC-CEDICT that `npm run assets` builds. */
 export function loadDictionary(): Lexicon {
   const filePath = path.join(GENERATED_DIRECTORY, DICTIONARY_ASSET_NAME, DICTIONARY_FILE_NAME);
   if (!fs.existsSync(filePath)) throw new Error(`${filePath} is missing; run "npm run assets"`);

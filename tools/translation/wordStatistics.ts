@@ -1,7 +1,7 @@
-import { dict as jiebaDictionary } from '@node-rs/jieba/dict';
 import { Converter } from 'opencc-js';
 
-import type { CedictEntry } from './cedict';
+import { readCorpus } from '../dictionary/sources/jieba';
+import type { TranslationEntry } from './senses';
 
 export interface WordStatistics {
   /** Occurrences in jieba's corpus of mainland text. */
@@ -15,15 +15,6 @@ export interface WordStatistics {
   readonly region: 'taiwan' | 'mainland' | 'both';
 }
 
-function readFrequencies(): Map<string, number> {
-  const frequencies = new Map<string, number>();
-  for (const line of new TextDecoder().decode(jiebaDictionary).split('\n')) {
-    const [word, count] = line.split(' ');
-    if (word) frequencies.set(word, Number(count));
-  }
-  return frequencies;
-}
-
 function getReadingKey(character: string, syllable = ''): string {
   return character + syllable.toLowerCase();
 }
@@ -34,15 +25,15 @@ function countOccurrences(keys: readonly string[]): Map<string, number> {
   return counts;
 }
 
-function listReadingKeys({ traditional, pinyin }: CedictEntry): string[] {
+function listReadingKeys({ traditional, pinyin }: TranslationEntry): string[] {
   const syllables = pinyin.split(' ');
   return [...traditional].map((character, index) => getReadingKey(character, syllables[index]));
 }
 
 export function createStatisticsLookup(
-  entries: readonly CedictEntry[],
-): (entry: CedictEntry) => WordStatistics {
-  const frequencies = readFrequencies();
+  entries: readonly TranslationEntry[],
+): (entry: TranslationEntry) => WordStatistics {
+  const corpus = readCorpus();
   const readingCounts = countOccurrences(entries.flatMap(listReadingKeys));
   const characterCounts = countOccurrences(entries.flatMap(({ simplified }) => [...simplified]));
   const convertToTaiwanTerm = Converter({ from: 't', to: 'twp' });
@@ -56,14 +47,14 @@ export function createStatisticsLookup(
   }
 
   return ({ traditional, simplified, pinyin }) => {
-    const frequency = frequencies.get(simplified) ?? 0;
+    const frequency = corpus.get(simplified)?.count ?? 0;
     const characterCount = characterCounts.get(simplified);
     if (characterCount !== undefined) {
       const readingCount = readingCounts.get(getReadingKey(traditional, pinyin)) ?? 1;
       return { frequency, readingShare: readingCount / characterCount, region: 'both' };
     }
     // The corpus lacks Taiwan's terms, so each takes the frequency of its mainland counterpart.
-    const mainlandFrequency = frequencies.get(convertToMainlandTerm(traditional)) ?? 0;
+    const mainlandFrequency = corpus.get(convertToMainlandTerm(traditional))?.count ?? 0;
     return {
       frequency: Math.max(frequency, mainlandFrequency),
       readingShare: 1,

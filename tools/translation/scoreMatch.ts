@@ -1,9 +1,9 @@
-import type { CedictEntry } from './cedict';
+import type { TranslationEntry } from './senses';
 import type { WordStatistics } from './wordStatistics';
 
 /** One gloss of one sense of an entry. */
 export interface GlossMatch {
-  readonly entry: CedictEntry;
+  readonly entry: TranslationEntry;
   readonly statistics: WordStatistics;
   readonly sense: string;
   readonly senseIndex: number;
