@@ -46,6 +46,11 @@ test('does not send a word that the glossary has', async (context) => {
   assert.deepEqual(requests, []);
 });
 
+test('requests a fixed token for text that the model cannot translate', async (context) => {
+  const { requests } = await translateWithModel(context, [replyWithText(TRANSLATION)]);
+  assert.match(requests[0].body.messages[0].content, /reply with only UNTRANSLATABLE/);
+});
+
 const ACCEPTED_REPLIES = [
   ['translates Japanese', TRANSLATION, TRANSLATION],
   ['removes quotation marks', ` 「${TRANSLATION}」\n`, TRANSLATION],
@@ -64,6 +69,7 @@ for (const [name, reply, expected] of ACCEPTED_REPLIES) {
 
 const FAILING_HANDLERS = {
   'an English reply': replyWithText('Sorry, I cannot help with that.'),
+  'the untranslatable token': replyWithText('UNTRANSLATABLE'),
   'an echo of the Japanese': replyWithText(JAPANESE_REQUEST.text),
   'a labelled reply': replyWithText(`Translation: ${TRANSLATION}`),
   'a reply with Pinyin': replyWithText('車站 (chēzhàn)'),
