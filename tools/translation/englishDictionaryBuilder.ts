@@ -25,10 +25,11 @@ function groupMatchesByHeadword(entries: readonly TranslationEntry[]): Map<strin
   for (const entry of entries) {
     const statistics = getStatistics(entry);
     for (const [senseIndex, sense] of entry.senses.entries()) {
-      for (const [glossIndex, { headword, marker }] of listGlosses(sense).entries()) {
+      for (const [glossIndex, { headword, marker, letterCase }] of listGlosses(sense).entries()) {
         const isVerb = marker === 'infinitive';
+        const isAcronym = letterCase === 'acronym';
         const matches = matchesByHeadword.get(headword) ?? [];
-        matches.push({ entry, statistics, sense, senseIndex, glossIndex, isVerb });
+        matches.push({ entry, statistics, sense, senseIndex, glossIndex, isVerb, isAcronym });
         matchesByHeadword.set(headword, matches);
       }
     }
@@ -47,7 +48,7 @@ function formatMeaning({ entry, sense }: GlossMatch): string {
   return meaning;
 }
 
-/** Keeps the best verbs and the best other words, because a query can ask for either kind. */
+/** Keeps the best verbs, acronyms and other words, because a query can ask for each kind. */
 function rankMatches(matches: readonly GlossMatch[]): DictionaryRow[] {
   const rankedMatches = matches
     .map((match) => ({ ...match, score: scoreMatch(match) }))
@@ -55,7 +56,10 @@ function rankMatches(matches: readonly GlossMatch[]): DictionaryRow[] {
   return rankedMatches
     .filter((match) => {
       const betterMatches = rankedMatches.filter(
-        (other) => other.isVerb === match.isVerb && other.score > match.score,
+        (other) =>
+          other.isVerb === match.isVerb &&
+          other.isAcronym === match.isAcronym &&
+          other.score > match.score,
       );
       const isObscure = betterMatches.some(({ score }) => score - match.score > MAX_SCORE_GAP);
       return betterMatches.length < MAX_CANDIDATE_COUNT && !isObscure;
@@ -66,6 +70,7 @@ function rankMatches(matches: readonly GlossMatch[]): DictionaryRow[] {
       formatMeaning(match),
       match.isVerb,
       match.score >= COMMON_WORD_SCORE,
+      match.isAcronym,
     ]);
 }
 

@@ -9,6 +9,7 @@ export interface GlossMatch {
   readonly senseIndex: number;
   readonly glossIndex: number;
   readonly isVerb: boolean;
+  readonly isAcronym: boolean;
 }
 
 // Scores are on a log10 scale: one point is worth a tenfold frequency.
@@ -37,6 +38,8 @@ const SCORE_RULES: readonly ScoreRule[] = [
   [-0.3, ({ sense }) => QUALIFIER.test(sense)],
   // The frequency of a single character includes its uses in names and abbreviations.
   [-0.5, ({ entry }) => [...entry.traditional].length === 1],
+  // A name of one character is an abbreviation, as 加 is of 加拿大.
+  [-2.5, ({ entry }) => /^[A-Z]\D*\d$/.test(entry.pinyin)],
   [-0.5, ({ entry }) => entry.isVariant],
   [-0.9, ({ sense }) => RESTRICTED_USE_LABEL.test(sense)],
   // Taiwan rarely uses the suffix 兒.

@@ -15,6 +15,9 @@ const EDITORIAL_NOTE =
 const TYPEABLE_WORD = /^[\p{Script=Han}，]+$/u;
 const INNERMOST_PARENTHESES = /\([^()]*\)/g;
 const CROSS_REFERENCE = /, (abbr\.|also |same as ).*/;
+/** Matches a place name and its description, as in "London, capital of United Kingdom". */
+const DESCRIBED_PLACE =
+  /^([A-Z][\w' -]*), (?:[a-z-]+ ){0,4}(?:capital|city|country|municipality|region|state)\b.*/;
 const PLAIN_HEADWORD = /^[a-z0-9]+( [a-z0-9]+){0,6}$/;
 
 /** Returns, in file order, the entries that can be typed in Zhuyin. */
@@ -34,7 +37,8 @@ export function listGlosses(sense: string): EnglishTerm[] {
     .replace(INNERMOST_PARENTHESES, '')
     .replace(INNERMOST_PARENTHESES, '')
     .replace(CROSS_REFERENCE, '')
-    .split(';')
+    .replace(DESCRIBED_PLACE, '$1')
+    .split('; ')
     .map(parseEnglishTerm)
     .filter(({ headword }) => PLAIN_HEADWORD.test(headword));
 }

@@ -19,9 +19,9 @@ export function listBaseForms(term: EnglishTerm): EnglishTerm[] {
   const headword = convertToAmericanSpelling(term.headword);
   const singular = headword.replace(/[a-z]+$/, (word) => lemmatizer.noun(word));
   const forms: EnglishTerm[] = [
-    { headword, marker: term.marker },
-    { headword: singular, marker: term.marker },
-    { headword: lemmatizer.verb(headword), marker: 'infinitive' },
+    { ...term, headword },
+    { ...term, headword: singular },
+    { ...term, headword: lemmatizer.verb(headword), marker: 'infinitive' },
   ];
   return forms.filter((form) => form.headword !== term.headword);
 }

@@ -6,7 +6,13 @@ import type { Lexicon } from './lexicon';
 export const DICTIONARY_ASSET_NAME = 'english-dictionary';
 export const DICTIONARY_FILE_NAME = 'index.json';
 
-export type DictionaryRow = [text: string, meaning: string, isVerb: boolean, isCommon: boolean];
+export type DictionaryRow = [
+  text: string,
+  meaning: string,
+  isVerb: boolean,
+  isCommon: boolean,
+  isAcronym: boolean,
+];
 export type DictionaryFile = [headword: string, rows: DictionaryRow[]][];
 
 const GENERATED_DIRECTORY = path.resolve(__dirname, '../../../../generated');
@@ -18,10 +24,12 @@ export function loadDictionary(): Lexicon {
   const index = new Map(JSON.parse(fs.readFileSync(filePath, 'utf8')) as DictionaryFile);
   return {
     getCandidates: (headword) =>
-      (index.get(headword) ?? []).map(([text, meaning, isVerb, isCommon]) => ({
+      (index.get(headword) ?? []).map(([text, meaning, isVerb, isCommon, isAcronym]) => ({
         text,
         meaning,
         marker: isVerb ? 'infinitive' : 'none',
+        // Phone keyboards capitalize every query, so a capital does not promote the name "Bush".
+        letterCase: isAcronym ? 'acronym' : 'lowercase',
         isCommon,
       })),
   };

@@ -4,7 +4,9 @@ import { listBaseForms } from './baseForms';
 import { type EnglishTerm, parseEnglishTerm } from './englishTerm';
 import { type Candidate, findCandidates, type Lexicon, MAX_CANDIDATE_COUNT } from './lexicon';
 
-const ENGLISH_LANGUAGE_TAG = /^en(-|$)/i;
+export function isEnglish(languageTag: string): boolean {
+  return /^en(-|$)/i.test(languageTag);
+}
 
 /** Only one lexicon answers, so the dictionary adds no mainland words to a glossary entry. */
 function lookUpTerm(lexicons: readonly Lexicon[], term: EnglishTerm): Candidate[] {
@@ -14,9 +16,17 @@ function lookUpTerm(lexicons: readonly Lexicon[], term: EnglishTerm): Candidate[
 
 function lookUpText(lexicons: readonly Lexicon[], text: string): Candidate[] {
   const term = parseEnglishTerm(text);
-  const results = [term, ...listBaseForms(term)]
+  const exactCandidates = lookUpTerm(lexicons, term);
+  const baseFormResults = listBaseForms(term)
     .map((form) => lookUpTerm(lexicons, form))
     .filter((candidates) => candidates.length > 0);
+  // "LED" is not a form of "to lead", and "led" is.
+  if (exactCandidates[0]?.letterCase === 'acronym') {
+    const inflectedMatch = term.letterCase === 'acronym' ? undefined : baseFormResults[0]?.[0];
+    return inflectedMatch ? [inflectedMatch, ...exactCandidates] : exactCandidates;
+  }
+  const results =
+    exactCandidates.length > 0 ? [exactCandidates, ...baseFormResults] : baseFormResults;
   // An inflected form is often the exact gloss of a rare word, so a common base form precedes it.
   return results.find(([best]) => best?.isCommon) ?? results[0] ?? [];
 }
@@ -37,7 +47,7 @@ function createTranslation(candidates: readonly Candidate[]): Translation | null
  */
 export function createEnglishProvider(lexicons: readonly Lexicon[]): TranslationProvider {
   return {
-    supportsLanguage: (source) => ENGLISH_LANGUAGE_TAG.test(source),
+    supportsLanguage: isEnglish,
     translate: ({ text }) => Promise.resolve(createTranslation(lookUpText(lexicons, text))),
   };
 }

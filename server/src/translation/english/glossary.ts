@@ -35,11 +35,12 @@ export function loadGlossary(): Lexicon {
   const index = new Map<string, Candidate[]>();
   for (const { english, translations } of readGlossaryRows()) {
     for (const synonym of english.replace(/\(.*?\)/g, '').split(';')) {
-      const { headword, marker } = parseEnglishTerm(synonym);
+      const { headword, marker, letterCase } = parseEnglishTerm(synonym);
       const candidates = translations.map((text) => ({
         text,
         meaning: english,
         marker,
+        letterCase,
         isCommon: true,
       }));
       index.set(headword, [...(index.get(headword) ?? []), ...candidates]);

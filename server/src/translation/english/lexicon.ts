@@ -1,4 +1,4 @@
-import type { EnglishTerm, TermMarker } from './englishTerm';
+import type { EnglishTerm, LetterCase, TermMarker } from './englishTerm';
 
 /** One translation and three alternatives. */
 export const MAX_CANDIDATE_COUNT = 4;
@@ -7,6 +7,7 @@ export interface Candidate {
   readonly text: string;
   readonly meaning: string;
   readonly marker: TermMarker;
+  readonly letterCase: LetterCase;
   /** Whether `text` is an everyday word and this is one of its main senses. */
   readonly isCommon: boolean;
 }
@@ -23,10 +24,20 @@ const MATCHING_MARKERS: Readonly<Record<TermMarker, readonly TermMarker[]>> = {
   none: ['none', 'infinitive'],
 };
 
-export function findCandidates(lexicon: Lexicon, { headword, marker }: EnglishTerm): Candidate[] {
+/** For each letter case of a query, the letter cases of the entries in order of preference. */
+const PREFERRED_CASES: Readonly<Record<LetterCase, readonly LetterCase[]>> = {
+  lowercase: ['lowercase', 'capitalized', 'acronym'],
+  capitalized: ['capitalized', 'lowercase', 'acronym'],
+  acronym: ['acronym', 'lowercase', 'capitalized'],
+};
+
+export function findCandidates(lexicon: Lexicon, term: EnglishTerm): Candidate[] {
+  const getCaseRank = ({ letterCase }: Candidate) =>
+    PREFERRED_CASES[term.letterCase].indexOf(letterCase);
   const candidates = lexicon
-    .getCandidates(headword)
-    .filter((candidate) => MATCHING_MARKERS[marker].includes(candidate.marker));
+    .getCandidates(term.headword)
+    .filter((candidate) => MATCHING_MARKERS[term.marker].includes(candidate.marker))
+    .sort((left, right) => getCaseRank(left) - getCaseRank(right));
   // An entry has an article only where the article changes the meaning, as in "a little".
   const articleCandidates = candidates.filter((candidate) => candidate.marker === 'article');
   return articleCandidates.length > 0 ? articleCandidates : candidates;
