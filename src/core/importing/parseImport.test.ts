@@ -77,6 +77,24 @@ describe.each(['file', 'paste'])('one line from a %s', (source) => {
     ['你好嗎？ Nǐ hǎo ma? How are you?', '你好嗎？|How are you?|Nǐ hǎo ma'],
     ['我常用 Google Maps\tI often use it', '我常用 Google Maps|I often use it'],
     ['A：你好嗎？', '你好嗎？|'],
+    ['▶ 你好 hello', '你好|hello'],
+    ['- [x] 你好 hello', '你好|hello'],
+    ['5 - 你好 hello', '你好|hello'],
+    ['e.g. 這個很便宜。', '這個很便宜。|'],
+    ['你好 -> hello', '你好|hello'],
+    ['hello => 你好', '你好|hello'],
+    ['「你好」 hello', '你好|hello'],
+    ['`你好` *nǐ hǎo* [hello](https://example.com)', '你好|hello|nǐ hǎo'],
+    ['乘 times, as in 2*3*4', '乘|times, as in 2*3*4'],
+    ['台北是首都[1][2]。', '台北是首都。|'],
+    ['茶 (chá, tea)', '茶|tea|chá'],
+    ['接 jiē ㄐㄧㄝ (V) to pick up', '接|(V) to pick up|ㄐㄧㄝ'],
+    ['是 ㄕˋ shì to be', '是|to be|ㄕˋ'],
+    ['你(nǐ)好(hǎo)嗎(ma)？', '你好嗎？||nǐ hǎo ma'],
+    ['學ㄒㄩㄝˊ校ㄒㄧㄠˋ school', '學校|school|ㄒㄩㄝˊ ㄒㄧㄠˋ'],
+    ['大(dà) - opposite of 小(xiǎo)', '大|opposite of 小(xiǎo)|dà'],
+    ['學生 学生 [xue2 sheng5] /student/pupil/', '學生|student/pupil|xue2 sheng5'],
+    ['我們 學習 wǒmen xuéxí we study', '我們 學習|we study|wǒmen xuéxí'],
     ['\u2f08\u200b口', '人口|'],
   ])('%j gives %j', (line, expected) => {
     expect(formatRows(line, source)).toEqual([expected]);
@@ -92,6 +110,9 @@ describe('lists', () => {
     ['Quizlet, Pinyin in the term', '貓 (māo)\tcat\n老師（lǎoshī）\tteacher, tutor'],
     ['Quizlet, Pinyin in the definition', '貓\t(māo) cat\n老師\tteacher, tutor [lǎoshī]'],
     ['Quizlet, English first', 'cat\t貓 (māo)\nteacher, tutor\t(lǎoshī) 老師'],
+    ['one field a line', '貓\nmāo\ncat\n\n老師\nlǎoshī\nteacher, tutor'],
+    ['Pinyin above and the meaning below', 'māo\n貓\ncat\nlǎoshī\n老師\nteacher, tutor'],
+    ['a definition that spans lines', '貓\tmāo\ncat\n老師\tlǎoshī\nteacher, tutor'],
     ['numbers and parts of speech', '1,貓,māo,N,cat\n2,老師,lǎoshī,N,"teacher, tutor"'],
     ['a topic column', '日常生活;貓;māo;cat\n學校教育;老師;lǎoshī;teacher, tutor'],
     ['an example column', '貓\tmāo\t我有貓。\tcat\n老師\tlǎoshī\t老師好。\tteacher, tutor'],
@@ -128,6 +149,7 @@ describe('lists', () => {
       'Anki',
       '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\n"#x,Q"\t動物\t<b>貓</b>[sound:a.mp3]\tcat\nzz\t學校\t老師\t"<div class=""a"">teacher,</div>&nbsp;tutor"',
     ],
+    ['meanings above their words', 'My list\ncat\n貓\n\nteacher, tutor\n老師'],
     ['a spreadsheet error', '#N/A,貓,cat\n2,老師,"teacher, tutor"'],
     ['meanings aligned with tabs', '貓\t\tcat\n老師\tteacher, tutor'],
     ['an Excel separator line', 'sep=;\n貓;cat\n老師;teacher, tutor'],
@@ -143,6 +165,22 @@ describe('lists', () => {
     ['cards separated by semicolons', '貓,cat;老師,teacher, tutor;'],
   ])('finds words and meanings: %s', (_, text) => {
     expect(formatRows(text)).toEqual(WITHOUT_READINGS);
+  });
+
+  test.each(['貓 cat, 狗 dog, 魚 fish', '貓 (cat)、狗 (dog)、魚 (fish)'])(
+    'separates the entries of %j',
+    (text) => {
+      expect(formatRows(text)).toEqual(['貓|cat', '狗|dog', '魚|fish']);
+    },
+  );
+
+  test('reads the lines below a Markdown table', () => {
+    const text = '| Word | Meaning |\n|-|-|\n| 貓 | cat |\n\n- 狗 dog';
+    expect(formatRows(text)).toEqual(['貓|cat', '狗|dog']);
+  });
+
+  test('takes no meaning from English headings', () => {
+    expect(formatRows('Pets\n貓\n狗\nDrinks\n茶\n水')).toEqual(['貓|', '狗|', '茶|', '水|']);
   });
 
   test('keeps words that have no meaning among words that have one', () => {

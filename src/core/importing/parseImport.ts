@@ -5,7 +5,9 @@ import type { ImportRow, ImportSource } from './importRow';
 import { parseExportedCsv } from './parseExportedCsv';
 import { isHeaderLine } from './table/header';
 import { readTable } from './table/readTable';
+import { extractChatMessages } from './text/chatLog';
 import { normalizeText } from './text/cleanText';
+import { attachGlossLines } from './text/glossLines';
 import { extractHeadword } from './text/headword';
 import {
   hasBareNumbering,
@@ -13,7 +15,8 @@ import {
   isTitle,
   removeBareNumber,
   removeListMarker,
-  splitInlineCards,
+  splitInlineEntries,
+  splitWordSeries,
 } from './text/listStructure';
 import { splitSentences } from './text/sentences';
 import { shortenMeaning } from './text/shortenMeaning';
@@ -27,22 +30,21 @@ function isLine(rowOrLine: ImportRow | string | undefined): rowOrLine is string 
 
 /** Returns the entries of `text` as written, whether they are table rows or lines of free text. */
 function readEntries(text: string, source: ImportSource): ImportRow[] {
-  const rowsAndLines = readTable(splitInlineCards(text), source);
+  const rowsAndLines = readTable(splitInlineEntries(extractChatMessages(text)), source);
   const isHeading = (line: string) =>
     rowsAndLines.length > 1 && (isSectionHeading(line) || isHeaderLine(line));
-  const content = rowsAndLines.filter(
-    (line) => !isLine(line) || (containsHan(line) && !isHeading(line)),
-  );
+  const content = rowsAndLines.filter((line) => !isLine(line) || !isHeading(line));
+  const chineseContent = content.filter((line) => !isLine(line) || containsHan(line));
 
-  const isNumbered = hasBareNumbering(content.filter(isLine));
+  const isNumbered = hasBareNumbering(chineseContent.filter(isLine));
   const parseLine = (line: string) =>
     splitEntry(removeListMarker(isNumbered ? removeBareNumber(line) : line));
-  const entries = content.map((rowOrLine) =>
-    isLine(rowOrLine) ? parseLine(rowOrLine) : rowOrLine,
+  const entries = attachGlossLines(
+    content.map((line) => (isLine(line) && containsHan(line) ? parseLine(line) : line)),
   );
 
   const [firstEntry, ...otherEntries] = entries;
-  return isLine(content[0]) && firstEntry && isTitle(firstEntry, otherEntries)
+  return isLine(chineseContent[0]) && firstEntry && isTitle(firstEntry, otherEntries)
     ? otherEntries
     : entries;
 }
@@ -60,9 +62,9 @@ function cleanEntry({ hanzi, meaning, reading, alternateHanzi }: ImportRow): Imp
 function splitRow(row: ImportRow, source: ImportSource): ImportRow[] {
   const isPastedProse = source === 'paste' && row.meaning === '';
   if (!isPastedProse && countCodePoints(row.hanzi) <= MAX_HANZI_LENGTH) return [row];
-  const sentences = splitSentences(row.hanzi).filter(containsHan);
-  if (sentences.length === 1) return [row];
-  return sentences.map((hanzi, index) => ({ hanzi, meaning: index === 0 ? row.meaning : '' }));
+  const parts = splitWordSeries(row.hanzi).flatMap(splitSentences).filter(containsHan);
+  if (parts.length === 1) return [row];
+  return parts.map((hanzi, index) => ({ hanzi, meaning: index === 0 ? row.meaning : '' }));
 }
 
 /** Finds the words and sentences in a list or in prose. Throws an `ImportError` if there are none. */

@@ -23,6 +23,9 @@ interface Span {
 /** What may be attached to a reading: end punctuation, "(zi)", or variants such as "/bà". */
 const READING_SUFFIX = /^(?:[.!?]+|\(\p{L}{1,6}\d?\)|\/[\p{L}\d/]+(?=\s))/u;
 
+/** In "chá, tea" the toneless text is a meaning, unlike the second reading in "cháng, zhǎng". */
+const MEANING_AFTER_COMMA = /[,;][a-z' -]+$/i;
+
 /** The words whose Pinyin never has a tone mark, by that Pinyin. */
 // prettier-ignore
 const NEUTRAL_PARTICLES: ReadonlyMap<string, string> = new Map([
@@ -32,6 +35,7 @@ const NEUTRAL_PARTICLES: ReadonlyMap<string, string> = new Map([
 
 /** Other toneless Pinyin is distinguishable from English only as several separate syllables. */
 function isReading(text: string, headword: string): boolean {
+  if (MEANING_AFTER_COMMA.test(text)) return false;
   // Zhuyin may annotate only part of a word, as in 名字(˙ㄗ).
   if (containsZhuyin(text)) return parseSyllables(text) !== null;
   if (NEUTRAL_PARTICLES.get(text)?.includes(headword)) return true;
@@ -75,10 +79,7 @@ function* generateSpans(gloss: string, syllableCount: number): Generator<Span | 
   }
 }
 
-/** Separates the reading of `hanzi` from its meaning in a gloss such as "(nǐ hǎo) hello". */
-export function extractReading(gloss: string, hanzi: string): Gloss {
-  if (gloss === '') return { meaning: '' };
-  const headword = extractHeadword(hanzi);
+function findReading(gloss: string, headword: string): Required<Gloss> | null {
   for (const span of generateSpans(gloss, extractHanCharacters(headword).length)) {
     if (!span) continue;
     const reading = unwrapText(gloss.slice(span.start, span.end));
@@ -86,5 +87,23 @@ export function extractReading(gloss: string, hanzi: string): Gloss {
     const textAfter = gloss.slice(span.end).replace(READING_SUFFIX, '');
     return { meaning: trimSeparators(gloss.slice(0, span.start) + textAfter), reading };
   }
-  return { meaning: gloss };
+  return null;
+}
+
+/**
+ * Separates the reading of `hanzi` from its meaning in a gloss such as "(nǐ hǎo) hello" or
+ * "(nǐ hǎo, hello)". Of Pinyin and Zhuyin together, the Zhuyin is returned.
+ */
+export function extractReading(gloss: string, hanzi: string): Gloss {
+  if (gloss === '') return { meaning: '' };
+  const headword = extractHeadword(hanzi);
+  const unwrappedGloss = unwrapText(gloss);
+  const first =
+    findReading(gloss, headword) ??
+    (unwrappedGloss === gloss ? null : findReading(unwrappedGloss, headword));
+  if (!first) return { meaning: gloss };
+
+  const second = containsZhuyin(gloss) ? findReading(first.meaning, headword) : null;
+  if (!second) return first;
+  return containsZhuyin(first.reading) ? { ...second, reading: first.reading } : second;
 }

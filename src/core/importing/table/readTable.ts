@@ -69,11 +69,13 @@ export function readTable(text: string, source: ImportSource): (ImportRow | stri
       const row = readRow(alignRecord(record, { ...format, columns }), columns);
       if (row) return row;
     }
+    const line = joinFilledCells(record, delimiter).trim();
     // In a regular table, a lone cell outside the word column is a section heading.
     const isHeading =
       (format.width ?? 0) > 2 &&
       listFilledCells(record).length === 1 &&
       getCell(record, columns?.word) === '';
-    return isHeading ? [] : joinFilledCells(record, delimiter).trim();
+    const isOutsideMarkdownTable = delimiter === '|' && record.length === 1;
+    return isHeading && !isOutsideMarkdownTable ? [] : line;
   });
 }

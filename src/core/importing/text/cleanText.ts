@@ -21,7 +21,7 @@ export function normalizeText(text: string): string {
     .normalize('NFC');
 }
 
-const MARKUP_START = /[<&[{*]/;
+const MARKUP_START = /[<&[{*`♪]/;
 // Tags are listed by name because dictionaries write labels such as <formal> in angle brackets.
 const BLOCK_TAG = /<\/?(?:br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
 const INLINE_TAG =
@@ -30,8 +30,17 @@ const HIDDEN_ELEMENT = /<(rt|rp|style)>[^<]*<\/\1>/gi;
 const SOUND_REFERENCE = /\[sound:[^[\]]*\]/g;
 const CLOZE_DELETION = /\{\{c\d+::([^{}:]*)(?:::[^{}]*)?\}\}/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
+/** An asterisk beside a digit or a Latin letter, as in 2*3*4, is not emphasis. */
+const MARKDOWN_ITALIC = /(?<![\w*])\*([^\s*](?:[^*]*[^\s*])?)\*(?![\w*])/g;
+const MARKDOWN_CODE = /`([^`]+)`/g;
+const MARKDOWN_LINK = /\[([^[\]]*)\]\(https?:[^\s()]*\)/g;
+/** WebVTT voices and classes, SubStation overrides such as {\an8}, and the mark of a sung line. */
+const SUBTITLE_TAG = /<v [^<>]*>|<c\.[^<>]*>|<\/[cv]>|\{\\[^{}]*\}|♪/g;
+/** The time and metadata tags of LRC lyrics. */
+const LYRICS_TAG = /\[(?:\d+:\d\d(?:\.\d+)?|(?:ti|ar|al|by|offset):[^[\]]*)\]/g;
+const FOOTNOTE_REFERENCES = /(?<=[\p{Script=Han}。，」])(?:\[\d+\])+/gu;
 
-/** Returns the visible text of a flashcard field. Block elements become line breaks. */
+/** Returns the visible text of a cell or a line. Block elements become line breaks. */
 export function stripMarkup(text: string): string {
   if (!MARKUP_START.test(text)) return text;
   const visibleText = text
@@ -40,7 +49,13 @@ export function stripMarkup(text: string): string {
     .replace(INLINE_TAG, '')
     .replace(SOUND_REFERENCE, '')
     .replace(CLOZE_DELETION, '$1')
-    .replace(MARKDOWN_BOLD, '$1');
+    .replace(MARKDOWN_BOLD, '$1')
+    .replace(MARKDOWN_ITALIC, '$1')
+    .replace(MARKDOWN_CODE, '$1')
+    .replace(MARKDOWN_LINK, '$1')
+    .replace(SUBTITLE_TAG, '')
+    .replace(LYRICS_TAG, '')
+    .replace(FOOTNOTE_REFERENCES, '');
   return decodeHTMLStrict(visibleText);
 }
 

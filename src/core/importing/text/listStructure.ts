@@ -2,11 +2,17 @@ import type { ImportRow } from '../importRow';
 import { containsSentenceEnd } from './sentences';
 
 const LIST_MARKERS = [
-  /^[•‧·●○■□▪◆★☆①-⑳]/,
+  // Bullets, geometric shapes, circled numbers, check marks and arrows.
+  /^[•‧·■-◿★☆①-⑳☐-☒✅✓✔➡-➤👉]\ufe0f?/u,
+  // A Markdown task.
+  /^[-*] \[[ x]\]/i,
   /^[-*+–>](?:\s|(?=\p{Script=Han}))/u,
   // 1. 1) 1、 (1) #1, but not the start of 1.5 or 3:30.
   /^[(（]?[\d０-９]{1,4}[.．、:)）](?![\d０-９])/,
   /^#\d+/,
+  /^\d{1,4} [-–] /,
+  // The label of a usage example.
+  /^(?:e\.g\.|ex(?:ample)?[.:]|例句?[:：])/i,
   // 一、 but not the start of the enumeration 一、二、三.
   /^[一二三四五六七八九十]{1,3}、(?!.*、)/,
   // A lettered item, or a speaker in a dialogue.
@@ -63,8 +69,35 @@ export function isTitle(firstRow: ImportRow, otherRows: readonly ImportRow[]): b
 const CARD_SEPARATOR = /;\s*(?=\p{Script=Han}[^;,\t]*[,\t]|$)/gu;
 
 /** Puts each card on its own line if a whole set is on one, as in "貓,cat;狗,dog". */
-export function splitInlineCards(text: string): string {
+function splitInlineCards(text: string): string {
   const isCardList =
     !text.trim().includes('\n') && !containsSentenceEnd(text) && /^[^;]*[,\t]/.test(text);
   return isCardList ? text.replace(CARD_SEPARATOR, '\n') : text;
+}
+
+/** Fewer parts may be the clauses of one sentence. */
+const MIN_SERIES_LENGTH = 3;
+const PAIR_SEPARATOR = /[,，、;；] ?(?=\p{Script=Han})/u;
+const GLOSSED_WORD = /^\p{Script=Han}{1,4}[ (（:：=-]+\p{Ll}[^\p{Script=Han}。！？]*$/u;
+
+function splitGlossedWords(line: string): string[] {
+  const parts = line.split(PAIR_SEPARATOR);
+  const isSeries =
+    parts.length >= MIN_SERIES_LENGTH && parts.every((part) => GLOSSED_WORD.test(part));
+  return isSeries ? parts : [line];
+}
+
+/** Puts entries that share a line on separate lines, as in "貓 cat, 狗 dog, 魚 fish". */
+export function splitInlineEntries(text: string): string {
+  return splitInlineCards(text).split('\n').flatMap(splitGlossedWords).join('\n');
+}
+
+const SHORT_WORD = /^\p{Script=Han}{1,6}$/u;
+
+/** Returns the words of an enumeration such as 蘋果、香蕉、西瓜, and any other text whole. */
+export function splitWordSeries(text: string): string[] {
+  const parts = text.split('、').map((part) => part.trim());
+  const isSeries =
+    parts.length >= MIN_SERIES_LENGTH && parts.every((part) => SHORT_WORD.test(part));
+  return isSeries ? parts : [text];
 }

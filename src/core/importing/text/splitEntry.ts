@@ -1,6 +1,7 @@
-import { containsHan } from '../../zhuyin/han';
+import { containsHan, extractHanCharacters } from '../../zhuyin/han';
 import type { ImportRow } from '../importRow';
 import { extractReading } from '../reading/extractReading';
+import { hasReadingMarks, parseReading } from '../reading/parseReading';
 import { trimSeparators, unwrapText } from './punctuation';
 
 // A gloss is the text beside the Chinese of a line: a meaning, a reading or both.
@@ -24,6 +25,15 @@ const UNSEPARATED_PAIR = /^(\p{Script=Han}+)(\p{Ll}{3,})$|^(\p{Ll}{3,})(\p{Scrip
 /** The brackets belong to the meaning in "嗎 - (particle)", but only separate it in "你好 (hello)". */
 const BRACKET_AFTER_SEPARATOR = /[-–—,，;:：=]\s?[(（[]/;
 
+const ASCII_ARROW = / ?(?:--?|=)> ?/;
+/** Matches the end of a gloss that precedes the Chinese, as in "Really?真的嗎？". */
+const GLOSS_ENDING = /[.!?)]/;
+const QUOTED_WORD = /^["“「](\p{Script=Han}+)["”」]$/u;
+const TWO_WORDS = /^(\p{Script=Han}+) +(\p{Script=Han}+) (.+)$/u;
+/** Text in brackets, or bare Zhuyin, directly after a Han character. */
+const INLINE_ANNOTATION =
+  /(?<=\p{Script=Han})(?:[(（[][^()（）[\]\p{Script=Han}]+[)）\]]|[ㄅ-ㄩˊˇˋ˙]+)/gu;
+
 function listWords(text: string): string[] {
   return text.match(WORD) ?? [];
 }
@@ -31,12 +41,9 @@ function listWords(text: string): string[] {
 /** Returns the index at which the Chinese starts: 0, unless a gloss precedes it. */
 function findChineseStart(line: string): number {
   let start = line.search(HAN_CHARACTER);
-  while (
-    start > 0 &&
-    !WORD_BOUNDARY.test(line.charAt(start - 1)) &&
-    !/[.!?)]/.test(line.charAt(start - 1))
-  )
-    start--;
+  const isBoundary = (character: string) =>
+    WORD_BOUNDARY.test(character) || GLOSS_ENDING.test(character);
+  while (start > 0 && !isBoundary(line.charAt(start - 1))) start--;
   if (/[(（[［【]/.test(line.charAt(start - 1))) start--;
 
   const prefix = line.slice(0, start);
@@ -85,11 +92,7 @@ function findChineseEnd(text: string): number {
   return text.length;
 }
 
-/** Splits free text such as "你好 (nǐ hǎo) - hello" or "hello 你好". Prose is returned whole. */
-export function splitEntry(text: string): ImportRow {
-  if (!containsHan(text)) return { hanzi: '', meaning: text };
-
-  const line = text.trim().replace(UNSEPARATED_PAIR, '$1$4 $2$3');
+function splitAroundChinese(line: string): ImportRow {
   const start = findChineseStart(line);
   const end = start + findChineseEnd(line.slice(start));
   const hanzi = line.slice(start, end);
@@ -101,8 +104,35 @@ export function splitEntry(text: string): ImportRow {
   const after = extractReading(trimSeparators(line.slice(end)), hanzi);
   const meaning = `${before.meaning} ${after.meaning}`.trim();
   return {
-    hanzi,
+    hanzi: hanzi.replace(QUOTED_WORD, '$1'),
     meaning: BRACKET_AFTER_SEPARATOR.test(line) ? meaning : unwrapText(meaning),
     reading: after.reading ?? before.reading,
   };
+}
+
+/** Reads Chinese with a reading after each character or word: 你(nǐ)好(hǎo) or 你ㄋㄧˇ好ㄏㄠˇ. */
+function splitAnnotatedEntry(line: string): ImportRow | null {
+  const annotations = line.match(INLINE_ANNOTATION) ?? [];
+  const reading = annotations.map(unwrapText).join(' ');
+  if (annotations.length < 2 || !hasReadingMarks(reading)) return null;
+  const entry = splitAroundChinese(line.replace(INLINE_ANNOTATION, ''));
+  const isComplete = parseReading(reading, extractHanCharacters(entry.hanzi).length) !== null;
+  return isComplete ? { ...entry, reading } : null;
+}
+
+/** Reads a word in both scripts, which share one reading: "学习 學習 xuéxí to study". */
+function splitTwoScriptEntry(line: string): ImportRow | null {
+  const [, hanzi, alternateHanzi, gloss = ''] = TWO_WORDS.exec(line) ?? [];
+  if (!hanzi || hanzi.length !== alternateHanzi?.length) return null;
+  // In "我們 學習 wǒmen xuéxí", the reading covers both words.
+  if (splitAroundChinese(line).reading !== undefined) return null;
+  const { reading, meaning } = extractReading(trimSeparators(gloss), hanzi);
+  return reading === undefined ? null : { hanzi, alternateHanzi, reading, meaning };
+}
+
+/** Splits free text such as "你好 (nǐ hǎo) - hello" or "hello 你好". Prose is returned whole. */
+export function splitEntry(text: string): ImportRow {
+  if (!containsHan(text)) return { hanzi: '', meaning: text };
+  const line = text.trim().replace(UNSEPARATED_PAIR, '$1$4 $2$3').replace(ASCII_ARROW, ' → ');
+  return splitAnnotatedEntry(line) ?? splitTwoScriptEntry(line) ?? splitAroundChinese(line);
 }
