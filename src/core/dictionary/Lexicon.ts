@@ -32,6 +32,13 @@ export class Lexicon {
     return findBestSegments(text, (index) => this.listWordsAt(text, index));
   }
 
+  splitIntoCharacters(text: string): Word[] {
+    return Array.from(
+      text,
+      (character) => this.findWord(character) ?? createUnknownWord(character),
+    );
+  }
+
   splitIntoHeadwords(text: string): Word[] {
     const wholeWord = this.findWord(text);
     if (wholeWord?.isHeadword) return [wholeWord];

@@ -6,6 +6,8 @@ import {
   type WordForm,
 } from './format/records';
 import type { Lexicon } from './Lexicon';
+import { createContext } from './rules/createContext';
+import { FORM_RULES } from './rules/formRules';
 import { findBestSegments } from './segmentation';
 
 /** Both scripts use these, but some words have them only in Simplified: 以后, 哪里, 面包. */
@@ -33,10 +35,27 @@ export class ScriptConverter {
   convertToTraditional(text: string): string {
     const words = this.convertWords(text);
     const converted = words.map((word) => word.traditional).join('');
-    if (converted === text) return text;
-    return this.hasSimplifiedCharacter(text) || this.hasSimplifiedWord(text, words)
-      ? converted
-      : text;
+    const ruleForms = this.listRuleForms(text, converted);
+    const result = Array.from(converted, (form, index) => ruleForms[index] ?? form).join('');
+    if (result === text) return text;
+
+    const isChangedByRule = Array.from(text).some(
+      (character, index) => (ruleForms[index] ?? character) !== character,
+    );
+    const isSimplified =
+      isChangedByRule || this.hasSimplifiedCharacter(text) || this.hasSimplifiedWord(text, words);
+    return isSimplified ? result : text;
+  }
+
+  /** Returns, for each character of `text`, the form that a rule in `FORM_RULES` gives it. */
+  private listRuleForms(text: string, converted: string): (string | undefined)[] {
+    const characters = this.lexicon.splitIntoCharacters(converted);
+    return Array.from(text, (character, index) => {
+      const rules = FORM_RULES.get(character);
+      if (!rules) return undefined;
+      const context = createContext(characters, index);
+      return rules.find((rule) => rule.when.every((condition) => condition(context)))?.form;
+    });
   }
 
   private findCharacterForm(character: string): CharacterForm | undefined {

@@ -27,7 +27,7 @@ export const WORD_READINGS = parseTable(`
   商量:ㄕㄤ,ㄌㄧㄤˊ 打量:ㄉㄚˇ,ㄌㄧㄤˊ 傍晚:ㄅㄤ,ㄨㄢˇ 不勝:ㄅㄨˋ,ㄕㄥ 馬匹:ㄇㄚˇ,ㄆㄧ
   諸葛:ㄓㄨ,ㄍㄜˇ 滷肉飯:ㄌㄨˇ,ㄖㄡˋ,ㄈㄢˋ 健保卡:ㄐㄧㄢˋ,ㄅㄠˇ,ㄎㄚˇ 半糖:ㄅㄢˋ,ㄊㄤˊ
   沒問題:ㄇㄟˊ,ㄨㄣˋ,ㄊㄧˊ 重考:ㄔㄨㄥˊ,ㄎㄠˇ 重來:ㄔㄨㄥˊ,ㄌㄞˊ 阿嬤:ㄚ,ㄇㄚˋ
-  還車:ㄏㄨㄢˊ,ㄔㄜ
+  還車:ㄏㄨㄢˊ,ㄔㄜ 天后宮:ㄊㄧㄢ,ㄏㄡˋ,ㄍㄨㄥ
 `);
 
 /** Entries of the sources that are nearly always two words in running text. */

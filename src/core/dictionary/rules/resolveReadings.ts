@@ -1,7 +1,8 @@
 import type { Word } from '../word';
 import { COMPOUND_RULES } from './compoundRules';
 import { CONTENT_WORD_RULES } from './contentWordRules';
-import type { ContextRule, RuleContext } from './contextRule';
+import type { ContextRule } from './contextRule';
+import { createContext } from './createContext';
 import { FUNCTION_WORD_RULES } from './functionWordRules';
 
 export const RULES_BY_WORD: ReadonlyMap<string, readonly ContextRule[]> = new Map(
@@ -9,37 +10,6 @@ export const RULES_BY_WORD: ReadonlyMap<string, readonly ContextRule[]> = new Ma
 );
 
 const LETTER_OR_DIGIT = /[\p{Script=Han}\w]/u;
-const CLAUSE_BOUNDARIES = new Set('，。！？；：,.!?;:\n');
-
-/** Bounds the work for each character, so that unpunctuated text is read in linear time. */
-const MAX_CONTEXT_WORDS = 14;
-
-/** Returns the words of the clause on one side of `index`, nearest first. */
-function listClauseWords(words: readonly Word[], index: number, direction: -1 | 1): Word[] {
-  const clauseWords: Word[] = [];
-  for (let distance = 1; distance <= MAX_CONTEXT_WORDS; distance++) {
-    const word = words[index + direction * distance];
-    if (!word || CLAUSE_BOUNDARIES.has(word.text)) break;
-    clauseWords.push(word);
-  }
-  return clauseWords;
-}
-
-function getAdjacentHanWord([word]: readonly Word[]): Word | undefined {
-  return word?.zhuyin.length ? word : undefined;
-}
-
-function createContext(words: readonly Word[], index: number): RuleContext {
-  const wordsBefore = listClauseWords(words, index, -1);
-  const wordsAfter = listClauseWords(words, index, 1);
-  return {
-    previousWord: getAdjacentHanWord(wordsBefore),
-    nextWord: getAdjacentHanWord(wordsAfter),
-    wordsAfter,
-    textBefore: wordsBefore.reduce((text, word) => word.text + text, ''),
-    textAfter: wordsAfter.reduce((text, word) => text + word.text, ''),
-  };
-}
 
 /** Returns the rule that decides the reading of `words[index]`, if one does. */
 export function findContextRule(words: readonly Word[], index: number): ContextRule | undefined {

@@ -1,0 +1,78 @@
+import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not } from './conditions';
+import type { Condition } from './contextRule';
+import { DEMONSTRATIVES, NUMERALS } from './wordClasses';
+
+export interface FormRule {
+  /** The Traditional form of the character. */
+  readonly form: string;
+  /** Simplified text in which this rule decides the form. A test runs it. */
+  readonly example: string;
+  /** The rule applies if all of these hold. They see converted text, one character per word. */
+  readonly when: readonly Condition[];
+}
+
+const NUMBERS = `${NUMERALS} 0 1 2 3 4 5 6 7 8 9`;
+const DAY_COUNTS = NUMBERS.replace(/\S+/g, '$&天');
+const INTENSIFIERS = '很 太 真 超 非常 有點';
+const THINGS_THAT_DRY = '衣服 褲子 襪子 毛巾 頭髮 地板';
+
+const endsPredicate = anyOf(endsClause, isBefore('了 嗎 吧 呢 啊 喔'));
+
+/**
+ * Chooses the form of a Simplified character that no word decides. A rule that changes a character
+ * marks the whole text as Simplified, so its conditions must never hold in Traditional text.
+ */
+export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
+  Object.entries({
+    面: [
+      {
+        form: '麵',
+        example: '我想吃面',
+        when: [
+          isAfter('吃 煮 一碗 兩碗 這碗 那碗 飯和 飯跟 飯或 飯還是'),
+          anyOf(endsPredicate, isBefore('還 和 跟 或 很 的 多少')),
+        ],
+      },
+      {
+        form: '麵',
+        example: '这家的面很好吃',
+        when: [isAfter('的'), isBefore('好吃 很好吃 真好吃')],
+      },
+    ],
+    干: [
+      {
+        form: '乾',
+        example: '衣服干了',
+        when: [isAfter(`${THINGS_THAT_DRY} ${INTENSIFIERS}`), endsPredicate],
+      },
+      {
+        form: '乾',
+        example: '衣服还没干',
+        when: [hasEarlier(THINGS_THAT_DRY), isAfter('沒 不 會 已經'), endsPredicate],
+      },
+    ],
+    只: [
+      {
+        form: '隻',
+        example: '这只猫',
+        when: [
+          isAfter(`${NUMBERS} ${DEMONSTRATIVES}`),
+          isBefore('貓 狗 鳥 雞 鴨 豬 羊 熊 兔 猴 小貓 小狗'),
+        ],
+      },
+    ],
+    后: [{ form: '後', example: '三天后', when: [isAfter(DAY_COUNTS)] }],
+    准: [
+      { form: '準', example: '很准', when: [isAfter(INTENSIFIERS), endsPredicate] },
+      {
+        form: '准',
+        example: '不准说话',
+        when: [isAfter('不'), not(endsPredicate), not(isBefore('時 確 備 的'))],
+      },
+    ],
+    丑: [{ form: '醜', example: '他很丑', when: [isAfter(INTENSIFIERS)] }],
+    云: [{ form: '雲', example: '天上的云', when: [isAfter('的 朵'), not(isBefore('云'))] }],
+    系: [{ form: '繫', example: '系安全带', when: [isBefore('安全帶 鞋帶')] }],
+    冲: [{ form: '沖', example: '冲咖啡', when: [isBefore('咖啡 茶 牛奶 馬桶')] }],
+  }),
+);
