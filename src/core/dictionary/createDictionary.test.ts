@@ -43,6 +43,23 @@ describe('getReadings', () => {
     expect(dictionary.getReadings(text).join(' ')).toBe(expected);
   });
 
+  test.each([
+    ['她有長長的頭髮', '長', 'ㄔㄤˊ'],
+    ['袖子長了一點', '長', 'ㄔㄤˊ'],
+    ['我真的得走了', '得', 'ㄉㄟˇ'],
+    ['生病了得看醫生', '得', 'ㄉㄟˇ'],
+    ['最後一行', '行', 'ㄏㄤˊ'],
+    ['星期三行嗎', '行', 'ㄒㄧㄥˊ'],
+    ['行李有多重', '重', 'ㄓㄨㄥˋ'],
+    ['把鬧鐘調到七點', '調', 'ㄊㄧㄠˊ'],
+    ['把課文背起來', '背', 'ㄅㄟˋ'],
+    ['奶茶店倒了', '倒', 'ㄉㄠˇ'],
+    ['連假去哪裡', '假', 'ㄐㄧㄚˋ'],
+    ['電腦當機了', '當', 'ㄉㄤˋ'],
+  ])('in %s reads %s as %s', (text, character, expected) => {
+    expect(dictionary.getReadings(text)[text.indexOf(character)]).toBe(expected);
+  });
+
   test.each(['\u{30000}好', '々好'])('gives "" for the unknown character of %s', (text) => {
     expect(dictionary.getReadings(text)).toEqual(['', 'ㄏㄠˇ']);
   });

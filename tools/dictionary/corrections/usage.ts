@@ -25,7 +25,8 @@ export const ALTERNATIVE_SPELLINGS: readonly (readonly [string, string])[] = [
 export const EVERYDAY_WORDS: ReadonlySet<string> = new Set(
   `妳 喔 欸 囉 耶 嗎 貓 餓 你好 早安 午安 晚安 謝謝 再見 不客氣 沒關係 捷運 公車 機車 高鐵 計程車
   腳踏車 悠遊卡 便當 夜市 小吃 奶茶 水餃 好吃 好喝 外帶 內用 手機 簡訊 網路 影片 注音 華語
-  週末 上課 下課 姊姊 超商 便利商店 台北 台中 台南 台東 高雄 新竹 花蓮 幹嘛`.split(/\s+/),
+  週末 上課 下課 姊姊 超商 便利商店 台北 台中 台南 台東 高雄 新竹 花蓮 幹嘛
+  連假 當機 著火`.split(/\s+/),
 );
 
 /** Options that no headword shows well, or that only speech or a lone character has. */

@@ -23,6 +23,7 @@ export const COMPOUND_RULES: RuleTable = {
   ],
   地下: [
     { reading: 'ㄉㄜ˙', example: '他很快地下了車', when: [isAfterManner, isBefore('了 著 起 個')] },
+    { reading: 'ㄉㄜ˙', example: '雨不停地下', when: [isAfter('不停 不斷')] },
   ],
   地上: [{ reading: 'ㄉㄜ˙', example: '他匆匆地上了車', when: [isAfterManner, isBefore('了 著')] }],
   得到: [
@@ -47,5 +48,6 @@ export const COMPOUND_RULES: RuleTable = {
     },
   ],
   教會: [{ reading: 'ㄐㄧㄠ', example: '他教會我游泳', when: [isBefore(`${PRONOUNS} 了`)] }],
+  長長: [{ reading: 'ㄓㄤˇ', example: '頭髮長長了', when: [isBefore('了 一點 以後 之後')] }],
   沒收: [{ reading: 'ㄇㄟˊ', example: '我沒收到信', when: [isBefore('到 好 完')] }],
 };

@@ -11,6 +11,7 @@ function defineTextCondition(matchesText: (context: RuleContext, text: string) =
 }
 
 export const isAfter = defineTextCondition(({ textBefore }, text) => textBefore.endsWith(text));
+export const isAfterOnly = defineTextCondition(({ textBefore }, text) => textBefore === text);
 export const isBefore = defineTextCondition(({ textAfter }, text) => textAfter.startsWith(text));
 export const isAfterWord = defineTextCondition(
   ({ previousWord }, text) => previousWord?.text === text,

@@ -4,10 +4,13 @@ import {
   hasEarlier,
   isAfter,
   isAfterDigit,
+  isAfterOnly,
   isAfterPartOfSpeech,
+  isAfterSingleCharacter,
   isAfterWord,
   isBefore,
   isBeforeGivenName,
+  isBeforeLastWord,
   isBeforePartOfSpeech,
   isBeforeWord,
   isShortlyAfter,
@@ -21,9 +24,17 @@ import { ASPECT_MARKERS, DEGREE_ADVERBS, DEMONSTRATIVES, NUMERALS, PRONOUNS } fr
 const COURTESY_TITLES = '先生 小姐 太太 女士';
 const INSTITUTIONS = '部 局 處 科 組 隊 院 所 廠 店 班 校 會 館 縣 市 里 鄉';
 
+const CROPS = '花 樹 菜 田 稻 茶 水果 蔬菜 東西';
+const SETTINGS = '鬧鐘 手錶 溫度 亮度 音量 聲音 冷氣';
+const SETTING_VALUES = '最大 最小 最高 最低 靜音';
+const THINGS_THAT_SPIN = '扇 輪 陀螺 地球 馬達';
+
 const isClassifier = anyOf(isAfter(`${NUMERALS} ${DEMONSTRATIVES}`), isAfterDigit);
 const isHeadNoun = anyOf(isClassifier, isAfterPartOfSpeech('noun'));
-const isInVerbPosition = anyOf(startsClause, isAfter(`${PRONOUNS} 要 會 想 在 去 來 先 再 可以`));
+const isInVerbPosition = anyOf(
+  startsClause,
+  isAfter(`${PRONOUNS} 要 會 想 在 去 來 先 再 就 可以 一起 喜歡`),
+);
 const isSurname = anyOf(
   isAfter('姓'),
   isBefore(`${COURTESY_TITLES} 老師 同學 醫師 醫生 教授 經理 老闆`),
@@ -37,17 +48,26 @@ export const CONTENT_WORD_RULES: RuleTable = {
       example: '臉上長了痘痘',
       when: [
         isBefore('得 了 著 出 高 滿 在 大 成 胖 不大 不高 不出 痘 草 牙'),
-        not(isAfter(`${DEGREE_ADVERBS} 變 拉 加 延`)),
+        not(isAfter(`${DEGREE_ADVERBS} 變 拉 加 延 時間 袖子 褲子 裙子`)),
       ],
     },
     {
       reading: 'ㄓㄤˇ',
       example: '莖上長刺',
       when: [
-        isBeforeWord('毛 角 葉 葉子 芽 根 刺 蟲 斑 瘡 肉'),
+        isBeforeWord('毛 角 葉 葉子 芽 根 刺 蟲 斑 瘡 肉 水泡'),
         isAfterPartOfSpeech('location', 'verb', 'adverb'),
       ],
     },
+    {
+      reading: 'ㄓㄤˇ',
+      example: '他長什麼樣子',
+      when: [
+        isBefore('什麼樣 怎樣 怎麼樣 這樣 那樣 這麼 那麼 很快 很高 很大 很像 黴 知識 見識'),
+        not(isAfter(DEGREE_ADVERBS)),
+      ],
+    },
+    { reading: 'ㄓㄤˇ', example: '他開始長鬍子', when: [isAfter('開始 一直 容易')] },
     { reading: 'ㄓㄤˇ', example: '他是圖書館長', when: [endsClause, isAfter(INSTITUTIONS)] },
   ],
   種: [
@@ -62,16 +82,36 @@ export const CONTENT_WORD_RULES: RuleTable = {
       when: [
         not(isClassifier),
         not(isAfter('多 某 此 數 品')),
-        isBefore(`${ASPECT_MARKERS} 在 滿 花 樹 菜 田 稻 下 的 出 一 些`),
+        isBefore(`${ASPECT_MARKERS} ${CROPS} 在 滿 下 的 出 一 些 很多`),
+      ],
+    },
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '農夫種芒果',
+      when: [
+        isAfterPartOfSpeech('noun', 'name', 'location'),
+        not(isAfterSingleCharacter),
+        not(isClassifier),
+        isBeforePartOfSpeech('noun'),
+        isBeforeLastWord,
       ],
     },
   ],
   重: [
+    // At the end of a longer clause, 多重 asks "how heavy" and keeps ㄓㄨㄥˋ.
+    { reading: 'ㄔㄨㄥˊ', example: '多重', when: [isAfterOnly('多')] },
+    {
+      reading: 'ㄔㄨㄥˊ',
+      example: '他有多重身分',
+      when: [isAfterWord('多'), not(endsClause), not(isBefore('了 呢 啊 嗎'))],
+    },
     {
       reading: 'ㄔㄨㄥˊ',
       example: '請你重畫一張',
       when: [
-        isBefore('寫 做 來 建 修 回 拍 讀 考 看 說 選 啟 開 裝 播 印 算 畫'),
+        isBefore(
+          '寫 做 來 建 修 回 拍 讀 考 看 說 選 啟 開 裝 播 印 算 畫 打 填 傳 寄 辦 念 唸 錄',
+        ),
         not(isAfter(DEGREE_ADVERBS)),
       ],
     },
@@ -119,7 +159,10 @@ export const CONTENT_WORD_RULES: RuleTable = {
       reading: 'ㄕㄨˇ',
       example: '他數了三次',
       when: [
-        anyOf(isBefore(`${ASPECT_MARKERS} 一數 到 不 得 錢 數 看 一下 完`), isAfter('數 數一')),
+        anyOf(
+          isBefore(`${ASPECT_MARKERS} 一數 到 不 得 錢 數 看 一下 一次 一遍 完 清楚 羊 星星`),
+          isAfter('數 數一'),
+        ),
       ],
     },
   ],
@@ -135,12 +178,31 @@ export const CONTENT_WORD_RULES: RuleTable = {
       when: [anyOf(isBefore(`${ASPECT_MARKERS} 一 體 身 血 尺 看`), isAfter('量一'))],
     },
   ],
-  行: [{ reading: 'ㄏㄤˊ', example: '第12行', when: [anyOf(isAfter(NUMERALS), isAfterDigit)] }],
+  行: [
+    {
+      reading: 'ㄏㄤˊ',
+      example: '第12行',
+      when: [anyOf(isAfter(`${NUMERALS} 這 哪`), isAfterDigit), not(isBefore('嗎 不行 吧'))],
+    },
+    {
+      reading: 'ㄏㄤˊ',
+      example: '眼鏡行',
+      when: [isAfter('五金 眼鏡 水果 電器 家具 通訊 唱片'), not(isBefore('嗎 不行 吧'))],
+    },
+  ],
   背: [
     {
       reading: 'ㄅㄟ',
       example: '他背了一個包',
-      when: [anyOf(isBefore('著 起'), isShortlyBefore('包'))],
+      when: [
+        anyOf(isBefore('著 起 小孩 孩子 吉他'), isShortlyBefore('包')),
+        not(hasEarlier('課文 單字 生詞')),
+      ],
+    },
+    {
+      reading: 'ㄅㄟ',
+      example: '我背你',
+      when: [isBeforeWord(PRONOUNS), isBeforeLastWord],
     },
   ],
   倒: [
@@ -149,6 +211,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
       example: '把水倒在杯子裡',
       when: [
         anyOf(isShortlyAfter('水 茶 酒 奶 油 湯 垃圾'), isShortlyBefore('杯 碗 水 茶 酒 垃圾')),
+        not(isAfter('店 廠')),
       ],
     },
     {
@@ -160,6 +223,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
           endsClause,
           isAfter('撞 吹 推 絆 打 跌 摔 滑 病 昏 暈 擊 砍'),
         ),
+        not(isAfter('拿 貼 掛 寫')),
       ],
     },
   ],
@@ -169,15 +233,39 @@ export const CONTENT_WORD_RULES: RuleTable = {
       example: '請了三天假',
       when: [anyOf(isShortlyAfter('請 放 休'), isAfter('天 天的')), not(isBefore('的'))],
     },
+    {
+      reading: 'ㄐㄧㄚˋ',
+      example: '我的假用完了',
+      when: [isAfter('的 有'), isBefore('了 嗎 用 可以')],
+    },
   ],
-  空: [{ reading: 'ㄎㄨㄥˋ', example: '我沒有空', when: [isAfter('有 沒 抽')] }],
+  空: [
+    { reading: 'ㄎㄨㄥˋ', example: '我沒有空', when: [isAfter('有 沒 抽')] },
+    { reading: 'ㄎㄨㄥˋ', example: '請空一格', when: [isBefore('出 一格 兩格 一行')] },
+  ],
+  差: [
+    {
+      reading: 'ㄔㄞ',
+      example: '出了一趟差',
+      when: [isShortlyAfter('出'), isAfter('趟 次 個 過')],
+    },
+  ],
   中: [
     {
       reading: 'ㄓㄨㄥˋ',
       example: '他中過大獎',
       when: [isBeforeWord('了 過'), not(isAfterPartOfSpeech('noun'))],
     },
-    { reading: 'ㄓㄨㄥˋ', example: '被球砸中', when: [isAfterWord('射 猜 打 擊 選 考 說 砸 抽')] },
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '發票中了兩百塊',
+      when: [isBeforeWord('了'), not(isBeforeLastWord)],
+    },
+    {
+      reading: 'ㄓㄨㄥˋ',
+      example: '被球砸中',
+      when: [isAfterWord('射 猜 打 擊 選 考 說 砸 抽 沒')],
+    },
   ],
   當: [
     { reading: 'ㄉㄤˋ', example: '把他當朋友', when: [hasEarlier('把')] },
@@ -187,8 +275,26 @@ export const CONTENT_WORD_RULES: RuleTable = {
       when: [isShortlyAfter('被 上'), anyOf(endsClause, isBefore('了 掉'))],
     },
   ],
-  轉: [{ reading: 'ㄓㄨㄢˋ', example: '轉了三圈', when: [isShortlyBefore('圈 不停')] }],
-  調: [{ reading: 'ㄉㄧㄠˋ', example: '他被調去台中', when: [isBefore('到 去 來 走 往')] }],
+  轉: [
+    { reading: 'ㄓㄨㄢˋ', example: '轉了三圈', when: [isShortlyBefore('圈 不停')] },
+    {
+      reading: 'ㄓㄨㄢˋ',
+      example: '電風扇不轉了',
+      when: [isShortlyAfter(`${THINGS_THAT_SPIN} 繞`), anyOf(endsClause, isBefore('了 得'))],
+    },
+  ],
+  調: [
+    {
+      reading: 'ㄉㄧㄠˋ',
+      example: '他被調去台中',
+      when: [
+        isBefore('到 去 來 走 往'),
+        not(isShortlyAfter(SETTINGS)),
+        not(isShortlyBefore(SETTING_VALUES)),
+      ],
+    },
+    { reading: 'ㄉㄧㄠˋ', example: '這首歌的調太高', when: [isAfter('的 個')] },
+  ],
   縫: [
     { reading: 'ㄈㄥˊ', example: '縫了三針', when: [isBefore(`${ASPECT_MARKERS} 好 衣 上 在 製`)] },
   ],

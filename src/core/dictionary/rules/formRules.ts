@@ -2,7 +2,7 @@ import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not } from './conditi
 import type { Condition } from './contextRule';
 import { DEMONSTRATIVES, NUMERALS } from './wordClasses';
 
-export interface FormRule {
+interface FormRule {
   /** The Traditional form of the character. */
   readonly form: string;
   /** Simplified text in which this rule decides the form. A test runs it. */
@@ -29,7 +29,7 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
         form: '麵',
         example: '我想吃面',
         when: [
-          isAfter('吃 煮 一碗 兩碗 這碗 那碗 飯和 飯跟 飯或 飯還是'),
+          isAfter('吃 煮 方便 一碗 兩碗 這碗 那碗 飯和 飯跟 飯或 飯還是'),
           anyOf(endsPredicate, isBefore('還 和 跟 或 很 的 多少')),
         ],
       },
@@ -61,7 +61,7 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
         ],
       },
     ],
-    后: [{ form: '後', example: '三天后', when: [isAfter(DAY_COUNTS)] }],
+    后: [{ form: '後', example: '三天后', when: [isAfter(DAY_COUNTS), not(isBefore('宮 廟'))] }],
     准: [
       { form: '準', example: '很准', when: [isAfter(INTENSIFIERS), endsPredicate] },
       {
@@ -70,8 +70,22 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
         when: [isAfter('不'), not(endsPredicate), not(isBefore('時 確 備 的'))],
       },
     ],
-    丑: [{ form: '醜', example: '他很丑', when: [isAfter(INTENSIFIERS)] }],
-    云: [{ form: '雲', example: '天上的云', when: [isAfter('的 朵'), not(isBefore('云'))] }],
+    丑: [{ form: '醜', example: '他很丑', when: [isAfter(INTENSIFIERS), endsPredicate] }],
+    咸: [{ form: '鹹', example: '太咸了', when: [isAfter(INTENSIFIERS), endsPredicate] }],
+    赞: [
+      {
+        form: '讚',
+        example: '按赞',
+        when: [isAfter(`按 ${INTENSIFIERS}`), not(isBefore('成 同 助'))],
+      },
+    ],
+    云: [
+      {
+        form: '雲',
+        example: '天上的云',
+        when: [isAfter('的 朵'), anyOf(endsPredicate, isBefore(INTENSIFIERS))],
+      },
+    ],
     系: [{ form: '繫', example: '系安全带', when: [isBefore('安全帶 鞋帶')] }],
     冲: [{ form: '沖', example: '冲咖啡', when: [isBefore('咖啡 茶 牛奶 馬桶')] }],
   }),

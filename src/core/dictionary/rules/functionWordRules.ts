@@ -19,9 +19,10 @@ import {
   startsClause,
 } from './conditions';
 import type { RuleTable } from './contextRule';
-import { DEGREE_ADVERBS, PRONOUNS } from './wordClasses';
+import { DEGREE_ADVERBS, NUMERALS, PRONOUNS } from './wordClasses';
 
-const ADVERBS_BEFORE_MUST = '可 總 又 非 才 只 先 必須 一定 至少 可能 大概 恐怕 是不是 還是 所以';
+const ADVERBS_BEFORE_MUST =
+  '可 總 又 非 才 只 先 必須 一定 至少 可能 大概 恐怕 是不是 還是 所以 真的 最好 一下 前 後 了';
 const VERBS_OF_NAMING = '稱 視 改 變 化 選 封 分 譽 列 評 定';
 const VERBS_OF_SERVING = '服務 提供 做 準備 感到 著想 加油 擔心 舉行 帶來 付出';
 const VERBS_BEFORE_LIAO = '吃 喝 做 走 去 來 受 忘 拿 用 跑 辦 管 改 幫 動 救';
@@ -37,7 +38,7 @@ export const FUNCTION_WORD_RULES: RuleTable = {
     {
       reading: 'ㄉㄜˊ',
       example: '他得了冠軍',
-      when: [anyOf(isBeforeWord('了 過'), isBefore('第 冠軍 滿分 高分'), endsClause)],
+      when: [anyOf(isBeforeWord('了 過'), isBefore('第 冠軍 滿分 高分 一百分 流感'), endsClause)],
     },
     { reading: 'ㄉㄜˊ', example: '因此而得此名', when: [isAfterWord('不 而 以 所 未')] },
     {
@@ -61,11 +62,19 @@ export const FUNCTION_WORD_RULES: RuleTable = {
     },
     {
       reading: 'ㄉㄟˇ',
+      example: '坐捷運得二十分鐘',
+      when: [isBefore(NUMERALS), isShortlyBefore('分鐘 小時 鐘頭')],
+    },
+    {
+      reading: 'ㄉㄟˇ',
       example: '媽媽得上班',
       when: [
         isAfterPartOfSpeech('noun', 'name'),
         anyOf(not(isAfterSingleCharacter), isAfter('人 事 錢')),
-        anyOf(isBeforePartOfSpeech('verb'), isBefore('先 在 問 用 把 再 趕快 馬上')),
+        anyOf(
+          isBeforePartOfSpeech('verb'),
+          isBefore('先 在 問 用 把 再 趕快 馬上 多練 多聽 多喝 多休息'),
+        ),
         not(isBefore('像 要命 要死 讓 令')),
         not(isShortlyBefore('不 起來')),
       ],
@@ -87,6 +96,7 @@ export const FUNCTION_WORD_RULES: RuleTable = {
         isAfterPartOfSpeech('adjective', 'adverb', 'idiom', 'verb', 'noun', 'name', 'other'),
       ],
     },
+    { reading: 'ㄉㄜ˙', example: '大聲地唱', when: [isAfter('聲')] },
     {
       reading: 'ㄉㄜ˙',
       example: '很慢地走',
@@ -156,20 +166,24 @@ export const FUNCTION_WORD_RULES: RuleTable = {
     {
       reading: 'ㄏㄨㄢˊ',
       example: '借了就要還',
-      when: [anyOf(endsClause, isBefore('了 清 債 回去 回來 貸'))],
+      when: [anyOf(endsClause, isBefore('了 清 債 回去 回來 貸 房貸 卡費'))],
     },
     {
       reading: 'ㄏㄨㄢˊ',
       example: '明天還你錢',
       when: [isBefore(PRONOUNS), isShortlyBefore('錢 塊 元 書')],
     },
+    { reading: 'ㄏㄨㄢˊ', example: '我明天還你', when: [isBeforeWord(PRONOUNS), isBeforeLastWord] },
     {
       reading: 'ㄏㄨㄢˊ',
-      example: '把筆還我',
+      example: '把筆還我吧',
       when: [isBefore(`給 ${PRONOUNS}`), hasEarlier('把 借 錢 再 會')],
     },
   ],
-  和: [{ reading: 'ㄏㄜˊ', example: '求兩數的和', when: [endsClause] }],
+  和: [
+    { reading: 'ㄏㄜˊ', example: '求兩數的和', when: [endsClause] },
+    { reading: 'ㄏㄜˊ', example: '他們和好了', when: [isBefore('好了 好吧')] },
+  ],
   子: [
     {
       reading: 'ㄗ˙',
