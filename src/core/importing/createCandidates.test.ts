@@ -33,6 +33,10 @@ test('fills an empty meaning for the chosen reading', () => {
   expect(createCandidate({ hanzi: '長', reading: 'zhǎng' }).meaning).toMatch(/grow|chief/);
 });
 
+test('creates a candidate from 200,000 characters without punctuation', () => {
+  expect(createCandidate({ hanzi: '貓'.repeat(200_000) }).zhuyin).toHaveLength(200_000);
+});
+
 test('keeps duplicates', () => {
   expect(createCandidates(parseImport('貓\n貓', 'paste'), dictionary)).toHaveLength(2);
 });

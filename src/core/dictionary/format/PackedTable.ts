@@ -20,7 +20,8 @@ export function encodeText(text: string): number[] {
 }
 
 export function decodeText(units: Iterable<number>): string {
-  return String.fromCharCode(...units);
+  // Spreading `units` into one call would overflow the stack on long input.
+  return Array.from(units, (unit) => String.fromCharCode(unit)).join('');
 }
 
 /** Serializes `content` as records of marker, key and value, sorted by key. */
