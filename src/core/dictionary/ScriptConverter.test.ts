@@ -27,7 +27,7 @@ describe.each([...FORM_RULES])('%s', (character, rules) => {
 
 test.each([
   '',
-  ...'天后宮 一代天后 吃面前的菜 水煮豆干 古人有云 不准抽菸 這只是開始'.split(' '),
+  ...'天后宮 一代天后 歌壇第一天后 吃面前的菜 水煮豆干 古人有云 不准抽菸 這只是開始'.split(' '),
   ...'皇后 皇后來了 公里 台北 臺灣 面對 只有 范先生 周末 那裏 拮据 這方面包括很多'.split(' '),
 ])('leaves "%s" unchanged', (text) => {
   expect(convertToTraditional(text)).toBe(text);

@@ -16,7 +16,6 @@ import {
   removeBareNumber,
   removeListMarker,
   splitInlineEntries,
-  splitWordSeries,
 } from './text/listStructure';
 import { splitSentences } from './text/sentences';
 import { shortenMeaning } from './text/shortenMeaning';
@@ -62,9 +61,9 @@ function cleanEntry({ hanzi, meaning, reading, alternateHanzi }: ImportRow): Imp
 function splitRow(row: ImportRow, source: ImportSource): ImportRow[] {
   const isPastedProse = source === 'paste' && row.meaning === '';
   if (!isPastedProse && countCodePoints(row.hanzi) <= MAX_HANZI_LENGTH) return [row];
-  const parts = splitWordSeries(row.hanzi).flatMap(splitSentences).filter(containsHan);
-  if (parts.length === 1) return [row];
-  return parts.map((hanzi, index) => ({ hanzi, meaning: index === 0 ? row.meaning : '' }));
+  const sentences = splitSentences(row.hanzi).filter(containsHan);
+  if (sentences.length === 1) return [row];
+  return sentences.map((hanzi, index) => ({ hanzi, meaning: index === 0 ? row.meaning : '' }));
 }
 
 /** Finds the words and sentences in a list or in prose. Throws an `ImportError` if there are none. */

@@ -61,7 +61,13 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
         ],
       },
     ],
-    后: [{ form: '後', example: '三天后', when: [isAfter(DAY_COUNTS), not(isBefore('宮 廟'))] }],
+    后: [
+      {
+        form: '後',
+        example: '三天后',
+        when: [isAfter(DAY_COUNTS), not(isAfter('第一天 唯一天')), not(isBefore('宮 廟'))],
+      },
+    ],
     准: [
       { form: '準', example: '很准', when: [isAfter(INTENSIFIERS), endsPredicate] },
       {

@@ -91,13 +91,3 @@ function splitGlossedWords(line: string): string[] {
 export function splitInlineEntries(text: string): string {
   return splitInlineCards(text).split('\n').flatMap(splitGlossedWords).join('\n');
 }
-
-const SHORT_WORD = /^\p{Script=Han}{1,6}$/u;
-
-/** Returns the words of an enumeration such as 蘋果、香蕉、西瓜, and any other text whole. */
-export function splitWordSeries(text: string): string[] {
-  const parts = text.split('、').map((part) => part.trim());
-  const isSeries =
-    parts.length >= MIN_SERIES_LENGTH && parts.every((part) => SHORT_WORD.test(part));
-  return isSeries ? parts : [text];
-}
