@@ -1,3 +1,8 @@
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
 /** An axis-aligned rectangle in pixels. `right` and `bottom` are exclusive. */
 export interface Box {
   readonly left: number;

@@ -19,15 +19,24 @@ function listRuns({ width, height, pixels }: GrayImage, threshold: number): Run[
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
+      if ((pixels[y * width + x] ?? 0) <= threshold) continue;
       const left = x;
       let peakValue = 0;
       for (; x < width && (pixels[y * width + x] ?? 0) > threshold; x++) {
         peakValue = Math.max(peakValue, pixels[y * width + x] ?? 0);
       }
-      if (x > left) runs.push({ left, top: y, right: x, bottom: y + 1, peakValue });
+      runs.push({ left, top: y, right: x, bottom: y + 1, peakValue });
     }
   }
   return runs;
+}
+
+function createComponent(runs: readonly Run[]): Component {
+  // Spreading the bounds would give each component its own hidden class in V8, which is slow.
+  const { left, top, right, bottom } = getBounds(runs);
+  const pixelCount = sumBy(runs, getWidth);
+  const peakValue = runs.reduce((peak, run) => Math.max(peak, run.peakValue), 0);
+  return { left, top, right, bottom, runs, pixelCount, peakValue };
 }
 
 /** Whether `run` ends, in row-major order, before the pixels of the previous row that touch `other`. */
@@ -51,10 +60,5 @@ export function findComponents(image: GrayImage, threshold = 0): Component[] {
       sets.mergeSets(index, runIndex);
     }
   });
-  return sets.groupItems(runs).map((group) => ({
-    ...getBounds(group),
-    runs: group,
-    pixelCount: sumBy(group, getWidth),
-    peakValue: group.reduce((peak, run) => Math.max(peak, run.peakValue), 0),
-  }));
+  return sets.groupItems(runs).map(createComponent);
 }

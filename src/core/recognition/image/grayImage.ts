@@ -5,6 +5,8 @@ export interface GrayImage {
   readonly pixels: Uint8Array;
 }
 
+export const LEVEL_COUNT = 256;
+
 export function createImage(width: number, height: number): GrayImage {
   return { width, height, pixels: new Uint8Array(width * height) };
 }
@@ -22,16 +24,39 @@ export function renderImage(
   return { width, height, pixels: new Uint8Array(pixels.buffer) };
 }
 
+/** Applies `getLevel` to each pixel through a lookup table. Values are clamped to 0..255. */
+export function mapLevels(image: GrayImage, getLevel: (level: number) => number): GrayImage {
+  const { width, height, pixels } = image;
+  const table = Uint8ClampedArray.from({ length: LEVEL_COUNT }, (_, level) => getLevel(level));
+  const result = new Uint8Array(pixels.length);
+  for (let index = 0; index < pixels.length; index++) {
+    result[index] = table[pixels[index] ?? 0] ?? 0;
+  }
+  return { width, height, pixels: result };
+}
+
+/** Returns the lowest level that more than `fraction` of the pixels do not exceed. */
+export function getLevelQuantile({ pixels }: GrayImage, fraction: number): number {
+  const histogram = new Uint32Array(LEVEL_COUNT);
+  for (const level of pixels) histogram[level] = (histogram[level] ?? 0) + 1;
+  let pixelCount = 0;
+  for (let level = 0; level < LEVEL_COUNT; level++) {
+    pixelCount += histogram[level] ?? 0;
+    if (pixelCount > fraction * pixels.length) return level;
+  }
+  return LEVEL_COUNT - 1;
+}
+
 /** Converts opaque RGBA pixels to their Rec. 709 luma. */
 export function convertToGray(width: number, height: number, rgba: ArrayLike<number>): GrayImage {
-  const image = createImage(width, height);
-  for (let index = 0; index < image.pixels.length; index++) {
+  const pixels = new Uint8ClampedArray(width * height);
+  for (let index = 0; index < pixels.length; index++) {
     const red = rgba[4 * index] ?? 0;
     const green = rgba[4 * index + 1] ?? 0;
     const blue = rgba[4 * index + 2] ?? 0;
-    image.pixels[index] = Math.round(0.2126 * red + 0.7152 * green + 0.0722 * blue);
+    pixels[index] = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
   }
-  return image;
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
 }
 
 /** Returns 0 outside the image. */

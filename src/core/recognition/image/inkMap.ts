@@ -1,5 +1,5 @@
 import { getQuantile } from '../statistics';
-import { createImage, type GrayImage } from './grayImage';
+import { createImage, type GrayImage, LEVEL_COUNT, renderImage } from './grayImage';
 import { dilateImage, erodeImage, invertImage, poolMaximum } from './morphology';
 
 /** Whether text is darker or lighter than its background. */
@@ -26,29 +26,40 @@ export function getContrast(ink: number, background: number, polarity: Polarity)
 }
 
 /**
+ * Returns the brightness of the background, per block. It is a morphological closing, which erases
+ * strokes and keeps the edges of pages, speech bubbles and shadows.
+ */
+function estimateBackground(photo: GrayImage, polarity: Polarity): GrayImage {
+  if (polarity === 'light') return invertImage(estimateBackground(invertImage(photo), 'dark'));
+  const dilated = dilateImage(poolMaximum(photo, BLOCK_SIZE), BACKGROUND_RADIUS_BLOCKS);
+  // Pooling also dilates, by up to one block.
+  return erodeImage(dilated, BACKGROUND_RADIUS_BLOCKS + 1);
+}
+
+/** Returns a lookup table of ink levels, with a column per brightness and a row per background. */
+function createInkLevelTable(polarity: Polarity): GrayImage {
+  return renderImage(LEVEL_COUNT, LEVEL_COUNT, (brightness, background) =>
+    Math.floor(255 * getContrast(brightness, background, polarity)),
+  );
+}
+
+/**
  * Returns each pixel's contrast with its local background: 0 is background and 255 is full ink.
- *
- * The background is a morphological closing, which erases strokes and keeps the edges of pages,
- * speech bubbles and shadows. A shadow scales ink and paper alike, so their ratio cancels it.
+ * A shadow scales ink and paper alike, so their ratio cancels it.
  */
 export function createInkMap(photo: GrayImage, polarity: Polarity): GrayImage {
-  const source = polarity === 'dark' ? photo : invertImage(photo);
-  const dilated = dilateImage(poolMaximum(source, BLOCK_SIZE), BACKGROUND_RADIUS_BLOCKS);
-  // Pooling also dilates, by up to one block.
-  const background = erodeImage(dilated, BACKGROUND_RADIUS_BLOCKS + 1);
-
-  const { width, height, pixels } = source;
-  const isDark = polarity === 'dark';
+  const { width, height, pixels } = photo;
+  const background = estimateBackground(photo, polarity);
+  const table = createInkLevelTable(polarity);
   const inkMap = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * background.width;
-    for (let x = 0; x < width; x++) {
-      const value = pixels[y * width + x] ?? 0;
-      const backgroundValue = background.pixels[rowOffset + Math.floor(x / BLOCK_SIZE)] ?? 0;
-      if (value >= backgroundValue) continue;
-      const brightness = isDark ? backgroundValue : 255 - value;
-      const difference = backgroundValue - value;
-      inkMap.pixels[y * width + x] = (255 * difference) / (brightness + BRIGHTNESS_OFFSET);
+    for (let column = 0; column < background.width; column++) {
+      const tableOffset = (background.pixels[rowOffset + column] ?? 0) * table.width;
+      const endIndex = y * width + Math.min(width, (column + 1) * BLOCK_SIZE);
+      for (let index = y * width + column * BLOCK_SIZE; index < endIndex; index++) {
+        inkMap.pixels[index] = table.pixels[tableOffset + (pixels[index] ?? 0)] ?? 0;
+      }
     }
   }
   return inkMap;
@@ -66,16 +77,21 @@ function estimateNoiseLevel({ pixels }: GrayImage): number {
 /** Sets to 0 each pixel that is weak relative to the noise or to the strongest ink near it. */
 export function thresholdInkMap(inkMap: GrayImage): GrayImage {
   const { width, height, pixels } = inkMap;
-  const peaks = dilateImage(poolMaximum(inkMap, BLOCK_SIZE), THRESHOLD_RADIUS_BLOCKS);
+  const blockMaxima = poolMaximum(inkMap, BLOCK_SIZE);
+  const peaks = dilateImage(blockMaxima, THRESHOLD_RADIUS_BLOCKS);
   const minimum = Math.max(MIN_INK_LEVEL, THRESHOLD_TO_NOISE_RATIO * estimateNoiseLevel(inkMap));
   const result = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * peaks.width;
-    for (let x = 0; x < width; x++) {
-      const value = pixels[y * width + x] ?? 0;
-      if (value < minimum) continue;
-      const peak = peaks.pixels[rowOffset + Math.floor(x / BLOCK_SIZE)] ?? 0;
-      if (value >= THRESHOLD_TO_PEAK_RATIO * peak) result.pixels[y * width + x] = value;
+    for (let column = 0; column < peaks.width; column++) {
+      if ((blockMaxima.pixels[rowOffset + column] ?? 0) < minimum) continue;
+      const peak = peaks.pixels[rowOffset + column] ?? 0;
+      const threshold = Math.max(minimum, THRESHOLD_TO_PEAK_RATIO * peak);
+      const endIndex = y * width + Math.min(width, (column + 1) * BLOCK_SIZE);
+      for (let index = y * width + column * BLOCK_SIZE; index < endIndex; index++) {
+        const value = pixels[index] ?? 0;
+        if (value >= threshold) result.pixels[index] = value;
+      }
     }
   }
   return result;

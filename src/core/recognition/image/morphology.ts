@@ -1,4 +1,4 @@
-import { createImage, type GrayImage } from './grayImage';
+import { createImage, type GrayImage, mapLevels } from './grayImage';
 
 /** Reduces each square of `blockSize` by `blockSize` pixels to its maximum. */
 export function poolMaximum({ width, height, pixels }: GrayImage, blockSize: number): GrayImage {
@@ -17,23 +17,27 @@ export function poolMaximum({ width, height, pixels }: GrayImage, blockSize: num
   return pooled;
 }
 
-export function invertImage({ width, height, pixels }: GrayImage): GrayImage {
-  const inverted = createImage(width, height);
-  for (let index = 0; index < pixels.length; index++) {
-    inverted.pixels[index] = 255 - (pixels[index] ?? 0);
-  }
-  return inverted;
+export function invertImage(image: GrayImage): GrayImage {
+  return mapLevels(image, (level) => 255 - level);
 }
 
 /** One pass of a separable filter: the transposition makes a second pass filter the columns. */
 function dilateRowsAndTranspose({ width, height, pixels }: GrayImage, radius: number): GrayImage {
   const result = createImage(height, width);
   for (let y = 0; y < height; y++) {
+    let maximum = 0;
+    let maximumColumn = -1;
     for (let x = 0; x < width; x++) {
+      const firstColumn = Math.max(0, x - radius);
       const lastColumn = Math.min(width - 1, x + radius);
-      let maximum = 0;
-      for (let column = Math.max(0, x - radius); column <= lastColumn; column++) {
-        maximum = Math.max(maximum, pixels[y * width + column] ?? 0);
+      // While the previous maximum is inside the window, only the last column can exceed it.
+      const needsFullScan = maximumColumn < firstColumn;
+      if (needsFullScan) maximum = 0;
+      for (let column = needsFullScan ? firstColumn : lastColumn; column <= lastColumn; column++) {
+        const value = pixels[y * width + column] ?? 0;
+        if (value < maximum) continue;
+        maximum = value;
+        maximumColumn = column;
       }
       result.pixels[x * height + y] = maximum;
     }

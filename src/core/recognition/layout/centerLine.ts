@@ -7,7 +7,7 @@ import {
   getLongSide,
   splitAtGaps,
 } from '../box';
-import { getQuantile, sumBy } from '../statistics';
+import { getQuantile } from '../statistics';
 import { MIN_FULL_HEIGHT } from './rows';
 
 /** The path of a line of text, in line coordinates. */
@@ -46,18 +46,20 @@ export function fitCenterLine(glyphs: readonly Box[]): CenterLine {
     .map((glyph) => ({ x: getCenterX(glyph), y: getCenterY(glyph) }));
 
   function getY(targetX: number): number {
-    const samples = centers.map(({ x, y }) => {
+    const sums = { weight: 0, offset: 0, y: 0, offsetSquared: 0, offsetTimesY: 0 };
+    for (const { x, y } of centers) {
       const offset = (x - targetX) / characterSize;
-      return { offset, y, weight: 1 / (1 + (offset / SMOOTHING_DISTANCE) ** 2) ** 2 };
-    });
-    const totalWeight = sumBy(samples, ({ weight }) => weight);
-    const meanOffset = sumBy(samples, ({ offset, weight }) => offset * weight) / totalWeight;
-    const meanY = sumBy(samples, ({ y, weight }) => y * weight) / totalWeight;
-    const covariance = sumBy(
-      samples,
-      ({ offset, y, weight }) => weight * (offset - meanOffset) * y,
-    );
-    const variance = sumBy(samples, ({ offset, weight }) => weight * (offset - meanOffset) ** 2);
+      const weight = 1 / (1 + (offset / SMOOTHING_DISTANCE) ** 2) ** 2;
+      sums.weight += weight;
+      sums.offset += weight * offset;
+      sums.y += weight * y;
+      sums.offsetSquared += weight * offset * offset;
+      sums.offsetTimesY += weight * offset * y;
+    }
+    const meanOffset = sums.offset / sums.weight;
+    const meanY = sums.y / sums.weight;
+    const covariance = sums.offsetTimesY - meanOffset * sums.y;
+    const variance = sums.offsetSquared - meanOffset * sums.offset;
     return meanY - (meanOffset * covariance) / (variance + SLOPE_PENALTY);
   }
 

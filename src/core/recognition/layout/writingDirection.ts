@@ -44,7 +44,7 @@ function scoreLine(glyphs: readonly Box[], characterSize: number): number {
  * columns; its lines run in the direction in which the characters are closer together.
  */
 export function groupIntoLines(glyphs: readonly Box[], minimumSize: number): GlyphLine[] {
-  const indexedGlyphs = glyphs.map((glyph, index) => ({ ...glyph, index }));
+  const indexedGlyphs = glyphs.map((glyph, index) => ({ index, ...glyph }));
   const findLines = (direction: WritingDirection, boxes: typeof indexedGlyphs) =>
     groupIntoRows(boxes, minimumSize).map((row) => ({ ...row, direction }));
   const lines = [

@@ -1,6 +1,6 @@
 import { getBounds, getGapX, getWidth, splitAtGaps } from '../box';
 import type { Component } from '../image/components';
-import { getPixel, type GrayImage, renderImage } from '../image/grayImage';
+import { getLevelQuantile, getPixel, type GrayImage, renderImage } from '../image/grayImage';
 import type { LineRegion } from '../layout/lineRegions';
 import { classifyPunctuation } from './punctuationMarks';
 import { removeSlant } from './slant';
@@ -76,8 +76,8 @@ function splitAtPunctuation(strip: GrayImage, strokes: readonly Component[]): Li
 }
 
 /** Detects a speech bubble or a sign that was mistaken for ink. */
-function isSolidInk({ pixels }: GrayImage): boolean {
-  return pixels.filter((value) => value > INK_THRESHOLD).length > MAX_INK_FRACTION * pixels.length;
+function isSolidInk(strip: GrayImage): boolean {
+  return getLevelQuantile(strip, 1 - MAX_INK_FRACTION) > INK_THRESHOLD;
 }
 
 /** Converts `region` into punctuation and upright, horizontal phrases without annotations. */

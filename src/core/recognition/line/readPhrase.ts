@@ -1,5 +1,5 @@
 import { containsHan } from '../../zhuyin/han';
-import { type GrayImage, interpolatePixel, renderImage } from '../image/grayImage';
+import { type GrayImage, interpolatePixel, mapLevels, renderImage } from '../image/grayImage';
 import {
   getMeanConfidence,
   joinCharacters,
@@ -38,11 +38,12 @@ function renderPhrase(strip: GrayImage, rendering: Rendering): GrayImage {
   const stepX = CHARACTER_SIZE / rendering.characterWidth;
   const stepY = CHARACTER_SIZE / rendering.characterHeight;
   const width = Math.ceil(strip.width / stepX) + 2 * HORIZONTAL_PADDING;
-  return renderImage(width, IMAGE_HEIGHT, (x, y) => {
+  const scaledStrip = renderImage(width, IMAGE_HEIGHT, (x, y) => {
     const sourceX = (x + 0.5 - HORIZONTAL_PADDING) * stepX;
     const sourceY = (y + 0.5 - IMAGE_HEIGHT / 2) * stepY + strip.height / 2;
-    return 255 * (1 - (interpolatePixel(strip, sourceX, sourceY) / 255) ** rendering.gamma);
+    return interpolatePixel(strip, sourceX, sourceY);
   });
+  return mapLevels(scaledStrip, (level) => 255 * (1 - (level / 255) ** rendering.gamma));
 }
 
 /** Elects each character by confidence, among the readings that have the best-supported length. */

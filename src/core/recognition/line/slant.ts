@@ -1,5 +1,5 @@
 import { type GrayImage, interpolatePixel, renderImage } from '../image/grayImage';
-import { getProfileEnergy, projectPoints, samplePoints } from '../layout/skew';
+import { getProfileEnergy, projectInk, sampleInk } from '../layout/projectionProfile';
 import { findMaximum, listSymmetricSteps } from '../statistics';
 import { findStripStrokes } from './strip';
 
@@ -8,9 +8,11 @@ const CANDIDATE_SHEARS = listSymmetricSteps(0.03, 9);
 
 /** Shears `strip` so that the vertical strokes, which perspective has slanted, are upright. */
 export function removeSlant(strip: GrayImage): GrayImage {
-  const points = samplePoints(findStripStrokes(strip));
+  const strokes = findStripStrokes(strip);
+  if (strokes.length === 0) return strip;
+  const sample = sampleInk(strokes);
   const shear = findMaximum(CANDIDATE_SHEARS, (value) =>
-    getProfileEnergy(projectPoints(points, { x: 1, y: -value }), 1),
+    getProfileEnergy(projectInk(sample, { x: 1, y: -value }), 1),
   );
   if (!shear) return strip;
   return renderImage(strip.width, strip.height, (x, y) =>

@@ -3,8 +3,10 @@ import { type Component, findComponents } from '../image/components';
 import {
   createImage,
   downsampleImage,
+  getLevelQuantile,
   type GrayImage,
   interpolatePixel,
+  mapLevels,
   renderImage,
 } from '../image/grayImage';
 import type { LineRegion } from '../layout/lineRegions';
@@ -28,16 +30,10 @@ const HAIRLINE_LENGTH = 12;
 const EDGE_WIDTH = 2;
 
 /** Maps the background to 0 and the centres of strokes to 255. */
-function stretchContrast({ width, height, pixels }: GrayImage): GrayImage {
-  const sortedValues = pixels.slice().sort();
-  const getLevel = (fraction: number) => sortedValues[Math.floor(fraction * pixels.length)] ?? 0;
-  const backgroundLevel = getLevel(0.45);
-  const range = Math.max(1, getLevel(0.98) - backgroundLevel);
-  return renderImage(
-    width,
-    height,
-    (x, y) => (255 * ((pixels[y * width + x] ?? 0) - backgroundLevel)) / range,
-  );
+function stretchContrast(image: GrayImage): GrayImage {
+  const backgroundLevel = getLevelQuantile(image, 0.45);
+  const range = Math.max(1, getLevelQuantile(image, 0.98) - backgroundLevel);
+  return mapLevels(image, (level) => (255 * (level - backgroundLevel)) / range);
 }
 
 /** Resamples `region` along its centre line. The strip of a vertical line is transposed. */
