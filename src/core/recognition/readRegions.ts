@@ -11,6 +11,7 @@ interface RegionReading {
   readonly region: LineRegion;
   readonly characters: readonly RecognizedCharacter[];
   readonly evidence: TextEvidence;
+  readonly hasLatinText: boolean;
 }
 
 const MIN_CERTAIN_LINE_LENGTH = 4;
@@ -36,19 +37,25 @@ function belongsToLine(region: LineRegion, line: LineRegion): boolean {
   return isInside(region, line, isSmall ? MAX_ANNOTATION_DISTANCE * size : 0);
 }
 
-function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
-  const characters = extractLineParts(region).flatMap((part) =>
-    part.kind === 'phrase' ? readPhrase(part.strip, readLine) : { text: part.text, confidence: 1 },
-  );
-  return { region, characters, evidence: rateEvidence(characters) };
-}
-
 const MIN_LATIN_CONFIDENCE = 0.4;
 
-function isText({ characters, evidence }: RegionReading): boolean {
+function containsLatinText(characters: readonly RecognizedCharacter[]): boolean {
   const letters = characters.filter(({ text }) => /[a-z\d]/i.test(text));
-  const isLatinText = letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
-  return evidence !== 'none' || isLatinText;
+  return letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
+}
+
+function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
+  const parts = extractLineParts(region);
+  if (parts === 'latin') return { region, characters: [], evidence: 'none', hasLatinText: true };
+  const characters = parts.flatMap((part) =>
+    part.kind === 'phrase' ? readPhrase(part.strip, readLine) : { text: part.text, confidence: 1 },
+  );
+  return {
+    region,
+    characters,
+    evidence: rateEvidence(characters),
+    hasLatinText: containsLatinText(characters),
+  };
 }
 
 /** A whole paragraph can be misread as one 三, so a short reading excludes no much smaller region. */
@@ -89,7 +96,7 @@ export function readRegions(
     const reading = readRegion(pendingRegions[0], readLine);
     readings.push(reading);
     pendingRegions.shift();
-    if (isText(reading)) {
+    if (reading.evidence !== 'none' || reading.hasLatinText) {
       failureCount = 0;
       pendingRegions = pendingRegions.filter((region) => !excludesRegion(reading, region));
     } else {

@@ -2,6 +2,7 @@ import { getBounds, getGapX, getWidth, splitAtGaps } from '../box';
 import type { Component } from '../image/components';
 import { getLevelQuantile, getPixel, type GrayImage, renderImage } from '../image/grayImage';
 import type { LineRegion } from '../layout/lineRegions';
+import { isLatinText } from './latinText';
 import { classifyPunctuation } from './punctuationMarks';
 import { removeSlant } from './slant';
 import { removeSmallPrint } from './smallPrint';
@@ -80,14 +81,18 @@ function isSolidInk(strip: GrayImage): boolean {
   return getLevelQuantile(strip, 1 - MAX_INK_FRACTION) > INK_THRESHOLD;
 }
 
-/** Converts `region` into punctuation and upright, horizontal phrases without annotations. */
-export function extractLineParts(region: LineRegion): LinePart[] {
+/**
+ * Converts `region` into punctuation and upright, horizontal phrases without annotations. Returns
+ * 'latin' for a line that holds only Latin letters.
+ */
+export function extractLineParts(region: LineRegion): LinePart[] | 'latin' {
   const slantedStrip = extractStrip(region);
   if (isSolidInk(slantedStrip)) return [];
   const strip = removeSlant(slantedStrip);
   if (region.direction === 'horizontal') {
-    const strokes = removeSmallPrint(findStripStrokes(strip));
-    return splitAtPunctuation(strip, removeZhuyinAnnotations(strokes));
+    const strokes = findStripStrokes(strip);
+    if (isLatinText(strokes)) return 'latin';
+    return splitAtPunctuation(strip, removeZhuyinAnnotations(removeSmallPrint(strokes)));
   }
   // The Zhuyin of a vertical line is outside its strip.
   const row = rearrangeAsRow(strip);
