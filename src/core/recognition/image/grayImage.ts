@@ -1,3 +1,5 @@
+import type { Point } from '../box';
+
 /** An 8-bit, single-channel image in row-major order. */
 export interface GrayImage {
   readonly width: number;
@@ -65,7 +67,7 @@ export function getPixel({ width, height, pixels }: GrayImage, x: number, y: num
 }
 
 /** Interpolates bilinearly. The centre of pixel (0, 0) is at (0.5, 0.5). */
-export function interpolatePixel(image: GrayImage, x: number, y: number): number {
+function interpolatePixel(image: GrayImage, x: number, y: number): number {
   const left = Math.floor(x - 0.5);
   const top = Math.floor(y - 0.5);
   const rightWeight = x - 0.5 - left;
@@ -78,14 +80,41 @@ export function interpolatePixel(image: GrayImage, x: number, y: number): number
   return upper * (1 - bottomWeight) + lower * bottomWeight;
 }
 
+/** Maps the pixel centres of a new image to positions in a source image. */
+interface SamplingGrid {
+  readonly width: number;
+  readonly height: number;
+  /** Returns the source position of the top pixel of column `x`. */
+  readonly getColumnStart: (x: number) => Point;
+  /** The source displacement from one row to the next. */
+  readonly rowStep: Point;
+}
+
+export function resampleImage(source: GrayImage, grid: SamplingGrid): GrayImage {
+  const { width, height, getColumnStart, rowStep } = grid;
+  const pixels = new Uint8ClampedArray(width * height);
+  for (let x = 0; x < width; x++) {
+    const start = getColumnStart(x);
+    for (let y = 0; y < height; y++) {
+      pixels[y * width + x] = interpolatePixel(
+        source,
+        start.x + y * rowStep.x,
+        start.y + y * rowStep.y,
+      );
+    }
+  }
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
+}
+
 /** Reduces each square of `factor` by `factor` pixels to its mean. */
-export function downsampleImage(image: GrayImage, factor: number): GrayImage {
-  const width = Math.floor(image.width / factor);
-  return renderImage(width, Math.floor(image.height / factor), (column, row) => {
+export function downsampleImage({ width, height, pixels }: GrayImage, factor: number): GrayImage {
+  return renderImage(Math.floor(width / factor), Math.floor(height / factor), (column, row) => {
     let sum = 0;
     for (let y = row * factor; y < (row + 1) * factor; y++) {
-      for (let x = column * factor; x < (column + 1) * factor; x++) sum += getPixel(image, x, y);
+      for (let x = column * factor; x < (column + 1) * factor; x++) {
+        sum += pixels[y * width + x] ?? 0;
+      }
     }
-    return sum / factor ** 2;
+    return sum / (factor * factor);
   });
 }

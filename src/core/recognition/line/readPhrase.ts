@@ -1,5 +1,5 @@
 import { containsHan } from '../../zhuyin/han';
-import { type GrayImage, interpolatePixel, mapLevels, renderImage } from '../image/grayImage';
+import { type GrayImage, mapLevels, resampleImage } from '../image/grayImage';
 import {
   getMeanConfidence,
   joinCharacters,
@@ -37,11 +37,12 @@ const MIN_RETRY_CONFIDENCE = 0.2;
 function renderPhrase(strip: GrayImage, rendering: Rendering): GrayImage {
   const stepX = CHARACTER_SIZE / rendering.characterWidth;
   const stepY = CHARACTER_SIZE / rendering.characterHeight;
-  const width = Math.ceil(strip.width / stepX) + 2 * HORIZONTAL_PADDING;
-  const scaledStrip = renderImage(width, IMAGE_HEIGHT, (x, y) => {
-    const sourceX = (x + 0.5 - HORIZONTAL_PADDING) * stepX;
-    const sourceY = (y + 0.5 - IMAGE_HEIGHT / 2) * stepY + strip.height / 2;
-    return interpolatePixel(strip, sourceX, sourceY);
+  const top = (0.5 - IMAGE_HEIGHT / 2) * stepY + strip.height / 2;
+  const scaledStrip = resampleImage(strip, {
+    width: Math.ceil(strip.width / stepX) + 2 * HORIZONTAL_PADDING,
+    height: IMAGE_HEIGHT,
+    getColumnStart: (x) => ({ x: (x + 0.5 - HORIZONTAL_PADDING) * stepX, y: top }),
+    rowStep: { x: 0, y: stepY },
   });
   return mapLevels(scaledStrip, (level) => 255 * (1 - (level / 255) ** rendering.gamma));
 }

@@ -1,4 +1,4 @@
-import { type GrayImage, interpolatePixel, renderImage } from '../image/grayImage';
+import { type GrayImage, resampleImage } from '../image/grayImage';
 import { getProfileEnergy, projectInk, sampleInk } from '../layout/projectionProfile';
 import { findMaximum, listSymmetricSteps } from '../statistics';
 import { findStripStrokes } from './strip';
@@ -15,7 +15,10 @@ export function removeSlant(strip: GrayImage): GrayImage {
     getProfileEnergy(projectInk(sample, { x: 1, y: -value }), 1),
   );
   if (!shear) return strip;
-  return renderImage(strip.width, strip.height, (x, y) =>
-    interpolatePixel(strip, x + 0.5 + shear * (y - strip.height / 2), y + 0.5),
-  );
+  return resampleImage(strip, {
+    width: strip.width,
+    height: strip.height,
+    getColumnStart: (x) => ({ x: x + 0.5 - (shear * strip.height) / 2, y: 0.5 }),
+    rowStep: { x: shear, y: 1 },
+  });
 }

@@ -5,9 +5,8 @@ import {
   downsampleImage,
   getLevelQuantile,
   type GrayImage,
-  interpolatePixel,
   mapLevels,
-  renderImage,
+  resampleImage,
 } from '../image/grayImage';
 import type { LineRegion } from '../layout/lineRegions';
 import { createRotation } from '../layout/skew';
@@ -48,14 +47,18 @@ export function extractStrip(region: LineRegion): GrayImage {
   const height = STRIP_HEIGHT * sampleCount;
 
   const start = bounds.left - MARGIN * reduction;
-  const centers = Array.from({ length: width }, (_, x) => centerLine.getY(start + x * step));
   const rotatePoint = createRotation(region.skew);
-  const samples = renderImage(width, height, (x, y) => {
-    const along = start + (x + 0.5) * step;
-    const across = (centers[x] ?? 0) + (y + 0.5 - height / 2) * step;
-    const point =
-      direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
-    return interpolatePixel(inkMap, point.x, point.y);
+  const mapToInkMap = (along: number, across: number) =>
+    direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
+  const samples = resampleImage(inkMap, {
+    width,
+    height,
+    getColumnStart: (x) =>
+      mapToInkMap(
+        start + (x + 0.5) * step,
+        centerLine.getY(start + x * step) + (0.5 - height / 2) * step,
+      ),
+    rowStep: mapToInkMap(0, step),
   });
   return stretchContrast(sampleCount === 1 ? samples : downsampleImage(samples, sampleCount));
 }
