@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { drawPage, PAGE_CHARACTER_SIZE, PAGE_LINE_COUNT } from '../test/syntheticImages';
+import { invertImage } from '../image/morphology';
+import {
+  createBox,
+  drawBoxes,
+  drawPage,
+  PAGE_CHARACTER_SIZE,
+  PAGE_LINE_COUNT,
+} from '../test/syntheticImages';
 import { findLineRegions, getCharacterSize } from './lineRegions';
 
 const arbitraryPage = fc.record({
@@ -35,4 +42,11 @@ test('measures the skew to within a degree', () => {
   assertOnPages(([line], { degrees }) => {
     expect(Math.abs((line.skew * 180) / Math.PI - degrees)).toBeLessThan(1.01);
   });
+});
+
+test('finds no region for a dashed rule beside a word', () => {
+  const characters = [20, 44].map((left) => createBox(left, 30, 20, 20));
+  const dashes = [90, 112, 134, 156, 178].map((left) => createBox(left, 39, 16, 2));
+  const photo = invertImage(drawBoxes(220, 80, [...characters, ...dashes]));
+  expect(findLineRegions(photo).map(getCharacterSize)).toEqual([20]);
 });

@@ -47,10 +47,13 @@ function findRegionsAtScale(image: GrayImage, scale: number, minimumSize: number
 /** Finds the lines of dark and of light text. Regions can overlap, and some hold no text. */
 export function findLineRegions(photo: GrayImage): LineRegion[] {
   const coarsePhoto = downsampleImage(photo, COARSE_SCALE);
-  return [
+  const regions = [
     ...findRegionsAtScale(photo, 1, MIN_CHARACTER_SIZE),
     ...findRegionsAtScale(coarsePhoto, COARSE_SCALE, MIN_COARSE_CHARACTER_SIZE),
   ];
+  // An entry can be much thinner than its line. The strip of a dashed rule would be enlarged to
+  // tens of thousands of pixels.
+  return regions.filter((region) => getCharacterSize(region) >= MIN_CHARACTER_SIZE);
 }
 
 /** In photo pixels. */
