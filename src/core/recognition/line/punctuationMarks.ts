@@ -49,8 +49,8 @@ function classifySmallMark(stroke: Component): string {
 
 /** A corner bracket is one vertical stroke with a horizontal bar at its top or its bottom. */
 function classifyBracket(stroke: Component): string | undefined {
-  const shortSide = Math.min(getWidth(stroke), getHeight(stroke));
-  if (shortSide > MAX_MARK_SIZE || stroke.runs.length > getHeight(stroke) + 2) return undefined;
+  if (getShortSide(stroke) > MAX_MARK_SIZE || stroke.runs.length > getHeight(stroke) + 2)
+    return undefined;
   const bar = getBounds(stroke.runs.filter((run) => getWidth(run) > 0.75 * getWidth(stroke)));
   const stemRuns = stroke.runs.filter((run) => run.top > bar.bottom || run.bottom < bar.top);
   const stem = getBounds(stemRuns);

@@ -1,3 +1,4 @@
+import type { Component } from '../image/components';
 import { getPixel, type GrayImage, renderImage } from '../image/grayImage';
 import { CHARACTER_SIZE, findStripStrokes, isolateStrokes, STRIP_HEIGHT } from './strip';
 
@@ -5,6 +6,11 @@ import { CHARACTER_SIZE, findStripStrokes, isolateStrokes, STRIP_HEIGHT } from '
 interface Cell {
   readonly start: number;
   readonly end: number;
+}
+
+interface InkColumn {
+  readonly x: number;
+  readonly inkCount: number;
 }
 
 interface Segmentation {
@@ -19,10 +25,10 @@ const EXCESS_LENGTH_COST = 25;
 const BLANK_COST = 1.5;
 const CUT_STROKE_COST = 4;
 
-/** Returns each x of `strip` that has ink, with its number of ink pixels. */
-function listInkColumns(strip: GrayImage): { x: number; inkCount: number }[] {
-  const counts = new Array<number>(strip.width).fill(0);
-  for (const run of findStripStrokes(strip).flatMap(({ runs }) => runs)) {
+/** Returns each x that has ink, with its number of ink pixels. */
+function listInkColumns(strokes: readonly Component[], stripWidth: number): InkColumn[] {
+  const counts = new Array<number>(stripWidth).fill(0);
+  for (const run of strokes.flatMap(({ runs }) => runs)) {
     for (let x = run.left; x < run.right; x++) counts[x] = (counts[x] ?? 0) + 1;
   }
   return counts.map((inkCount, x) => ({ x, inkCount })).filter(({ inkCount }) => inkCount > 0);
@@ -38,8 +44,7 @@ function getCellCost({ start, end }: Cell, inkColumnCount: number): number {
  * Finds the cheapest segmentation by dynamic programming. Gaps alone do not separate characters,
  * because 三 contains gaps and blurred characters touch.
  */
-function splitIntoCells(strip: GrayImage): readonly Cell[] {
-  const columns = listInkColumns(strip);
+function splitIntoCells(columns: readonly InkColumn[]): readonly Cell[] {
   // Element n is the best segmentation of the first n columns.
   const segmentations: Segmentation[] = [{ cost: 0, cells: [] }];
   columns.forEach((lastColumn, lastIndex) => {
@@ -64,8 +69,9 @@ function splitIntoCells(strip: GrayImage): readonly Cell[] {
  * model reads both writing directions.
  */
 export function rearrangeAsRow(strip: GrayImage): GrayImage {
-  const cells = splitIntoCells(strip);
-  const column = isolateStrokes(strip, findStripStrokes(strip));
+  const strokes = findStripStrokes(strip);
+  const cells = splitIntoCells(listInkColumns(strokes, strip.width));
+  const column = isolateStrokes(strip, strokes);
   return renderImage(cells.length * STRIP_HEIGHT, STRIP_HEIGHT, (x, y) => {
     const cell = cells[Math.floor(x / STRIP_HEIGHT)];
     if (!cell) return 0;
