@@ -1,6 +1,6 @@
 import { getBounds, getGapX, getWidth, splitAtGaps } from '../box';
 import type { Component } from '../image/components';
-import { getLevelQuantile, getPixel, type GrayImage, renderImage } from '../image/grayImage';
+import { getPixel, type GrayImage, renderImage } from '../image/grayImage';
 import type { LineRegion } from '../layout/lineRegions';
 import { isLatinText } from './latinText';
 import { classifyPunctuation } from './punctuationMarks';
@@ -10,11 +10,11 @@ import {
   CHARACTER_SIZE,
   extractStrip,
   findStripStrokes,
-  INK_THRESHOLD,
   isolateStrokes,
   MAX_CHARACTER_WIDTH,
   MAX_GAP_IN_CHARACTER,
 } from './strip';
+import { canContainText } from './stripFilter';
 import { rearrangeAsRow } from './verticalText';
 import { removeZhuyinAnnotations } from './zhuyinAnnotations';
 
@@ -26,7 +26,6 @@ type LinePart =
 // A full-width mark has more space around it than a detached stroke of a character has.
 const MIN_MARK_GAP = 0.04 * CHARACTER_SIZE;
 const MIN_MARK_GAP_SUM = 0.5 * CHARACTER_SIZE;
-const MAX_INK_FRACTION = 0.6;
 const SIDE_BEARING = 4;
 
 /** Copies `strokes` from `strip` and narrows wide gaps, into which Tesseract inserts characters. */
@@ -76,18 +75,13 @@ function splitAtPunctuation(strip: GrayImage, strokes: readonly Component[]): Li
   return parts;
 }
 
-/** Detects a speech bubble or a sign that was mistaken for ink. */
-function isSolidInk(strip: GrayImage): boolean {
-  return getLevelQuantile(strip, 1 - MAX_INK_FRACTION) > INK_THRESHOLD;
-}
-
 /**
  * Converts `region` into punctuation and upright, horizontal phrases without annotations. Returns
  * 'latin' for a line that holds only Latin letters.
  */
 export function extractLineParts(region: LineRegion): LinePart[] | 'latin' {
   const slantedStrip = extractStrip(region);
-  if (isSolidInk(slantedStrip)) return [];
+  if (!canContainText(slantedStrip)) return [];
   const strip = removeSlant(slantedStrip);
   if (region.direction === 'horizontal') {
     const strokes = findStripStrokes(strip);

@@ -17,8 +17,8 @@ import { createRotation } from '../layout/skew';
 export const CHARACTER_SIZE = 48;
 export const MAX_CHARACTER_WIDTH = 1.15 * CHARACTER_SIZE;
 export const MAX_GAP_IN_CHARACTER = 0.28 * CHARACTER_SIZE;
-const MARGIN = 10;
-export const STRIP_HEIGHT = CHARACTER_SIZE + 2 * MARGIN;
+export const STRIP_MARGIN = 10;
+export const STRIP_HEIGHT = CHARACTER_SIZE + 2 * STRIP_MARGIN;
 /** A strip's pixel is part of a stroke if its value exceeds this. */
 export const INK_THRESHOLD = 76;
 const MIN_SUPERSAMPLED_REDUCTION = 1.5;
@@ -43,10 +43,10 @@ export function extractStrip(region: LineRegion): GrayImage {
   // Supersampling keeps the thin strokes of large characters.
   const sampleCount = reduction < MIN_SUPERSAMPLED_REDUCTION ? 1 : 2;
   const step = reduction / sampleCount;
-  const width = (Math.ceil(getWidth(bounds) / reduction) + 2 * MARGIN) * sampleCount;
+  const width = (Math.ceil(getWidth(bounds) / reduction) + 2 * STRIP_MARGIN) * sampleCount;
   const height = STRIP_HEIGHT * sampleCount;
 
-  const start = bounds.left - MARGIN * reduction;
+  const start = bounds.left - STRIP_MARGIN * reduction;
   const rotatePoint = createRotation(region.skew);
   const mapToInkMap = (along: number, across: number) =>
     direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);

@@ -1,0 +1,27 @@
+import type { GrayImage } from '../image/grayImage';
+import { averageBy } from '../statistics';
+import { INK_THRESHOLD, STRIP_MARGIN } from './strip';
+
+const MAX_INK_FRACTION = 0.6;
+/** The ink in the emptiest row of the margins, relative to the mean of all rows. */
+const MAX_MARGIN_INK_RATIO = 0.25;
+
+function getRowInkFraction({ width, pixels }: GrayImage, y: number): number {
+  let inkCount = 0;
+  for (let x = 0; x < width; x++) {
+    if ((pixels[y * width + x] ?? 0) > INK_THRESHOLD) inkCount++;
+  }
+  return inkCount / width;
+}
+
+/**
+ * Rejects a solid shape, such as a speech bubble, and a texture, such as foliage, which has no
+ * blank row above or below it.
+ */
+export function canContainText(strip: GrayImage): boolean {
+  const fractions = Array.from({ length: strip.height }, (_, y) => getRowInkFraction(strip, y));
+  const meanFraction = averageBy(fractions, (fraction) => fraction);
+  const marginFractions = [...fractions.slice(0, STRIP_MARGIN), ...fractions.slice(-STRIP_MARGIN)];
+  const hasBlankRow = Math.min(...marginFractions) <= MAX_MARGIN_INK_RATIO * meanFraction;
+  return meanFraction <= MAX_INK_FRACTION && hasBlankRow;
+}
