@@ -37,6 +37,8 @@ export async function startWorker(
   onEvent: RecognitionListener,
   signal: AbortSignal,
 ): Promise<void> {
+  // A signal that is already aborted fires no event, so nothing would stop the requests.
+  if (signal.aborted) return;
   // Each event restarts the timeout, so that a slow first download can complete.
   const reportActivity = () => onEvent({ type: 'progress', ratio: 0 });
   const [script, wasm, model] = await Promise.all([
