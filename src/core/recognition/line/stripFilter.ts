@@ -6,12 +6,15 @@ const MAX_INK_FRACTION = 0.6;
 /** The ink in the emptiest row of the margins, relative to the mean of all rows. */
 const MAX_MARGIN_INK_RATIO = 0.25;
 
-function getRowInkFraction({ width, pixels }: GrayImage, y: number): number {
-  let inkCount = 0;
-  for (let x = 0; x < width; x++) {
-    if ((pixels[y * width + x] ?? 0) > INK_THRESHOLD) inkCount++;
-  }
-  return inkCount / width;
+/** Returns the fraction of each row's pixels that exceed `threshold`. */
+function listInkFractions({ width, height, pixels }: GrayImage, threshold: number): number[] {
+  return Array.from({ length: height }, (_, y) => {
+    let inkCount = 0;
+    for (let x = 0; x < width; x++) {
+      if ((pixels[y * width + x] ?? 0) > threshold) inkCount++;
+    }
+    return inkCount / width;
+  });
 }
 
 /**
@@ -19,7 +22,7 @@ function getRowInkFraction({ width, pixels }: GrayImage, y: number): number {
  * blank row above or below it.
  */
 export function canContainText(strip: GrayImage): boolean {
-  const fractions = Array.from({ length: strip.height }, (_, y) => getRowInkFraction(strip, y));
+  const fractions = listInkFractions(strip, INK_THRESHOLD);
   const meanFraction = averageBy(fractions, (fraction) => fraction);
   const marginFractions = [...fractions.slice(0, STRIP_MARGIN), ...fractions.slice(-STRIP_MARGIN)];
   const hasBlankRow = Math.min(...marginFractions) <= MAX_MARGIN_INK_RATIO * meanFraction;
