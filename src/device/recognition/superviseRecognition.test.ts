@@ -31,6 +31,14 @@ test('does not time out while progress continues', async () => {
   await expect(result).resolves.toEqual(['你好']);
 });
 
+test('does not time out when a suspended app resumes', async () => {
+  const { result, emitEvent } = startRecognition();
+  // On resumption, each overdue timer fires once.
+  jest.runOnlyPendingTimers();
+  emitEvent({ type: 'result', passages: ['你好'] });
+  await expect(result).resolves.toEqual(['你好']);
+});
+
 test('reports progress only until it settles', async () => {
   const { result, emitEvent, onProgress } = startRecognition();
   emitEvent({ type: 'progress', ratio: 0.5 });

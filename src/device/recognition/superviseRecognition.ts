@@ -9,6 +9,8 @@ type RecognitionStarter = (
 
 /** Measured from the last event, so that a dense page on a slow phone still completes. */
 export const INACTIVITY_TIMEOUT_MS = 30_000;
+/** Inactivity is counted in ticks, so that the time for which the app is suspended is excluded. */
+const TICK_INTERVAL_MS = 1000;
 
 /** Converts a recognition's events into a promise that always settles, and then stops the work. */
 export async function superviseRecognition(
@@ -16,7 +18,7 @@ export async function superviseRecognition(
   { onProgress, signal }: RecognitionOptions,
 ): Promise<string[]> {
   const workController = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
 
   const result = new Promise<string[]>((resolve, reject) => {
     function rejectAsAborted(): void {
@@ -24,10 +26,13 @@ export async function superviseRecognition(
     }
 
     function restartTimer(): void {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
+      let inactiveMs = 0;
+      clearInterval(timer);
+      timer = setInterval(() => {
+        inactiveMs += TICK_INTERVAL_MS;
+        if (inactiveMs < INACTIVITY_TIMEOUT_MS) return;
         reject(new Error(`Text recognition timed out: no event for ${INACTIVITY_TIMEOUT_MS} ms`));
-      }, INACTIVITY_TIMEOUT_MS);
+      }, TICK_INTERVAL_MS);
     }
 
     function handleEvent(event: RecognitionEvent): void {
@@ -52,7 +57,7 @@ export async function superviseRecognition(
   try {
     return await result;
   } finally {
-    clearTimeout(timer);
+    clearInterval(timer);
     workController.abort();
   }
 }
