@@ -1,9 +1,9 @@
 import { drawPage } from '../test/syntheticImages';
 import { renderImage } from './grayImage';
-import { createInkMap, thresholdInkMap } from './inkMap';
+import { createInkMaps, thresholdInkMap } from './inkMap';
 
 const getInkMask = (photo, polarity) =>
-  thresholdInkMap(createInkMap(photo, polarity)).pixels.map(Math.sign).join('');
+  thresholdInkMap(createInkMaps(photo)[polarity]).pixels.map(Math.sign).join('');
 const expectedMask = drawPage()
   .pixels.map((value) => Number(value < 128))
   .join('');

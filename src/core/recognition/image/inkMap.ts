@@ -1,9 +1,17 @@
 import { getQuantile } from '../statistics';
-import { createImage, type GrayImage, LEVEL_COUNT, renderImage } from './grayImage';
-import { dilateImage, erodeImage, invertImage, poolMaximum } from './morphology';
+import { createImage, getPixel, type GrayImage, LEVEL_COUNT, renderImage } from './grayImage';
+import { dilateImage, erodeImage, poolExtremes } from './morphology';
 
 /** Whether text is darker or lighter than its background. */
 export type Polarity = 'dark' | 'light';
+
+/** Each pixel's contrast with its local background: 0 is background and 255 is full ink. */
+export interface InkMap {
+  readonly polarity: Polarity;
+  readonly image: GrayImage;
+  /** The highest level in each block of `image`. */
+  readonly blockMaxima: GrayImage;
+}
 
 /** Backgrounds and thresholds vary slowly, so they are computed per block of this many pixels. */
 const BLOCK_SIZE = 4;
@@ -25,44 +33,50 @@ export function getContrast(ink: number, background: number, polarity: Polarity)
   return difference / (Math.max(ink, background) + BRIGHTNESS_OFFSET);
 }
 
-/**
- * Returns the brightness of the background, per block. It is a morphological closing, which erases
- * strokes and keeps the edges of pages, speech bubbles and shadows.
- */
-function estimateBackground(photo: GrayImage, polarity: Polarity): GrayImage {
-  if (polarity === 'light') return invertImage(estimateBackground(invertImage(photo), 'dark'));
-  const dilated = dilateImage(poolMaximum(photo, BLOCK_SIZE), BACKGROUND_RADIUS_BLOCKS);
-  // Pooling also dilates, by up to one block.
-  return erodeImage(dilated, BACKGROUND_RADIUS_BLOCKS + 1);
-}
-
-/** Returns a lookup table of ink levels, with a column per brightness and a row per background. */
-function createInkLevelTable(polarity: Polarity): GrayImage {
-  return renderImage(LEVEL_COUNT, LEVEL_COUNT, (brightness, background) =>
-    Math.floor(255 * getContrast(brightness, background, polarity)),
-  );
-}
-
-/**
- * Returns each pixel's contrast with its local background: 0 is background and 255 is full ink.
- * A shadow scales ink and paper alike, so their ratio cancels it.
- */
-export function createInkMap(photo: GrayImage, polarity: Polarity): GrayImage {
+/** `background` and `ink` hold one brightness per block. */
+function createInkMap(
+  photo: GrayImage,
+  polarity: Polarity,
+  background: GrayImage,
+  ink: GrayImage,
+): InkMap {
   const { width, height, pixels } = photo;
-  const background = estimateBackground(photo, polarity);
-  const table = createInkLevelTable(polarity);
-  const inkMap = createImage(width, height);
+  // A lookup table, with a column per brightness and a row per background brightness.
+  const table = renderImage(LEVEL_COUNT, LEVEL_COUNT, (brightness, backgroundBrightness) =>
+    Math.floor(255 * getContrast(brightness, backgroundBrightness, polarity)),
+  );
+  const image = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * background.width;
     for (let column = 0; column < background.width; column++) {
       const tableOffset = (background.pixels[rowOffset + column] ?? 0) * table.width;
       const endIndex = y * width + Math.min(width, (column + 1) * BLOCK_SIZE);
       for (let index = y * width + column * BLOCK_SIZE; index < endIndex; index++) {
-        inkMap.pixels[index] = table.pixels[tableOffset + (pixels[index] ?? 0)] ?? 0;
+        image.pixels[index] = table.pixels[tableOffset + (pixels[index] ?? 0)] ?? 0;
       }
     }
   }
-  return inkMap;
+  const blockMaxima = renderImage(ink.width, ink.height, (x, y) =>
+    getPixel(table, getPixel(ink, x, y), getPixel(background, x, y)),
+  );
+  return { polarity, image, blockMaxima };
+}
+
+/**
+ * The background is a morphological closing for dark text and an opening for light text. Both erase
+ * strokes and keep the edges of pages, speech bubbles and shadows. A shadow scales ink and paper
+ * alike, so their ratio cancels it.
+ */
+export function createInkMaps(photo: GrayImage): Record<Polarity, InkMap> {
+  const { minima, maxima } = poolExtremes(photo, BLOCK_SIZE);
+  const radius = BACKGROUND_RADIUS_BLOCKS;
+  // Pooling adds up to one block to the radius of the first step.
+  const lightBackground = erodeImage(dilateImage(maxima, radius), radius + 1);
+  const darkBackground = dilateImage(erodeImage(minima, radius), radius + 1);
+  return {
+    dark: createInkMap(photo, 'dark', lightBackground, minima),
+    light: createInkMap(photo, 'light', darkBackground, maxima),
+  };
 }
 
 /** Most of a photo is background, so the median of its ink map measures the noise. */
@@ -75,11 +89,10 @@ function estimateNoiseLevel({ pixels }: GrayImage): number {
 }
 
 /** Sets to 0 each pixel that is weak relative to the noise or to the strongest ink near it. */
-export function thresholdInkMap(inkMap: GrayImage): GrayImage {
-  const { width, height, pixels } = inkMap;
-  const blockMaxima = poolMaximum(inkMap, BLOCK_SIZE);
+export function thresholdInkMap({ image, blockMaxima }: InkMap): GrayImage {
+  const { width, height, pixels } = image;
   const peaks = dilateImage(blockMaxima, THRESHOLD_RADIUS_BLOCKS);
-  const minimum = Math.max(MIN_INK_LEVEL, THRESHOLD_TO_NOISE_RATIO * estimateNoiseLevel(inkMap));
+  const minimum = Math.max(MIN_INK_LEVEL, THRESHOLD_TO_NOISE_RATIO * estimateNoiseLevel(image));
   const result = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * peaks.width;

@@ -1,23 +1,38 @@
 import { createImage, type GrayImage, mapLevels } from './grayImage';
 
-/** Reduces each square of `blockSize` by `blockSize` pixels to its maximum. */
-export function poolMaximum({ width, height, pixels }: GrayImage, blockSize: number): GrayImage {
-  const pooled = createImage(Math.ceil(width / blockSize), Math.ceil(height / blockSize));
-  for (let y = 0; y < height; y++) {
-    const rowOffset = Math.floor(y / blockSize) * pooled.width;
-    for (let column = 0; column < pooled.width; column++) {
-      const endIndex = y * width + Math.min(width, (column + 1) * blockSize);
-      let maximum = pooled.pixels[rowOffset + column] ?? 0;
-      for (let index = y * width + column * blockSize; index < endIndex; index++) {
-        maximum = Math.max(maximum, pixels[index] ?? 0);
-      }
-      pooled.pixels[rowOffset + column] = maximum;
-    }
-  }
-  return pooled;
+interface BlockExtremes {
+  readonly minima: GrayImage;
+  readonly maxima: GrayImage;
 }
 
-export function invertImage(image: GrayImage): GrayImage {
+/** Reduces each square of `blockSize` by `blockSize` pixels to its minimum and its maximum. */
+export function poolExtremes(
+  { width, height, pixels }: GrayImage,
+  blockSize: number,
+): BlockExtremes {
+  const minima = createImage(Math.ceil(width / blockSize), Math.ceil(height / blockSize));
+  const maxima = createImage(minima.width, minima.height);
+  for (let row = 0; row < minima.height; row++) {
+    const bottom = Math.min(height, (row + 1) * blockSize);
+    for (let column = 0; column < minima.width; column++) {
+      const right = Math.min(width, (column + 1) * blockSize);
+      let minimum = 255;
+      let maximum = 0;
+      for (let y = row * blockSize; y < bottom; y++) {
+        for (let x = column * blockSize; x < right; x++) {
+          const value = pixels[y * width + x] ?? 0;
+          minimum = Math.min(minimum, value);
+          maximum = Math.max(maximum, value);
+        }
+      }
+      minima.pixels[row * minima.width + column] = minimum;
+      maxima.pixels[row * maxima.width + column] = maximum;
+    }
+  }
+  return { minima, maxima };
+}
+
+function invertImage(image: GrayImage): GrayImage {
   return mapLevels(image, (level) => 255 - level);
 }
 

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { invertImage } from '../image/morphology';
 import {
   createBox,
   drawBoxes,
@@ -47,6 +46,6 @@ test('measures the skew to within a degree', () => {
 test('finds no region for a dashed rule beside a word', () => {
   const characters = [20, 44].map((left) => createBox(left, 30, 20, 20));
   const dashes = [90, 112, 134, 156, 178].map((left) => createBox(left, 39, 16, 2));
-  const photo = invertImage(drawBoxes(220, 80, [...characters, ...dashes]));
+  const photo = drawBoxes(220, 80, [...characters, ...dashes]);
   expect(findLineRegions(photo).map(getCharacterSize)).toEqual([20]);
 });

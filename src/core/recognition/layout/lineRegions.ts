@@ -1,6 +1,6 @@
 import { type Box, getBounds, getCenterX, getWidth, transposeBox } from '../box';
 import { downsampleImage, type GrayImage } from '../image/grayImage';
-import { createInkMap, MAX_STROKE_WIDTH, type Polarity } from '../image/inkMap';
+import { createInkMaps, MAX_STROKE_WIDTH } from '../image/inkMap';
 import { type CenterLine, fitCenterLine } from './centerLine';
 import { splitIntoEntries } from './entries';
 import { mergeIntoGlyphs } from './glyphs';
@@ -18,7 +18,6 @@ export interface LineRegion extends GlyphLine {
   readonly skew: number;
 }
 
-const POLARITIES: readonly Polarity[] = ['dark', 'light'];
 /** In pixels. Smaller characters are not legible. */
 const MIN_CHARACTER_SIZE = 10;
 /** A second search at this reduction finds characters with strokes over `MAX_STROKE_WIDTH`. */
@@ -26,9 +25,8 @@ const COARSE_SCALE = 4;
 const MIN_COARSE_CHARACTER_SIZE = MAX_STROKE_WIDTH;
 
 function findRegionsAtScale(image: GrayImage, scale: number, minimumSize: number): LineRegion[] {
-  return POLARITIES.flatMap((polarity) => {
-    const inkMap = createInkMap(image, polarity);
-    const strokes = findStrokes(image, inkMap, polarity);
+  return Object.values(createInkMaps(image)).flatMap((inkMap) => {
+    const strokes = findStrokes(image, inkMap);
     const skew = estimateSkew(strokes);
     const glyphs = mergeIntoGlyphs(strokes.map((stroke) => getDeskewedBox(stroke, skew)));
     return groupIntoLines(glyphs, minimumSize).flatMap((line) =>
@@ -36,7 +34,7 @@ function findRegionsAtScale(image: GrayImage, scale: number, minimumSize: number
         direction: line.direction,
         glyphs: entry,
         centerLine: fitCenterLine(entry),
-        inkMap,
+        inkMap: inkMap.image,
         scale,
         skew,
       })),

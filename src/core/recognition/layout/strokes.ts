@@ -1,7 +1,7 @@
 import { containsBox, getArea, getCenterX, getLongSide, getShortSide } from '../box';
 import { type Component, findComponents } from '../image/components';
 import { getPixel, type GrayImage } from '../image/grayImage';
-import { getContrast, type Polarity, thresholdInkMap } from '../image/inkMap';
+import { getContrast, type InkMap, type Polarity, thresholdInkMap } from '../image/inkMap';
 import { averageBy, getQuantile } from '../statistics';
 
 const MIN_PIXEL_COUNT = 4;
@@ -90,7 +90,8 @@ function hasPolarity(component: Component, photo: GrayImage, polarity: Polarity)
 }
 
 /** Returns the connected components of `inkMap` that can be parts of characters. */
-export function findStrokes(photo: GrayImage, inkMap: GrayImage, polarity: Polarity): Component[] {
+export function findStrokes(photo: GrayImage, inkMap: InkMap): Component[] {
+  const { polarity } = inkMap;
   const components = findComponents(thresholdInkMap(inkMap))
     .filter(({ pixelCount }) => pixelCount >= MIN_PIXEL_COUNT)
     .filter(({ peakValue }) => peakValue >= MIN_PEAK_INK_LEVEL)
