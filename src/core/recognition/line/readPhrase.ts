@@ -30,7 +30,7 @@ const RENDERINGS: readonly Rendering[] = [
   { characterHeight: 33, characterWidth: 30, gamma: 1.1 },
   { characterHeight: 42, characterWidth: 39, gamma: 0.7 },
 ];
-const MIN_FINAL_CONFIDENCE = 0.7;
+const MIN_FINAL_CONFIDENCE = 0.6;
 /** Below this, the phrase is not Chinese, and another reading would only cost time. */
 const MIN_RETRY_CONFIDENCE = 0.2;
 
