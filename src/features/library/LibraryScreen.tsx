@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useDeferredValue } from 'react';
 
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
@@ -21,6 +22,8 @@ export const LibraryScreen = observer(function LibraryScreen() {
   const greeting = currentStage
     ? t(`library.greetings.stage${currentStage.id}`)
     : t('library.greetings.completed');
+  // False in the first render, so that the path is drawn before the other cards at start-up.
+  const isPathRendered = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -36,11 +39,13 @@ export const LibraryScreen = observer(function LibraryScreen() {
       <ResponsiveColumns
         first={<StagePath stages={stages} />}
         second={
-          <>
-            {isPathCompleted && <OwnItemsCard mode="typing" />}
-            {isPathCompleted && <KeyboardGuideLink />}
-            <MorePracticeCard />
-          </>
+          isPathRendered && (
+            <>
+              {isPathCompleted && <OwnItemsCard mode="typing" />}
+              {isPathCompleted && <KeyboardGuideLink />}
+              <MorePracticeCard />
+            </>
+          )
         }
       />
     </Screen>
