@@ -77,7 +77,12 @@ describe.each(WINDOW_SIZES)('at $width×$height', (windowSize) => {
       },
     },
   ])("Yoga's errata do not affect $name", async ({ url, completedStageCount = 7, openState }) => {
-    const app = await renderAppForLearner({ url, completedStageCount, seed: seedLessonFolder });
+    const app = await renderAppForLearner({
+      url,
+      completedStageCount,
+      seed: seedLessonFolder,
+      settings: { analyticsOn: false },
+    });
     await openState?.(app);
     expect(await listViewsAffectedByErrata(windowSize)).toEqual([]);
   });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { generateItems } from '../../dev/sampleData/sampleWords';
+import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
 import { seedLessonFolder } from '../support/items';
 import {
   enterText,
@@ -137,4 +139,13 @@ describe('practising own items', () => {
       screen.getByText('Install a Taiwan Mandarin voice in system settings.'),
     ).toBeOnTheScreen();
   });
+});
+
+test('a large folder does not hide the next folder in the picker', async () => {
+  async function seedTwoFolders(stores) {
+    await stores.words.addItems(generateItems(100), UNSORTED_FOLDER_ID, 'file');
+    await seedLessonFolder(stores);
+  }
+  await renderAppForLearner({ completedStageCount: 7, url: '/picker', seed: seedTwoFolders });
+  expect(screen.getByRole('checkbox', { name: 'Lesson 1, 2 items' })).toBeOnTheScreen();
 });
