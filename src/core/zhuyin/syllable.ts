@@ -9,7 +9,7 @@ export const NEUTRAL_TONE = 5;
 
 const TONE_MARKS = { 1: '', 2: 'ˊ', 3: 'ˇ', 4: 'ˋ', 5: '˙' } as const;
 const TONES_BY_MARK: Readonly<Record<string, Tone>> = { ˊ: 2, ˇ: 3, ˋ: 4, '˙': 5 };
-const SYLLABLE_PARTS = /^([ㄅ-ㄙ]?)([ㄧㄨㄩ]?)([ㄚ-ㄦ]?)[ˊˇˋ˙]?$/;
+const SYLLABLE_PARTS = /^(?=[ㄅ-ㄩ])([ㄅ-ㄙ]?)([ㄧㄨㄩ]?)([ㄚ-ㄦ]?)[ˊˇˋ˙]?$/;
 
 /** An absent part is the empty string. */
 interface SyllableParts {
@@ -37,13 +37,14 @@ export function getToneKey(tone: Tone): ToneKey {
 
 /** Returns null unless `syllable` is at least one symbol, in the order initial, medial, final. */
 export function parseSyllable(syllable: string): SyllableParts | null {
-  const [, initial = '', medial = '', final = ''] = SYLLABLE_PARTS.exec(syllable) ?? [];
-  if (initial + medial + final === '') return null;
+  const match = SYLLABLE_PARTS.exec(syllable);
+  if (!match) return null;
+  const [, initial = '', medial = '', final = ''] = match;
   return { initial, medial, final, tone: getTone(syllable) };
 }
 
 export function isWellFormedSyllable(syllable: string): boolean {
-  return parseSyllable(syllable) !== null;
+  return SYLLABLE_PARTS.test(syllable);
 }
 
 export function convertSyllableToKeys(syllable: string): ZhuyinKey[] {
