@@ -17,6 +17,7 @@ import {
 /**
  * Each scenario is a sequence of states, reached by opening `url` or by clicking the control named
  * `click`. axe runs in each state once the element with the `expected` role and name exists.
+ * A state with a dialog must expect the dialog itself, which gets its role after its content mounts.
  */
 const SCENARIOS = {
   'the intro': [
@@ -26,7 +27,7 @@ const SCENARIOS = {
   ],
   'the Library and a session': [
     { url: '/', expected: ['button', 'Symbol chart'] },
-    { click: /^Stage 6/, expected: ['button', 'Food and drink'] },
+    { click: /^Stage 6/, expected: ['dialog', '100 words'] },
     { click: 'Food and drink', expected: ['button', 'Play sound'] },
     { click: 'Close practice', expected: ['dialog', 'Leave this session?'] },
   ],

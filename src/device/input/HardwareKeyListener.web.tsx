@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { resolveHardwareKey } from '../../core/zhuyin/dachenLayout';
 import type { HardwareKeyListener as Listener } from '../../services/hardwareKeyboard';
 
 export const HardwareKeyListener: Listener = ({ onKeyPress }) => {
-  useEffect(() => {
+  // A passive effect can run after the prompt is drawn, and would miss a key in between.
+  useLayoutEffect(() => {
     function handleKeyEvent(event: KeyboardEvent): void {
       const key = resolveHardwareKey(event);
       if (!key) return;

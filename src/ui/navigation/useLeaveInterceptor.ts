@@ -1,6 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { interceptBrowserBack } from './browserBackInterceptor';
@@ -11,11 +11,11 @@ function useBrowserGuard(isEnabled: boolean): void {
   const isFocused = useIsFocused();
   const pathname = usePathname();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isEnabled && isFocused) return interceptBrowserBack({ pathname, onBack: navigateBack });
   }, [isEnabled, isFocused, pathname]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isEnabled) return;
     const requestConfirmation = (event: BeforeUnloadEvent) => event.preventDefault();
     window.addEventListener('beforeunload', requestConfirmation);
