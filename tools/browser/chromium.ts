@@ -3,6 +3,27 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** The address bar's popups start a renderer for every context, even when headless. */
+const ADDRESS_BAR_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+
+/**
+ * Chromium reads only the last `--disable-features` switch, so these of Playwright's defaults are
+ * repeated. They send background requests, or interfere with automated navigation.
+ */
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -16,5 +37,9 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  const disabledFeatures = [...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES];
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${disabledFeatures.join(',')}`],
+  };
 }
