@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { loadDictionary } from '../src/translation/english/dictionary';
 import { createEnglishProvider } from '../src/translation/english/englishProvider';
 import { loadGlossary, readGlossaryRows } from '../src/translation/english/glossary';
-import { createTraditionalConverter } from '../src/translation/model/traditionalConverter';
+import { convertToTraditional } from '../src/translation/model/traditionalConverter';
 
 const dictionary = loadDictionary();
 const glossary = loadGlossary();
@@ -131,7 +131,6 @@ for (const text of [
 }
 
 test('every glossary translation is in Traditional characters', () => {
-  const convertToTraditional = createTraditionalConverter();
   const invalidTexts = readGlossaryRows()
     .flatMap(({ translations }) => translations)
     .filter(

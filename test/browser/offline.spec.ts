@@ -96,7 +96,7 @@ test.describe('offline after one visit', () => {
   });
 
   test.describe(() => {
-    test.use({ includeAllClips: true });
+    test.use({ includeAllAssets: true });
 
     test('every chunk and asset outside the recognition engine loads', async ({
       page,

@@ -10,10 +10,16 @@ import { buildServiceWorker } from '../../../tools/build/buildServiceWorker';
 import { WEB_DIRECTORY } from '../../../tools/build/outputDirectories';
 import { resolveProjectPath } from '../../../tools/paths';
 
-/** Serves a private copy of the production build, which a test can update or take offline. */
-export async function createDeployment() {
+/**
+ * Serves a private copy of the production build, which a test can update or take offline.
+ * The copy has the files whose name passes `isFileIncluded`.
+ */
+export async function createDeployment(isFileIncluded) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'deployment-'));
-  fs.cpSync(resolveProjectPath(WEB_DIRECTORY), directory, { recursive: true });
+  fs.cpSync(resolveProjectPath(WEB_DIRECTORY), directory, {
+    recursive: true,
+    filter: (filePath) => isFileIncluded(path.basename(filePath)),
+  });
   // `dev` rereads the files and sends `no-store`, so the HTTP cache cannot answer while offline.
   const server = createServer(sirv(directory, { single: true, dev: true, ignores: false }));
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -3,19 +3,19 @@ import { createDeployment } from './deployment';
 
 const INSTALL_TIMEOUT_MS = 90_000;
 
-/** Hundreds of clips take most of the installation time. */
-async function keepOnlyFirstClip(deployment) {
-  const clipUrls = deployment.listUrls().filter((url) => url.endsWith('.mp3'));
-  clipUrls.filter((url) => !url.includes('/symbol-b.')).forEach(deployment.removeFile);
-  await deployment.publishFiles({});
+/** Clips, dictionaries and fallback fonts take most of the installation time. */
+function isNeededForFirstItem(fileName) {
+  if (fileName.endsWith('.mp3')) return fileName.startsWith('symbol-b.');
+  return !fileName.endsWith('.bin') && !fileName.startsWith('han-');
 }
 
 /** Gives each test its own server. Stopping it disconnects the service worker as well as the page. */
 export const test = appTest.extend({
-  includeAllClips: [false, { option: true }],
-  deployment: async ({ includeAllClips }, runTest) => {
-    const deployment = await createDeployment();
-    if (!includeAllClips) await keepOnlyFirstClip(deployment);
+  includeAllAssets: [false, { option: true }],
+  deployment: async ({ includeAllAssets }, runTest) => {
+    const deployment = await createDeployment(includeAllAssets ? () => true : isNeededForFirstItem);
+    // The built service worker lists the omitted files, so it is rebuilt.
+    if (!includeAllAssets) await deployment.publishFiles({});
     await runTest(deployment);
     deployment.dispose();
   },

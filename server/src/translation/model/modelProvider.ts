@@ -8,7 +8,7 @@ import {
 import { ApiError } from '../../apiError';
 import type { TranslationProvider } from '../translationProvider';
 import { parseCompletion, UNTRANSLATABLE_TOKEN } from './parseCompletion';
-import { createTraditionalConverter } from './traditionalConverter';
+import { convertToTraditional } from './traditionalConverter';
 
 export interface ModelEndpoint {
   /** The URL that precedes `/chat/completions`. */
@@ -59,7 +59,6 @@ export function createModelProvider(
   timeoutMs = MODEL_TIMEOUT_MS,
 ): TranslationProvider {
   const client = createClient(endpoint);
-  const convertToTraditional = createTraditionalConverter();
 
   async function requestCompletion({ source, text }: TranslationRequest): Promise<unknown> {
     const body: OpenAI.ChatCompletionCreateParamsNonStreaming = {

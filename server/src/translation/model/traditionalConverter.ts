@@ -5,13 +5,22 @@ const SHARED_CHARACTERS = new Set(
   '几于干丑云仆凶斗占台伙划吁后朴污佣余里岩岳征杰泄肴虱采咨咸范郁准晒祕游雇霉癡樑',
 );
 
+let converter: ((text: string) => string) | undefined;
+
+/** The converter's tables take 40 MB, so it is created on first use. */
+function convertText(text: string): string {
+  converter ??= Converter({ from: 'cn', to: 'tw' });
+  return converter(text);
+}
+
+function isSimplified(character: string): boolean {
+  return !SHARED_CHARACTERS.has(character) && convertText(character) !== character;
+}
+
 /**
- * Creates a function that converts text with Simplified characters to Taiwan's characters.
- * It returns other text unchanged, because OpenCC would turn the correct 干擾 into 幹擾.
+ * Converts text with Simplified characters to Taiwan's characters. Other text is returned
+ * unchanged, because OpenCC would turn the correct 干擾 into 幹擾.
  */
-export function createTraditionalConverter(): (text: string) => string {
-  const convertText = Converter({ from: 'cn', to: 'tw' });
-  const isSimplified = (character: string) =>
-    !SHARED_CHARACTERS.has(character) && convertText(character) !== character;
-  return (text) => ([...text].some(isSimplified) ? convertText(text) : text);
+export function convertToTraditional(text: string): string {
+  return [...text].some(isSimplified) ? convertText(text) : text;
 }
