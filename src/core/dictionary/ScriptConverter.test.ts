@@ -13,6 +13,8 @@ test.each([
   ["to Taiwan's forms", '为你看着', '為你看著'],
   ['without changing vocabulary', '软件', '軟件'],
   ['around a shared character that stays', '皇后走了两公里', '皇后走了兩公里'],
+  ['a surname character that is part of a word', '关于老师和其余同学', '關於老師和其餘同學'],
+  ['the Simplified part of mixed text', '我們以后再说', '我們以後再說'],
   ['a word of shared characters', '以后', '以後'],
   ['a word of shared characters in a sentence', '面包在哪里？', '麵包在哪裡？'],
 ])('converts %s', (_name, text, expected) => {
@@ -31,6 +33,15 @@ test.each([
   ...'皇后 皇后來了 公里 台北 臺灣 面對 只有 范先生 周末 那裏 拮据 這方面包括很多'.split(' '),
 ])('leaves "%s" unchanged', (text) => {
   expect(convertToTraditional(text)).toBe(text);
+});
+
+test('leaves any shared characters unchanged beside a Traditional-only character', () => {
+  const unit = fc.constantFrom(...'以后哪里面包肉干一只吃很丑');
+  fc.assert(
+    fc.property(fc.string({ unit }), fc.constantFrom(...'這們筍麵'), (sharedText, character) => {
+      expect(convertToTraditional(character + sharedText)).toBe(character + sharedText);
+    }),
+  );
 });
 
 test('leaves every course item unchanged', () => {

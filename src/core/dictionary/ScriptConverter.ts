@@ -33,6 +33,9 @@ export class ScriptConverter {
   }
 
   convertToTraditional(text: string): string {
+    const hasSimplifiedCharacter = this.hasCharacterOfKind(text, 'simplified');
+    if (!hasSimplifiedCharacter && this.hasCharacterOfKind(text, 'traditional')) return text;
+
     const words = this.convertWords(text);
     const converted = words.map((word) => word.traditional).join('');
     const ruleForms = this.listRuleForms(text, converted);
@@ -43,7 +46,7 @@ export class ScriptConverter {
       (character, index) => (ruleForms[index] ?? character) !== character,
     );
     const isSimplified =
-      isChangedByRule || this.hasSimplifiedCharacter(text) || this.hasSimplifiedWord(text, words);
+      isChangedByRule || hasSimplifiedCharacter || this.hasSimplifiedWord(text, words);
     return isSimplified ? result : text;
   }
 
@@ -77,10 +80,8 @@ export class ScriptConverter {
     ]);
   }
 
-  private hasSimplifiedCharacter(text: string): boolean {
-    return Array.from(text).some(
-      (character) => this.findCharacterForm(character)?.kind === 'simplified',
-    );
+  private hasCharacterOfKind(text: string, kind: CharacterForm['kind']): boolean {
+    return Array.from(text).some((character) => this.findCharacterForm(character)?.kind === kind);
   }
 
   /** Detects 以后 and 哪里: a character that is part of a word only once it is converted. */

@@ -30,11 +30,12 @@ export const WORD_READINGS = parseTable(`
   還車:ㄏㄨㄢˊ,ㄔㄜ 天后:ㄊㄧㄢ,ㄏㄡˋ 天后宮:ㄊㄧㄢ,ㄏㄡˋ,ㄍㄨㄥ 干貝:ㄍㄢ,ㄅㄟˋ
   連假:ㄌㄧㄢˊ,ㄐㄧㄚˋ 颱風假:ㄊㄞˊ,ㄈㄥ,ㄐㄧㄚˋ 當機:ㄉㄤˋ,ㄐㄧ 空位:ㄎㄨㄥˋ,ㄨㄟˋ
   著火:ㄓㄠˊ,ㄏㄨㄛˇ 一行人:ㄧ,ㄒㄧㄥˊ,ㄖㄣˊ 補假:ㄅㄨˇ,ㄐㄧㄚˋ 調課:ㄉㄧㄠˋ,ㄎㄜˋ
+  數數看:ㄕㄨˇ,ㄕㄨˇ,ㄎㄢˋ 轉轉:ㄓㄨㄢˋ,ㄓㄨㄢˋ
 `);
 
 /** Entries of the sources that are nearly always two words in running text. */
 export const FALSE_WORDS: ReadonlySet<string> = new Set(
-  '得了 是為 的是 的話說 地去 了的 著的 中的 的當 的的 得很 我得 你得 他得 都得 就得 也得 要得 為的 會長大 地學 倒杯 一行 請調 多重'.split(
+  '得了 是為 的是 的話說 地去 了的 著的 中的 的當 的的 得很 我得 你得 他得 都得 就得 也得 要得 為的 會長大 地學 倒杯 一行 請調 多重 一數'.split(
     ' ',
   ),
 );

@@ -12,8 +12,20 @@ function classifyCharacter(character: string): CharacterForm['kind'] {
   return VARIANT_CHARACTERS.has(character) ? 'variant' : 'simplified';
 }
 
+/** Omits the characters that Simplified keeps in some words, such as 乾 in 乾隆. */
+function listTraditionalOnlyCharacters(): string[] {
+  const simplifiedPhraseCharacters = new Set([...readOpenCcTable('STPhrases').keys()].join(''));
+  return [...readOpenCcTable('TSCharacters')]
+    .filter(([traditional, simplified]) => traditional !== simplified)
+    .map(([traditional]) => traditional)
+    .filter((character) => !simplifiedPhraseCharacters.has(character));
+}
+
 export function buildCharacterForms({ orthography }: SourceData): Map<string, CharacterForm> {
   const forms = new Map<string, CharacterForm>();
+  for (const character of listTraditionalOnlyCharacters()) {
+    forms.set(character, { traditional: character, kind: 'traditional' });
+  }
   const characters = [
     ...readOpenCcTable('STCharacters').keys(),
     UNLISTED_SIMPLIFIED_CHARACTER,

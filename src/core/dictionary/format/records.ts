@@ -48,8 +48,8 @@ export function decodeReadingOptions(value: Uint16Array): ReadingOption[] {
     }));
 }
 
-/** 学 is only Simplified, 后 is shared by both scripts, and 裏 is a Traditional variant. */
-const CHARACTER_KINDS = ['simplified', 'shared', 'variant'] as const;
+/** 学 is only Simplified, 后 is in both scripts, 裏 is a variant, and 學 is only Traditional. */
+const CHARACTER_KINDS = ['simplified', 'shared', 'variant', 'traditional'] as const;
 
 export interface CharacterForm {
   readonly kind: (typeof CHARACTER_KINDS)[number];

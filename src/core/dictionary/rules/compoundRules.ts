@@ -1,5 +1,6 @@
 import {
   anyOf,
+  endsClause,
   hasEarlier,
   hasLater,
   hasLaterMainVerb,
@@ -9,14 +10,16 @@ import {
   isAfterSingleCharacter,
   isAfterWord,
   isBefore,
+  isShortlyAfter,
   not,
+  startsClause,
 } from './conditions';
 import type { RuleTable } from './contextRule';
 import { PRONOUNS } from './wordClasses';
 
 const isAfterManner = anyOf(isAfterReduplication, isAfterPartOfSpeech('adjective', 'idiom'));
 
-/** Words that are sometimes two words, or another word. A rule reads their first character. */
+/** Words that are sometimes two words, or another word. */
 export const COMPOUND_RULES: RuleTable = {
   地面: [
     { reading: 'ㄉㄜ˙', example: '勇敢地面對問題', when: [isAfterManner, isBefore('對 臨 向')] },
@@ -45,6 +48,21 @@ export const COMPOUND_RULES: RuleTable = {
       reading: 'ㄏㄞˊ',
       example: '他還給我買了禮物',
       when: [hasLaterMainVerb, not(hasEarlier('把 借')), hasLater('了 過')],
+    },
+  ],
+  不了: [
+    {
+      reading: 'ㄌㄜ˙',
+      characterIndex: 1,
+      example: '不了，謝謝',
+      when: [startsClause, endsClause],
+    },
+  ],
+  好學: [
+    {
+      reading: 'ㄏㄠˇ',
+      example: '中文好學嗎',
+      when: [isShortlyAfter('文 語 字 注音 拼音 這個 那個 哪個')],
     },
   ],
   教會: [{ reading: 'ㄐㄧㄠ', example: '他教會我游泳', when: [isBefore(`${PRONOUNS} 了`)] }],

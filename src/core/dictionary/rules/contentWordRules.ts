@@ -19,9 +19,16 @@ import {
   startsClause,
 } from './conditions';
 import type { RuleTable } from './contextRule';
-import { ASPECT_MARKERS, DEGREE_ADVERBS, DEMONSTRATIVES, NUMERALS, PRONOUNS } from './wordClasses';
+import {
+  ASPECT_MARKERS,
+  COURTESY_TITLES,
+  DEGREE_ADVERBS,
+  DEMONSTRATIVES,
+  NUMERALS,
+  OCCUPATION_TITLES,
+  PRONOUNS,
+} from './wordClasses';
 
-const COURTESY_TITLES = '先生 小姐 太太 女士';
 const INSTITUTIONS = '部 局 處 科 組 隊 院 所 廠 店 班 校 會 館 縣 市 里 鄉';
 
 const CROPS = '花 樹 菜 田 稻 茶 水果 蔬菜 東西';
@@ -35,10 +42,7 @@ const isInVerbPosition = anyOf(
   startsClause,
   isAfter(`${PRONOUNS} 要 會 想 在 去 來 先 再 就 可以 一起 喜歡`),
 );
-const isSurname = anyOf(
-  isAfter('姓'),
-  isBefore(`${COURTESY_TITLES} 老師 同學 醫師 醫生 教授 經理 老闆`),
-);
+const isSurname = anyOf(isAfter('姓'), isBefore(`${COURTESY_TITLES} ${OCCUPATION_TITLES}`));
 
 /** Verbs, nouns, adjectives, classifiers and surnames. */
 export const CONTENT_WORD_RULES: RuleTable = {

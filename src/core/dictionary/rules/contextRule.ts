@@ -13,8 +13,10 @@ export interface RuleContext {
 export type Condition = (context: RuleContext) => boolean;
 
 export interface ContextRule {
-  /** The reading of the word's first character. */
+  /** The reading of the word's character at `characterIndex`. */
   readonly reading: string;
+  /** Defaults to 0. */
+  readonly characterIndex?: number;
   /** Text in which this rule decides the reading. A test runs it. */
   readonly example: string;
   /** The rule applies if all of these hold. */

@@ -1,6 +1,6 @@
-import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not } from './conditions';
+import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not, startsClause } from './conditions';
 import type { Condition } from './contextRule';
-import { DEMONSTRATIVES, NUMERALS } from './wordClasses';
+import { COURTESY_TITLES, DEMONSTRATIVES, NUMERALS, OCCUPATION_TITLES } from './wordClasses';
 
 interface FormRule {
   /** The Traditional form of the character. */
@@ -14,9 +14,26 @@ interface FormRule {
 const NUMBERS = `${NUMERALS} 0 1 2 3 4 5 6 7 8 9`;
 const DAY_COUNTS = NUMBERS.replace(/\S+/g, '$&天');
 const INTENSIFIERS = '很 太 真 超 非常 有點';
+/** These keep their form as surnames, and usually change it in other words. */
+const SURNAMES = [...'于余范郁岳朴涂游'];
 const THINGS_THAT_DRY = '衣服 褲子 襪子 毛巾 頭髮 地板';
 
 const endsPredicate = anyOf(endsClause, isBefore('了 嗎 吧 呢 啊 喔'));
+
+/** A title alone is not enough, because 关于老师 and 其余同学 hold no name. */
+function createSurnameRules(surname: string): FormRule[] {
+  return [
+    { form: surname, example: `他们姓${surname}`, when: [isAfter('姓'), not(isAfter('百姓'))] },
+    {
+      form: surname,
+      example: `这是${surname}老师`,
+      when: [
+        anyOf(startsClause, isAfter('是 叫 找 跟 和 給 問 請 的 位 謝謝')),
+        isBefore(`${COURTESY_TITLES} ${OCCUPATION_TITLES}`),
+      ],
+    },
+  ];
+}
 
 /**
  * Chooses the form of a Simplified character that no word decides. A rule that changes a character
@@ -60,6 +77,7 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
           isBefore('貓 狗 鳥 雞 鴨 豬 羊 熊 兔 猴 小貓 小狗'),
         ],
       },
+      { form: '只', example: '买一只戒指', when: [isBefore('戒指 手錶 手鐲 皮箱')] },
     ],
     后: [
       {
@@ -94,5 +112,13 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
     ],
     系: [{ form: '繫', example: '系安全带', when: [isBefore('安全帶 鞋帶')] }],
     冲: [{ form: '沖', example: '冲咖啡', when: [isBefore('咖啡 茶 牛奶 馬桶')] }],
+    复: [
+      {
+        form: '覆',
+        example: '请回复我',
+        when: [isAfter('回'), not(isBefore('到 原 正常 平靜 健康 體力'))],
+      },
+    ],
+    ...Object.fromEntries(SURNAMES.map((surname) => [surname, createSurnameRules(surname)])),
   }),
 );

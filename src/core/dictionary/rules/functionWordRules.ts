@@ -173,6 +173,14 @@ export const FUNCTION_WORD_RULES: RuleTable = {
       example: '明天還你錢',
       when: [isBefore(PRONOUNS), isShortlyBefore('錢 塊 元 書')],
     },
+    {
+      reading: 'ㄏㄨㄢˊ',
+      example: '請記得還雨傘',
+      when: [
+        anyOf(isAfterWord('要 想 去 來 沒 先 可以'), isAfter('記得 忘記 忘了 去圖書館')),
+        anyOf(isBeforePartOfSpeech('noun'), isBeforeWord(PRONOUNS)),
+      ],
+    },
     { reading: 'ㄏㄨㄢˊ', example: '我明天還你', when: [isBeforeWord(PRONOUNS), isBeforeLastWord] },
     {
       reading: 'ㄏㄨㄢˊ',

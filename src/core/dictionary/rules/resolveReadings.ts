@@ -13,10 +13,12 @@ const LETTER_OR_DIGIT = /[\p{Script=Han}\w]/u;
 
 /** Returns the rule that decides the reading of `words[index]`, if one does. */
 export function findContextRule(words: readonly Word[], index: number): ContextRule | undefined {
-  const rules = RULES_BY_WORD.get(words[index]?.text ?? '');
-  if (!rules) return undefined;
+  const text = words[index]?.text ?? '';
+  const rules = RULES_BY_WORD.get(text);
+  if (!rules || words.length === 1) return undefined;
   const context = createContext(words, index);
-  if (!LETTER_OR_DIGIT.test(context.textBefore + context.textAfter)) return undefined;
+  const isWholeClause = !LETTER_OR_DIGIT.test(context.textBefore + context.textAfter);
+  if (text.length === 1 && isWholeClause) return undefined;
   return rules.find((rule) => rule.when.every((condition) => condition(context)));
 }
 
@@ -25,8 +27,9 @@ export function resolveReadings(words: readonly Word[]): string[] {
   const zhuyin: string[] = [];
   words.forEach((word, index) => {
     const rule = findContextRule(words, index);
-    if (rule) zhuyin.push(rule.reading, ...word.zhuyin.slice(1));
-    else zhuyin.push(...word.zhuyin);
+    const startIndex = zhuyin.length;
+    zhuyin.push(...word.zhuyin);
+    if (rule) zhuyin[startIndex + (rule.characterIndex ?? 0)] = rule.reading;
   });
   return zhuyin;
 }
