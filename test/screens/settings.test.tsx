@@ -139,6 +139,12 @@ describe('storage faults', () => {
   });
 });
 
+test('the app opens if the fonts fail to load', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await renderAppForLearner({ services: { loadFonts: () => Promise.reject(new Error('ENOENT')) } });
+  expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+});
+
 test.each([
   ['background', 2],
   ['inactive', 1],

@@ -30,13 +30,18 @@ function computeKeyStatistics(key: ZhuyinKey, keystrokes: readonly Keystroke[]):
 }
 
 function listMisses({ targets, keystrokes }: TypingState): KeyMiss[] {
-  return keystrokes.filter(isMiss).map((keystroke) => ({
-    itemId: targets[keystroke.itemIndex]?.item.id ?? '',
-    syllableIndex: keystroke.syllableIndex,
-    expectedKey: keystroke.expectedKey,
-    pressedKey: keystroke.pressedKey,
-    activeMs: Math.round(keystroke.activeMs),
-  }));
+  const misses = keystrokes.filter(isMiss);
+  return targets.flatMap(({ item }, itemIndex) =>
+    misses
+      .filter((keystroke) => keystroke.itemIndex === itemIndex)
+      .map(({ syllableIndex, expectedKey, pressedKey, activeMs }) => ({
+        itemId: item.id,
+        syllableIndex,
+        expectedKey,
+        pressedKey,
+        activeMs: Math.round(activeMs),
+      })),
+  );
 }
 
 export type SessionOrigin = Pick<Session, 'kind' | 'mode' | 'stageId' | 'roundIndex'>;

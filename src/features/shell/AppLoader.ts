@@ -17,11 +17,20 @@ export class AppLoader {
 
   readonly startLoading = (): void => {
     this.setResult(null);
-    Promise.all([openStores(this.services), this.services.loadFonts()]).then(
+    Promise.all([openStores(this.services), this.tryLoadFonts()]).then(
       ([stores]) => this.setResult({ stores }),
       (error: unknown) => this.setResult({ error }),
     );
   };
+
+  /** After a failure, the app opens with the system's fonts. */
+  private async tryLoadFonts(): Promise<void> {
+    try {
+      await this.services.loadFonts();
+    } catch (error) {
+      console.warn('The bundled fonts could not be loaded:', error);
+    }
+  }
 
   private setResult(result: LoadResult | null): void {
     this.result = result;
