@@ -29,8 +29,7 @@ import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import type { Haptics } from '../../services/haptics';
 import type { Settings } from '../../storage/schemas/settings';
 import type { SettingsStore } from '../../storage/SettingsStore';
-import type { KeyHighlight } from '../../ui/keyboard/Key';
-import { KeyFlashes } from '../../ui/keyboard/KeyFlashes';
+import { KeyHighlights } from '../../ui/keyboard/KeyHighlights';
 import type { PracticePlan } from './practicePlan';
 
 /** Delays audio, the coach message and the progress bar, so that a key's result is drawn first. */
@@ -52,17 +51,22 @@ function getListeningSettings(settings: Settings): Settings {
 }
 
 /**
- * The observable state of one running session. Views read the narrowest computed value that they
- * need, so a keystroke renders only the cell and the keys that it changed.
+ * The observable state of one running session. Views read the narrowest value that they need, so a
+ * keystroke renders only the cell and the keys that it changed.
  */
 export class PracticeSession {
   readonly startedAt = new Date();
   readonly settings: Settings;
   typing: TypingState;
+  // These two mirror `typing`. As computed values, they would make MobX revisit every cell on
+  // every keystroke.
+  itemIndex = 0;
+  completedSyllables: readonly KeySequence[] = [];
   /** The last wrong pick of the pending choice. */
   rejectedCandidate: WordCandidate | undefined = undefined;
   isUsingHardwareKeyboard = false;
-  private readonly flashes = new KeyFlashes();
+  readonly keyHighlights = new KeyHighlights();
+  private readonly targets: readonly TypingTarget[];
 
   constructor(
     readonly plan: PracticePlan,
@@ -73,43 +77,34 @@ export class PracticeSession {
   ) {
     const { current } = settingsStore;
     this.settings = plan.origin.mode === 'listening' ? getListeningSettings(current) : current;
-    const targets = plan.items
+    this.targets = plan.items
       .map(createTypingTarget)
       .map((target) => (dictionary ? addWordChoices(target, dictionary) : target));
-    this.typing = startTyping(targets, performance.now());
+    this.typing = startTyping(this.targets, performance.now());
     makeObservable(this, {
       typing: observableRef,
+      itemIndex: observableRef,
+      completedSyllables: observableRef,
       rejectedCandidate: observableRef,
       pendingChoice: computed,
       isFinished: computed,
-      itemIndex: computed,
       target: computed,
-      completedSyllables: computed,
       syllableIndex: computed,
-      latestMiss: computed,
       isHintVisible: computed,
-      guidedKey: computed,
       pressScreenKey: action,
       pressHardwareKey: action,
       pickCandidate: action,
       setPaused: action,
     });
+    this.keyHighlights.setExpectedKey(this.guidedKey);
   }
 
   get isFinished(): boolean {
     return isFinished(this.typing);
   }
 
-  get itemIndex(): number {
-    return this.typing.itemIndex;
-  }
-
   get target(): TypingTarget | undefined {
-    return this.typing.targets[this.itemIndex];
-  }
-
-  get completedSyllables(): readonly KeySequence[] {
-    return this.typing.completedSyllables;
+    return this.targets[this.itemIndex];
   }
 
   get syllableIndex(): number {
@@ -143,16 +138,13 @@ export class PracticeSession {
   }
 
   /** The expected key is highlighted after a miss, and when a lesson introduces it. */
-  get guidedKey(): ZhuyinKey | undefined {
+  private get guidedKey(): ZhuyinKey | undefined {
     const expectedKey = getExpectedKey(this.typing);
     const isIntroduction =
       this.plan.origin.kind === 'stage' && expectedKey === this.introducedKey && this.isHintVisible;
     const isGuided = this.latestMiss !== undefined || isIntroduction;
     return this.settings.keyGuidance && isGuided ? expectedKey : undefined;
   }
-
-  readonly getKeyHighlight = (key: ZhuyinKey): KeyHighlight | undefined =>
-    key === this.guidedKey ? 'expected' : this.flashes.getFlash(key);
 
   readonly pressScreenKey = (key: ZhuyinKey): void => {
     this.isUsingHardwareKeyboard = false;
@@ -170,21 +162,28 @@ export class PracticeSession {
   pickCandidate(index: number): void {
     const candidate = this.pendingChoice?.candidates[index];
     if (!candidate) return;
-    this.typing = pickCandidate(this.typing, candidate.text, performance.now());
+    this.setTyping(pickCandidate(this.typing, candidate.text, performance.now()));
     this.rejectedCandidate = this.pendingChoice ? candidate : undefined;
     this.signalResult(this.rejectedCandidate === undefined);
   }
 
   setPaused(isPaused: boolean): void {
     const nowMs = performance.now();
-    this.typing = isPaused ? pauseTyping(this.typing, nowMs) : resumeTyping(this.typing, nowMs);
+    this.setTyping(isPaused ? pauseTyping(this.typing, nowMs) : resumeTyping(this.typing, nowMs));
+  }
+
+  private setTyping(typing: TypingState): void {
+    this.typing = typing;
+    this.itemIndex = typing.itemIndex;
+    this.completedSyllables = typing.completedSyllables;
+    this.keyHighlights.setExpectedKey(this.guidedKey);
   }
 
   private typeKey(key: ZhuyinKey): void {
     if (this.isFinished || this.pendingChoice) return;
-    this.typing = pressKey(this.typing, key, performance.now());
-    if (this.latestMiss) this.flashes.flashKey(key, 'wrong');
-    else if (!this.isUsingHardwareKeyboard) this.flashes.flashKey(key, 'pressed');
+    this.setTyping(pressKey(this.typing, key, performance.now()));
+    if (this.latestMiss) this.keyHighlights.flashKey(key, 'wrong');
+    else if (!this.isUsingHardwareKeyboard) this.keyHighlights.flashKey(key, 'pressed');
     this.signalResult(this.latestMiss === undefined);
   }
 

@@ -41,7 +41,7 @@ export const TypingView = observer(function TypingView({ session }: { session: P
       <Keyboard
         arrangement={settings.keyboardArrangement}
         onKeyPress={session.pressScreenKey}
-        getHighlight={session.getKeyHighlight}
+        getHighlight={session.keyHighlights.getHighlight}
       />
     </View>
   );

@@ -12,7 +12,7 @@ import { useServices } from '../../services/services';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { Keyboard } from '../keyboard/Keyboard';
-import { KeyFlashes } from '../keyboard/KeyFlashes';
+import { KeyHighlights } from '../keyboard/KeyHighlights';
 import { Row } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -33,7 +33,7 @@ export function ZhuyinEntryDialog({
   onDismiss,
 }: ZhuyinEntryDialogProps) {
   const { HardwareKeyListener, haptics } = useServices();
-  const [flashes] = useState(() => new KeyFlashes());
+  const [highlights] = useState(() => new KeyHighlights());
   const [symbols, setSymbols] = useState<readonly ZhuyinSymbol[]>([]);
   // Simultaneous touches call `handleKeyPress` several times before the next render.
   const latestSymbols = useRef(symbols);
@@ -48,7 +48,7 @@ export function ZhuyinEntryDialog({
   function handleKeyPress(key: ZhuyinKey): void {
     const typedSymbols = latestSymbols.current;
     const isInvalid = !isZhuyinSymbol(key) && !TONELESS_SYLLABLES.has(typedSymbols.join(''));
-    flashes.flashKey(key, isInvalid ? 'wrong' : 'pressed');
+    highlights.flashKey(key, isInvalid ? 'wrong' : 'pressed');
     haptics.signalKeyPress();
     setIsRejected(isInvalid);
     if (isZhuyinSymbol(key)) updateSymbols(composeSymbols(typedSymbols, key));
@@ -63,7 +63,7 @@ export function ZhuyinEntryDialog({
         <Keyboard
           arrangement={arrangement}
           onKeyPress={handleKeyPress}
-          getHighlight={flashes.getFlash}
+          getHighlight={highlights.getHighlight}
         />
       }
     >

@@ -10,10 +10,9 @@ import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { useComputed } from '../useComputed';
+import type { KeyHighlight } from './KeyHighlights';
 import { getKeyTestId } from './keyTestId';
 import { ShakeView } from './ShakeView';
-
-export type KeyHighlight = 'pressed' | 'wrong' | 'expected';
 
 /** May read MobX observables. Each key tracks its own result. */
 export type HighlightGetter = (key: ZhuyinKey) => KeyHighlight | undefined;
