@@ -7,6 +7,9 @@ const FLASH_DURATIONS_MS = { pressed: 100, wrong: 450 } as const;
 type Flash = keyof typeof FLASH_DURATIONS_MS;
 export type KeyHighlight = Flash | 'expected';
 
+/** May read MobX observables. Each key tracks its own result. */
+export type HighlightGetter = (key: ZhuyinKey) => KeyHighlight | undefined;
+
 /** The highlight of each key. MobX tracks each map entry, so a change notifies only its key. */
 export class KeyHighlights {
   private readonly flashes = observable.map<ZhuyinKey, Flash>();

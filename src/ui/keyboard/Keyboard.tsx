@@ -12,8 +12,10 @@ import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
 import { createStylesHook } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
-import { type HighlightGetter, Key } from './Key';
+import { Key } from './Key';
 import { getKeyFrameStyle } from './keyFrameStyle';
+import type { HighlightGetter } from './KeyHighlights';
+import { MAX_KEY_FONT_SIZE } from './KeyLabels';
 import { KeyTouchSurface } from './KeyTouchSurface';
 
 interface KeyboardProps {
@@ -39,7 +41,9 @@ export const Keyboard = memo(function Keyboard({
   const safeHeight = window.height - insets.top - insets.bottom;
   const height = Math.min(MAX_HEIGHT, Math.round(safeHeight * WINDOW_HEIGHT_RATIO));
   const keyWidth = Math.min(MAX_WIDTH, window.width) / geometry.width;
-  const fontSize = Math.round(Math.min(28, keyWidth * 0.62, (height / KEYBOARD_ROW_COUNT) * 0.56));
+  const fontSize = Math.round(
+    Math.min(MAX_KEY_FONT_SIZE, keyWidth * 0.62, (height / KEYBOARD_ROW_COUNT) * 0.56),
+  );
   const safeArea = {
     paddingLeft: insets.left + 2,
     paddingRight: insets.right + 2,
