@@ -60,9 +60,12 @@ for (const [reducedMotion, expectedCount] of [
     await page.emulateMedia({ reducedMotion });
     await openStage(page, 1);
     const animationCount = await page.evaluate(async () => {
+      let startCount = 0;
+      document.addEventListener('animationstart', () => startCount++);
       document.body.dispatchEvent(new KeyboardEvent('keydown', { code: 'KeyP' }));
-      await new Promise(requestAnimationFrame);
-      return document.getAnimations().length;
+      // The shake starts within a few frames.
+      for (let frame = 0; frame < 30; frame++) await new Promise(requestAnimationFrame);
+      return startCount;
     });
     expect(animationCount).toBe(expectedCount);
   });

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SHAKE_DURATION_MS, SHAKE_OFFSETS, type ShakeViewProps } from './shake';
@@ -13,7 +14,19 @@ const keyframes = Object.fromEntries(
 
 /** Uses a CSS animation, because `Animated` would render on every frame in a browser. */
 export function ShakeView({ isShaking, style, ...props }: ShakeViewProps) {
-  const isAnimated = isShaking && !reducedMotionQuery.matches;
+  const [isAnimated, setIsAnimated] = useState(false);
+
+  // Starting an animation creates a compositor layer, which would delay the frame that shows the
+  // key's colour. The animation therefore starts one frame later.
+  useEffect(() => {
+    if (!isShaking || reducedMotionQuery.matches) return;
+    const frameId = requestAnimationFrame(() => setIsAnimated(true));
+    return () => {
+      cancelAnimationFrame(frameId);
+      setIsAnimated(false);
+    };
+  }, [isShaking]);
+
   return <View {...props} style={[style, isAnimated && styles.shaking]} />;
 }
 
