@@ -63,7 +63,7 @@ for (const [reducedMotion, expectedCount] of [
       let startCount = 0;
       document.addEventListener('animationstart', () => startCount++);
       document.body.dispatchEvent(new KeyboardEvent('keydown', { code: 'KeyP' }));
-      // The shake starts within a few frames.
+      // The shake starts after a short delay.
       for (let frame = 0; frame < 30; frame++) await new Promise(requestAnimationFrame);
       return startCount;
     });

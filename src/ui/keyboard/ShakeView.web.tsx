@@ -3,6 +3,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SHAKE_DURATION_MS, SHAKE_OFFSETS, type ShakeViewProps } from './shake';
 
+/** Starting an animation creates a compositor layer, which would delay the key's new colour. */
+const START_DELAY_MS = 50;
+
 const reducedMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
 
 const keyframes = Object.fromEntries(
@@ -16,13 +19,11 @@ const keyframes = Object.fromEntries(
 export function ShakeView({ isShaking, style, ...props }: ShakeViewProps) {
   const [isAnimated, setIsAnimated] = useState(false);
 
-  // Starting an animation creates a compositor layer, which would delay the frame that shows the
-  // key's colour. The animation therefore starts one frame later.
   useEffect(() => {
     if (!isShaking || reducedMotionQuery.matches) return;
-    const frameId = requestAnimationFrame(() => setIsAnimated(true));
+    const timeout = setTimeout(() => setIsAnimated(true), START_DELAY_MS);
     return () => {
-      cancelAnimationFrame(frameId);
+      clearTimeout(timeout);
       setIsAnimated(false);
     };
   }, [isShaking]);
