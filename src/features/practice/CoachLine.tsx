@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
 import { Row } from '../../ui/layout';
+import { scheduleAfterFrame } from '../../ui/scheduleAfterFrame';
 import { LIVE_REGION_PROPS, useAnnouncement } from '../../ui/useAnnouncement';
 import { getCoachMessage, getToneReminder } from './coachMessage';
-import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
+import type { PracticeSession } from './PracticeSession';
 
 const IDLE_TIMEOUT_MS = 1200;
 
@@ -25,7 +26,7 @@ function CoachBubble({ session }: { session: PracticeSession }) {
       idleTimeout = setTimeout(() => setMessage(getToneReminder(session)), IDLE_TIMEOUT_MS);
     }
     const dispose = reaction(() => session.typing, updateMessage, {
-      delay: DEFERRED_WORK_DELAY_MS,
+      scheduler: scheduleAfterFrame,
     });
     return () => {
       dispose();

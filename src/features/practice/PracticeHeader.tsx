@@ -8,14 +8,15 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { scheduleAfterFrame } from '../../ui/scheduleAfterFrame';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
+import type { PracticeSession } from './PracticeSession';
 
 function Progress({ session }: { session: PracticeSession }) {
   const [itemIndex, setItemIndex] = useState(0);
   useEffect(
-    () => autorun(() => setItemIndex(session.itemIndex), { delay: DEFERRED_WORK_DELAY_MS }),
+    () => autorun(() => setItemIndex(session.itemIndex), { scheduler: scheduleAfterFrame }),
     [session],
   );
   const total = session.plan.items.length;

@@ -32,9 +32,6 @@ import type { SettingsStore } from '../../storage/SettingsStore';
 import { KeyHighlights } from '../../ui/keyboard/KeyHighlights';
 import type { PracticePlan } from './practicePlan';
 
-/** Delays audio, the coach message and the progress bar, so that a key's result is drawn first. */
-export const DEFERRED_WORK_DELAY_MS = 50;
-
 /** Returns the candidate index of the number keys 1 to 9, and undefined for any other key. */
 function getCandidateIndex(key: ZhuyinKey): number | undefined {
   const { latinLabel } = getPhysicalKey(key);

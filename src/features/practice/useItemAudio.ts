@@ -3,7 +3,8 @@ import { useCallback, useEffect } from 'react';
 
 import { isCourseItem } from '../../core/course/course';
 import { useServices } from '../../services/services';
-import { DEFERRED_WORK_DELAY_MS, type PracticeSession } from './PracticeSession';
+import { scheduleAfterFrame } from '../../ui/scheduleAfterFrame';
+import type { PracticeSession } from './PracticeSession';
 
 /** Autoplays each item if the setting is on, and returns a function that plays the current one. */
 export function useItemAudio(session: PracticeSession): () => void {
@@ -28,7 +29,7 @@ export function useItemAudio(session: PracticeSession): () => void {
       const nextItem = session.plan.items[session.itemIndex + (autoplay ? 1 : 0)];
       if (nextItem && isCourseItem(nextItem)) clipPlayer.preloadClip(nextItem.id, voice);
     }
-    const dispose = autorun(startItem, { delay: DEFERRED_WORK_DELAY_MS });
+    const dispose = autorun(startItem, { scheduler: scheduleAfterFrame });
     return () => {
       dispose();
       clipPlayer.stopClip();

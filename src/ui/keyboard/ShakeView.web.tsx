@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { scheduleAfterFrame } from '../scheduleAfterFrame';
 import { SHAKE_DURATION_MS, SHAKE_OFFSETS, type ShakeViewProps } from './shake';
-
-/** Starting an animation creates a compositor layer, which would delay the key's new colour. */
-const START_DELAY_MS = 50;
 
 const reducedMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
 
@@ -21,9 +19,10 @@ export function ShakeView({ isShaking, style, ...props }: ShakeViewProps) {
 
   useEffect(() => {
     if (!isShaking || reducedMotionQuery.matches) return;
-    const timeout = setTimeout(() => setIsAnimated(true), START_DELAY_MS);
+    // Starting an animation creates a compositor layer, which would delay the key's new colour.
+    const cancelStart = scheduleAfterFrame(() => setIsAnimated(true));
     return () => {
-      clearTimeout(timeout);
+      cancelStart();
       setIsAnimated(false);
     };
   }, [isShaking]);
