@@ -14,6 +14,7 @@ test.each([
   ['without changing vocabulary', '软件', '軟件'],
   ['around a shared character that stays', '皇后走了两公里', '皇后走了兩公里'],
   ['a surname character that is part of a word', '关于老师和其余同学', '關於老師和其餘同學'],
+  ['a word that starts with 复 after 回', '这回复习了，来回复制', '這回複習了，來回複製'],
   ['the Simplified part of mixed text', '我們以后再说', '我們以後再說'],
   ['a word of shared characters', '以后', '以後'],
   ['a word of shared characters in a sentence', '面包在哪里？', '麵包在哪裡？'],

@@ -10,7 +10,6 @@ import {
   isAfterSingleCharacter,
   isAfterWord,
   isBefore,
-  isShortlyAfter,
   not,
   startsClause,
 } from './conditions';
@@ -62,7 +61,7 @@ export const COMPOUND_RULES: RuleTable = {
     {
       reading: 'ㄏㄠˇ',
       example: '中文好學嗎',
-      when: [isShortlyAfter('文 語 字 注音 拼音 這個 那個 哪個')],
+      when: [anyOf(isAfter('文 語 字 注音 拼音 這個 那個 哪個'), isAfter('文很 語很 字很 音很'))],
     },
   ],
   教會: [{ reading: 'ㄐㄧㄠ', example: '他教會我游泳', when: [isBefore(`${PRONOUNS} 了`)] }],

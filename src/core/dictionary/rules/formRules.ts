@@ -1,6 +1,12 @@
 import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not, startsClause } from './conditions';
 import type { Condition } from './contextRule';
-import { COURTESY_TITLES, DEMONSTRATIVES, NUMERALS, OCCUPATION_TITLES } from './wordClasses';
+import {
+  COURTESY_TITLES,
+  DEMONSTRATIVES,
+  NUMERALS,
+  OCCUPATION_TITLES,
+  PRONOUNS,
+} from './wordClasses';
 
 interface FormRule {
   /** The Traditional form of the character. */
@@ -116,7 +122,7 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
       {
         form: '覆',
         example: '请回复我',
-        when: [isAfter('回'), not(isBefore('到 原 正常 平靜 健康 體力'))],
+        when: [isAfter('回'), anyOf(endsPredicate, isBefore(`${PRONOUNS} 郵件 信息 消息 留言`))],
       },
     ],
     ...Object.fromEntries(SURNAMES.map((surname) => [surname, createSurnameRules(surname)])),

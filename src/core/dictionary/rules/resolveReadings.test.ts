@@ -17,6 +17,10 @@ test('a rule does not look past the end of the clause', () => {
   expect(resolveReadings(lexicon.splitIntoWords('我把書看完，當了老師'))).toContain('ㄉㄤ');
 });
 
+test('好學 keeps its stored reading when it describes a person', () => {
+  expect(resolveReadings(lexicon.splitIntoWords('這個學生很好學'))).toContain('ㄏㄠˋ');
+});
+
 test('a character with no context keeps its default reading', () => {
   expect(resolveReadings(lexicon.splitIntoWords('得'))).toEqual(['ㄉㄜˊ']);
 });
