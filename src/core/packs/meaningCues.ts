@@ -1,0 +1,33 @@
+import { countBy, once, uniq } from 'es-toolkit';
+
+import { COURSE_ITEMS } from '../course/course';
+import type { PracticeItem } from '../typing/typingTarget';
+import { listAllPackItems } from './packs';
+
+/** Excludes symbols, the learner's own items, and sentences, which have many natural wordings. */
+const BUNDLED_WORD_ID_PREFIX = /^(character|word)-/;
+
+/** Particles and interjections, whose meanings describe a use instead of translating the word. */
+const PARTICLES = new Set('的得了著過把被嗎呢吧啊喔啦耶欸嘛嗯哇');
+
+/** Normalises each sense, so that "to rent (a flat)" and "the rent" count as the same. */
+function listSenses(meaning: string): string[] {
+  const senses = meaning
+    .toLowerCase()
+    .replace(/\(.*?\)|[.!?…]/g, '')
+    .split(';');
+  return uniq(senses.map((sense) => sense.trim().replace(/^(to be|to|an?|the) /, '')));
+}
+
+const getItemCountsBySense = once(() =>
+  countBy(
+    [...COURSE_ITEMS, ...listAllPackItems()].flatMap((item) => listSenses(item.meaning)),
+    (sense) => sense,
+  ),
+);
+
+/** True if `item` is a bundled word that shares no sense with another bundled item. */
+export function isIdentifiedByMeaning(item: PracticeItem): boolean {
+  if (!BUNDLED_WORD_ID_PREFIX.test(item.id) || PARTICLES.has(item.hanzi)) return false;
+  return listSenses(item.meaning).every((sense) => getItemCountsBySense()[sense] === 1);
+}

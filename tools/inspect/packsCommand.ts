@@ -1,0 +1,12 @@
+import { Command } from 'commander';
+
+import { listAllPackItems } from '../../src/core/packs/packs';
+import { printJsonLine } from './printJsonLine';
+
+export const packsCommand = new Command('packs')
+  .description('print every pack item in teaching order')
+  .action(() => {
+    for (const { id, packId, hanzi, zhuyin, meaning } of listAllPackItems()) {
+      printJsonLine({ id, pack: packId, hanzi, zhuyin, meaning });
+    }
+  });
