@@ -1,4 +1,5 @@
 import { findCourseItem } from '../core/course/course';
+import { findPackItem } from '../core/packs/packs';
 import type { Mistake } from '../core/records/practiceHistory';
 import type { PracticeItem } from '../core/typing/typingTarget';
 import type { Stores } from './stores';
@@ -11,7 +12,7 @@ export interface MistakeEntry {
 }
 
 function findItem({ words }: Stores, itemId: string): PracticeItem | undefined {
-  return findCourseItem(itemId) ?? words.findItem(itemId);
+  return findCourseItem(itemId) ?? findPackItem(itemId) ?? words.findItem(itemId);
 }
 
 function compareNewestFirst(left: Mistake, right: Mistake): number {

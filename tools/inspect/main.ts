@@ -2,6 +2,7 @@ import { program } from 'commander';
 
 import { courseCommand } from './courseCommand';
 import { importCommand } from './importCommand';
+import { packsCommand } from './packsCommand';
 import { photoCommand } from './photoCommand';
 import { readingsCommand } from './readingsCommand';
 
@@ -9,6 +10,7 @@ program
   .name('inspect')
   .description("Runs the app's own code from a terminal. Prints one JSON object per line.")
   .addCommand(courseCommand)
+  .addCommand(packsCommand)
   .addCommand(readingsCommand)
   .addCommand(importCommand)
   .addCommand(photoCommand)

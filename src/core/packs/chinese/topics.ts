@@ -1,6 +1,4 @@
 import { BASICS_PACKS } from './basics';
 
 /** In teaching order. */
-export const TOPICS = [
-  { id: 'basics', packs: BASICS_PACKS },
-] as const;
+export const TOPICS = [{ id: 'basics', packs: BASICS_PACKS }] as const;
