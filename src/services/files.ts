@@ -1,7 +1,7 @@
 export type FilePickResult =
-  | { readonly status: 'picked'; readonly bytes: Uint8Array }
+  | { readonly status: 'picked'; readonly name: string; readonly bytes: Uint8Array }
   | { readonly status: 'cancelled' }
-  | { readonly status: 'tooLarge' };
+  | { readonly status: 'tooLarge'; readonly name: string };
 
 export interface TextFile {
   readonly name: string;

@@ -83,9 +83,10 @@ export async function setSwitch(label, value) {
 }
 
 /** Makes the next pick of a file return `content`, which is a string or bytes. */
-export function mockPickedFile(services, content) {
+export function mockPickedFile(services, content, name = 'file.txt') {
   services.files.pickFile.mockResolvedValueOnce({
     status: 'picked',
+    name,
     bytes: Uint8Array.from(Buffer.from(content)),
   });
 }

@@ -26,15 +26,18 @@ beforeEach(() => {
     delete: jest.fn(),
   };
   File.mockImplementation(() => file);
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: 'words.csv' }],
+  });
 });
 
-test('returns the bytes of a picked file', async () => {
-  expect(await files.pickFile(3)).toEqual({ status: 'picked', bytes: BYTES });
+test('returns the name and bytes of a picked file', async () => {
+  expect(await files.pickFile(3)).toEqual({ status: 'picked', name: 'words.csv', bytes: BYTES });
 });
 
 test('refuses an oversized file without reading it', async () => {
-  expect(await files.pickFile(2)).toEqual({ status: 'tooLarge' });
+  expect(await files.pickFile(2)).toEqual({ status: 'tooLarge', name: 'words.csv' });
   expect(file.bytes).not.toHaveBeenCalled();
 });
 

@@ -19,8 +19,8 @@ export const files: Files = {
     if (!asset) return { status: 'cancelled' };
     const file = new File(asset.uri);
     try {
-      if (file.size > maxBytes) return { status: 'tooLarge' };
-      return { status: 'picked', bytes: await file.bytes() };
+      if (file.size > maxBytes) return { status: 'tooLarge', name: asset.name };
+      return { status: 'picked', name: asset.name, bytes: await file.bytes() };
     } finally {
       if (isCopy) file.delete();
     }

@@ -10,8 +10,8 @@ export const files: Files = {
     // With `base64` on, the picker would read the whole file before its size is checked.
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return { status: 'cancelled' };
-    if (file.size > maxBytes) return { status: 'tooLarge' };
-    return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
+    if (file.size > maxBytes) return { status: 'tooLarge', name: file.name };
+    return { status: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
   exportFile({ name, mimeType, text }) {
