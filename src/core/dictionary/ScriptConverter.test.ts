@@ -4,7 +4,7 @@ import { loadDictionaryFromDisk } from '../../../tools/dictionary/loadDictionary
 import { COURSE_ITEMS } from '../course/course';
 import { FORM_RULES } from './rules/formRules';
 
-const { convertToTraditional } = loadDictionaryFromDisk();
+const { convertFromSimplified, convertToTraditional, detectScript } = loadDictionaryFromDisk();
 
 test.each([
   ['by character', '我在台湾学中文。', '我在台灣學中文。'],
@@ -58,4 +58,48 @@ test('replaces Han characters one for one and keeps all other text', () => {
       expect(maskHan(convertToTraditional(text))).toBe(maskHan(text));
     }),
   );
+});
+
+describe('detectScript', () => {
+  test.each(['学校', '以后', '我想吃面', '我們再说'])('finds %s Simplified', (text) => {
+    expect(detectScript(text)).toBe('simplified');
+  });
+
+  test.each(['學校', '皇后來了'])('finds %s Traditional', (text) => {
+    expect(detectScript(text)).toBe('traditional');
+  });
+
+  test.each(['', 'hello', '你好', '几', '里', '皇后'])('finds no evidence in "%s"', (text) => {
+    expect(detectScript(text)).toBeUndefined();
+  });
+});
+
+describe('convertFromSimplified', () => {
+  test.each([
+    ['几', '幾'],
+    ['里', '裡'],
+    ['咸', '鹹'],
+    ['老板', '老闆'],
+    ['后年', '後年'],
+    ['海带面', '海帶麵'],
+    ['泡菜面', '泡菜麵'],
+    ['干煎鱼', '乾煎魚'],
+  ])('converts %s to %s', (text, expected) => {
+    expect(convertFromSimplified(text)).toBe(expected);
+  });
+
+  test.each(['皇后', '公里', '茶几', '前面', '干涉', '台北'])('keeps %s', (text) => {
+    expect(convertFromSimplified(text)).toBe(text);
+  });
+
+  test.each([
+    ['干', 'ㄍㄢ', '乾'],
+    ['干', 'ㄍㄢˋ', '幹'],
+    ['干扰', 'ㄍㄢ ㄖㄠˇ', '干擾'],
+    ['发', 'ㄈㄚˋ', '髮'],
+    ['3 只', 'ㄓ', '3 隻'],
+    ['只', 'ㄓˇ', '只'],
+  ])('converts %s, read %s, to %s', (text, zhuyin, expected) => {
+    expect(convertFromSimplified(text, zhuyin.split(' '))).toBe(expected);
+  });
 });

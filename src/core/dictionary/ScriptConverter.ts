@@ -1,3 +1,4 @@
+import type { Script } from './dictionary';
 import type { PackedTable } from './format/PackedTable';
 import {
   type CharacterForm,
@@ -8,6 +9,7 @@ import {
 import type { Lexicon } from './Lexicon';
 import { createContext } from './rules/createContext';
 import { FORM_RULES } from './rules/formRules';
+import { listReadingForms } from './rules/readingForms';
 import { findBestSegments } from './segmentation';
 
 /** Both scripts use these, but some words have them only in Simplified: 以后, 哪里, 面包. */
@@ -17,6 +19,10 @@ const EVIDENCE_WORDS = new Set(['旅遊', '遊客', '製造']);
 
 /** A rarer word than this may be a coincidence of neighbouring characters, or a name. */
 const MAX_EVIDENCE_COST = 65;
+
+function joinWords(words: readonly WordForm[]): string {
+  return words.map((word) => word.traditional).join('');
+}
 
 /** Converts Simplified characters to Taiwan's forms, one character for one. */
 export class ScriptConverter {
@@ -32,27 +38,32 @@ export class ScriptConverter {
     return form && form.kind !== 'shared' ? form.traditional : character;
   }
 
-  convertToTraditional(text: string): string {
-    const hasSimplifiedCharacter = this.hasCharacterOfKind(text, 'simplified');
-    if (!hasSimplifiedCharacter && this.hasCharacterOfKind(text, 'traditional')) return text;
-
+  detectScript(text: string): Script | undefined {
+    if (this.hasCharacterOfKind(text, 'simplified')) return 'simplified';
+    if (this.hasCharacterOfKind(text, 'traditional')) return 'traditional';
     const words = this.convertWords(text);
-    const converted = words.map((word) => word.traditional).join('');
-    const ruleForms = this.listRuleForms(text, converted);
-    const result = Array.from(converted, (form, index) => ruleForms[index] ?? form).join('');
-    if (result === text) return text;
-
+    const ruleForms = this.listRuleForms(text, words);
     const isChangedByRule = Array.from(text).some(
       (character, index) => (ruleForms[index] ?? character) !== character,
     );
-    const isSimplified =
-      isChangedByRule || hasSimplifiedCharacter || this.hasSimplifiedWord(text, words);
-    return isSimplified ? result : text;
+    return isChangedByRule || this.hasSimplifiedWord(text, words) ? 'simplified' : undefined;
+  }
+
+  convertFromSimplified(text: string, zhuyin: readonly string[] = []): string {
+    const words = this.convertWords(text);
+    const readingForms = listReadingForms(text, zhuyin);
+    const ruleForms = this.listRuleForms(text, words);
+    return Array.from(joinWords(words), (wordForm, index) => {
+      const form = ruleForms[index] ?? wordForm;
+      const allowedForms = readingForms[index] ?? [form];
+      return allowedForms.includes(form) ? form : allowedForms[0];
+    }).join('');
   }
 
   /** Returns, for each character of `text`, the form that a rule in `FORM_RULES` gives it. */
-  private listRuleForms(text: string, converted: string): (string | undefined)[] {
-    const characters = this.lexicon.splitIntoCharacters(converted);
+  private listRuleForms(text: string, words: readonly WordForm[]): (string | undefined)[] {
+    if (!Array.from(text).some((character) => FORM_RULES.has(character))) return [];
+    const characters = this.lexicon.splitIntoCharacters(joinWords(words));
     return Array.from(text, (character, index) => {
       const rules = FORM_RULES.get(character);
       if (!rules) return undefined;
@@ -86,6 +97,7 @@ export class ScriptConverter {
 
   /** Detects 以后 and 哪里: a character that is part of a word only once it is converted. */
   private hasSimplifiedWord(text: string, convertedWords: readonly WordForm[]): boolean {
+    if (joinWords(convertedWords) === text) return false;
     const originals = this.lexicon
       .splitIntoWords(text)
       .flatMap((word) => Array.from(word.text, (character) => ({ character, word })));

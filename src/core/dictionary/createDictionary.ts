@@ -61,7 +61,12 @@ export function createDictionary(files: DictionaryFiles): Dictionary {
       return zhuyin.length === 1 ? zhuyin.map((reading) => ({ reading, exampleWord: '' })) : [];
     },
 
-    convertToTraditional: (text) => converter.convertToTraditional(text),
+    detectScript: (text) => converter.detectScript(text),
+
+    convertFromSimplified: (text, zhuyin) => converter.convertFromSimplified(text, zhuyin),
+
+    convertToTraditional: (text) =>
+      converter.detectScript(text) === 'simplified' ? converter.convertFromSimplified(text) : text,
 
     findMeaning(word, zhuyin = []) {
       const key = normalizeText(word);

@@ -22,9 +22,12 @@ const DAY_COUNTS = NUMBERS.replace(/\S+/g, '$&天');
 const INTENSIFIERS = '很 太 真 超 非常 有點';
 /** These keep their form as surnames, and usually change it in other words. */
 const SURNAMES = [...'于余范郁岳朴涂游'];
+const INGREDIENTS = '菜 肉 蛋 雞 鴨 魚 蝦 醬 茄 菇 羹 海帶 海鮮 排骨 豬腳 餛飩 咖哩 麻辣 酸辣';
+const COOKING_METHODS = '煎 炒 拌 燒 煸 烤';
 const THINGS_THAT_DRY = '衣服 褲子 襪子 毛巾 頭髮 地板';
 
 const endsPredicate = anyOf(endsClause, isBefore('了 嗎 吧 呢 啊 喔'));
+const endsNoun = anyOf(endsPredicate, isBefore('還 和 跟 或 很 的 多少'));
 
 /** A title alone is not enough, because 关于老师 and 其余同学 hold no name. */
 function createSurnameRules(surname: string): FormRule[] {
@@ -51,18 +54,17 @@ export const FORM_RULES: ReadonlyMap<string, readonly FormRule[]> = new Map(
       {
         form: '麵',
         example: '我想吃面',
-        when: [
-          isAfter('吃 煮 方便 一碗 兩碗 這碗 那碗 飯和 飯跟 飯或 飯還是'),
-          anyOf(endsPredicate, isBefore('還 和 跟 或 很 的 多少')),
-        ],
+        when: [isAfter('吃 煮 方便 一碗 兩碗 這碗 那碗 飯和 飯跟 飯或 飯還是'), endsNoun],
       },
       {
         form: '麵',
         example: '这家的面很好吃',
         when: [isAfter('的'), isBefore('好吃 很好吃 真好吃')],
       },
+      { form: '麵', example: '泡菜面', when: [isAfter(INGREDIENTS), endsNoun] },
     ],
     干: [
+      { form: '乾', example: '干煎鱼', when: [startsClause, isBefore(COOKING_METHODS)] },
       {
         form: '乾',
         example: '衣服干了',
