@@ -6,6 +6,7 @@ import { chromium, type Page } from '@playwright/test';
 import type { RecognitionEvent } from '../../src/device/recognition/engine/messages';
 import type { RecognitionPageProps } from '../../src/device/recognition/RecognitionPage';
 import { superviseRecognition } from '../../src/device/recognition/superviseRecognition';
+import { getWebViewLibrary } from '../../src/device/recognition/webViewLibrary';
 import { getLaunchOptions } from '../browser/chromium';
 
 type NativeActions = Omit<RecognitionPageProps, 'dom'>;
@@ -16,7 +17,21 @@ interface BridgeMessage {
   readonly data: { uid: string; actionId: keyof NativeActions; args: [RecognitionEvent] };
 }
 
-/** Implements the app's side of the bridge that Expo builds on react-native-webview. */
+/**
+ * Whether the platform's web view defines `injectedObjectJson` only after the page has loaded.
+ * react-native-webview does so on Android, in `RNCWebViewClient.onPageFinished`. Expo's web view
+ * uses `addJavascriptInterface` there, and on iOS both use a user script at document start.
+ */
+function injectsPropsAfterLoad(platform: string): boolean {
+  return platform === 'android' && getWebViewLibrary(platform) === 'react-native-webview';
+}
+
+/** Whether the platform's web view sets `allowFileAccessFromFileURLs`. Expo's does not on iOS. */
+function allowsFileAccess(platform: string): boolean {
+  return platform === 'android' || getWebViewLibrary(platform) === 'react-native-webview';
+}
+
+/** Implements the app's side of Expo's bridge, in the order in which the platform sets it up. */
 async function installBridge(page: Page, platform: string, actions: NativeActions): Promise<void> {
   await page.exposeFunction('postToApp', async (json: string) => {
     const { type, data } = JSON.parse(json) as BridgeMessage;
@@ -28,24 +43,31 @@ async function installBridge(page: Page, platform: string, actions: NativeAction
     EXPO_DOM_HOST_OS: platform,
     initialProps: { names: Object.keys(actions), props: {} },
   });
-  await page.addInitScript(`
+  const messagingScript = `
     window.ReactNativeWebView = {
-      injectedObjectJson: () => ${JSON.stringify(injectedJson)},
       async postMessage(json) {
         const detail = await postToApp(json);
         if (detail) dispatchEvent(new CustomEvent('$$dom_event', { detail }));
       },
     };
-  `);
+  `;
+  const propsScript = `
+    window.ReactNativeWebView.injectedObjectJson = () => ${JSON.stringify(injectedJson)};
+  `;
+  if (injectsPropsAfterLoad(platform)) {
+    await page.addInitScript(messagingScript);
+    page.once('load', () => void page.addScriptTag({ content: propsScript }).catch(console.error));
+  } else {
+    await page.addInitScript(messagingScript + propsScript);
+  }
 }
 
 /** Opens an exported `RecognitionPage` from `file://` in an offline Chromium, to read a JPEG. */
 export async function runExportedPage(pageFile: string, platform: string, photoFile: string) {
   const { args = [], ...launchOptions } = getLaunchOptions();
-  // The flag corresponds to the web view's `allowFileAccessFromFileURLs`, which Expo sets.
   const browser = await chromium.launch({
     ...launchOptions,
-    args: [...args, '--allow-file-access-from-files'],
+    args: allowsFileAccess(platform) ? [...args, '--allow-file-access-from-files'] : args,
   });
   try {
     const page = await browser.newPage({ offline: true });
@@ -56,6 +78,7 @@ export async function runExportedPage(pageFile: string, platform: string, photoF
     const photoUri = `data:image/jpeg;base64,${fs.readFileSync(photoFile, 'base64')}`;
     const passages = await superviseRecognition(
       async (onEvent) => {
+        page.on('pageerror', ({ message }) => onEvent({ type: 'error', message }));
         await installBridge(page, platform, {
           getPhotoUri: () => Promise.resolve(photoUri),
           onEvent,

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { RecognitionListener } from './engine/messages';
 import RecognitionPage from './RecognitionPage';
+import { getWebViewLibrary } from './webViewLibrary';
 
 interface RecognitionWebViewProps {
   readonly photoUri: string;
@@ -18,8 +19,7 @@ export function RecognitionWebView({ photoUri, onEvent }: RecognitionWebViewProp
         getPhotoUri={() => Promise.resolve(photoUri)}
         onEvent={onEvent}
         dom={{
-          // On iOS only react-native-webview lets a `file://` page read other files.
-          useExpoDOMWebView: false,
+          useExpoDOMWebView: getWebViewLibrary(Platform.OS) === '@expo/dom-webview',
           // Expo's default handlers reload the page, which would repeat an out-of-memory crash.
           onContentProcessDidTerminate: reportTermination,
           onRenderProcessGone: reportTermination,

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTextRecognizer } from './textRecognizer';
 
@@ -41,9 +42,9 @@ test("passes the photo to the page and returns the page's result", async () => {
   expect(passages).toEqual([PHOTO.uri]);
 });
 
-test('uses react-native-webview', async () => {
+test("uses Expo's web view on Android only", async () => {
   await runRecognition(({ dom }, controller) => {
-    expect(dom.useExpoDOMWebView).toBe(false);
+    expect(dom.useExpoDOMWebView).toBe({ ios: false, android: true }[Platform.OS]);
     controller.abort();
   });
 });
