@@ -29,7 +29,7 @@ import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import type { Haptics } from '../../services/haptics';
 import type { Settings } from '../../storage/schemas/settings';
 import type { SettingsStore } from '../../storage/SettingsStore';
-import { KeyHighlights } from '../../ui/keyboard/KeyHighlights';
+import type { KeyFlash } from '../../ui/keyboard/Key';
 import type { PracticePlan } from './practicePlan';
 
 /** Returns the candidate index of the number keys 1 to 9, and undefined for any other key. */
@@ -62,7 +62,7 @@ export class PracticeSession {
   /** The last wrong pick of the pending choice. */
   rejectedCandidate: WordCandidate | undefined = undefined;
   isUsingHardwareKeyboard = false;
-  readonly keyHighlights = new KeyHighlights();
+  flash: KeyFlash | undefined = undefined;
   private readonly targets: readonly TypingTarget[];
 
   constructor(
@@ -80,6 +80,7 @@ export class PracticeSession {
     this.typing = startTyping(this.targets, performance.now());
     makeObservable(this, {
       typing: observableRef,
+      flash: observableRef,
       itemIndex: observableRef,
       completedSyllables: observableRef,
       rejectedCandidate: observableRef,
@@ -93,7 +94,6 @@ export class PracticeSession {
       pickCandidate: action,
       setPaused: action,
     });
-    this.keyHighlights.setExpectedKey(this.guidedKey);
   }
 
   get isFinished(): boolean {
@@ -135,7 +135,7 @@ export class PracticeSession {
   }
 
   /** The expected key is highlighted after a miss, and when a lesson introduces it. */
-  private get guidedKey(): ZhuyinKey | undefined {
+  get guidedKey(): ZhuyinKey | undefined {
     const expectedKey = getExpectedKey(this.typing);
     const isIntroduction =
       this.plan.origin.kind === 'stage' && expectedKey === this.introducedKey && this.isHintVisible;
@@ -173,14 +173,12 @@ export class PracticeSession {
     this.typing = typing;
     this.itemIndex = typing.itemIndex;
     this.completedSyllables = typing.completedSyllables;
-    this.keyHighlights.setExpectedKey(this.guidedKey);
   }
 
   private typeKey(key: ZhuyinKey): void {
     if (this.isFinished || this.pendingChoice) return;
     this.setTyping(pressKey(this.typing, key, performance.now()));
-    if (this.latestMiss) this.keyHighlights.flashKey(key, 'wrong');
-    else if (!this.isUsingHardwareKeyboard) this.keyHighlights.flashKey(key, 'pressed');
+    this.flash = { key, kind: this.latestMiss ? 'wrong' : 'pressed' };
     this.signalResult(this.latestMiss === undefined);
   }
 

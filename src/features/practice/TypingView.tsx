@@ -41,7 +41,8 @@ export const TypingView = observer(function TypingView({ session }: { session: P
       <Keyboard
         arrangement={settings.keyboardArrangement}
         onKeyPress={session.pressScreenKey}
-        getHighlight={session.keyHighlights.getHighlight}
+        expectedKey={session.guidedKey}
+        flash={session.flash}
       />
     </View>
   );

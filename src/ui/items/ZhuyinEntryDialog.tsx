@@ -11,8 +11,8 @@ import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
+import type { KeyFlash } from '../keyboard/Key';
 import { Keyboard } from '../keyboard/Keyboard';
-import { KeyHighlights } from '../keyboard/KeyHighlights';
 import { Row } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -33,7 +33,7 @@ export function ZhuyinEntryDialog({
   onDismiss,
 }: ZhuyinEntryDialogProps) {
   const { HardwareKeyListener, haptics } = useServices();
-  const [highlights] = useState(() => new KeyHighlights());
+  const [flash, setFlash] = useState<KeyFlash>();
   const [symbols, setSymbols] = useState<readonly ZhuyinSymbol[]>([]);
   // Simultaneous touches call `handleKeyPress` several times before the next render.
   const latestSymbols = useRef(symbols);
@@ -48,7 +48,7 @@ export function ZhuyinEntryDialog({
   function handleKeyPress(key: ZhuyinKey): void {
     const typedSymbols = latestSymbols.current;
     const isInvalid = !isZhuyinSymbol(key) && !TONELESS_SYLLABLES.has(typedSymbols.join(''));
-    highlights.flashKey(key, isInvalid ? 'wrong' : 'pressed');
+    setFlash({ key, kind: isInvalid ? 'wrong' : 'pressed' });
     haptics.signalKeyPress();
     setIsRejected(isInvalid);
     if (isZhuyinSymbol(key)) updateSymbols(composeSymbols(typedSymbols, key));
@@ -59,13 +59,7 @@ export function ZhuyinEntryDialog({
     <Dialog
       title={t('items.entry.title', { character })}
       onDismiss={onDismiss}
-      keyboard={
-        <Keyboard
-          arrangement={arrangement}
-          onKeyPress={handleKeyPress}
-          getHighlight={highlights.getHighlight}
-        />
-      }
+      keyboard={<Keyboard arrangement={arrangement} onKeyPress={handleKeyPress} flash={flash} />}
     >
       <HardwareKeyListener onKeyPress={handleKeyPress} />
       <Row {...LIVE_REGION_PROPS}>

@@ -1,16 +1,24 @@
-import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { Text, View, type ViewStyle } from 'react-native';
 
 import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
-import { isToneKey, type ZhuyinKey } from '../../core/zhuyin/keys';
+import { FIRST_TONE_KEY, getKeyGlyph, isToneKey, type ZhuyinKey } from '../../core/zhuyin/keys';
 import { formatKeyName } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { useComputed } from '../useComputed';
-import { KeyFace } from './KeyFace';
-import type { HighlightGetter } from './KeyHighlights';
-import { KeyLabels } from './KeyLabels';
+import { FONT_FAMILIES } from '../theme/fontFamilies';
+import { createStylesHook } from '../theme/theme';
+import { RADII, SPACING } from '../theme/tokens';
+import { getKeyProps } from './keyInput';
 import { getKeyTestId } from './keyTestId';
+import { ShakeView } from './ShakeView';
+
+const FLASH_DURATIONS_MS = { pressed: 100, wrong: 450 } as const;
+
+/** A key flashes once for each new object. */
+export interface KeyFlash {
+  readonly key: ZhuyinKey;
+  readonly kind: keyof typeof FLASH_DURATIONS_MS;
+}
 
 interface KeyProps {
   zhuyinKey: ZhuyinKey;
@@ -18,56 +26,98 @@ interface KeyProps {
   frameStyle: ViewStyle;
   fontSize: number;
   showLatinLabel: boolean;
-  getHighlight: HighlightGetter;
-  /** Called by screen readers on phones. `KeyTouchSurface` handles touches. */
-  onActivate: (key: ZhuyinKey) => void;
+  isExpected: boolean;
+  flash: KeyFlash | undefined;
+  onPress: (key: ZhuyinKey) => void;
 }
 
-/** A name starts with the visible labels, so that voice control can find the key by them. */
-function getAccessibleNames(key: ZhuyinKey, latinLabel: string) {
+/** Returns the kind of `flash` until its duration has elapsed. */
+function useActiveFlash(flash: KeyFlash | undefined): KeyFlash['kind'] | undefined {
+  const [expiredFlash, setExpiredFlash] = useState<KeyFlash>();
+  useEffect(() => {
+    if (!flash) return;
+    const timeout = setTimeout(() => setExpiredFlash(flash), FLASH_DURATIONS_MS[flash.kind]);
+    return () => clearTimeout(timeout);
+  }, [flash]);
+  return flash === expiredFlash ? undefined : flash?.kind;
+}
+
+/** The name starts with the visible labels, so that voice control can find the key by them. */
+function getAccessibleName(key: ZhuyinKey, latinLabel: string): string {
   const parts = [key.trim(), latinLabel, isToneKey(key) ? formatKeyName(key) : ''];
-  const name = parts.filter((part) => part !== '').join(' ');
-  return { normal: name, expected: t('keys.expectedKey', { name }) };
+  return parts.filter((part) => part !== '').join(' ');
 }
 
-function isExpectedKey(getHighlight: HighlightGetter, key: ZhuyinKey): boolean {
-  return getHighlight(key) === 'expected';
-}
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
-
-/** The button, its face and its labels each render only for a highlight that changes them. */
-export const Key = observer(function Key({
+export const Key = memo(function Key({
   zhuyinKey,
   frameStyle,
   fontSize,
   showLatinLabel,
-  getHighlight,
-  onActivate,
+  isExpected,
+  flash,
+  onPress,
 }: KeyProps) {
+  const styles = useStyles();
+  const activeFlash = useActiveFlash(flash);
+  const idleAppearance = isToneKey(zhuyinKey) ? 'tone' : 'symbol';
+  const appearance = isExpected ? 'expected' : (activeFlash ?? idleAppearance);
+  const labelStyle = styles[`${appearance}Label`];
   const latinLabel = showLatinLabel ? getPhysicalKey(zhuyinKey).latinLabel : '';
-  const names = useMemo(() => getAccessibleNames(zhuyinKey, latinLabel), [zhuyinKey, latinLabel]);
-  const isExpected = useComputed(isExpectedKey, getHighlight, zhuyinKey);
+  const name = getAccessibleName(zhuyinKey, latinLabel);
+  const Face = appearance === 'wrong' ? ShakeView : View;
 
   return (
     <View
+      {...getKeyProps(() => onPress(zhuyinKey))}
       accessible
-      role="button"
-      tabIndex={-1}
       testID={getKeyTestId(zhuyinKey)}
-      aria-label={isExpected ? names.expected : names.normal}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onActivate(zhuyinKey)}
-      style={frameStyle}
+      aria-label={isExpected ? t('keys.expectedKey', { name }) : name}
+      style={[styles.frame, frameStyle]}
     >
-      <KeyFace zhuyinKey={zhuyinKey} getHighlight={getHighlight}>
-        <KeyLabels
-          zhuyinKey={zhuyinKey}
-          fontSize={fontSize}
-          latinLabel={latinLabel}
-          getHighlight={getHighlight}
-        />
-      </KeyFace>
+      <Face style={[styles.face, styles[appearance]]}>
+        <Text allowFontScaling={false} style={[styles.glyph, labelStyle, { fontSize }]}>
+          {getKeyGlyph(zhuyinKey)}
+        </Text>
+        {zhuyinKey === FIRST_TONE_KEY && (
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.spaceName, labelStyle]}>
+            {t('keys.spaceBar')}
+          </Text>
+        )}
+        {latinLabel !== '' && (
+          <Text allowFontScaling={false} style={[styles.latinLetter, labelStyle]}>
+            {latinLabel}
+          </Text>
+        )}
+      </Face>
     </View>
   );
 });
+
+const useStyles = createStylesHook((colors) => ({
+  // The face remounts to shake, and a touch whose target unmounts stops reporting other fingers.
+  frame: { pointerEvents: 'box-only' },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.sm,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  glyph: { fontFamily: FONT_FAMILIES.zhuyin, includeFontPadding: false },
+  spaceName: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
+  latinLetter: { position: 'absolute', top: 0, left: 2, fontSize: 10, lineHeight: 12 },
+
+  symbol: { backgroundColor: colors.key },
+  symbolLabel: { color: colors.text },
+  tone: { backgroundColor: colors.primaryTint },
+  toneLabel: { color: colors.primary },
+  pressed: { backgroundColor: colors.pressedKey },
+  pressedLabel: { color: colors.text },
+  wrong: { backgroundColor: colors.wrongKey },
+  wrongLabel: { color: colors.onWrongKey },
+  expected: { backgroundColor: colors.expectedKey, borderColor: colors.text },
+  expectedLabel: { color: colors.onExpectedKey },
+}));

@@ -13,11 +13,7 @@ function renderKeyboard() {
   View.prototype.measure.mockImplementation((callback) => callback(0, 0, 400, 250, 0, 500));
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <Keyboard
-        arrangement="android"
-        getHighlight={() => undefined}
-        onKeyPress={(key) => pressedKeys.push(key)}
-      />
+      <Keyboard arrangement="android" onKeyPress={(key) => pressedKeys.push(key)} />
     </SafeAreaInsetsContext>,
   );
   return pressedKeys;
@@ -58,6 +54,6 @@ test('a later touch that reuses an identifier registers', () => {
 
 test('a screen reader can activate a key', () => {
   const pressedKeys = renderKeyboard();
-  fireEvent(screen.getByRole('button', { name: 'ˇ third tone' }), 'accessibilityAction');
+  fireEvent(screen.getByRole('keyboardkey', { name: 'ˇ third tone' }), 'accessibilityAction');
   expect(pressedKeys).toEqual(['ˇ']);
 });

@@ -1,48 +1,62 @@
-import { Fragment, memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useMemo, useRef } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  findKeyAtPoint,
   KEYBOARD_GEOMETRIES,
   KEYBOARD_ROW_COUNT,
   type KeyboardArrangement,
-  type KeyFrame,
 } from '../../core/zhuyin/keyboardGeometry';
 import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
 import { createStylesHook } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
-import { Key } from './Key';
+import { Key, type KeyFlash } from './Key';
 import { getKeyFrameStyle } from './keyFrameStyle';
-import type { HighlightGetter } from './KeyHighlights';
-import { MAX_KEY_FONT_SIZE } from './KeyLabels';
-import { KeyTouchSurface } from './KeyTouchSurface';
+import { useRootProps } from './keyInput';
 
-interface KeyboardProps {
+export interface KeyboardProps {
   arrangement: KeyboardArrangement;
+  /** Every key renders again if this changes its identity. */
   onKeyPress: (key: ZhuyinKey) => void;
-  getHighlight: HighlightGetter;
+  /** The key to highlight. */
+  expectedKey?: ZhuyinKey;
+  flash?: KeyFlash;
+  /** The content above the keys. A finger that rests on it does not block them. */
+  children?: ReactNode;
 }
 
 const WINDOW_HEIGHT_RATIO = 0.42;
 const MAX_HEIGHT = 500;
 const MAX_WIDTH = 860;
+const MAX_FONT_SIZE = 28;
 
-/** The Dachen keyboard, sized to be docked at the bottom of the window. */
-export const Keyboard = memo(function Keyboard({
-  arrangement,
-  onKeyPress,
-  getHighlight,
-}: KeyboardProps) {
+/** The Dachen keyboard, docked at the bottom of the window under `children`. */
+export function Keyboard({ arrangement, onKeyPress, expectedKey, flash, children }: KeyboardProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const keysRef = useRef<View>(null);
+  const rootProps = useRootProps(keysRef, (xRatio, yRatio) => {
+    const key = findKeyAtPoint(arrangement, xRatio, yRatio);
+    if (key) onKeyPress(key);
+  });
+
   const geometry = KEYBOARD_GEOMETRIES[arrangement];
   const safeHeight = window.height - insets.top - insets.bottom;
   const height = Math.min(MAX_HEIGHT, Math.round(safeHeight * WINDOW_HEIGHT_RATIO));
   const keyWidth = Math.min(MAX_WIDTH, window.width) / geometry.width;
   const fontSize = Math.round(
-    Math.min(MAX_KEY_FONT_SIZE, keyWidth * 0.62, (height / KEYBOARD_ROW_COUNT) * 0.56),
+    Math.min(MAX_FONT_SIZE, keyWidth * 0.62, (height / KEYBOARD_ROW_COUNT) * 0.56),
+  );
+  const keys = useMemo(
+    () =>
+      geometry.frames.map((frame) => ({
+        key: frame.key,
+        frameStyle: getKeyFrameStyle(frame, geometry, height),
+      })),
+    [geometry, height],
   );
   const safeArea = {
     paddingLeft: insets.left + 2,
@@ -50,39 +64,37 @@ export const Keyboard = memo(function Keyboard({
     paddingBottom: Math.max(insets.bottom, SPACING.sm),
   };
 
-  function renderKey(frame: KeyFrame) {
-    return (
-      <Key
-        key={frame.key}
-        zhuyinKey={frame.key}
-        frameStyle={getKeyFrameStyle(frame, geometry, height)}
-        fontSize={fontSize}
-        showLatinLabel={arrangement === 'computer'}
-        getHighlight={getHighlight}
-        onActivate={onKeyPress}
-      />
-    );
-  }
-
   return (
-    <View role="group" aria-label={t('keys.keyboard')} style={[styles.tray, safeArea]}>
-      <KeyTouchSurface
-        arrangement={arrangement}
-        onKeyPress={onKeyPress}
-        style={[styles.surface, { height }]}
-      >
-        {/* With the keys grouped, React skips whole rows when one key changes. */}
-        {Array.from({ length: KEYBOARD_ROW_COUNT }, (_, rowIndex) => (
-          <Fragment key={rowIndex}>
-            {geometry.frames.filter((frame) => frame.rowIndex === rowIndex).map(renderKey)}
-          </Fragment>
-        ))}
-      </KeyTouchSurface>
+    <View {...rootProps} collapsable={false} style={children !== undefined && styles.fill}>
+      {children}
+      <View role="group" aria-label={t('keys.keyboard')} style={[styles.tray, safeArea]}>
+        <View ref={keysRef} testID="keyboard" style={[styles.keys, { height }]}>
+          {keys.map(({ key, frameStyle }) => (
+            <Key
+              key={key}
+              zhuyinKey={key}
+              frameStyle={frameStyle}
+              fontSize={fontSize}
+              showLatinLabel={arrangement === 'computer'}
+              isExpected={key === expectedKey}
+              flash={key === flash?.key ? flash : undefined}
+              onPress={onKeyPress}
+            />
+          ))}
+        </View>
+      </View>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
-  tray: { alignItems: 'center', paddingTop: 6, backgroundColor: colors.keyboardTray },
-  surface: { width: '100%', maxWidth: MAX_WIDTH },
+  fill: { flex: 1 },
+  tray: {
+    alignItems: 'center',
+    paddingTop: 6,
+    backgroundColor: colors.keyboardTray,
+    // Two thumbs must not zoom the page or select a label.
+    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
+  },
+  keys: { width: '100%', maxWidth: MAX_WIDTH },
 }));

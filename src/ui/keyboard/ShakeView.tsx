@@ -1,27 +1,26 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, type ViewProps } from 'react-native';
 
-import { SHAKE_DURATION_MS, SHAKE_OFFSETS, type ShakeViewProps } from './shake';
+const DURATION_MS = 240;
+/** Horizontal offsets in points, evenly spaced over the duration. */
+const OFFSETS = [0, -3, 3, -2, 2, 0];
 
 async function playShake(progress: Animated.Value): Promise<void> {
   if (await AccessibilityInfo.isReduceMotionEnabled()) return;
-  progress.setValue(0);
   Animated.timing(progress, {
-    toValue: SHAKE_OFFSETS.length - 1,
-    duration: SHAKE_DURATION_MS,
-    useNativeDriver: true,
+    toValue: OFFSETS.length - 1,
+    duration: DURATION_MS,
+    useNativeDriver: Platform.OS !== 'web',
   }).start();
 }
 
-export function ShakeView({ isShaking, style, ...props }: ShakeViewProps) {
+/** Shakes once when it mounts, unless the system asks for reduced motion. */
+export function ShakeView({ style, ...props }: ViewProps) {
   const [progress] = useState(() => new Animated.Value(0));
-  const [translateX] = useState(() =>
-    progress.interpolate({ inputRange: [...SHAKE_OFFSETS.keys()], outputRange: SHAKE_OFFSETS }),
-  );
-
-  useEffect(() => {
-    if (isShaking) void playShake(progress);
-  }, [isShaking, progress]);
-
+  useEffect(() => void playShake(progress), [progress]);
+  const translateX = progress.interpolate({
+    inputRange: [...OFFSETS.keys()],
+    outputRange: OFFSETS,
+  });
   return <Animated.View {...props} style={[style, { transform: [{ translateX }] }]} />;
 }
