@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { Platform, StyleSheet, Switch } from 'react-native';
 
 import { Column, Row } from './layout';
@@ -9,7 +10,8 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
-  onChange: (value: boolean) => void;
+  /** The switch shows the new value until the returned promise settles, and then `value`. */
+  onChange: (value: boolean) => Promise<void> | void;
 }
 
 const THUMB_COLOR = LIGHT_COLORS.card;
@@ -18,6 +20,16 @@ const WEB_SWITCH_PROPS = { activeThumbColor: THUMB_COLOR, style: { height: 26 } 
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   const colors = useColors();
+  // The native switch is reset whenever a render disagrees with it, as during a save.
+  const [shownValue, setShownValue] = useOptimistic(value);
+
+  function changeValue(newValue: boolean): void {
+    startTransition(async () => {
+      setShownValue(newValue);
+      await onChange(newValue);
+    });
+  }
+
   return (
     <Row gap="md" style={styles.row}>
       <Column fill>
@@ -32,8 +44,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         {...(Platform.OS === 'web' && WEB_SWITCH_PROPS)}
         // The native Switch ignores `aria-label`.
         accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
+        value={shownValue}
+        onValueChange={changeValue}
         thumbColor={THUMB_COLOR}
         trackColor={{ true: colors.primary, false: colors.muted }}
       />

@@ -18,7 +18,7 @@ export const PracticeSettings = observer(function PracticeSettings() {
   const [current, updateSettings] = useSettings();
 
   function selectVoice(voice: Voice): void {
-    updateSettings({ voice });
+    void updateSettings({ voice });
     clipPlayer.playClip(VOICE_SAMPLE_ITEM_ID, voice);
   }
 
@@ -45,7 +45,7 @@ export const PracticeSettings = observer(function PracticeSettings() {
           options={HINT_LEVELS}
           getOptionLabel={(level) => t(`settings.hintLevels.${level}`)}
           value={current.hints}
-          onChange={(hints) => updateSettings({ hints })}
+          onChange={(hints) => void updateSettings({ hints })}
         />
         <SwitchRow
           label={t('settings.showPinyin')}
@@ -66,7 +66,7 @@ export const PracticeSettings = observer(function PracticeSettings() {
           options={KEYBOARD_ARRANGEMENTS}
           getOptionLabel={(arrangement) => t(`settings.arrangements.${arrangement}`)}
           value={settings.keyboardArrangement}
-          onChange={(keyboardArrangement) => updateSettings({ keyboardArrangement })}
+          onChange={(keyboardArrangement) => void updateSettings({ keyboardArrangement })}
         />
       </Card>
     </>

@@ -28,7 +28,7 @@ export const ReminderSettings = observer(function ReminderSettings() {
           <TimePicker
             label={t('reminder.time')}
             value={current.reminderTime}
-            onChange={(reminderTime) => updateSettings({ reminderTime })}
+            onChange={(reminderTime) => void updateSettings({ reminderTime })}
           />
         </Row>
       )}

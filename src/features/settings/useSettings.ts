@@ -3,7 +3,7 @@ import { useStores } from '../../storage/stores';
 import { showStorageError } from '../../ui/storageErrors';
 
 /** Returns the current settings, and an update function that reports a failure in a toast. */
-export function useSettings(): [Settings, (patch: Partial<Settings>) => void] {
+export function useSettings(): [Settings, (patch: Partial<Settings>) => Promise<void>] {
   const { settings } = useStores();
-  return [settings.current, (patch) => void settings.updateSettings(patch).catch(showStorageError)];
+  return [settings.current, (patch) => settings.updateSettings(patch).catch(showStorageError)];
 }
