@@ -1,5 +1,6 @@
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
+import { FormScrollView } from './systemKeyboard/keyboardAvoidance';
 import { SPACING } from './theme/tokens';
 
 /** A virtualised list that mounts the same few rows whatever the length of its data. */
@@ -9,6 +10,7 @@ export function List<T>(props: FlatListProps<T>) {
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={5}
+      renderScrollComponent={(scrollProps) => <FormScrollView {...scrollProps} />}
       keyboardShouldPersistTaps="handled"
       // Android would otherwise blur a text field in a row that the keyboard pushes out of view.
       removeClippedSubviews={false}

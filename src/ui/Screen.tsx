@@ -1,15 +1,20 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/i18n';
 import { IconButton } from './IconButton';
+import { FooterHeightContext } from './systemKeyboard/contexts';
+import {
+  FormScrollView,
+  KeyboardSafeView,
+  useSystemKeyboardHeight,
+} from './systemKeyboard/keyboardAvoidance';
 import { Text } from './Text';
 import { useIsShortScreen } from './theme/screenSize';
 import { createStylesHook } from './theme/theme';
 import { CONTENT_WIDTHS, SPACING } from './theme/tokens';
-import { useSystemKeyboardHeight } from './useSystemKeyboardHeight';
 
 /** The height above the system keyboard that the header, two fields and the footer need. */
 const MIN_HEIGHT_WITH_FOOTER = 380;
@@ -56,6 +61,7 @@ export function Screen({
   const isShort = useIsShortScreen();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useSystemKeyboardHeight();
+  const [footerHeight, setFooterHeight] = useState(0);
   const isKeyboardVisible = keyboardHeight > 0;
   const isFooterCollapsed =
     isKeyboardVisible && windowHeight - keyboardHeight < MIN_HEIGHT_WITH_FOOTER;
@@ -68,7 +74,7 @@ export function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeView style={styles.screen}>
       <View role="main" testID={testID} style={[styles.fill, safeArea]}>
         {title !== undefined && (
           <View style={[column, styles.header, onBack && styles.headerWithBack]}>
@@ -85,34 +91,38 @@ export function Screen({
             {headerActions}
           </View>
         )}
-        {scrollable ? (
-          <ScrollView
-            tabIndex={isScrollViewFocusable ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fixedContent]}>{children}</View>
-        )}
-        {!!footerNotice && <View style={[column, styles.footerNotice]}>{footerNotice}</View>}
-        {footer !== undefined && (
-          <View
-            testID="footer"
-            style={[
-              column,
-              styles.footer,
-              isShort && styles.footerRow,
-              isFooterBlocked && styles.blocked,
-              isFooterCollapsed && styles.collapsed,
-            ]}
-          >
-            {footer}
-          </View>
-        )}
+        <FooterHeightContext value={footerHeight}>
+          {scrollable ? (
+            <FormScrollView
+              tabIndex={isScrollViewFocusable ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.scrollContent]}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={[column, styles.fixedContent]}>{children}</View>
+          )}
+        </FooterHeightContext>
+        <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {!!footerNotice && <View style={[column, styles.footerNotice]}>{footerNotice}</View>}
+          {footer !== undefined && (
+            <View
+              testID="footer"
+              style={[
+                column,
+                styles.footer,
+                isShort && styles.footerRow,
+                isFooterBlocked && styles.blocked,
+                isFooterCollapsed && styles.collapsed,
+              ]}
+            >
+              {footer}
+            </View>
+          )}
+        </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

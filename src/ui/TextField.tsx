@@ -1,6 +1,8 @@
+import { use, useEffect, useRef } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Column } from './layout';
+import { IsWindowFocusedContext } from './systemKeyboard/contexts';
 import { Text } from './Text';
 import { FONT_FAMILIES } from './theme/fontFamilies';
 import { createStylesHook, useColors } from './theme/theme';
@@ -18,9 +20,22 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string | null;
 }
 
-export function TextField({ label, hideLabel, lineCount = 1, error, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  lineCount = 1,
+  error,
+  autoFocus,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const shouldFocus = use(IsWindowFocusedContext) && autoFocus;
+  // The native view reads `autoFocus` only when it mounts.
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
   useAnnouncement(error);
   return (
     <Column gap="xs">
@@ -30,7 +45,11 @@ export function TextField({ label, hideLabel, lineCount = 1, error, ...props }: 
         </Text>
       )}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        autoFocus={shouldFocus}
+        // In landscape, Android's full-screen editor would hide the readings and the error.
+        disableFullscreenUI
         placeholderTextColor={colors.muted}
         multiline={lineCount > 1}
         {...props}

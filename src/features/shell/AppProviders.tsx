@@ -8,6 +8,7 @@ import { t } from '../../i18n/i18n';
 import { ServicesContext } from '../../services/services';
 import { StoresContext } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
+import { SystemKeyboardProvider } from '../../ui/systemKeyboard/keyboardAvoidance';
 import { ColorsContext } from '../../ui/theme/theme';
 import { DARK_COLORS, LIGHT_COLORS } from '../../ui/theme/tokens';
 import type { AppLoader } from './AppLoader';
@@ -33,19 +34,21 @@ export const AppProviders = observer(function AppProviders({
   if (!result) return null;
   return (
     <ColorsContext value={colors}>
-      {'stores' in result ? (
-        <ServicesContext value={loader.services}>
-          <StoresContext value={result.stores}>{children}</StoresContext>
-        </ServicesContext>
-      ) : (
-        <SafeAreaProvider>
-          <ErrorScreen
-            title={t('common.errors.openTitle')}
-            message={describeStorageError(result.error)}
-            actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
-          />
-        </SafeAreaProvider>
-      )}
+      <SystemKeyboardProvider>
+        {'stores' in result ? (
+          <ServicesContext value={loader.services}>
+            <StoresContext value={result.stores}>{children}</StoresContext>
+          </ServicesContext>
+        ) : (
+          <SafeAreaProvider>
+            <ErrorScreen
+              title={t('common.errors.openTitle')}
+              message={describeStorageError(result.error)}
+              actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
+            />
+          </SafeAreaProvider>
+        )}
+      </SystemKeyboardProvider>
     </ColorsContext>
   );
 });
