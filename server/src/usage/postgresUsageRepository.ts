@@ -1,12 +1,11 @@
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import { runInTransaction, STATEMENT_TIMEOUT_MS } from './runInTransaction';
 import { runMigrations } from './runMigrations';
 import type { UsageRepository } from './usageRepository';
 
 const CONNECTION_TIMEOUT_MS = 2000;
-/** PostgreSQL enforces this timeout and rolls back, so the app's retry does not count twice. */
-const STATEMENT_TIMEOUT_MS = 2000;
 /** The client enforces this timeout, for a database that has stopped responding. */
 const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 500;
 
@@ -24,10 +23,13 @@ export function createPostgresUsageRepository(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
   });
   pool.on('error', (error) => logger.warn({ err: error }, 'An idle database connection failed'));
+  // The pool does not listen to a checked-out client, and an unhandled event ends the process.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.debug({ err: error }, 'A database connection failed'));
+  });
 
   let migrationPromise: Promise<void> | undefined;
 
@@ -43,7 +45,9 @@ export function createPostgresUsageRepository(
     prepareStorage,
     async addReport({ date, counts }) {
       await prepareStorage();
-      await pool.query(ADD_COUNTS_SQL, [date, JSON.stringify(counts)]);
+      await runInTransaction(pool, (client) =>
+        client.query(ADD_COUNTS_SQL, [date, JSON.stringify(counts)]),
+      );
     },
     close: () => pool.end(),
   };
