@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { loadDictionary } from '../src/translation/english/dictionary';
 import { createEnglishProvider } from '../src/translation/english/englishProvider';
 import { loadGlossary, readGlossaryRows } from '../src/translation/english/glossary';
-import { convertToTraditional } from '../src/translation/model/traditionalConverter';
+import { loadScriptConverter } from '../src/translation/model/loadScriptConverter';
 
 const dictionary = loadDictionary();
 const glossary = loadGlossary();
@@ -131,10 +131,12 @@ for (const text of [
 }
 
 test('every glossary translation is in Traditional characters', () => {
+  const converter = loadScriptConverter();
   const invalidTexts = readGlossaryRows()
     .flatMap(({ translations }) => translations)
     .filter(
-      (text) => !/^[\p{Script=Han}A-Z，？]+$/u.test(text) || convertToTraditional(text) !== text,
+      (text) =>
+        !/^[\p{Script=Han}A-Z，？]+$/u.test(text) || converter.convertToTraditional(text) !== text,
     );
   assert.deepEqual(invalidTexts, []);
 });

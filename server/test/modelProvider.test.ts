@@ -57,6 +57,7 @@ const ACCEPTED_REPLIES = [
   ['removes reasoning', `<think>\nThe text asks the way.\n</think>\n${TRANSLATION}`, TRANSLATION],
   ['converts Simplified characters', '车站在哪里？', TRANSLATION],
   ['keeps correct Traditional text', '台北的里長不想干擾你', '台北的里長不想干擾你'],
+  ['keeps the Traditional words of a mixed reply', '我不想干擾你们', '我不想干擾你們'],
   ['keeps a Latin name', '請問有Wi-Fi嗎？', '請問有Wi-Fi嗎？'],
 ];
 
@@ -102,6 +103,24 @@ for (const [name, handler] of Object.entries(TRANSIENT_HANDLERS)) {
   test(`retries after ${name}`, async (context) => {
     const { response } = await translateWithModel(context, [handler, replyWithText(TRANSLATION)]);
     assert.equal((await response.json()).translatedText, TRANSLATION);
+  });
+}
+
+test('limits the reply with max_completion_tokens', async (context) => {
+  const { requests } = await translateWithModel(context, [replyWithText(TRANSLATION)]);
+  assert.equal(requests[0].body.max_completion_tokens, 1024);
+  assert.equal(requests[0].body.max_tokens, undefined);
+});
+
+for (const status of [400, 422]) {
+  test(`uses max_tokens instead after status ${status}`, async (context) => {
+    const { response, requests } = await translateWithModel(context, [
+      replyWithJson(status, { object: 'error', message: 'Extra inputs are not permitted' }),
+      replyWithText(TRANSLATION),
+    ]);
+    assert.equal(requests[1].body.max_completion_tokens, undefined);
+    assert.equal(requests[1].body.max_tokens, 1024);
+    assert.equal(response.status, 200);
   });
 }
 

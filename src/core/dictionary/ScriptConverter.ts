@@ -60,6 +60,10 @@ export class ScriptConverter {
     }).join('');
   }
 
+  convertToTraditional(text: string): string {
+    return this.detectScript(text) === 'simplified' ? this.convertFromSimplified(text) : text;
+  }
+
   /** Returns, for each character of `text`, the form that a rule in `FORM_RULES` gives it. */
   private listRuleForms(text: string, words: readonly WordForm[]): (string | undefined)[] {
     if (!Array.from(text).some((character) => FORM_RULES.has(character))) return [];

@@ -65,8 +65,7 @@ export function createDictionary(files: DictionaryFiles): Dictionary {
 
     convertFromSimplified: (text, zhuyin) => converter.convertFromSimplified(text, zhuyin),
 
-    convertToTraditional: (text) =>
-      converter.detectScript(text) === 'simplified' ? converter.convertFromSimplified(text) : text,
+    convertToTraditional: (text) => converter.convertToTraditional(text),
 
     findMeaning(word, zhuyin = []) {
       const key = normalizeText(word);

@@ -1,6 +1,4 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
+import { readGeneratedFile } from '../../generatedFiles';
 import type { Lexicon } from './lexicon';
 
 export const DICTIONARY_ASSET_NAME = 'english-dictionary';
@@ -15,13 +13,10 @@ export type DictionaryRow = [
 ];
 export type DictionaryFile = [headword: string, rows: DictionaryRow[]][];
 
-const GENERATED_DIRECTORY = path.resolve(__dirname, '../../../../generated');
-
 /** Loads the ranked English index of CC-CEDICT that `npm run assets` builds. */
 export function loadDictionary(): Lexicon {
-  const filePath = path.join(GENERATED_DIRECTORY, DICTIONARY_ASSET_NAME, DICTIONARY_FILE_NAME);
-  if (!fs.existsSync(filePath)) throw new Error(`${filePath} is missing; run "npm run assets"`);
-  const index = new Map(JSON.parse(fs.readFileSync(filePath, 'utf8')) as DictionaryFile);
+  const json = readGeneratedFile(DICTIONARY_ASSET_NAME, DICTIONARY_FILE_NAME).toString();
+  const index = new Map(JSON.parse(json) as DictionaryFile);
   return {
     getCandidates: (headword) =>
       (index.get(headword) ?? []).map(([text, meaning, isVerb, isCommon, isAcronym]) => ({

@@ -1,4 +1,11 @@
-import { APIConnectionError, InternalServerError, OpenAI, RateLimitError } from 'openai';
+import {
+  APIConnectionError,
+  BadRequestError,
+  InternalServerError,
+  OpenAI,
+  RateLimitError,
+  UnprocessableEntityError,
+} from 'openai';
 import pRetry from 'p-retry';
 
 import {
@@ -7,8 +14,8 @@ import {
 } from '../../../../src/core/api/translation';
 import { ApiError } from '../../apiError';
 import type { TranslationProvider } from '../translationProvider';
+import { loadScriptConverter } from './loadScriptConverter';
 import { parseCompletion, UNTRANSLATABLE_TOKEN } from './parseCompletion';
-import { convertToTraditional } from './traditionalConverter';
 
 export interface ModelEndpoint {
   /** The URL that precedes `/chat/completions`. */
@@ -53,17 +60,39 @@ function createClient({ baseUrl, apiKey }: ModelEndpoint): OpenAI {
   });
 }
 
+/**
+ * No name for the token limit works everywhere: OpenAI's reasoning models reject `max_tokens`, and
+ * Mistral and others reject `max_completion_tokens`, with status 400 or 422.
+ */
+async function createCompletion(
+  { chat }: OpenAI,
+  body: OpenAI.ChatCompletionCreateParamsNonStreaming,
+  signal: AbortSignal,
+): Promise<unknown> {
+  try {
+    return await chat.completions.create(
+      { ...body, max_completion_tokens: MAX_COMPLETION_TOKENS },
+      { signal },
+    );
+  } catch (error) {
+    const isRejectedBody =
+      error instanceof BadRequestError || error instanceof UnprocessableEntityError;
+    if (!isRejectedBody) throw error;
+    return chat.completions.create({ ...body, max_tokens: MAX_COMPLETION_TOKENS }, { signal });
+  }
+}
+
 /** Creates a provider for any language, backed by an OpenAI-compatible chat endpoint. */
 export function createModelProvider(
   endpoint: ModelEndpoint,
   timeoutMs = MODEL_TIMEOUT_MS,
 ): TranslationProvider {
   const client = createClient(endpoint);
+  const converter = loadScriptConverter();
 
   async function requestCompletion({ source, text }: TranslationRequest): Promise<unknown> {
     const body: OpenAI.ChatCompletionCreateParamsNonStreaming = {
       model: endpoint.model,
-      max_completion_tokens: MAX_COMPLETION_TOKENS,
       messages: [
         { role: 'system', content: SYSTEM_PROMPT },
         { role: 'user', content: JSON.stringify({ source, text }) },
@@ -71,7 +100,7 @@ export function createModelProvider(
     };
     const signal = AbortSignal.timeout(timeoutMs);
     try {
-      return await pRetry(() => client.chat.completions.create(body, { signal }), {
+      return await pRetry(() => createCompletion(client, body, signal), {
         retries: 1,
         minTimeout: RETRY_DELAY_MS,
         shouldRetry: ({ error }) => isTransientError(error),
@@ -91,7 +120,7 @@ export function createModelProvider(
       if (text === null) {
         throw new ApiError('translationFailed', "The model's reply is not short Chinese text");
       }
-      return { translatedText: convertToTraditional(text) };
+      return { translatedText: converter.convertToTraditional(text) };
     },
   };
 }
