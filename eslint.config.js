@@ -115,7 +115,6 @@ module.exports = defineConfig([
       // Metro bundles every module that an index file re-exports.
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { name: 'zod', message: 'Import zod/v3, which is a sixth of the size.' },
         { name: 'date-fns', message: 'Import one function, as in date-fns/addDays.' },
         {
           name: 'lucide-react-native',

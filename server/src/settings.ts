@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import defaults from './defaults.json';
 
@@ -18,7 +18,7 @@ function createUrlSchema(...protocols: string[]) {
     });
 }
 
-function createListSchema(itemSchema: z.ZodType<string>) {
+function createListSchema(itemSchema: z.ZodType<string, string>) {
   return z
     .string()
     .optional()
@@ -31,7 +31,7 @@ const originSchema = z.string().refine((url) => URL.canParse(url) && new URL(url
 });
 
 const proxySchema = z
-  .union([z.string().ip('Must be an IP address or a CIDR range'), z.string().cidr()])
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Must be an IP address or a CIDR range')
   .refine((range) => !range.endsWith('/0'), 'Must not include every address');
 
 const webDirectorySchema = z
@@ -84,6 +84,6 @@ export function parseSettings(environment: Environment): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = settingsSchema.safeParse(variables);
   if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+  const lines = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
   throw new SettingsError(lines.join('\n'));
 }

@@ -71,7 +71,7 @@ describe('a backup file', () => {
     ['with one invalid item', (text) => text.replace('你好', 'hello'), 'damaged'],
     [
       'from a newer version',
-      (text) => text.replace('"formatVersion":1', '"formatVersion":2'),
+      (text) => text.replace('"formatVersion":2', '"formatVersion":3'),
       'newerFormat',
     ],
     ['from another app', () => '{"items":[]}', 'notBackup'],

@@ -34,7 +34,7 @@ test('the items of an unreadable folder appear in Unsorted', async () => {
 
 test('a store in a newer format is refused and left unchanged', async () => {
   const initialEntries = new Map([
-    ['format:version', '2'],
+    ['format:version', '3'],
     ['item:1', '{"shape":"unknown"}'],
   ]);
   const entries = new Map(initialEntries);
@@ -48,7 +48,7 @@ test('writes stop once another tab has migrated the store to a newer format', as
   const subscribeToExternalCommits = jest.fn();
   const { words } = await openTestStores({ ...createMemoryStore(), subscribeToExternalCommits });
   const [emitCommit] = subscribeToExternalCommits.mock.lastCall;
-  emitCommit([{ key: 'format:version', value: '2' }]);
+  emitCommit([{ key: 'format:version', value: '3' }]);
   await expect(words.createFolder('New')).rejects.toMatchObject({ reason: 'newerFormat' });
 });
 

@@ -46,7 +46,7 @@ export class Database {
     store.subscribeToExternalCommits?.((changes) => void database.notifyListeners(changes));
 
     const storedVersion = (await database.readRecords(FORMAT_TABLE)).get(FORMAT_RECORD_ID);
-    if (storedVersion === undefined) {
+    if (storedVersion === undefined || storedVersion < FORMAT_VERSION) {
       await database.commit([createPut(FORMAT_TABLE, FORMAT_RECORD_ID, FORMAT_VERSION)]);
     } else if (storedVersion > FORMAT_VERSION) {
       throw new StorageError('newerFormat');

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { FORMAT_VERSION, QUARANTINE_TABLE } from './schemas/metadata';
 import { instantSchema } from './schemas/primitives';
@@ -27,7 +27,7 @@ function hasUniqueIds(records: readonly { id: string }[]): boolean {
 const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), formatVersion: z.number() });
 
 const backupSchema = headerSchema.extend({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.int().positive(),
   exportedAt: instantSchema,
   settings: SETTINGS_TABLE.schema,
   folders: z.array(FOLDER_TABLE.schema).refine(hasUniqueIds),

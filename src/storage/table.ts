@@ -1,11 +1,12 @@
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import type { StorageChange } from '../services/keyValueStore';
 
 /** One kind of record. Each is stored as JSON under the key `prefix + id`. */
 export interface Table<T> {
   readonly prefix: `${string}:`;
-  readonly schema: z.ZodType<T, z.ZodTypeDef, unknown>;
+  /** Pass a large table's schema through `z.compile`, which is far faster without a JIT. */
+  readonly schema: z.ZodType<T>;
   /** Cached records can be recomputed, so an unreadable one is ignored instead of quarantined. */
   readonly isCache?: boolean;
   /** If present, this replaces a quarantined record. */

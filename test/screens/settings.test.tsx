@@ -134,7 +134,7 @@ describe('storage faults', () => {
   });
 
   test('data from a newer version is explained', async () => {
-    await renderApp({ entries: new Map([['format:version', '2']]) });
+    await renderApp({ entries: new Map([['format:version', '99']]) });
     expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { listFiles, resolveProjectPath } from '../paths';
 import { PHONES_DIRECTORY, WEB_SOURCE_MAP_DIRECTORY } from './outputDirectories';

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 export const USAGE_PATH = '/v1/usage';
 
@@ -22,11 +22,9 @@ export const MAX_DAILY_COUNT = 1000;
 /** The app discards unsent counts that are older than this. */
 export const MAX_REPORT_AGE_DAYS = 7;
 
-export const usageReportSchema = z
-  .object({
-    date: z.string().date(),
-    counts: z.record(z.enum(USAGE_EVENTS), z.number().int().min(1).max(MAX_DAILY_COUNT)),
-  })
-  .strict();
+export const usageReportSchema = z.strictObject({
+  date: z.iso.date(),
+  counts: z.partialRecord(z.enum(USAGE_EVENTS), z.number().int().min(1).max(MAX_DAILY_COUNT)),
+});
 
 export type UsageReport = z.infer<typeof usageReportSchema>;

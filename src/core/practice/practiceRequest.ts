@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { PRACTICE_MODES, type PracticeMode } from '../records/session';
 
@@ -9,8 +9,8 @@ export const practiceRequestSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('stage'),
     mode: modeSchema,
-    stageId: z.coerce.number().int(),
-    roundIndex: z.coerce.number().int(),
+    stageId: z.coerce.number<number>().int(),
+    roundIndex: z.coerce.number<number>().int(),
   }),
   z.object({
     kind: z.literal('custom'),

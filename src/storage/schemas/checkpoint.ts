@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { Table } from '../table';
@@ -22,7 +22,7 @@ const totalsSchema = z.object({
 const keyHistorySchema = z.object({
   attemptCount: countSchema,
   missCount: countSchema,
-  substitutions: z.record(zhuyinKeySchema, countSchema),
+  substitutions: z.partialRecord(zhuyinKeySchema, countSchema),
   recent: z.object({
     attemptCount: z.number(),
     missCount: z.number(),
@@ -38,19 +38,21 @@ const mistakeSchema = z.object({
   latestMisses: z.array(keyMissSchema),
 });
 
+const checkpointSchema = z.object({
+  lastRecordId: z.string(),
+  history: z.object({
+    totals: totalsSchema,
+    totalsByDate: z.record(z.string(), totalsSchema),
+    rounds: z.record(z.string(), z.object({ attemptCount: countSchema, best: totalsSchema })),
+    keys: z.partialRecord(zhuyinKeySchema, keyHistorySchema),
+    mistakesByItemId: z.record(z.string(), mistakeSchema),
+    lastSessionNumberByItemId: z.record(z.string(), z.number()),
+  }),
+});
+
 export const CHECKPOINT_TABLE: Table<Checkpoint> = {
   prefix: 'checkpoint:',
   isCache: true,
-  schema: z.object({
-    lastRecordId: z.string(),
-    history: z.object({
-      totals: totalsSchema,
-      totalsByDate: z.record(totalsSchema),
-      rounds: z.record(z.object({ attemptCount: countSchema, best: totalsSchema })),
-      keys: z.record(zhuyinKeySchema, keyHistorySchema),
-      mistakesByItemId: z.record(mistakeSchema),
-      lastSessionNumberByItemId: z.record(z.number()),
-    }),
-  }),
+  schema: z.compile(checkpointSchema),
 };
 export const CHECKPOINT_RECORD_ID = 'history';

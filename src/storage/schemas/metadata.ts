@@ -1,15 +1,15 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { StorageChange } from '../../services/keyValueStore';
 import { createDelete, createPut, type Table } from '../table';
 import { instantSchema } from './primitives';
 
 /** The version of the stored records and of backup files. See docs/data.md before changing it. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const FORMAT_TABLE: Table<number> = {
   prefix: 'format:',
-  schema: z.number().int().positive(),
+  schema: z.int().positive(),
 };
 export const FORMAT_RECORD_ID = 'version';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { PRACTICE_MODES, type Session, SESSION_KINDS } from '../../core/records/session';
 import type { Table } from '../table';
@@ -19,24 +19,27 @@ const keyStatisticsSchema = z.object({
   totalLatencyMs: countSchema,
 });
 
+/** A field that older sessions lack needs `.default()` or `.optional()`. */
+const sessionSchema = z.object({
+  id: z.guid(),
+  kind: z.enum(SESSION_KINDS),
+  mode: z.enum(PRACTICE_MODES),
+  stageId: countSchema.nullable(),
+  roundIndex: countSchema.nullable(),
+  itemIds: z.array(z.string()),
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  localDate: localDateSchema,
+  keystrokeCount: countSchema.positive(),
+  activeMs: countSchema,
+  characterCount: countSchema,
+  keyStatistics: z.array(keyStatisticsSchema),
+  misses: z.array(keyMissSchema),
+});
+
 export const SESSION_TABLE: Table<Session> = {
   prefix: 'session:',
-  schema: z.object({
-    id: z.string().uuid(),
-    kind: z.enum(SESSION_KINDS),
-    mode: z.enum(PRACTICE_MODES),
-    stageId: countSchema.nullable(),
-    roundIndex: countSchema.nullable(),
-    itemIds: z.array(z.string()),
-    startedAt: instantSchema,
-    endedAt: instantSchema,
-    localDate: localDateSchema,
-    keystrokeCount: countSchema.positive(),
-    activeMs: countSchema,
-    characterCount: countSchema,
-    keyStatistics: z.array(keyStatisticsSchema),
-    misses: z.array(keyMissSchema),
-  }),
+  schema: z.compile(sessionSchema),
 };
 
 const SEQUENCE_DIGITS = 7;

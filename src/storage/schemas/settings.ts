@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { VOICES } from '../../core/course/courseItem';
 import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
@@ -6,42 +6,33 @@ import type { Table } from '../table';
 
 export const HINT_LEVELS = ['always', 'afterError', 'never'] as const;
 
+/** A missing or invalid field takes the value in its `catch`, and the other fields are kept. */
 const settingsSchema = z.object({
-  introDone: z.boolean(),
-  voice: z.enum(VOICES),
-  hints: z.enum(HINT_LEVELS),
-  showPinyin: z.boolean(),
-  keyGuidance: z.boolean(),
-  autoplay: z.boolean(),
+  introDone: z.boolean().catch(false),
+  voice: z.enum(VOICES).catch('female'),
+  hints: z.enum(HINT_LEVELS).catch('always'),
+  showPinyin: z.boolean().catch(true),
+  keyGuidance: z.boolean().catch(true),
+  autoplay: z.boolean().catch(true),
   /** Null follows the device. */
-  keyboardArrangement: z.enum(KEYBOARD_ARRANGEMENTS).nullable(),
+  keyboardArrangement: z.enum(KEYBOARD_ARRANGEMENTS).nullable().catch(null),
   /** The source language of "From my language". Null follows the device. */
-  translationLanguage: z.string().nullable(),
-  reminderOn: z.boolean(),
-  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
-  analyticsOn: z.boolean(),
+  translationLanguage: z.string().nullable().catch(null),
+  reminderOn: z.boolean().catch(false),
+  reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }).catch('20:00'),
+  /** A lost value may have been an opt-out, so only a new install defaults to true. */
+  analyticsOn: z.boolean().catch(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = {
-  introDone: false,
-  voice: 'female',
-  hints: 'always',
-  showPinyin: true,
-  keyGuidance: true,
-  autoplay: true,
-  keyboardArrangement: null,
-  translationLanguage: null,
-  reminderOn: false,
-  reminderTime: '20:00',
-  analyticsOn: true,
-};
+const FALLBACK_SETTINGS = settingsSchema.parse({});
+
+export const DEFAULT_SETTINGS: Settings = { ...FALLBACK_SETTINGS, analyticsOn: true };
 
 export const SETTINGS_TABLE: Table<Settings> = {
   prefix: 'settings:',
   schema: settingsSchema,
-  // The unreadable settings may have held an opt-out.
-  replacement: { ...DEFAULT_SETTINGS, analyticsOn: false },
+  replacement: FALLBACK_SETTINGS,
 };
 export const SETTINGS_RECORD_ID = 'current';

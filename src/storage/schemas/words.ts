@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { type CustomItem, ITEM_SOURCES, validateItem } from '../../core/words/customItem';
 import { type Folder, validateFolderName } from '../../core/words/folder';
@@ -8,24 +8,23 @@ import { instantSchema } from './primitives';
 export const FOLDER_TABLE: Table<Folder> = {
   prefix: 'folder:',
   schema: z.object({
-    id: z.string().uuid(),
+    id: z.guid(),
     name: z.string().refine((name) => validateFolderName(name, []) === null),
     createdAt: instantSchema,
   }),
 };
 
-export const ITEM_TABLE: Table<CustomItem> = {
-  prefix: 'item:',
-  schema: z
-    .object({
-      id: z.string().uuid(),
-      folderId: z.string().uuid(),
-      hanzi: z.string(),
-      zhuyin: z.array(z.string()),
-      meaning: z.string(),
-      source: z.enum(ITEM_SOURCES),
-      createdAt: instantSchema,
-      updatedAt: instantSchema,
-    })
-    .refine((item) => validateItem(item) === null),
-};
+const itemSchema = z
+  .object({
+    id: z.guid(),
+    folderId: z.guid(),
+    hanzi: z.string(),
+    zhuyin: z.array(z.string()),
+    meaning: z.string(),
+    source: z.enum(ITEM_SOURCES),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .refine((item) => validateItem(item) === null);
+
+export const ITEM_TABLE: Table<CustomItem> = { prefix: 'item:', schema: z.compile(itemSchema) };

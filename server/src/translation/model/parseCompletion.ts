@@ -1,18 +1,14 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { countCodePoints, MAX_HANZI_LENGTH } from '../../../../src/core/words/customItem';
 import { extractHanCharacters } from '../../../../src/core/zhuyin/han';
 
-const completionSchema = z.object({
-  choices: z
-    .array(
-      z.object({
-        message: z.object({ content: z.string() }),
-        finish_reason: z.string().nullish(),
-      }),
-    )
-    .nonempty(),
+const choiceSchema = z.object({
+  message: z.object({ content: z.string() }),
+  finish_reason: z.string().nullish(),
 });
+
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
 
 /** The reply that the prompt requests when the model cannot translate the text. */
 export const UNTRANSLATABLE_TOKEN = 'UNTRANSLATABLE';
