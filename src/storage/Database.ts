@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import { TaskQueue } from '../core/scheduling/TaskQueue';
 import { type KeyValueStore, type StorageChange, StorageError } from '../services/keyValueStore';
 import {
   createQuarantinePut,
@@ -9,7 +10,6 @@ import {
   type QuarantinedRecord,
 } from './schemas/metadata';
 import { createDelete, createPut, getRecordId, parseRecord, type Table } from './table';
-import { TaskQueue } from './TaskQueue';
 
 /** The records of one table that a commit changed, by id. A deleted record is undefined. */
 export type RecordChanges<T> = ReadonlyMap<string, T | undefined>;

@@ -3,11 +3,11 @@ import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { addSessions, EMPTY_HISTORY, type PracticeHistory } from '../core/records/practiceHistory';
 import type { Session } from '../core/records/session';
 import { listStageProgress, type StageProgress } from '../core/records/stageProgress';
+import { TaskQueue } from '../core/scheduling/TaskQueue';
 import type { Database, RecordChanges } from './Database';
 import { type Checkpoint, CHECKPOINT_RECORD_ID, CHECKPOINT_TABLE } from './schemas/checkpoint';
 import { createSessionRecordId, getSequenceNumber, SESSION_TABLE } from './schemas/session';
 import { createPut } from './table';
-import { TaskQueue } from './TaskQueue';
 
 /** A load that replays this many sessions writes a new checkpoint. */
 export const CHECKPOINT_INTERVAL = 20;

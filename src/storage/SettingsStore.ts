@@ -1,5 +1,6 @@
 import { computed, makeObservable } from 'mobx';
 
+import { TaskQueue } from '../core/scheduling/TaskQueue';
 import type { KeyboardArrangement } from '../core/zhuyin/keyboardGeometry';
 import { Collection } from './Collection';
 import type { Database } from './Database';
@@ -10,7 +11,6 @@ import {
   SETTINGS_TABLE,
 } from './schemas/settings';
 import { createPut } from './table';
-import { TaskQueue } from './TaskQueue';
 
 export class SettingsStore {
   private readonly queue = new TaskQueue();

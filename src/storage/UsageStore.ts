@@ -8,13 +8,13 @@ import {
   type UsageReport,
 } from '../core/api/usage';
 import { formatLocalDate } from '../core/records/localDate';
+import { TaskQueue } from '../core/scheduling/TaskQueue';
 import type { UsageSink } from '../services/usageSink';
 import { Collection } from './Collection';
 import type { Database } from './Database';
 import { UPLOAD_DATE_RECORD_ID, UPLOAD_DATE_TABLE, USAGE_TABLE } from './schemas/usage';
 import type { SettingsStore } from './SettingsStore';
 import { createDelete, createPut } from './table';
-import { TaskQueue } from './TaskQueue';
 
 /** Anonymous event counts for each local day. No method rejects, so a failure stops no screen. */
 export class UsageStore {

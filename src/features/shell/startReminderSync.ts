@@ -2,10 +2,10 @@ import { reaction } from 'mobx';
 import { AppState } from 'react-native';
 
 import { parseTimeOfDay } from '../../core/records/localDate';
+import { TaskQueue } from '../../core/scheduling/TaskQueue';
 import { t } from '../../i18n/i18n';
 import type { DailyReminder, Reminders } from '../../services/reminders';
 import type { SettingsStore } from '../../storage/SettingsStore';
-import { TaskQueue } from '../../storage/TaskQueue';
 import { showStorageError } from '../../ui/storageErrors';
 import { showToast } from '../../ui/toast';
 
