@@ -26,7 +26,12 @@ function createCandidate(row: ImportRow, dictionary: Dictionary): Candidate {
   const hanzi = dictionary.convertToTraditional(row.hanzi);
   const zhuyin = chooseReadings(hanzi, row.reading ?? '', dictionary);
   const meaning = row.meaning || shortenMeaning(dictionary.findMeaning(hanzi, zhuyin) ?? '');
-  const content = { hanzi, zhuyin, meaning };
+  const content = {
+    hanzi,
+    zhuyin,
+    meaning,
+    ...(row.meaning === '' && { isMeaningSuggested: true }),
+  };
   return hanzi === row.hanzi ? content : { ...content, simplifiedText: row.hanzi };
 }
 

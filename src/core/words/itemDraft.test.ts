@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createItem } from '../../../test/support/items';
 import { loadDictionaryFromDisk } from '../../../tools/dictionary/loadDictionaryFromDisk';
 import { extractHanCharacters } from '../zhuyin/han';
-import { chooseDraftReading, createDraft, editDraftText } from './itemDraft';
+import { chooseDraftReading, createDraft, editDraftMeaning, editDraftText } from './itemDraft';
 
 const dictionary = loadDictionaryFromDisk();
 const EMPTY_DRAFT = createDraft({ hanzi: '', zhuyin: [], meaning: '' });
@@ -41,8 +41,22 @@ test('a suggested meaning follows the chosen reading', () => {
   expect(draft.meaning).toMatch(/return/);
 });
 
-test("the learner's own meaning stays", () => {
-  expect(editText(createDraft(createItem('狗', 'ㄍㄡˇ', 'my pet')), '貓').meaning).toBe('my pet');
+test("a typed meaning stays, even if it equals the dictionary's", () => {
+  const meaning = dictionary.findMeaning('老師');
+  const draft = editDraftMeaning(editText(EMPTY_DRAFT, '老師'), meaning);
+  expect(editText(draft, '王老師').meaning).toBe(meaning);
+});
+
+test("a saved meaning stays, even if it equals the dictionary's", () => {
+  const meaning = dictionary.findMeaning('老師');
+  const draft = createDraft(createItem('老師', 'ㄌㄠˇ ㄕ', meaning));
+  expect(editText(draft, '王老師').meaning).toBe(meaning);
+});
+
+test('a typed meaning stays when another reading is chosen', () => {
+  const meaning = dictionary.findMeaning('還');
+  const draft = editDraftMeaning(editText(EMPTY_DRAFT, '還'), meaning);
+  expect(chooseDraftReading(draft, 0, 'ㄏㄨㄢˊ', dictionary).meaning).toBe(meaning);
 });
 
 test('after any edits there is one reading for each Han character', () => {

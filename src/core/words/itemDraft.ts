@@ -14,20 +14,21 @@ export interface ItemDraft extends Candidate {
   readonly chosenReadings: ChosenReadings;
 }
 
-export function createDraft({ hanzi, zhuyin, meaning, simplifiedText }: Candidate): ItemDraft {
-  return { hanzi, zhuyin, meaning, simplifiedText, inputText: hanzi, chosenReadings: [] };
+export function createDraft(candidate: Candidate): ItemDraft {
+  const { hanzi, zhuyin, meaning, simplifiedText, isMeaningSuggested } = candidate;
+  const content = { hanzi, zhuyin, meaning, simplifiedText, isMeaningSuggested };
+  return { ...content, inputText: hanzi, chosenReadings: [] };
 }
 
-/** Returns the meaning for a new `hanzi` and `zhuyin`. The learner's own meaning is kept. */
-function getUpdatedMeaning(
-  draft: ItemDraft,
-  hanzi: string,
-  zhuyin: readonly string[],
-  dictionary: Dictionary,
-): string {
-  const isMeaningSuggested =
-    draft.meaning === '' || draft.meaning === dictionary.findMeaning(draft.hanzi, draft.zhuyin);
-  return isMeaningSuggested ? (dictionary.findMeaning(hanzi, zhuyin) ?? '') : draft.meaning;
+/** Fills an empty meaning, or replaces a suggested one. A typed, imported or saved meaning stays. */
+function suggestMeaning(draft: ItemDraft, dictionary: Dictionary): ItemDraft {
+  if (draft.meaning !== '' && !draft.isMeaningSuggested) return draft;
+  const meaning = dictionary.findMeaning(draft.hanzi, draft.zhuyin) ?? '';
+  return { ...draft, meaning, isMeaningSuggested: true };
+}
+
+export function editDraftMeaning(draft: ItemDraft, meaning: string): ItemDraft {
+  return { ...draft, meaning, isMeaningSuggested: false };
 }
 
 export function chooseDraftReading(
@@ -40,8 +41,7 @@ export function chooseDraftReading(
   const chosenReadings = [...draft.chosenReadings];
   zhuyin[index] = reading;
   chosenReadings[index] = reading;
-  const meaning = getUpdatedMeaning(draft, draft.hanzi, zhuyin, dictionary);
-  return { ...draft, zhuyin, chosenReadings, meaning };
+  return suggestMeaning({ ...draft, zhuyin, chosenReadings }, dictionary);
 }
 
 /** A saved or imported reading that differs from the dictionary's also counts as chosen. */
@@ -75,12 +75,9 @@ export function editDraftText(
   const zhuyin = dictionary
     .getReadings(hanzi)
     .map((reading, index) => chosenReadings[index] ?? reading);
-  return {
-    inputText,
-    hanzi,
-    zhuyin,
-    chosenReadings,
-    meaning: getUpdatedMeaning(draft, hanzi, zhuyin, dictionary),
-    simplifiedText: hanzi === trimmedText ? undefined : trimmedText,
-  };
+  const simplifiedText = hanzi === trimmedText ? undefined : trimmedText;
+  return suggestMeaning(
+    { ...draft, inputText, hanzi, zhuyin, chosenReadings, simplifiedText },
+    dictionary,
+  );
 }

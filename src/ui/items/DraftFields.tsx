@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Dictionary } from '../../core/dictionary/dictionary';
 import { validateItem } from '../../core/words/customItem';
-import { editDraftText, type ItemDraft } from '../../core/words/itemDraft';
+import { editDraftMeaning, editDraftText, type ItemDraft } from '../../core/words/itemDraft';
 import { formatValidationError } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { TextField } from '../TextField';
@@ -41,7 +41,7 @@ export function DraftFields({ draft, onChange, dictionary }: DraftFieldsProps) {
         label={t('items.meaning')}
         lineCount={lineCounts.meaning}
         value={draft.meaning}
-        onChangeText={(meaning) => onChange({ ...draft, meaning })}
+        onChangeText={(meaning) => onChange(editDraftMeaning(draft, meaning))}
         autoCapitalize="none"
         error={error === 'meaningTooLong' ? message : null}
       />
