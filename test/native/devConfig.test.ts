@@ -3,7 +3,7 @@ import devConfig from '../../dev/app.config';
 import { resolveProjectPath } from '../../tools/paths';
 
 function listFilePaths(config, projectDirectory) {
-  const relativePaths = JSON.stringify(config).match(/[^"]+\.(png|ts)(?=")/g);
+  const relativePaths = JSON.stringify(config).match(/[^"]+\.(png|ts|ttf)(?=")/g);
   return relativePaths.map((file) => resolveProjectPath(projectDirectory, file));
 }
 

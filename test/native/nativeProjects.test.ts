@@ -12,6 +12,7 @@ import { mergePermissions, prebuildProject, readLibraryManifests } from './prebu
 const APP_ID = 'app.zhuyintypingtutor';
 const IOS_APP = 'ios/ZhuyinTypingTutor';
 const ANDROID_APP = 'android/app/src/main';
+const HAN_FONT_FILE = 'NotoSansTC_400Regular.ttf';
 
 let projectDirectory;
 
@@ -80,9 +81,20 @@ describe('iOS', () => {
     expect(readInfoPlist().UIBackgroundModes).toBeUndefined();
   });
 
-  test("excludes MMKV's directory from backups before React Native starts", () => {
+  test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  test('embeds the Han font', () => {
+    expect(readInfoPlist().UIAppFonts).toEqual([HAN_FONT_FILE]);
+  });
+
+  test("excludes MMKV's directory from backups at launch", () => {
     expect(readText(`${IOS_APP}/AppDelegate.swift`)).toMatch(
-      /didFinishLaunching.*\.documentDirectory.*"mmkv".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /didFinishLaunching.*\.documentDirectory.*"mmkv".*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
     );
   });
 
@@ -136,7 +148,25 @@ describe('Android', () => {
       'android.permission.MODIFY_AUDIO_SETTINGS', // The audio mode for playback.
       'android.permission.POST_NOTIFICATIONS', // The daily reminder.
       'android.permission.RECEIVE_BOOT_COMPLETED', // Reschedules the reminder after a restart.
+      'android.permission.SCHEDULE_EXACT_ALARM', // Delivers the reminder on time.
     ]);
+  });
+
+  test.each([
+    'keyboard',
+    'navigation',
+    'orientation',
+    'screenSize',
+    'uiMode',
+    'locale',
+    'fontScale',
+  ])('keeps the activity when %s changes', (change) => {
+    const configChanges = getMainActivityOrThrow(manifest).$['android:configChanges'];
+    expect(configChanges.split('|')).toContain(change);
+  });
+
+  test('embeds the Han font', () => {
+    expect(fs.readdirSync(resolvePath(`${ANDROID_APP}/assets/fonts`))).toEqual([HAN_FONT_FILE]);
   });
 
   test('turns Auto Backup off', () => {

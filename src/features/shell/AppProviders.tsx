@@ -1,7 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n/i18n';
@@ -9,7 +9,7 @@ import { ServicesContext } from '../../services/services';
 import { StoresContext } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
 import { SystemKeyboardProvider } from '../../ui/systemKeyboard/keyboardAvoidance';
-import { ColorsContext } from '../../ui/theme/theme';
+import { ColorsContext, FontScaleContext } from '../../ui/theme/theme';
 import { DARK_COLORS, LIGHT_COLORS } from '../../ui/theme/tokens';
 import type { AppLoader } from './AppLoader';
 import { ErrorScreen } from './ErrorScreen';
@@ -25,6 +25,7 @@ export const AppProviders = observer(function AppProviders({
   children,
 }: AppProvidersProps) {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  const { fontScale } = useWindowDimensions();
   const { result } = loader;
 
   useEffect(() => {
@@ -34,21 +35,23 @@ export const AppProviders = observer(function AppProviders({
   if (!result) return null;
   return (
     <ColorsContext value={colors}>
-      <SystemKeyboardProvider>
-        {'stores' in result ? (
-          <ServicesContext value={loader.services}>
-            <StoresContext value={result.stores}>{children}</StoresContext>
-          </ServicesContext>
-        ) : (
-          <SafeAreaProvider>
-            <ErrorScreen
-              title={t('common.errors.openTitle')}
-              message={describeStorageError(result.error)}
-              actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
-            />
-          </SafeAreaProvider>
-        )}
-      </SystemKeyboardProvider>
+      <FontScaleContext value={fontScale}>
+        <SystemKeyboardProvider>
+          {'stores' in result ? (
+            <ServicesContext value={loader.services}>
+              <StoresContext value={result.stores}>{children}</StoresContext>
+            </ServicesContext>
+          ) : (
+            <SafeAreaProvider>
+              <ErrorScreen
+                title={t('common.errors.openTitle')}
+                message={describeStorageError(result.error)}
+                actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
+              />
+            </SafeAreaProvider>
+          )}
+        </SystemKeyboardProvider>
+      </FontScaleContext>
     </ColorsContext>
   );
 });

@@ -8,7 +8,15 @@ const WEB_LATIN_STACK = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, 
 /** Phones accept one family for a run of text; browsers accept a list of fallbacks. */
 export const FONT_FAMILIES = {
   zhuyin: Platform.select({ web: `${FONT_NAMES.zhuyin}, sans-serif`, default: FONT_NAMES.zhuyin }),
-  han: Platform.select({ web: `${WEB_HAN_STACK}, sans-serif`, default: FONT_NAMES.han }),
+  /**
+   * Native text has no language tag, so only the embedded font guarantees Taiwan's character forms.
+   * iOS finds it by its PostScript name, and Android by its file name.
+   */
+  han: Platform.select({
+    ios: 'NotoSansTC-Regular',
+    android: 'NotoSansTC_400Regular',
+    default: `${WEB_HAN_STACK}, sans-serif`,
+  }),
   /** For text fields, whose content cannot be split into runs. */
   input: Platform.select({
     web: `${FONT_NAMES.zhuyin}, ${WEB_LATIN_STACK}, ${WEB_HAN_STACK}, sans-serif`,

@@ -5,6 +5,9 @@ import { type Colors, LIGHT_COLORS } from './tokens';
 
 export const ColorsContext = createContext<Colors>(LIGHT_COLORS);
 
+/** The system's font scale. Unlike `useWindowDimensions`, it does not change on a rotation. */
+export const FontScaleContext = createContext(1);
+
 export function useColors(): Colors {
   return use(ColorsContext);
 }
