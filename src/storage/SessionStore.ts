@@ -1,7 +1,7 @@
 import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 
 import { addSessions, EMPTY_HISTORY, type PracticeHistory } from '../core/records/practiceHistory';
-import type { Session } from '../core/records/session';
+import type { LoggedSession } from '../core/records/session';
 import { listStageProgress, type StageProgress } from '../core/records/stageProgress';
 import { TaskQueue } from '../core/scheduling/TaskQueue';
 import type { Database, RecordChanges } from './Database';
@@ -43,7 +43,7 @@ export class SessionStore {
   }
 
   /** Saving the latest session again, as a double tap on "retry" does, has no effect. */
-  saveSession(session: Session): Promise<void> {
+  saveSession(session: LoggedSession): Promise<void> {
     return this.queue.runTask(async () => {
       if (this.state.lastRecordId.endsWith(session.id)) return;
       const sequenceNumber = getSequenceNumber(this.state.lastRecordId) + 1;
@@ -52,7 +52,7 @@ export class SessionStore {
     });
   }
 
-  private async applyChanges(changes: RecordChanges<Session>): Promise<void> {
+  private async applyChanges(changes: RecordChanges<LoggedSession>): Promise<void> {
     const [change] = changes;
     if (change && changes.size === 1) {
       const [recordId, session] = change;
@@ -62,7 +62,7 @@ export class SessionStore {
     await this.replayLog();
   }
 
-  private appendSessions(base: Checkpoint, sessions: ReadonlyMap<string, Session>): void {
+  private appendSessions(base: Checkpoint, sessions: ReadonlyMap<string, LoggedSession>): void {
     runInAction(() => {
       this.state = {
         lastRecordId: [...sessions.keys()].at(-1) ?? base.lastRecordId,

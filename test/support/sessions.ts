@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSeededRandom } from '../../dev/sampleData/random';
 import { PATH_PLANS, simulateSession } from '../../dev/sampleData/simulateSession';
+import { createChatSession } from '../../src/core/chat/createChatSession';
 import { findCourseItem } from '../../src/core/course/course';
 
 const random = createSeededRandom(1);
@@ -34,4 +37,11 @@ export function createPathSessions(lastStageId) {
   return PATH_PLANS.filter(({ origin }) => origin.stageId <= lastStageId).map(({ origin }) =>
     createRoundSession(origin.stageId, origin.roundIndex),
   );
+}
+
+/** Returns a one-minute chat with one attempt for each of `verdicts`. */
+export function createFinishedChat(chatId, { verdicts = ['accepted'], endedAt = new Date() } = {}) {
+  const exchanges = verdicts.map((verdict) => ({ attempts: [{ verdict, wrongPicks: [] }] }));
+  const details = { id: randomUUID(), chatId, activeMs: 60_000, startedAt: endedAt, endedAt };
+  return createChatSession(exchanges, details);
 }

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { formatLocalDate } from './localDate';
 import type { PracticeHistory } from './practiceHistory';
-import { addTotals, getCharactersPerMinute, type Totals } from './totals';
+import { addTotals, getCharactersPerMinute, hasKeystrokes, type Totals } from './totals';
 
 const DAYS_PER_WEEK = 7;
 const RECENT_DAY_COUNT = 2 * DAYS_PER_WEEK;
@@ -22,7 +22,7 @@ export function listRecentDays(history: PracticeHistory, now: Date): DailyTotals
 }
 
 function getPooledSpeed(days: readonly DailyTotals[]): number | null {
-  const totals = days.flatMap((day) => day.totals ?? []);
+  const totals = days.flatMap((day) => day.totals ?? []).filter(hasKeystrokes);
   return totals.length > 0 ? getCharactersPerMinute(totals.reduce(addTotals)) : null;
 }
 

@@ -1,6 +1,6 @@
 import type { ZhuyinKey } from '../zhuyin/keys';
 import { addKeyResults, EMPTY_KEY_HISTORY, type KeyHistory } from './keyHistory';
-import type { KeyMiss, Session } from './session';
+import type { ChatSession, KeyMiss, LoggedSession, Session } from './session';
 import { addTotals, EMPTY_TOTALS, getAccuracy, getSessionTotals, type Totals } from './totals';
 
 export interface RoundHistory {
@@ -18,6 +18,8 @@ export interface Mistake {
   readonly latestMisses: readonly KeyMiss[];
 }
 
+export type ChatResult = Pick<ChatSession, 'replyCount' | 'firstTryCount'>;
+
 /** Everything that the screens derive from the session log. */
 export interface PracticeHistory {
   totals: Totals;
@@ -28,6 +30,8 @@ export interface PracticeHistory {
   mistakesByItemId: Record<string, Mistake>;
   /** The position in the log, from 1, of the last session that included the item. */
   lastSessionNumberByItemId: Record<string, number>;
+  /** The result with the most first tries, for each finished chat. */
+  bestResultsByChatId: Record<string, ChatResult>;
 }
 
 export const EMPTY_HISTORY: PracticeHistory = {
@@ -37,13 +41,14 @@ export const EMPTY_HISTORY: PracticeHistory = {
   keys: {},
   mistakesByItemId: {},
   lastSessionNumberByItemId: {},
+  bestResultsByChatId: {},
 };
 
 export function getRoundId(stageId: number, roundIndex: number): string {
   return `${stageId}.${roundIndex}`;
 }
 
-function updateTotals(history: PracticeHistory, session: Session): void {
+function updateTotals(history: PracticeHistory, session: LoggedSession): void {
   const totals = getSessionTotals(session);
   const dayTotals = history.totalsByDate[session.localDate] ?? EMPTY_TOTALS;
   history.totals = addTotals(history.totals, totals);
@@ -86,10 +91,17 @@ function updateItems(history: PracticeHistory, session: Session): void {
   }
 }
 
+function updateChat(history: PracticeHistory, session: ChatSession): void {
+  const { chatId, replyCount, firstTryCount } = session;
+  const best = history.bestResultsByChatId[chatId];
+  if (best && best.firstTryCount >= firstTryCount) return;
+  history.bestResultsByChatId[chatId] = { replyCount, firstTryCount };
+}
+
 /** Returns a new history. `sessions` must be in the order in which they were saved. */
 export function addSessions(
   previous: PracticeHistory,
-  sessions: Iterable<Session>,
+  sessions: Iterable<LoggedSession>,
 ): PracticeHistory {
   const history: PracticeHistory = {
     totals: previous.totals,
@@ -98,9 +110,14 @@ export function addSessions(
     keys: { ...previous.keys },
     mistakesByItemId: { ...previous.mistakesByItemId },
     lastSessionNumberByItemId: { ...previous.lastSessionNumberByItemId },
+    bestResultsByChatId: { ...previous.bestResultsByChatId },
   };
   for (const session of sessions) {
     updateTotals(history, session);
+    if (session.kind === 'chat') {
+      updateChat(history, session);
+      continue;
+    }
     updateRound(history, session);
     updateKeys(history, session);
     updateItems(history, session);

@@ -45,3 +45,19 @@ export interface Session {
   readonly keyStatistics: readonly KeyStatistics[];
   readonly misses: readonly KeyMiss[];
 }
+
+/** The record of a finished chat. It has no keys, because a reply has no single right spelling. */
+export interface ChatSession extends Pick<
+  Session,
+  'id' | 'startedAt' | 'endedAt' | 'localDate' | 'activeMs'
+> {
+  readonly kind: 'chat';
+  readonly chatId: string;
+  readonly replyCount: number;
+  /** The replies whose first attempt was accepted. */
+  readonly firstTryCount: number;
+  readonly wrongPickCount: number;
+}
+
+/** An entry of the session log. */
+export type LoggedSession = Session | ChatSession;

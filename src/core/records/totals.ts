@@ -1,10 +1,12 @@
-import type { Session } from './session';
+import type { LoggedSession } from './session';
 
 export interface Totals {
   readonly sessionCount: number;
   readonly keystrokeCount: number;
   readonly errorCount: number;
   readonly activeMs: number;
+  /** The part of `activeMs` that was spent in chats, which speed excludes. */
+  readonly chatMs: number;
   readonly characterCount: number;
 }
 
@@ -13,14 +15,17 @@ export const EMPTY_TOTALS: Totals = {
   keystrokeCount: 0,
   errorCount: 0,
   activeMs: 0,
+  chatMs: 0,
   characterCount: 0,
 };
 
 const MS_PER_MINUTE = 60_000;
 
-export function getSessionTotals(session: Session): Totals {
-  const { keystrokeCount, activeMs, characterCount, misses } = session;
-  return { sessionCount: 1, keystrokeCount, errorCount: misses.length, activeMs, characterCount };
+export function getSessionTotals(session: LoggedSession): Totals {
+  const totals = { ...EMPTY_TOTALS, sessionCount: 1, activeMs: session.activeMs };
+  if (session.kind === 'chat') return { ...totals, chatMs: session.activeMs };
+  const { keystrokeCount, characterCount, misses } = session;
+  return { ...totals, keystrokeCount, errorCount: misses.length, characterCount };
 }
 
 export function addTotals(left: Totals, right: Totals): Totals {
@@ -29,8 +34,14 @@ export function addTotals(left: Totals, right: Totals): Totals {
     keystrokeCount: left.keystrokeCount + right.keystrokeCount,
     errorCount: left.errorCount + right.errorCount,
     activeMs: left.activeMs + right.activeMs,
+    chatMs: left.chatMs + right.chatMs,
     characterCount: left.characterCount + right.characterCount,
   };
+}
+
+/** False if `totals` holds only chats, and therefore has no accuracy or speed. */
+export function hasKeystrokes(totals: Totals): boolean {
+  return totals.keystrokeCount > 0;
 }
 
 /** Returns a ratio from 0 to 1. `totals` must include at least one keystroke. */
@@ -43,5 +54,6 @@ export function getMinutes(totals: Totals): number {
 }
 
 export function getCharactersPerMinute(totals: Totals): number {
-  return totals.activeMs === 0 ? 0 : Math.round(totals.characterCount / getMinutes(totals));
+  const typingMinutes = (totals.activeMs - totals.chatMs) / MS_PER_MINUTE;
+  return typingMinutes === 0 ? 0 : Math.round(totals.characterCount / typingMinutes);
 }

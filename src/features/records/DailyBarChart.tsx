@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { DailyTotals } from '../../core/records/dailyTotals';
-import type { Totals } from '../../core/records/totals';
+import { hasKeystrokes, type Totals } from '../../core/records/totals';
 import { t } from '../../i18n/i18n';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -21,19 +21,23 @@ interface DailyBarChartProps {
 /** One bar a day. A screen reader reads each as its date and value. */
 export function DailyBarChart({ days, getValue, formatValue, scaleMax }: DailyBarChartProps) {
   const styles = useStyles();
-  const bars = days.map(({ date, totals }) => ({ date, value: totals && getValue(totals) }));
+  const bars = days.map(({ date, totals }) => ({
+    date,
+    value: totals && hasKeystrokes(totals) ? getValue(totals) : undefined,
+    emptyLabel: t(totals ? 'records.onlyChats' : 'records.noPractice'),
+  }));
   const maxValue = scaleMax ?? Math.max(1, ...bars.map(({ value }) => value ?? 0));
 
   return (
     <View style={styles.chart}>
-      {bars.map(({ date, value }) => (
+      {bars.map(({ date, value, emptyLabel }) => (
         <View
           key={date.getTime()}
           accessible
           role="img"
           aria-label={t('records.dayValue', {
             date,
-            value: value === undefined ? t('records.noPractice') : formatValue(value),
+            value: value === undefined ? emptyLabel : formatValue(value),
           })}
           style={styles.column}
         >

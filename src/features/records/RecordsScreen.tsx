@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
-import { getCharactersPerMinute, getMinutes } from '../../core/records/totals';
+import { getCharactersPerMinute, getMinutes, hasKeystrokes } from '../../core/records/totals';
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
@@ -45,7 +45,10 @@ export const RecordsScreen = observer(function RecordsScreen() {
             value: totals.sessionCount,
           },
           { label: t('records.minutes'), value: Math.round(getMinutes(totals)) },
-          { label: t('practice.summary.speed'), value: getCharactersPerMinute(totals) },
+          {
+            label: t('practice.summary.speed'),
+            value: hasKeystrokes(totals) ? getCharactersPerMinute(totals) : t('records.noValue'),
+          },
         ]}
       />
       <ResponsiveColumns

@@ -10,6 +10,8 @@ export const records = {
   dayValue: '{{date, datetime(weekday: long; month: long; day: numeric)}}: {{value}}',
   weekdayInitial: '{{date, datetime(weekday: narrow)}}',
   noPractice: 'no practice',
+  onlyChats: 'chats only',
+  noValue: '–',
   trend: {
     faster: 'Up {{value}} a minute on the week before.',
     slower: 'Down {{value}} a minute on the week before.',

@@ -16,6 +16,7 @@ const totalsSchema = z.object({
   keystrokeCount: countSchema,
   errorCount: countSchema,
   activeMs: countSchema,
+  chatMs: countSchema,
   characterCount: countSchema,
 });
 
@@ -47,6 +48,10 @@ const checkpointSchema = z.object({
     keys: z.partialRecord(zhuyinKeySchema, keyHistorySchema),
     mistakesByItemId: z.record(z.string(), mistakeSchema),
     lastSessionNumberByItemId: z.record(z.string(), z.number()),
+    bestResultsByChatId: z.record(
+      z.string(),
+      z.object({ replyCount: countSchema, firstTryCount: countSchema }),
+    ),
   }),
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PRACTICE_MODES, type Session, SESSION_KINDS } from '../../core/records/session';
+import { type LoggedSession, PRACTICE_MODES, SESSION_KINDS } from '../../core/records/session';
 import type { Table } from '../table';
 import { countSchema, instantSchema, localDateSchema, zhuyinKeySchema } from './primitives';
 
@@ -37,9 +37,19 @@ const sessionSchema = z.object({
   misses: z.array(keyMissSchema),
 });
 
-export const SESSION_TABLE: Table<Session> = {
+const chatSessionSchema = sessionSchema
+  .pick({ id: true, startedAt: true, endedAt: true, localDate: true, activeMs: true })
+  .extend({
+    kind: z.literal('chat'),
+    chatId: z.string(),
+    replyCount: countSchema.positive(),
+    firstTryCount: countSchema,
+    wrongPickCount: countSchema,
+  });
+
+export const SESSION_TABLE: Table<LoggedSession> = {
   prefix: 'session:',
-  schema: z.compile(sessionSchema),
+  schema: z.compile(z.discriminatedUnion('kind', [sessionSchema, chatSessionSchema])),
 };
 
 const SEQUENCE_DIGITS = 7;
@@ -48,7 +58,7 @@ const SEQUENCE_DIGITS = 7;
  * Record ids sort in the order of saving, whatever the clock does. The UUID keeps two browser
  * tabs that use the same sequence number from overwriting each other.
  */
-export function createSessionRecordId(sequenceNumber: number, session: Session): string {
+export function createSessionRecordId(sequenceNumber: number, session: LoggedSession): string {
   return `${String(sequenceNumber).padStart(SEQUENCE_DIGITS, '0')}:${session.id}`;
 }
 

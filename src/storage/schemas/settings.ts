@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   autoplay: z.boolean().catch(true),
   /** Null follows the device. */
   keyboardArrangement: z.enum(KEYBOARD_ARRANGEMENTS).nullable().catch(null),
+  /** Chats use the device's own keyboard instead of the app's. */
+  systemKeyboardOn: z.boolean().catch(false),
   /** The source language of "From my language". Null follows the device. */
   translationLanguage: z.string().nullable().catch(null),
   reminderOn: z.boolean().catch(false),
