@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/i18n';
 import { Button, type ButtonProps } from './Button';
 import { getCardStyle } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { Keyboard, type KeyboardProps } from './keyboard/Keyboard';
 import { Row } from './layout';
 import { IsWindowFocusedContext } from './systemKeyboard/contexts';
 import { KeyboardSafeView, useSystemKeyboardHeight } from './systemKeyboard/keyboardAvoidance';
@@ -24,8 +26,8 @@ interface DialogProps {
   onDismiss: () => void;
   dismissLabel?: string;
   action?: ButtonProps;
-  /** Docked under the dialog, across the whole window. */
-  keyboard?: ReactNode;
+  /** Docks the Zhuyin keyboard under the dialog, across the whole window. */
+  keyboard?: KeyboardProps;
 }
 
 /** A modal dialog that is open for as long as it is mounted. */
@@ -52,6 +54,30 @@ export function Dialog({
     if (isSystemKeyboardVisible) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
+  const content = (
+    <KeyboardSafeView style={styles.scrim}>
+      <View style={[styles.dialog, safeArea]}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealTextField}
+          onContentSizeChange={revealTextField}
+          contentContainerStyle={styles.content}
+        >
+          <Text preset="title" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message !== undefined && <Text color="muted">{message}</Text>}
+          <IsWindowFocusedContext value={isWindowFocused}>{children}</IsWindowFocusedContext>
+          <Row wrap style={styles.actions}>
+            <Button grow variant="secondary" label={dismissLabel} onPress={onDismiss} />
+            {action && <Button grow {...action} />}
+          </Row>
+        </ScrollView>
+      </View>
+    </KeyboardSafeView>
+  );
+
   return (
     <Modal
       transparent
@@ -62,28 +88,8 @@ export function Dialog({
       onShow={() => setTimeout(() => setIsWindowFocused(true), WINDOW_FOCUS_DELAY_MS)}
       onRequestClose={onDismiss}
     >
-      <KeyboardSafeView style={styles.scrim}>
-        <View style={[styles.dialog, safeArea]}>
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            onLayout={revealTextField}
-            onContentSizeChange={revealTextField}
-            contentContainerStyle={styles.content}
-          >
-            <Text preset="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {message !== undefined && <Text color="muted">{message}</Text>}
-            <IsWindowFocusedContext value={isWindowFocused}>{children}</IsWindowFocusedContext>
-            <Row wrap style={styles.actions}>
-              <Button grow variant="secondary" label={dismissLabel} onPress={onDismiss} />
-              {action && <Button grow {...action} />}
-            </Row>
-          </ScrollView>
-        </View>
-      </KeyboardSafeView>
-      {keyboard}
+      {keyboard ? <Keyboard {...keyboard}>{content}</Keyboard> : content}
+      <DoubleTapGuard />
     </Modal>
   );
 }

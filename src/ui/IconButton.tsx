@@ -10,6 +10,7 @@ interface IconButtonProps {
   onPress: () => void;
   tinted?: boolean;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({ icon, label, tinted, ...props }: IconButtonProps) {

@@ -29,8 +29,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Shown above the footer, for the result of its action. */
   footerNotice?: ReactNode;
-  /** Makes the footer ignore touches. */
-  isFooterBlocked?: boolean;
   /** The tab bar already keeps a tab's content clear of the home indicator. */
   isTab?: boolean;
   /** False for content that has its own scrolling list. */
@@ -49,7 +47,6 @@ export function Screen({
   headerActions,
   footer,
   footerNotice,
-  isFooterBlocked,
   isTab,
   scrollable = true,
   isScrollViewFocusable,
@@ -113,7 +110,6 @@ export function Screen({
                 column,
                 styles.footer,
                 isShort && styles.footerRow,
-                isFooterBlocked && styles.blocked,
                 isFooterCollapsed && styles.collapsed,
               ]}
             >
@@ -146,6 +142,5 @@ const useStyles = createStylesHook((colors) => ({
   footerNotice: { paddingTop: SPACING.sm },
   // The footer stays mounted, because it can hold the dialog that opened the keyboard.
   collapsed: { height: 0, paddingTop: 0, paddingBottom: 0, overflow: 'hidden' },
-  blocked: { pointerEvents: 'box-only' },
   footerRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.sm },
 }));

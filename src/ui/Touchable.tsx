@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -7,11 +8,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { guardAgainstSecondTap } from './DoubleTapGuard';
 import { DISABLED_STYLE, PRESSED_STYLE } from './theme/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   children: ReactNode;
   onPress: () => void;
+  /** Lets a button take quick successive taps. Other roles always do. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   disabledStyle?: StyleProp<ViewStyle>;
 }
@@ -33,15 +37,22 @@ export function Touchable({
   style,
   disabledStyle = DISABLED_STYLE,
   onPress,
+  isRepeatable,
   ...props
 }: TouchableProps) {
   const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (role === 'button' && !isRepeatable) guardAgainstSecondTap(event);
+    onPress();
+  }
+
   return (
     <Pressable
       {...props}
       {...(needsSpaceKey && createSpaceKeyProps(onPress))}
       role={role}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && disabledStyle]}
     />
   );

@@ -10,7 +10,6 @@ import {
   renderAppForLearner,
   typeItems,
   typeKeys,
-  waitUntilTouchable,
 } from '../support/renderApp';
 
 describe('acceptance check 1: first launch', () => {
@@ -19,7 +18,6 @@ describe('acceptance check 1: first launch', () => {
     await pressButton('Next');
     await pressButton('Next');
     await pressControl('radio', 'Male');
-    await waitUntilTouchable();
     await pressButton('Start learning');
     return app;
   }

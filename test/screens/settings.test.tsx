@@ -13,7 +13,6 @@ import {
   renderAppForLearner,
   setSwitch,
   typeItems,
-  waitUntilTouchable,
 } from '../support/renderApp';
 import { createLearnerEntries, openLearnerStores } from '../support/stores';
 import { createFakeReminders } from '../support/testServices';
@@ -109,7 +108,6 @@ test('the intro can be replayed, and ends in the Library', async () => {
   await pressButton('Replay intro');
   await pressButton('Next');
   await pressButton('Next');
-  await waitUntilTouchable();
   await pressButton('Start learning');
   expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
 });

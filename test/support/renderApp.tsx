@@ -62,14 +62,14 @@ export async function typeKeys(keys) {
   await advanceTime();
 }
 
-/** The summary and the intro's last panel ignore touches for a moment. */
-export function waitUntilTouchable() {
-  return advanceTime(1000);
+/** A finished item stays on screen for a moment. */
+export function waitForNextItem() {
+  return advanceTime(1100);
 }
 
 export async function typeItems(items) {
   await typeKeys(items.flatMap(listItemKeys));
-  await waitUntilTouchable();
+  await waitForNextItem();
 }
 
 export async function enterText(label, text) {

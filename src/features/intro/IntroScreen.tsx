@@ -8,7 +8,6 @@ import { CatPanel } from '../../ui/cat/CatPanel';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { showStorageError } from '../../ui/storageErrors';
-import { useIsTouchBlocked } from '../../ui/useIsTouchBlocked';
 import { KeyboardExample, SyllableExample } from './examples';
 import { PageDots } from './PageDots';
 import { VoicePicker } from './VoicePicker';
@@ -21,7 +20,6 @@ export function IntroScreen() {
   const [voice, setVoice] = useState(settings.current.voice);
   const panel = PANELS[panelIndex] ?? 'library';
   const isLastPanel = panel === 'library';
-  const isTouchBlocked = useIsTouchBlocked(isLastPanel);
 
   function finishIntro(): void {
     settings
@@ -51,7 +49,7 @@ export function IntroScreen() {
   );
 
   return (
-    <Screen footer={footer} isFooterBlocked={isTouchBlocked}>
+    <Screen footer={footer}>
       <CatPanel
         fill
         mood={panel === 'zhuyin' ? 'happy' : 'calm'}

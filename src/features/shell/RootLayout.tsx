@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 
 import { useStores } from '../../storage/stores';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { useColors } from '../../ui/theme/theme';
 import { type Colors, DARK_COLORS } from '../../ui/theme/tokens';
 import { ToastHost } from '../../ui/toast';
@@ -21,15 +22,13 @@ const PROTECTED_ROUTES = [
   'listening',
   'mistakes',
   'picker',
-  'practice',
   'symbol-chart',
 ];
 
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  // From iOS 26, a thumb that slides on a key would otherwise start the back gesture.
-  fullScreenGestureEnabled: false,
-};
+/** These show the Zhuyin keyboard, where a thumb on a key would start iOS's back swipe. */
+const KEYBOARD_ROUTES = ['practice'];
+
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function createNavigationTheme(colors: Colors): Theme {
   const { primary, background, card, text, line: border, danger: notification } = colors;
@@ -53,11 +52,15 @@ export const RootLayout = observer(function RootLayout() {
           {PROTECTED_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
+          {KEYBOARD_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ gestureEnabled: false }} />
+          ))}
         </Stack.Protected>
         <Stack.Screen name="intro" />
       </Stack>
       <ToastHost />
       <BackgroundTasks />
+      <DoubleTapGuard />
     </ThemeProvider>
   );
 });

@@ -12,7 +12,6 @@ import { useServices } from '../../services/services';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import type { KeyFlash } from '../keyboard/Key';
-import { Keyboard } from '../keyboard/Keyboard';
 import { Row } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -59,7 +58,7 @@ export function ZhuyinEntryDialog({
     <Dialog
       title={t('items.entry.title', { character })}
       onDismiss={onDismiss}
-      keyboard={<Keyboard arrangement={arrangement} onKeyPress={handleKeyPress} flash={flash} />}
+      keyboard={{ arrangement, flash, onKeyPress: handleKeyPress }}
     >
       <HardwareKeyListener onKeyPress={handleKeyPress} />
       <Row {...LIVE_REGION_PROPS}>
@@ -73,6 +72,7 @@ export function ZhuyinEntryDialog({
           </Text>
         )}
         <IconButton
+          isRepeatable
           icon={Delete}
           label={t('items.entry.backspace')}
           onPress={() => updateSymbols(symbols.slice(0, -1))}

@@ -18,7 +18,6 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
 import { useIsShortScreen } from '../../../ui/theme/screenSize';
-import { useIsTouchBlocked } from '../../../ui/useIsTouchBlocked';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
 import { FewerHintsOffer } from './FewerHintsOffer';
@@ -74,12 +73,10 @@ function SummaryActions({ result }: { result: SessionResult }) {
 
 export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
   const { record, previousHistory, saveError, retrySave } = result;
-  const isTouchBlocked = useIsTouchBlocked();
   const totals = getSessionTotals(record);
   return (
     <Screen
       testID="summary"
-      isFooterBlocked={isTouchBlocked}
       footerNotice={
         saveError !== null && (
           <Notice isError message={saveError}>
