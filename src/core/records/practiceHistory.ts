@@ -98,12 +98,9 @@ function updateChat(history: PracticeHistory, session: ChatSession): void {
   history.bestResultsByChatId[chatId] = { replyCount, firstTryCount };
 }
 
-/** Returns a new history. `sessions` must be in the order in which they were saved. */
-export function addSessions(
-  previous: PracticeHistory,
-  sessions: Iterable<LoggedSession>,
-): PracticeHistory {
-  const history: PracticeHistory = {
+/** Returns a copy that `applySession` can change without affecting `previous`. */
+export function copyHistory(previous: PracticeHistory): PracticeHistory {
+  return {
     totals: previous.totals,
     totalsByDate: { ...previous.totalsByDate },
     rounds: { ...previous.rounds },
@@ -112,15 +109,23 @@ export function addSessions(
     lastSessionNumberByItemId: { ...previous.lastSessionNumberByItemId },
     bestResultsByChatId: { ...previous.bestResultsByChatId },
   };
-  for (const session of sessions) {
-    updateTotals(history, session);
-    if (session.kind === 'chat') {
-      updateChat(history, session);
-      continue;
-    }
-    updateRound(history, session);
-    updateKeys(history, session);
-    updateItems(history, session);
-  }
+}
+
+/** Mutates `history`. Sessions must be applied in the order in which they were saved. */
+export function applySession(history: PracticeHistory, session: LoggedSession): void {
+  updateTotals(history, session);
+  if (session.kind === 'chat') return updateChat(history, session);
+  updateRound(history, session);
+  updateKeys(history, session);
+  updateItems(history, session);
+}
+
+/** Returns a new history. `sessions` must be in the order in which they were saved. */
+export function addSessions(
+  previous: PracticeHistory,
+  sessions: Iterable<LoggedSession>,
+): PracticeHistory {
+  const history = copyHistory(previous);
+  for (const session of sessions) applySession(history, session);
   return history;
 }
