@@ -58,3 +58,14 @@ test('each syllable exists in Mandarin', () => {
   const syllables = CHINESE_ITEMS.flatMap(({ zhuyin }) => zhuyin).map(removeTone);
   expect(syllables.filter((syllable) => !TONELESS_SYLLABLES.has(syllable))).toEqual([]);
 });
+
+test('the course uses every common combination of a medial and a final', () => {
+  const listCombinations = (syllables) =>
+    syllables.flatMap((syllable) => syllable.match(/[ㄧㄨㄩ][ㄚ-ㄥ]/) ?? []);
+  const usedCombinations = listCombinations(CHINESE_ITEMS.flatMap(({ zhuyin }) => zhuyin));
+  const unusedCombinations = listCombinations([...TONELESS_SYLLABLES]).filter(
+    (combination) => !usedCombinations.includes(combination),
+  );
+  // These two occur only in rare characters, such as 唷 and 崖.
+  expect(unusedCombinations.sort()).toEqual(['ㄧㄛ', 'ㄧㄞ']);
+});
