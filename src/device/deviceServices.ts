@@ -10,6 +10,7 @@ import { loadFonts } from './fonts/loadFonts';
 import { detectArrangement } from './input/deviceArrangement';
 import { haptics } from './input/haptics';
 import { HardwareKeyListener } from './input/HardwareKeyListener';
+import { loadInputMethod } from './inputMethod/loadInputMethod';
 import { getApiUrl } from './network/apiUrl';
 import { connectivity } from './network/connectivity';
 import { createHttpTranslator } from './network/httpTranslator';
@@ -47,6 +48,7 @@ export function createDeviceServices({
     getDeviceLanguage,
     loadFonts,
     loadDictionary,
+    loadInputMethod,
     // `randomUUID` is missing in a browser page that is served over plain HTTP.
     createUuid: () => createUuidV4({ random: getRandomValues(new Uint8Array(16)) }),
   };

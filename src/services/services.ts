@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Dictionary } from '../core/dictionary/dictionary';
+import type { InputMethod } from '../core/inputMethod/inputMethod';
 import type { KeyboardArrangement } from '../core/zhuyin/keyboardGeometry';
 import type { ClipPlayer } from './clipPlayer';
 import type { Connectivity } from './connectivity';
@@ -36,6 +37,8 @@ export interface Services {
   readonly loadFonts: () => Promise<void>;
   /** Loads the dictionary on the first call, and returns the same one afterwards. */
   readonly loadDictionary: () => Promise<Dictionary>;
+  /** Loads the input method on the first call, and returns the same one afterwards. */
+  readonly loadInputMethod: () => Promise<InputMethod>;
   readonly createUuid: () => string;
 }
 

@@ -6,6 +6,7 @@ import { fixedTextRecognizer } from '../../dev/fakes/fixedTextRecognizer';
 import { fixedTranslator } from '../../dev/fakes/fixedTranslator';
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { loadDictionaryFromDisk } from '../../tools/dictionary/loadDictionaryFromDisk';
+import { loadInputMethodFromDisk } from '../../tools/inputMethod/loadInputMethodFromDisk';
 
 export function createFakeConnectivity(isInitiallyOnline) {
   const listeners = new Set();
@@ -69,6 +70,7 @@ export function createTestServices(overrides = {}) {
     deviceArrangement: 'iphone',
     loadFonts: async () => {},
     loadDictionary: async () => loadDictionaryFromDisk(),
+    loadInputMethod: async () => loadInputMethodFromDisk(),
     createUuid: randomUUID,
     ...overrides,
   };

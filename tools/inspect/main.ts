@@ -1,5 +1,6 @@
 import { program } from 'commander';
 
+import { convertCommand } from './convertCommand';
 import { courseCommand } from './courseCommand';
 import { importCommand } from './importCommand';
 import { packsCommand } from './packsCommand';
@@ -12,6 +13,7 @@ program
   .addCommand(courseCommand)
   .addCommand(packsCommand)
   .addCommand(readingsCommand)
+  .addCommand(convertCommand)
   .addCommand(importCommand)
   .addCommand(photoCommand)
   .parseAsync()

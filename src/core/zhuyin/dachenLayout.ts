@@ -60,8 +60,9 @@ export function getPhysicalKey(key: ZhuyinKey): PhysicalKey {
   return CHARACTER_KEYS.find((physicalKey) => physicalKey.key === key) ?? SPACE_BAR;
 }
 
-interface HardwareKeyEvent {
+export interface HardwareKeyEvent {
   readonly code: string;
+  readonly shiftKey?: boolean;
   readonly ctrlKey?: boolean;
   readonly metaKey?: boolean;
   readonly altKey?: boolean;

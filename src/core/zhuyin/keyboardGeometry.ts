@@ -5,19 +5,19 @@ export const KEYBOARD_ARRANGEMENTS = ['iphone', 'android', 'computer'] as const;
 export type KeyboardArrangement = (typeof KEYBOARD_ARRANGEMENTS)[number];
 
 export const KEYBOARD_ROW_COUNT = 5;
-const SPACE_ROW_INDEX = 4;
+export const SPACE_ROW_INDEX = 4;
 
 /** A key's touch area, including the gap around it. The unit is the width of a character key. */
-export interface KeyFrame {
-  readonly key: ZhuyinKey;
+export interface KeyFrame<Key = ZhuyinKey> {
+  readonly key: Key;
   readonly rowIndex: number;
   readonly left: number;
   readonly width: number;
 }
 
-export interface KeyboardGeometry {
+export interface KeyboardGeometry<Key = ZhuyinKey> {
   readonly width: number;
-  readonly frames: readonly KeyFrame[];
+  readonly frames: readonly KeyFrame<Key>[];
 }
 
 function createCharacterFrames(rowIndents: readonly number[]): KeyFrame[] {
@@ -57,12 +57,11 @@ export const KEYBOARD_GEOMETRIES: Readonly<Record<KeyboardArrangement, KeyboardG
 };
 
 /** `xRatio` and `yRatio` run from 0 to 1 across the keyboard. Returns null in a row indent. */
-export function findKeyAtPoint(
-  arrangement: KeyboardArrangement,
+export function findKeyAtPoint<Key>(
+  { width, frames }: KeyboardGeometry<Key>,
   xRatio: number,
   yRatio: number,
-): ZhuyinKey | null {
-  const { width, frames } = KEYBOARD_GEOMETRIES[arrangement];
+): Key | null {
   const x = xRatio * width;
   const rowIndex = Math.floor(yRatio * KEYBOARD_ROW_COUNT);
   const frame = frames.find(

@@ -1,12 +1,11 @@
 import homophonesAsset from '../../../generated/dictionary/homophones.bin';
 import meaningsAsset from '../../../generated/dictionary/meanings.bin';
 import readingsAsset from '../../../generated/dictionary/readings.bin';
-import type { Dictionary } from '../../core/dictionary/dictionary';
+import { cacheUntilRejected } from '../cacheUntilRejected';
 import { readAssetBytes } from './readAssetBytes';
 
-let dictionaryPromise: Promise<Dictionary> | undefined;
-
-async function openBundledDictionary(): Promise<Dictionary> {
+/** Loads the dictionary's code and data on first use. */
+export const loadDictionary = cacheUntilRejected(async () => {
   const [{ createDictionary }, readings, homophones, meanings] = await Promise.all([
     import('../../core/dictionary/createDictionary'),
     readAssetBytes(readingsAsset),
@@ -14,13 +13,4 @@ async function openBundledDictionary(): Promise<Dictionary> {
     readAssetBytes(meaningsAsset),
   ]);
   return createDictionary({ readings, homophones, meanings });
-}
-
-/** Loads the dictionary's code and data on first use. A call after a failure tries again. */
-export function loadDictionary(): Promise<Dictionary> {
-  dictionaryPromise ??= openBundledDictionary().catch((error: unknown) => {
-    dictionaryPromise = undefined;
-    throw error;
-  });
-  return dictionaryPromise;
-}
+});

@@ -2,6 +2,7 @@ import { about } from './about';
 import { addItem } from './addItem';
 import { coach } from './coach';
 import { common } from './common';
+import { composer } from './composer';
 import { course } from './course';
 import { data } from './data';
 import { folders } from './folders';
@@ -23,6 +24,7 @@ export const english = {
   addItem,
   coach,
   common,
+  composer,
   course,
   data,
   folders,

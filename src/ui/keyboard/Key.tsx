@@ -1,10 +1,14 @@
+import Delete from 'lucide-react-native/icons/delete';
 import { memo, useEffect, useState } from 'react';
 import { Text, View, type ViewStyle } from 'react-native';
 
+import { isEditingKey, type KeyboardKey } from '../../core/inputMethod/editingKeys';
 import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
-import { FIRST_TONE_KEY, getKeyGlyph, isToneKey, type ZhuyinKey } from '../../core/zhuyin/keys';
+import { FIRST_TONE_KEY, getKeyGlyph, isToneKey } from '../../core/zhuyin/keys';
+import type { composer } from '../../i18n/en/composer';
 import { formatKeyName } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { Icon } from '../Icon';
 import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
@@ -14,21 +18,29 @@ import { ShakeView } from './ShakeView';
 
 const FLASH_DURATIONS_MS = { pressed: 100, wrong: 450 } as const;
 
+const EDITING_KEY_NAMES: Partial<Record<KeyboardKey, keyof typeof composer.keyNames>> = {
+  Backspace: 'backspace',
+  '，': 'comma',
+  '。': 'fullStop',
+  '？': 'questionMark',
+  '！': 'exclamationMark',
+};
+
 /** A key flashes once for each new object. */
 export interface KeyFlash {
-  readonly key: ZhuyinKey;
+  readonly key: KeyboardKey;
   readonly kind: keyof typeof FLASH_DURATIONS_MS;
 }
 
 interface KeyProps {
-  zhuyinKey: ZhuyinKey;
+  keyboardKey: KeyboardKey;
   /** The position and size of the touch area. */
   frameStyle: ViewStyle;
   fontSize: number;
   showLatinLabel: boolean;
   isExpected: boolean;
   flash: KeyFlash | undefined;
-  onPress: (key: ZhuyinKey) => void;
+  onPress: (key: KeyboardKey) => void;
 }
 
 /** Returns the kind of `flash` until its duration has elapsed. */
@@ -43,13 +55,20 @@ function useActiveFlash(flash: KeyFlash | undefined): KeyFlash['kind'] | undefin
 }
 
 /** The name starts with the visible labels, so that voice control can find the key by them. */
-function getAccessibleName(key: ZhuyinKey, latinLabel: string): string {
+function getAccessibleName(key: KeyboardKey, latinLabel: string): string {
+  const editingKeyName = EDITING_KEY_NAMES[key];
+  if (editingKeyName) return t(`composer.keyNames.${editingKeyName}`);
   const parts = [key.trim(), latinLabel, isToneKey(key) ? formatKeyName(key) : ''];
   return parts.filter((part) => part !== '').join(' ');
 }
 
+function getIdleAppearance(key: KeyboardKey) {
+  if (isEditingKey(key)) return 'editing';
+  return isToneKey(key) ? 'tone' : 'symbol';
+}
+
 export const Key = memo(function Key({
-  zhuyinKey,
+  keyboardKey,
   frameStyle,
   fontSize,
   showLatinLabel,
@@ -59,26 +78,38 @@ export const Key = memo(function Key({
 }: KeyProps) {
   const styles = useStyles();
   const activeFlash = useActiveFlash(flash);
-  const idleAppearance = isToneKey(zhuyinKey) ? 'tone' : 'symbol';
-  const appearance = isExpected ? 'expected' : (activeFlash ?? idleAppearance);
+  const appearance = isExpected ? 'expected' : (activeFlash ?? getIdleAppearance(keyboardKey));
   const labelStyle = styles[`${appearance}Label`];
-  const latinLabel = showLatinLabel ? getPhysicalKey(zhuyinKey).latinLabel : '';
-  const name = getAccessibleName(zhuyinKey, latinLabel);
+  const latinLabel =
+    showLatinLabel && !isEditingKey(keyboardKey) ? getPhysicalKey(keyboardKey).latinLabel : '';
+  const name = getAccessibleName(keyboardKey, latinLabel);
   const Face = appearance === 'wrong' ? ShakeView : View;
 
   return (
     <View
-      {...getKeyProps(() => onPress(zhuyinKey))}
+      {...getKeyProps(() => onPress(keyboardKey))}
       accessible
-      testID={getKeyTestId(zhuyinKey)}
+      testID={getKeyTestId(keyboardKey)}
       aria-label={isExpected ? t('keys.expectedKey', { name }) : name}
       style={[styles.frame, frameStyle]}
     >
       <Face style={[styles.face, styles[appearance]]}>
-        <Text allowFontScaling={false} style={[styles.glyph, labelStyle, { fontSize }]}>
-          {getKeyGlyph(zhuyinKey)}
-        </Text>
-        {zhuyinKey === FIRST_TONE_KEY && (
+        {keyboardKey === 'Backspace' ? (
+          <Icon icon={Delete} size={fontSize} />
+        ) : (
+          <Text
+            allowFontScaling={false}
+            style={[
+              styles.glyph,
+              labelStyle,
+              { fontSize },
+              isEditingKey(keyboardKey) && styles.punctuation,
+            ]}
+          >
+            {isEditingKey(keyboardKey) ? keyboardKey : getKeyGlyph(keyboardKey)}
+          </Text>
+        )}
+        {keyboardKey === FIRST_TONE_KEY && (
           <Text allowFontScaling={false} numberOfLines={1} style={[styles.spaceName, labelStyle]}>
             {t('keys.spaceBar')}
           </Text>
@@ -107,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: 'transparent',
   },
   glyph: { fontFamily: FONT_FAMILIES.zhuyin, includeFontPadding: false },
+  punctuation: { fontFamily: FONT_FAMILIES.han },
   spaceName: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
   latinLetter: { position: 'absolute', top: 0, left: 2, fontSize: 10, lineHeight: 12 },
 
@@ -114,6 +146,8 @@ const useStyles = createStylesHook((colors) => ({
   symbolLabel: { color: colors.text },
   tone: { backgroundColor: colors.primaryTint },
   toneLabel: { color: colors.primary },
+  editing: { backgroundColor: colors.keyEdge },
+  editingLabel: { color: colors.text },
   pressed: { backgroundColor: colors.pressedKey },
   pressedLabel: { color: colors.text },
   wrong: { backgroundColor: colors.wrongKey },

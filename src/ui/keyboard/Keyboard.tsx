@@ -1,7 +1,13 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EDITING_GEOMETRIES } from '../../core/inputMethod/editingGeometry';
+import {
+  type EditingKey,
+  isEditingKey,
+  type KeyboardKey,
+} from '../../core/inputMethod/editingKeys';
 import {
   findKeyAtPoint,
   KEYBOARD_GEOMETRIES,
@@ -13,6 +19,7 @@ import { t } from '../../i18n/i18n';
 import { createStylesHook } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { Key, type KeyFlash } from './Key';
+import { MAX_KEYS_WIDTH, useKeysHeight } from './keyboardSize';
 import { getKeyFrameStyle } from './keyFrameStyle';
 import { useRootProps } from './keyInput';
 
@@ -20,33 +27,48 @@ export interface KeyboardProps {
   arrangement: KeyboardArrangement;
   /** Every key renders again if this changes its identity. */
   onKeyPress: (key: ZhuyinKey) => void;
+  /** Adds the backspace and punctuation keys. */
+  onEditingKeyPress?: (key: EditingKey) => void;
   /** The key to highlight. */
   expectedKey?: ZhuyinKey;
   flash?: KeyFlash;
+  /** Docked on top of the keys. */
+  toolbar?: ReactNode;
+  /** Leaves the height of the keys to `toolbar`. */
+  areKeysHidden?: boolean;
   /** The content above the keys. A finger that rests on it does not block them. */
   children?: ReactNode;
 }
 
-const WINDOW_HEIGHT_RATIO = 0.42;
-const MAX_HEIGHT = 500;
-const MAX_WIDTH = 860;
 const MAX_FONT_SIZE = 28;
 
 /** The Dachen keyboard, docked at the bottom of the window under `children`. */
-export function Keyboard({ arrangement, onKeyPress, expectedKey, flash, children }: KeyboardProps) {
+export function Keyboard({
+  arrangement,
+  onKeyPress,
+  onEditingKeyPress,
+  expectedKey,
+  flash,
+  toolbar,
+  areKeysHidden,
+  children,
+}: KeyboardProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keysRef = useRef<View>(null);
+  const geometry = (onEditingKeyPress ? EDITING_GEOMETRIES : KEYBOARD_GEOMETRIES)[arrangement];
+  const pressKey = useCallback(
+    (key: KeyboardKey) => (isEditingKey(key) ? onEditingKeyPress?.(key) : onKeyPress(key)),
+    [onEditingKeyPress, onKeyPress],
+  );
   const rootProps = useRootProps(keysRef, (xRatio, yRatio) => {
-    const key = findKeyAtPoint(arrangement, xRatio, yRatio);
-    if (key) onKeyPress(key);
+    const key = findKeyAtPoint(geometry, xRatio, yRatio);
+    if (key && !areKeysHidden) pressKey(key);
   });
 
-  const geometry = KEYBOARD_GEOMETRIES[arrangement];
-  const safeHeight = window.height - insets.top - insets.bottom;
-  const height = Math.min(MAX_HEIGHT, Math.round(safeHeight * WINDOW_HEIGHT_RATIO));
-  const keyWidth = Math.min(MAX_WIDTH, window.width) / geometry.width;
+  const height = useKeysHeight();
+  const keyWidth = Math.min(MAX_KEYS_WIDTH, window.width) / geometry.width;
   const fontSize = Math.round(
     Math.min(MAX_FONT_SIZE, keyWidth * 0.62, (height / KEYBOARD_ROW_COUNT) * 0.56),
   );
@@ -67,18 +89,23 @@ export function Keyboard({ arrangement, onKeyPress, expectedKey, flash, children
   return (
     <View {...rootProps} collapsable={false} style={children !== undefined && styles.fill}>
       {children}
+      {toolbar}
       <View role="group" aria-label={t('keys.keyboard')} style={[styles.tray, safeArea]}>
-        <View ref={keysRef} testID="keyboard" style={[styles.keys, { height }]}>
+        <View
+          ref={keysRef}
+          testID="keyboard"
+          style={[styles.keys, { height }, areKeysHidden && styles.hidden]}
+        >
           {keys.map(({ key, frameStyle }) => (
             <Key
               key={key}
-              zhuyinKey={key}
+              keyboardKey={key}
               frameStyle={frameStyle}
               fontSize={fontSize}
               showLatinLabel={arrangement === 'computer'}
               isExpected={key === expectedKey}
               flash={key === flash?.key ? flash : undefined}
-              onPress={onKeyPress}
+              onPress={pressKey}
             />
           ))}
         </View>
@@ -89,6 +116,7 @@ export function Keyboard({ arrangement, onKeyPress, expectedKey, flash, children
 
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   tray: {
     alignItems: 'center',
     paddingTop: 6,
@@ -96,5 +124,5 @@ const useStyles = createStylesHook((colors) => ({
     // Two thumbs must not zoom the page or select a label.
     ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
   },
-  keys: { width: '100%', maxWidth: MAX_WIDTH },
+  keys: { width: '100%', maxWidth: MAX_KEYS_WIDTH },
 }));

@@ -8,8 +8,8 @@ import {
 
 /** Positions a key in a keyboard that is `height` points high. Padding makes the gap around it. */
 export function getKeyFrameStyle(
-  frame: KeyFrame,
-  geometry: KeyboardGeometry,
+  frame: KeyFrame<unknown>,
+  geometry: KeyboardGeometry<unknown>,
   height: number,
 ): ViewStyle {
   const rowHeight = height / KEYBOARD_ROW_COUNT;

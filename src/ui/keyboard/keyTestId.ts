@@ -1,5 +1,6 @@
-import { FIRST_TONE_KEY, type ZhuyinKey } from '../../core/zhuyin/keys';
+import type { KeyboardKey } from '../../core/inputMethod/editingKeys';
+import { FIRST_TONE_KEY } from '../../core/zhuyin/keys';
 
-export function getKeyTestId(key: ZhuyinKey): string {
+export function getKeyTestId(key: KeyboardKey): string {
   return key === FIRST_TONE_KEY ? 'key-space' : `key-${key}`;
 }

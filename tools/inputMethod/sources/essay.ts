@@ -1,0 +1,16 @@
+import fs from 'node:fs';
+
+import { Converter } from 'opencc-js';
+
+import { Counter } from '../Counter';
+
+/** Reads the word counts of Rime's essay.txt, in Taiwan's character forms. */
+export function readEssayCounts(filePath: string): Counter<string> {
+  const convertToTaiwanForms = Converter({ from: 't', to: 'tw' });
+  const counts = new Counter<string>();
+  for (const line of fs.readFileSync(filePath, 'utf8').trimEnd().split('\n')) {
+    const [text = '', count] = line.split('\t');
+    counts.add(convertToTaiwanForms(text).replaceAll('喫', '吃'), Number(count));
+  }
+  return counts;
+}
