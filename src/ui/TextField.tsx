@@ -1,4 +1,4 @@
-import { use, useEffect, useRef } from 'react';
+import { type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Column } from './layout';
@@ -12,6 +12,7 @@ import { useAnnouncement } from './useAnnouncement';
 const LINE_HEIGHT = 24;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput | null>;
   label: string;
   /** Leaves the label to screen readers, as a search field does. */
   hideLabel?: boolean;
@@ -21,6 +22,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({
+  ref,
   label,
   hideLabel,
   lineCount = 1,
@@ -31,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const shouldFocus = use(IsWindowFocusedContext) && autoFocus;
   // The native view reads `autoFocus` only when it mounts.
   useEffect(() => {

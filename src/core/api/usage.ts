@@ -9,6 +9,7 @@ export const USAGE_EVENTS = [
   'custom_session_finished',
   'mistakes_session_finished',
   'weak_keys_session_finished',
+  'chat_finished',
   'items_added_by_translation',
   'items_added_by_typing',
   'items_added_by_paste',

@@ -1,6 +1,3 @@
-/** What each of the first chats teaches about an input method. */
-export type ChatSkill = 'picking' | 'backspace' | 'noTones' | 'initials' | 'punctuation';
-
 /** One scripted message, from Momo or from the learner. */
 export interface ChatLine {
   /** The key of the line's meaning in every language, so it must never change. */
@@ -20,7 +17,6 @@ export interface ChatTurn {
 }
 
 export interface Chat {
-  readonly skill?: ChatSkill;
   readonly turns: readonly ChatTurn[];
   readonly closingMessage: ChatLine;
 }

@@ -24,3 +24,14 @@ export type ChatId<Topic extends ChatTopic = ChatTopic> = (typeof CHAT_IDS_BY_TO
 
 /** Every chat, in teaching order. */
 export const CHAT_IDS: readonly ChatId[] = CHAT_TOPICS.flatMap((topic) => CHAT_IDS_BY_TOPIC[topic]);
+
+/** What each of the first chats teaches about an input method. */
+export type ChatSkill = 'picking' | 'backspace' | 'noTones' | 'initials' | 'punctuation';
+
+export const SKILLS_BY_CHAT_ID: Readonly<Partial<Record<ChatId, ChatSkill>>> = {
+  dinner: 'picking',
+  'change-of-plan': 'backspace',
+  'good-morning': 'noTones',
+  'small-favours': 'initials',
+  'night-market': 'punctuation',
+};

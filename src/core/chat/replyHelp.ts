@@ -1,13 +1,13 @@
 import { removeTone } from '../zhuyin/syllable';
-import type { ChatLine, ChatSkill } from './chat';
-import { CHAT_IDS_BY_TOPIC, type ChatId } from './chatIds';
+import type { ChatLine } from './chat';
+import { CHAT_IDS_BY_TOPIC, type ChatId, type ChatSkill, SKILLS_BY_CHAT_ID } from './chatIds';
 
 /** How much of a reply is shown. Each level includes the ones before it. */
 export type HelpLevel = 'meaning' | 'characters' | 'zhuyin';
 
 /** Returns the help that the chat gives before the learner asks for more. */
 export function getInitialHelpLevel(chatId: ChatId): HelpLevel {
-  if (CHAT_IDS_BY_TOPIC.skills.some((id) => id === chatId)) return 'zhuyin';
+  if (SKILLS_BY_CHAT_ID[chatId]) return 'zhuyin';
   return CHAT_IDS_BY_TOPIC.food.some((id) => id === chatId) ? 'characters' : 'meaning';
 }
 

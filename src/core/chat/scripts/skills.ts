@@ -4,7 +4,6 @@ import type { ChatId } from '../chatIds';
 // prettier-ignore
 export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
   'dinner': {
-    skill: 'picking',
     turns: [
       {
         message: defineLine('dinner-1', '你好！今天我做晚餐。', 'ㄋㄧˇ ㄏㄠˇ ㄐㄧㄣ ㄊㄧㄢ ㄨㄛˇ ㄗㄨㄛˋ ㄨㄢˇ ㄘㄢ'),
@@ -35,7 +34,6 @@ export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
     closingMessage: defineLine('dinner-11', '太好了，多吃一點！', 'ㄊㄞˋ ㄏㄠˇ ㄌㄜ˙ ㄉㄨㄛ ㄔ ㄧ ㄉㄧㄢˇ'),
   },
   'change-of-plan': {
-    skill: 'backspace',
     turns: [
       {
         message: defineLine('change-of-plan-1', '我星期二有事，改星期三好嗎？', 'ㄨㄛˇ ㄒㄧㄥ ㄑㄧˊ ㄦˋ ㄧㄡˇ ㄕˋ ㄍㄞˇ ㄒㄧㄥ ㄑㄧˊ ㄙㄢ ㄏㄠˇ ㄇㄚ˙'),
@@ -65,7 +63,6 @@ export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
     closingMessage: defineLine('change-of-plan-9', '好，星期三見！', 'ㄏㄠˇ ㄒㄧㄥ ㄑㄧˊ ㄙㄢ ㄐㄧㄢˋ'),
   },
   'good-morning': {
-    skill: 'noTones',
     turns: [
       {
         message: defineLine('good-morning-1', '早安！', 'ㄗㄠˇ ㄢ'),
@@ -91,7 +88,6 @@ export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
     closingMessage: defineLine('good-morning-9', '路上小心喔！', 'ㄌㄨˋ ㄕㄤˋ ㄒㄧㄠˇ ㄒㄧㄣ ㄛ'),
   },
   'small-favours': {
-    skill: 'initials',
     turns: [
       {
         message: defineLine('small-favours-1', '我幫你買了一杯奶茶。', 'ㄨㄛˇ ㄅㄤ ㄋㄧˇ ㄇㄞˇ ㄌㄜ˙ ㄧ ㄅㄟ ㄋㄞˇ ㄔㄚˊ'),
@@ -117,7 +113,6 @@ export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
     closingMessage: defineLine('small-favours-9', '你人真好！', 'ㄋㄧˇ ㄖㄣˊ ㄓㄣ ㄏㄠˇ'),
   },
   'night-market': {
-    skill: 'punctuation',
     turns: [
       {
         message: defineLine('night-market-1', '晚上要不要去逛夜市？', 'ㄨㄢˇ ㄕㄤˋ ㄧㄠˋ ㄅㄨˋ ㄧㄠˋ ㄑㄩˋ ㄍㄨㄤˋ ㄧㄝˋ ㄕˋ'),
