@@ -18,8 +18,10 @@ beforeEach(() => {
       seekTo: async (seconds) => calls.push(`seek ${asset} ${seconds}`),
       play: () => calls.push(`play ${asset}`),
       pause: () => calls.push(`pause ${asset}`),
-      remove: () => {},
-      release: () => calls.push(`release ${asset}`),
+      replace(newAsset) {
+        calls.push(`replace ${asset} ${newAsset}`);
+        asset = newAsset;
+      },
     };
   });
 });
@@ -57,13 +59,17 @@ test('does not start a clip that was replaced while it was seeking', async () =>
   expect(filterCalls(/^play/)).toEqual(['play male/b']);
 });
 
-test('releases a clip once it is neither current nor next', () => {
+test('reuses the player of a clip that is neither current nor next', () => {
   const player = createClipPlayer();
   player.playClip('a', 'male');
   player.preloadClip('b', 'male');
   player.playClip('b', 'male');
   player.preloadClip('c', 'male');
-  expect(filterCalls(/^release/)).toEqual(['release male/a']);
+  expect(filterCalls(/^(create|replace)/)).toEqual([
+    'create male/a',
+    'create male/b',
+    'replace male/a male/c',
+  ]);
 });
 
 test('logs a playback failure instead of rejecting', async () => {

@@ -4,29 +4,37 @@ import type { Voice } from '../../core/course/courseItem';
 import type { ClipPlayer } from '../../services/clipPlayer';
 import { getClipAsset } from './getClipAsset';
 
+/** One native player for the current clip, and one for the next. */
+const MAX_PLAYER_COUNT = 2;
+
+interface LoadedClip {
+  readonly player: AudioPlayer;
+  asset: number;
+}
+
 function logAudioError(error: unknown): void {
   console.warn('Audio playback failed:', error);
 }
 
 export function createClipPlayer(): ClipPlayer {
-  const playersByAsset = new Map<number, AudioPlayer>();
+  const loadedClips: LoadedClip[] = [];
   let currentPlayer: AudioPlayer | undefined;
 
-  /** Keeps at most two native players: the current clip's and the one that is returned. */
+  /** Reuses native players, because Android blocks both threads while it creates one. */
   function loadPlayer(itemId: string, voice: Voice): AudioPlayer {
     const asset = getClipAsset(itemId, voice);
-    const loadedPlayer = playersByAsset.get(asset);
-    if (loadedPlayer) return loadedPlayer;
+    const loadedClip = loadedClips.find((clip) => clip.asset === asset);
+    if (loadedClip) return loadedClip.player;
 
-    for (const [otherAsset, otherPlayer] of playersByAsset) {
-      if (otherPlayer === currentPlayer) continue;
-      otherPlayer.remove();
-      otherPlayer.release();
-      playersByAsset.delete(otherAsset);
+    const idleClip = loadedClips.find((clip) => clip.player !== currentPlayer);
+    if (idleClip && loadedClips.length === MAX_PLAYER_COUNT) {
+      idleClip.player.replace(asset);
+      idleClip.asset = asset;
+      return idleClip.player;
     }
     // By default iOS deactivates the audio session on `pause`, which delays the next clip.
     const player = createAudioPlayer(asset, { keepAudioSessionActive: true });
-    playersByAsset.set(asset, player);
+    loadedClips.push({ player, asset });
     return player;
   }
 
