@@ -2,7 +2,7 @@
 export interface Speech {
   /**
    * Calls `listener` with whether such a voice is installed, once it is known and whenever it may
-   * have changed. Returns a function that unsubscribes.
+   * have changed, as when every listed voice has failed. Returns a function that unsubscribes.
    */
   subscribeToAvailability(listener: (isAvailable: boolean) => void): () => void;
   /** Stops the current utterance first. Does nothing if no voice is available. */
