@@ -1,11 +1,15 @@
 import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
 import { CatPanel } from '../../ui/cat/CatPanel';
+import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigation/navigateBack';
+import { useAndroidBack } from '../../ui/navigation/useAndroidBack';
 import { Screen } from '../../ui/Screen';
 import { showStorageError } from '../../ui/storageErrors';
 import { KeyboardExample, SyllableExample } from './examples';
@@ -18,8 +22,11 @@ export function IntroScreen() {
   const { settings } = useStores();
   const [panelIndex, setPanelIndex] = useState(0);
   const [voice, setVoice] = useState(settings.current.voice);
+  const [isReplay] = useState(settings.isIntroDone);
   const panel = PANELS[panelIndex] ?? 'library';
   const isLastPanel = panel === 'library';
+  const showPreviousPanel = () => setPanelIndex(panelIndex - 1);
+  useAndroidBack(panelIndex > 0, showPreviousPanel);
 
   function finishIntro(): void {
     settings
@@ -32,11 +39,7 @@ export function IntroScreen() {
       <PageDots index={panelIndex} count={PANELS.length} />
       <Row grow>
         {panelIndex > 0 && (
-          <Button
-            variant="secondary"
-            label={t('common.back')}
-            onPress={() => setPanelIndex(panelIndex - 1)}
-          />
+          <Button variant="secondary" label={t('common.back')} onPress={showPreviousPanel} />
         )}
         <Button
           grow
@@ -50,6 +53,7 @@ export function IntroScreen() {
 
   return (
     <Screen footer={footer}>
+      {isReplay && <IconButton icon={X} label={t('intro.close')} onPress={navigateBack} />}
       <CatPanel
         fill
         mood={panel === 'zhuyin' ? 'happy' : 'calm'}

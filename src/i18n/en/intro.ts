@@ -16,5 +16,6 @@ export const intro = {
   },
   panelPosition: 'Panel {{number}} of {{total}}',
   next: 'Next',
+  close: 'Close the intro',
   start: 'Start learning',
 } as const;
