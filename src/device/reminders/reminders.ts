@@ -1,13 +1,19 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
-import type { DailyReminder, Reminders } from '../../services/reminders';
+import type { DailyReminder, ExactAlarmPermission, Reminders } from '../../services/reminders';
 
 /** Scheduling with an existing identifier replaces that notification, so there is only one. */
 const REMINDER_ID = 'daily-reminder';
 
-/** Does nothing on iOS. */
+const exactAlarmPermission: ExactAlarmPermission = {
+  isGranted: canScheduleExactAlarms,
+  openSettings: () => openSettings('alarms'),
+};
+
 async function createChannel({ channelName }: DailyReminder): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(REMINDER_ID, {
     name: channelName,
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -37,6 +43,7 @@ function showNotificationsInForeground(): void {
 export function createReminders(): Reminders {
   return {
     requiresOpenApp: false,
+    exactAlarmPermission: Platform.OS === 'android' ? exactAlarmPermission : undefined,
     hasPermission: async () => isDeliveryAllowed(await Notifications.getPermissionsAsync()),
     async requestPermission(reminder) {
       // Android 13 and later show the prompt only after a channel exists.

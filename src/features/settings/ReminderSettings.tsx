@@ -7,6 +7,7 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { TimePicker } from './TimePicker';
 import { useSettings } from './useSettings';
 
@@ -31,6 +32,9 @@ export const ReminderSettings = observer(function ReminderSettings() {
             onChange={(reminderTime) => void updateSettings({ reminderTime })}
           />
         </Row>
+      )}
+      {current.reminderOn && reminders.exactAlarmPermission && (
+        <ExactAlarmNotice permission={reminders.exactAlarmPermission} />
       )}
     </Card>
   );

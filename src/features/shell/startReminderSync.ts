@@ -23,8 +23,8 @@ function createReminder(time: string): DailyReminder {
  * another tab or through a restore. Returns a function that stops it.
  */
 export function startReminderSync(settings: SettingsStore, reminders: Reminders): () => void {
-  /** The time and UTC offset of the reminder that was last scheduled. */
-  let scheduledTime: string | null = null;
+  /** The time, UTC offset and exactness of the alarm that was last scheduled. */
+  let scheduledAlarm: string | null = null;
 
   async function disableReminder(message: string): Promise<void> {
     showToast(message);
@@ -34,7 +34,7 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
   async function applySettings(canPrompt: boolean): Promise<void> {
     const { reminderOn, reminderTime } = settings.current;
     if (!reminderOn) {
-      scheduledTime = null;
+      scheduledAlarm = null;
       return reminders.cancelReminder();
     }
     const reminder = createReminder(reminderTime);
@@ -43,11 +43,12 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
       : await reminders.hasPermission();
     if (!isPermitted) return disableReminder(t('reminder.denied'));
 
-    // Android's alarms are inexact, so rescheduling can cancel one that is due but undelivered.
-    const requestedTime = `${reminderTime} ${new Date().getTimezoneOffset()}`;
-    if (requestedTime === scheduledTime) return;
+    const isExact = (await reminders.exactAlarmPermission?.isGranted()) ?? true;
+    const requestedAlarm = `${reminderTime} ${new Date().getTimezoneOffset()} ${isExact}`;
+    // Rescheduling would cancel an inexact alarm that is due but undelivered.
+    if (requestedAlarm === scheduledAlarm) return;
     await reminders.scheduleReminder(reminder);
-    scheduledTime = requestedTime;
+    scheduledAlarm = requestedAlarm;
   }
 
   const queue = new TaskQueue();
@@ -65,7 +66,7 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
     () => (settings.current.reminderOn ? settings.current.reminderTime : null),
     () => syncReminder({ canPrompt: true }),
   );
-  // The permission can be withdrawn in the system settings while the app is in the background.
+  // Permissions can change in the system settings while the app is in the background.
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') syncReminder({ canPrompt: false });
   });
