@@ -40,6 +40,8 @@ test.each([
   ['我和你', 'ㄨㄛˇ ㄏㄢˋ|ㄏㄜˊ ㄋㄧˇ'],
   ['誰', 'ㄕㄟˊ|ㄕㄨㄟˊ'],
   ['哪兒', 'ㄋㄚˇ ㄦ|ㄦˊ'],
+  ['好啊', 'ㄏㄠˇ ㄚ˙|ㄚ'],
+  ['鑰匙', 'ㄧㄠˋ ㄕ˙|ㄔˊ'],
 ])('%s accepts its variant reading', expectAcceptedReadings);
 
 test.each([

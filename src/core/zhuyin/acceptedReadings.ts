@@ -25,6 +25,10 @@ const VARIANT_RULES: readonly VariantRule[] = [
   { character: '括', readings: ['ㄎㄨㄛˋ', 'ㄍㄨㄚ'] },
   { character: '熟', readings: ['ㄕㄡˊ', 'ㄕㄨˊ'] },
   { character: '血', readings: ['ㄒㄧㄝˇ', 'ㄒㄩㄝˋ'] },
+  // Particles that input methods list under two tones.
+  { character: '啊', readings: ['ㄚ˙', 'ㄚ'] },
+  { character: '啦', readings: ['ㄌㄚ˙', 'ㄌㄚ'] },
+  { character: '哇', readings: ['ㄨㄚ˙', 'ㄨㄚ'] },
   // 和 is ㄏㄢˋ only as "and", and 兒 is ㄦ only as a suffix.
   { character: '和', readings: ['ㄏㄢˋ'], extraReadings: ['ㄏㄜˊ'] },
   { character: '兒', readings: ['ㄦ'], extraReadings: ['ㄦˊ'] },
@@ -44,6 +48,7 @@ const VARIANT_RULES: readonly VariantRule[] = [
   { prefix: '嬸', character: '嬸', readings: ['ㄕㄣˇ', 'ㄕㄣ˙'] },
   { prefix: '記', character: '得', readings: ['ㄉㄜˊ', 'ㄉㄜ˙'] },
   { prefix: '覺', character: '得', readings: ['ㄉㄜˊ', 'ㄉㄜ˙'] },
+  { prefix: '鑰', character: '匙', readings: ['ㄔˊ', 'ㄕ˙'] },
   { prefix: '饅', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },
   { prefix: '木', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },
   { prefix: '舌', character: '頭', readings: ['ㄊㄡˊ', 'ㄊㄡ˙'] },
