@@ -18,6 +18,7 @@ import { createHttpUsageSink } from './network/httpUsageSink';
 import { photoPicker } from './photos/photoPicker';
 import { createTextRecognizer } from './recognition/textRecognizer';
 import { createReminders } from './reminders/reminders';
+import { textSharing } from './sharing/textSharing';
 import { createSpeech } from './speech/speech';
 import { createKeyValueStore } from './storage/keyValueStore';
 import { STORE_NAME } from './storage/storeName';
@@ -39,6 +40,7 @@ export function createDeviceServices({
     HardwareKeyListener,
     reminders: createReminders(),
     files,
+    textSharing,
     photoPicker,
     textRecognizer: createTextRecognizer(),
     connectivity,

@@ -13,6 +13,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { Reminders } from './reminders';
 import type { Speech } from './speech';
 import type { TextRecognizer } from './textRecognizer';
+import type { TextSharing } from './textSharing';
 import type { Translator } from './translator';
 import type { UsageSink } from './usageSink';
 
@@ -25,6 +26,7 @@ export interface Services {
   readonly HardwareKeyListener: HardwareKeyListener;
   readonly reminders: Reminders;
   readonly files: Files;
+  readonly textSharing: TextSharing;
   readonly photoPicker: PhotoPicker;
   readonly textRecognizer: TextRecognizer;
   readonly connectivity: Connectivity;

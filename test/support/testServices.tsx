@@ -61,6 +61,7 @@ export function createTestServices(overrides = {}) {
     HardwareKeyListener: (props) => <View testID="hardware-keyboard" {...props} />,
     reminders: createFakeReminders(true),
     files: { pickFile: jest.fn(), exportFile: jest.fn(async () => {}) },
+    textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     photoPicker: { sources: ['camera', 'library'], pickPhoto: jest.fn() },
     textRecognizer: fixedTextRecognizer,
     connectivity: createFakeConnectivity(true),

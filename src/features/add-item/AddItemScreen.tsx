@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
+import { validateItemText } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
@@ -28,8 +29,19 @@ const AddItemSteps = observer(function AddItemSteps({ form }: { form: AddItemFor
   );
 });
 
+/** Text that cannot be one item goes to Paste, which splits it. */
+function prefillForm(form: AddItemForm, text: string): void {
+  const hanzi = text.trim();
+  const isOneItem = !hanzi.includes('\n') && validateItemText({ hanzi, meaning: '' }) === null;
+  form.setMode(isOneItem ? 'typed' : 'paste');
+  form.setField(isOneItem ? 'chinese' : 'pastedText', hanzi);
+}
+
 export function AddItemScreen() {
-  const { folderId } = useLocalSearchParams<{ folderId?: string }>();
+  const { folderId, '#': initialText } = useLocalSearchParams<{
+    folderId?: string;
+    '#'?: string;
+  }>();
   const { loadDictionary } = useServices();
   const { words } = useStores();
 
@@ -38,8 +50,10 @@ export function AddItemScreen() {
       loadDictionary(),
       import('../../core/importing/importer'),
     ]);
-    return new AddItemForm({ dictionary, importer, words }, words.resolveFolderId(folderId));
-  }, [folderId, loadDictionary, words]);
+    const form = new AddItemForm({ dictionary, importer, words }, words.resolveFolderId(folderId));
+    if (initialText) prefillForm(form, initialText);
+    return form;
+  }, [folderId, initialText, loadDictionary, words]);
 
   const form = useAsyncValue(loadForm);
   if (form.status !== 'loaded') {

@@ -18,6 +18,7 @@ import { reference } from './reference';
 import { reminder } from './reminder';
 import { settings } from './settings';
 import { words } from './words';
+import { writing } from './writing';
 
 export const english = {
   about,
@@ -40,4 +41,5 @@ export const english = {
   reminder,
   settings,
   words,
+  writing,
 };

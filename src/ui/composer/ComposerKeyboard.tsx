@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { KeyboardKey } from '../../core/inputMethod/editingKeys';
 import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
@@ -18,7 +19,7 @@ interface ComposerKeyboardProps {
   /** False ignores the hardware keyboard, as an open dialog requires. */
   isEnabled?: boolean;
   /** The content above the candidate bar. A finger that rests on it does not block the keys. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** The candidate bar and the keyboard that type into `composer`, by touch and by hardware keys. */
@@ -31,6 +32,9 @@ export const ComposerKeyboard = observer(function ComposerKeyboard({
 }: ComposerKeyboardProps) {
   const { HardwareKeyListener, haptics } = useServices();
   const isScreenFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  // The keyboard already keeps `children` clear of the home indicator.
+  const contentInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   const [flash, setFlash] = useState<KeyFlash>();
 
   const pressScreenKey = useCallback(
@@ -60,7 +64,7 @@ export const ComposerKeyboard = observer(function ComposerKeyboard({
         toolbar={<CandidateBar composer={composer} />}
         areKeysHidden={composer.isChoosing}
       >
-        {children}
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
       </Keyboard>
     </>
   );

@@ -1,0 +1,1 @@
+export { WritingScreen as default } from '../features/writing/WritingScreen';

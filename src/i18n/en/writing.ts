@@ -1,0 +1,16 @@
+export const writing = {
+  title: 'Free writing',
+  summary: 'Type anything, then copy, share or save it',
+  field: 'Your text',
+  placeholder: 'Type the sounds, then tap the characters you mean.',
+  copy: 'Copy',
+  copied: 'Copied.',
+  copyFailed: 'Couldn’t copy the text. Try again.',
+  share: 'Share',
+  shareFailed: 'Couldn’t share the text. Copy it instead.',
+  save: 'Save to My Words',
+  nothingToSave: 'Write some Chinese first.',
+  newLine: 'New line',
+  clear: 'Clear',
+  clearQuestion: 'Clear all of your text?',
+} as const;
