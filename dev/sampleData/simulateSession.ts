@@ -44,7 +44,7 @@ export function simulateSession(
     nowMs += learner.getLatencyMs(key);
     const lastKeystroke = state.keystrokes.at(-1);
     const isCorrection = lastKeystroke?.pressedKey !== lastKeystroke?.expectedKey;
-    state = pressKey(state, isCorrection ? key : learner.chooseKey(key), nowMs);
+    state = pressKey(state, isCorrection ? key : learner.chooseKey(key), nowMs).state;
   }
   const startedAt = new Date(endedAt.getTime() - nowMs);
   const id = createSeededUuid(learner.random);

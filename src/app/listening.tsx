@@ -1,1 +1,1 @@
-export { ListeningScreen as default } from '../features/library/ModeScreen';
+export { ListeningScreen as default } from '../features/library/ListeningScreen';

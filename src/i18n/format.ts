@@ -5,6 +5,7 @@ import {
   type ValidationError,
 } from '../core/words/customItem';
 import { isToneKey, type ZhuyinKey } from '../core/zhuyin/keys';
+import { convertSymbolToPinyin } from '../core/zhuyin/pinyin';
 import { getTone } from '../core/zhuyin/syllable';
 import { t } from './i18n';
 
@@ -31,7 +32,9 @@ export function formatKeyName(key: ZhuyinKey): string {
 }
 
 export function formatMemoryAid(key: ZhuyinKey): string {
-  return isToneKey(key) ? t(`keys.toneAids.tone${getTone(key)}`) : t(`keys.memoryAids.${key}`);
+  if (isToneKey(key)) return t(`keys.toneAids.tone${getTone(key)}`);
+  const pinyin = convertSymbolToPinyin(key);
+  return t('keys.memoryAid', { symbol: key, pinyin, aid: t(`keys.memoryAids.${key}`) });
 }
 
 export function formatValidationError(error: ValidationError): string {

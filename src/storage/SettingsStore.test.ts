@@ -38,3 +38,15 @@ describe.each([
     });
   });
 });
+
+test.each([
+  ['always', true, 'always'],
+  ['afterError', true, 'afterError'],
+  ['never', true, 'never'],
+  ['always', false, 'never'],
+])(
+  'format 1 with hints %s and showPinyin %s shows Pinyin %s',
+  async (hints, showPinyin, expected) => {
+    expect(await readSettings({ hints, showPinyin })).toMatchObject({ hints, pinyin: expected });
+  },
+);

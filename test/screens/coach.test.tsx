@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { STAGES } from '../../src/core/course/course';
+import { HELLO } from '../support/items';
 import {
+  openOwnItemSession,
   pressButton,
   pressHardwareKey,
   renderAppForLearner,
   typeItems,
   typeKeys,
 } from '../support/renderApp';
+import { createRoundSession } from '../support/sessions';
 
 function openWords(mode, settings) {
   const url = `/practice?kind=stage&stageId=6&roundIndex=0&mode=${mode}`;
@@ -43,9 +46,19 @@ describe('the summary', () => {
     return app;
   }
 
-  test('names the main pattern', async () => {
-    await finishFirstLesson('ㄆㄆㄉ');
-    expect(screen.getByTestId('missed-keys')).toHaveTextContent(/2 times.*puff of air/);
+  test('lists the missed items', async () => {
+    await finishFirstLesson('ㄆ');
+    expect(screen.getByTestId('missed-items')).toHaveTextContent(
+      /^Missed itemsㄅb as in “bag”[^ㄆ]*$/,
+    );
+  });
+
+  test('celebrates the end of the path', async () => {
+    const seed = ({ sessions }) => sessions.saveSession(createRoundSession(7, 0));
+    await renderAppForLearner({ completedStageCount: 6, seed });
+    await pressButton(/^Stage 7/);
+    await typeItems(STAGES[6].rounds[1].items);
+    expect(screen.getByRole('heading', { name: 'You finished the path!' })).toBeOnTheScreen();
   });
 
   test('offers fewer hints after a high score', async () => {
@@ -61,29 +74,46 @@ describe('the summary', () => {
 });
 
 describe('listening', () => {
-  test('shows each character only once it is typed', async () => {
-    await openWords('listening');
-    await typeKeys('ㄋㄧˇㄏ');
-    expect(screen.getByTestId('prompt')).toHaveTextContent('你ㄋㄧˇ？ㄏ');
+  const openListening = (settings) => openOwnItemSession(HELLO, { mode: 'listening', settings });
+
+  test.each([
+    ['ㄋㄧˇㄏ', '你ㄋㄧˇ？ㄏ'],
+    ['ㄋㄧˇㄏㄠˇ', '你ㄋㄧˇnǐ好ㄏㄠˇhǎo'],
+  ])('after "%s", shows %s', async (keys, expected) => {
+    await openListening();
+    await typeKeys(keys);
+    expect(screen.getByTestId('prompt')).toHaveTextContent(expected);
   });
 
-  test('plays the clip even with autoplay off', async () => {
-    const { services } = await openWords('listening', { autoplay: false });
-    expect(services.clipPlayer.playClip).toHaveBeenCalledWith('word-hello', 'female');
+  test('hides the item from a screen reader too', async () => {
+    await openListening();
+    expect(screen.getByTestId('prompt')).toHaveAccessibleName('Hidden until you type it');
+  });
+
+  test('plays the item even with autoplay off', async () => {
+    const { services } = await openListening({ autoplay: false });
+    expect(services.speech.speakText).toHaveBeenCalledWith('你好');
   });
 });
 
 test.each([
   [0, ['Symbol chart']],
   [1, ['Listening', 'Symbol chart']],
-  [6, ['Listening', 'Choosing characters', 'Symbol chart']],
 ])('after %i error-free stages, More practice offers %j', async (completedStageCount, expected) => {
   await renderAppForLearner({ completedStageCount });
-  const titles = ['Weak-key drill', 'Listening', 'Choosing characters', 'Symbol chart'];
+  const titles = ['Weak-key drill', 'Listening', 'Symbol chart'];
   expect(titles.filter((title) => screen.queryByText(title))).toEqual(expected);
 });
 
-test('the symbol chart lists all 42 keys', async () => {
-  await renderAppForLearner({ url: '/symbol-chart' });
-  expect(screen.getAllByTestId('chart-entry')).toHaveLength(42);
+describe('the symbol chart', () => {
+  beforeEach(() => renderAppForLearner({ url: '/symbol-chart' }));
+
+  test('has the 42 keys and 20 compound finals', () => {
+    expect(screen.getAllByTestId('chart-entry')).toHaveLength(62);
+  });
+
+  test('shows details on a tap', async () => {
+    await pressButton(/^ㄨㄥ/);
+    expect(screen.getByTestId('chart-details')).toHaveTextContent(/“ong”.*“weng”.*紅/);
+  });
 });

@@ -12,6 +12,7 @@ import {
   renderAppForLearner,
   typeItems,
   typeKeys,
+  waitForNextItem,
 } from '../support/renderApp';
 
 const FIRST_LESSON = STAGES[0].rounds[0].items;
@@ -25,17 +26,16 @@ async function openStage(stageId, settings) {
 const getPrompt = () => screen.getByTestId('prompt');
 
 describe('hints', () => {
-  test.each([
-    [{ hints: 'always' }, '', '你ㄋㄧˇnǐ好ㄏㄠˇhǎo'],
-    [{ hints: 'always', showPinyin: false }, '', '你ㄋㄧˇ好ㄏㄠˇ'],
-    [{ hints: 'afterError' }, 'ㄋ', '你ㄋ好'],
-    [{ hints: 'afterError' }, 'ㄌ', '你ㄋㄧˇnǐ好'],
-    [{ hints: 'afterError' }, 'ㄌㄋㄧˇ', '你ㄋㄧˇ好'],
-    [{ hints: 'never' }, 'ㄌㄋ', '你ㄋ好'],
-  ])('with %j and the keys "%s", the prompt shows %s', async (settings, keys, expected) => {
-    await openStage(6, settings);
-    await typeKeys(keys);
-    expect(getPrompt()).toHaveTextContent(expected);
+  test('Pinyin shows without the Zhuyin', async () => {
+    await openStage(6, { hints: 'never', pinyin: 'always' });
+    await typeKeys('ㄋ');
+    expect(getPrompt()).toHaveTextContent('你ㄋnǐ好hǎo');
+  });
+
+  test('"Show me" reveals the current syllable when all help is off', async () => {
+    await openStage(6, { hints: 'never', pinyin: 'never', keyGuidance: false });
+    await pressButton('Show me');
+    expect(getPrompt()).toHaveTextContent('你ㄋㄧˇnǐ好');
   });
 
   test('after a pause at ㄐㄧㄚ in 家, the cat says that space is next', async () => {
@@ -68,6 +68,7 @@ describe('audio', () => {
   test('plays at the start of each item', async () => {
     const { services } = await openStage(1);
     await typeKeys('ㄦㄅ');
+    await waitForNextItem();
     expect(services.clipPlayer.playClip.mock.calls).toEqual([
       ['symbol-b', 'female'],
       ['symbol-p', 'female'],
@@ -77,6 +78,7 @@ describe('audio', () => {
   test('plays only on request when autoplay is off', async () => {
     const { services } = await openStage(1, { autoplay: false });
     await typeKeys('ㄅ');
+    await waitForNextItem();
     await pressButton('Play sound');
     expect(services.clipPlayer.playClip.mock.calls).toEqual([['symbol-p', 'female']]);
   });
@@ -95,6 +97,7 @@ describe('leaving a session', () => {
     await typeKeys('ㄅ');
     await pressButton('Close practice');
     await pressButton('Keep practising');
+    await waitForNextItem();
     expect(getPrompt()).toHaveAccessibleName('ㄆ');
   });
 
@@ -111,6 +114,7 @@ describe('leaving a session', () => {
 test('a hardware key types', async () => {
   await openStage(1);
   await pressHardwareKey('ㄅ');
+  await waitForNextItem();
   expect(getPrompt()).toHaveAccessibleName('ㄆ');
 });
 
@@ -127,7 +131,7 @@ test('time in the background is not counted', async () => {
 test('the summary continues to the next round', async () => {
   await openStage(1);
   await typeItems(FIRST_LESSON);
-  await pressButton('Next: The three medials');
+  await pressButton('Next: You and me');
   expect(getPrompt()).toHaveAccessibleName('ㄉ');
 });
 

@@ -3,6 +3,7 @@ import { AppState, StyleSheet } from 'react-native';
 
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { listItemKeys } from '../../src/core/typing/typingTarget';
+import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
 import { AppLoader } from '../../src/features/shell/AppLoader';
 import { AppProviders } from '../../src/features/shell/AppProviders';
 import { StorageError } from '../../src/services/keyValueStore';
@@ -31,6 +32,17 @@ export async function renderApp({ entries = new Map(), url = '/', services: over
 /** Takes the options of `renderApp` and of `createLearnerEntries`. */
 export async function renderAppForLearner({ url, services, ...learner } = {}) {
   return renderApp({ url, services, entries: await createLearnerEntries(learner) });
+}
+
+/** Opens a session whose only item is the learner's own `item`. */
+export async function openOwnItemSession(item, { mode = 'typing', settings } = {}) {
+  const seed = ({ words }) => words.addItems([item], UNSORTED_FOLDER_ID, 'typed');
+  const entries = await createLearnerEntries({ completedStageCount: 7, settings, seed });
+  const { words } = await openTestStores(createMemoryStore(entries));
+  return renderApp({
+    entries,
+    url: `/practice?kind=custom&mode=${mode}&itemIds=${words.items[0].id}`,
+  });
 }
 
 async function pressElement(element) {

@@ -1,59 +1,54 @@
-import type { KeyMiss } from '../records/session';
-import type { PracticeItem } from '../typing/typingTarget';
-import { listCharacterContexts, startsWithHan } from '../zhuyin/han';
-import type { KeyboardArrangement } from '../zhuyin/keyboardGeometry';
-import { isZhuyinSymbol } from '../zhuyin/keys';
-import { getTone, removeTone } from '../zhuyin/syllable';
-import { findMissCause, type MissCause, type MissContext } from './missRules';
+import { groupBy, maxBy, uniqBy } from 'es-toolkit';
 
-export interface Diagnosis extends MissContext {
+import type { Keystroke } from '../typing/typingEngine';
+import type { KeySequence, PracticeItem } from '../typing/typingTarget';
+import { listCharacterContexts, startsWithHan } from '../zhuyin/han';
+import { isZhuyinSymbol } from '../zhuyin/keys';
+import { getTone } from '../zhuyin/syllable';
+import { findMissCause, type InputDevice, type MissCause, type MissContext } from './missRules';
+
+export interface Diagnosis extends MissContext, Keystroke {
   readonly cause: MissCause;
 }
 
-/** Returns undefined if no rule explains the miss. */
+const FINAL_HAN_CHARACTER = /\p{Script=Han}$/u;
+
+/** `syllableKeys` is the accepted reading that the learner was following at `miss`. */
 export function diagnoseMiss(
+  miss: Keystroke,
   item: PracticeItem,
-  { expectedKey, pressedKey, syllableIndex }: Omit<KeyMiss, 'itemId'>,
-  arrangement: KeyboardArrangement,
-): Diagnosis | undefined {
-  const [syllable = '', nextSyllable] = item.zhuyin.slice(syllableIndex);
-  const textAfter = listCharacterContexts(item.hanzi)[syllableIndex]?.textAfter ?? '';
-  const context: MissContext = {
-    expectedKey,
-    pressedKey,
-    arrangement,
-    tonelessSyllable: isZhuyinSymbol(item.hanzi) ? '' : removeTone(syllable),
+  syllableKeys: KeySequence,
+  device: InputDevice,
+): Diagnosis {
+  const { textBefore = '', textAfter = '' } =
+    listCharacterContexts(item.hanzi)[miss.syllableIndex] ?? {};
+  const nextSyllable = item.zhuyin[miss.syllableIndex + 1];
+  const context = {
+    ...miss,
+    ...device,
+    tonelessSyllable: isZhuyinSymbol(item.hanzi)
+      ? ''
+      : syllableKeys.filter(isZhuyinSymbol).join(''),
+    isPhraseStart: !FINAL_HAN_CHARACTER.test(textBefore),
     nextSyllableTone: nextSyllable && startsWithHan(textAfter) ? getTone(nextSyllable) : undefined,
   };
-  const cause = findMissCause(context);
-  return cause && { ...context, cause };
+  return { ...context, cause: findMissCause(context) };
 }
 
 export interface MissPattern {
-  /** The most frequent miss of the most frequent cause. */
   readonly example: Diagnosis;
-  /** The number of misses with that cause. */
+  /** The number of syllables with this miss. */
   readonly count: number;
 }
 
-/** Returns the largest group of `values` that share a key. */
-function findLargestGroup<T>(values: readonly T[], getKey: (value: T) => string): T[] {
-  const groups = [...new Set(values.map(getKey))].map((key) =>
-    values.filter((value) => getKey(value) === key),
+/** Returns the miss that occurred in the most syllables, unless none occurred in more than one. */
+export function findMainPattern(diagnoses: readonly Diagnosis[]): MissPattern | undefined {
+  const groups = Object.values(
+    groupBy(diagnoses, ({ cause, expectedKey, pressedKey }) => cause + expectedKey + pressedKey),
+  ).map((group) =>
+    uniqBy(group, ({ itemIndex, syllableIndex }) => `${itemIndex}.${syllableIndex}`),
   );
-  return groups.sort((left, right) => right.length - left.length)[0] ?? [];
-}
-
-export function findMainPattern(
-  items: readonly PracticeItem[],
-  misses: readonly KeyMiss[],
-  arrangement: KeyboardArrangement,
-): MissPattern | undefined {
-  const diagnoses = misses.flatMap((miss) => {
-    const item = items.find(({ id }) => id === miss.itemId);
-    return (item && diagnoseMiss(item, miss, arrangement)) ?? [];
-  });
-  const mainDiagnoses = findLargestGroup(diagnoses, ({ cause }) => cause);
-  const [example] = findLargestGroup(mainDiagnoses, ({ expectedKey }) => expectedKey);
-  return example && { example, count: mainDiagnoses.length };
+  const largestGroup = maxBy(groups, (group) => group.length) ?? [];
+  const [example] = largestGroup;
+  return example && largestGroup.length > 1 ? { example, count: largestGroup.length } : undefined;
 }

@@ -2,14 +2,22 @@ import { areKeysAdjacent, type KeyboardArrangement } from '../zhuyin/keyboardGeo
 import { FIRST_TONE_KEY, isToneKey, isZhuyinSymbol, type ZhuyinKey } from '../zhuyin/keys';
 import type { Tone } from '../zhuyin/syllable';
 
-export interface MissContext {
+/** The keyboard on which a key was pressed. */
+export interface InputDevice {
+  readonly arrangement: KeyboardArrangement;
+  readonly isHardware: boolean;
+}
+
+export interface MissContext extends InputDevice {
   readonly expectedKey: ZhuyinKey;
   readonly pressedKey: ZhuyinKey;
   /** The symbols of the syllable being typed, or the empty string in a symbol item. */
   readonly tonelessSyllable: string;
+  /** The number of keys of the syllable that were already typed. */
+  readonly keyIndex: number;
+  readonly isPhraseStart: boolean;
   /** Undefined at the end of a phrase. */
   readonly nextSyllableTone: Tone | undefined;
-  readonly arrangement: KeyboardArrangement;
 }
 
 /** A rule matches if each of its present conditions holds. */
@@ -26,6 +34,8 @@ interface MissRule {
 }
 
 const ANY_TONE = `${FIRST_TONE_KEY}ˊˇˋ˙`;
+
+const isHardwareKey = ({ isHardware }: MissContext) => isHardware;
 
 /** The first matching rule decides, so specific rules come before general ones. */
 const MISS_RULES = [
@@ -47,13 +57,26 @@ const MISS_RULES = [
   { cause: 'spelledFinal', syllable: /./, expected: 'ㄡ', pressed: 'ㄛ' },
   { cause: 'spelledFinal', syllable: /[ㄢㄣ]$/, expected: 'ˊˇˋ˙', pressed: 'ㄋ' },
   { cause: 'spelledFinal', syllable: /[ㄤㄥ]$/, expected: 'ˊˇˋ˙', pressed: 'ㄋㄍ' },
-  // On a computer, ㄗ is on the Y key and ㄊ is on the W key.
-  { cause: 'letterY', syllable: /^[ㄧㄩ]/, expected: 'ㄧㄩ', pressed: 'ㄗㄧㄚ' },
+  { cause: 'letterY', syllable: /^ㄩ/, expected: 'ㄩ', pressed: 'ㄧ' },
   { cause: 'letterY', syllable: /^ㄧ[ㄣㄥ]?$/, pressed: 'ㄧ' },
-  { cause: 'letterW', syllable: /^ㄨ/, expected: 'ㄨ', pressed: 'ㄊ' },
   { cause: 'letterW', syllable: /^ㄨ$/, pressed: 'ㄨ' },
+  // On a hardware keyboard, ㄗ is on the Y key and ㄊ is on the W key.
+  {
+    cause: 'letterY',
+    syllable: /^[ㄧㄩ]/,
+    expected: 'ㄧㄩ',
+    pressed: 'ㄗ',
+    condition: isHardwareKey,
+  },
+  { cause: 'letterW', syllable: /^ㄨ/, expected: 'ㄨ', pressed: 'ㄊ', condition: isHardwareKey },
 
   // Tones.
+  {
+    cause: 'textbookNeutralTone',
+    expected: ANY_TONE,
+    pressed: '˙',
+    condition: ({ isPhraseStart }) => !isPhraseStart,
+  },
   { cause: 'spaceForNeutral', expected: '˙', pressed: FIRST_TONE_KEY },
   { cause: 'neutralForSpace', expected: FIRST_TONE_KEY, pressed: '˙' },
   {
@@ -69,6 +92,15 @@ const MISS_RULES = [
   },
   { cause: 'secondAndThirdTone', groups: ['ˊˇ'] },
   { cause: 'toneMarkShape', groups: ['ˊˋ'] },
+  { cause: 'wrongTone', groups: [ANY_TONE] },
+
+  // The syllable's own keys in the wrong order.
+  { cause: 'earlyTone', pressed: ANY_TONE, condition: ({ keyIndex }) => keyIndex > 0 },
+  {
+    cause: 'skippedSymbol',
+    condition: ({ tonelessSyllable, keyIndex, pressedKey }) =>
+      tonelessSyllable.indexOf(pressedKey) > keyIndex,
+  },
 
   // Similar keys.
   { cause: 'aspiration', groups: ['ㄅㄆ', 'ㄉㄊ', 'ㄍㄎ', 'ㄐㄑ', 'ㄓㄔ', 'ㄗㄘ'] },
@@ -89,9 +121,15 @@ const MISS_RULES = [
     cause: 'forgottenTone',
     condition: ({ expectedKey, pressedKey }) => isToneKey(expectedKey) && !isToneKey(pressedKey),
   },
+  {
+    cause: 'repeatedSymbol',
+    condition: ({ tonelessSyllable, pressedKey }) => tonelessSyllable.includes(pressedKey),
+  },
+  { cause: 'earlyTone', syllable: /./, pressed: ANY_TONE },
+  { cause: 'toneForSymbol', pressed: ANY_TONE },
 ] as const satisfies readonly MissRule[];
 
-export type MissCause = (typeof MISS_RULES)[number]['cause'];
+export type MissCause = (typeof MISS_RULES)[number]['cause'] | 'unrelatedSymbol';
 
 function matchesRule(rule: MissRule, context: MissContext): boolean {
   const { expectedKey, pressedKey } = context;
@@ -105,6 +143,6 @@ function matchesRule(rule: MissRule, context: MissContext): boolean {
   );
 }
 
-export function findMissCause(context: MissContext): MissCause | undefined {
-  return MISS_RULES.find((rule) => matchesRule(rule, context))?.cause;
+export function findMissCause(context: MissContext): MissCause {
+  return MISS_RULES.find((rule) => matchesRule(rule, context))?.cause ?? 'unrelatedSymbol';
 }

@@ -2,26 +2,27 @@ import fc from 'fast-check';
 
 import { createSeededRandom } from '../../../dev/sampleData/random';
 import { PATH_PLANS, simulateSession } from '../../../dev/sampleData/simulateSession';
-import { createPathSessions } from '../../../test/support/sessions';
+import { createPathSessions, createRoundSession } from '../../../test/support/sessions';
 import { COURSE_ITEMS } from '../course/course';
 import { addSessions, EMPTY_HISTORY } from '../records/practiceHistory';
 import { listStageProgress } from '../records/stageProgress';
 import { listItemKeys } from '../typing/typingTarget';
 import { ZHUYIN_KEYS } from '../zhuyin/keys';
 import { listTaughtItems, selectDrillItems } from './weakKeyDrill';
-import { findWeakKeys } from './weakKeys';
+import { listWeakKeys } from './weakKeys';
 
 const DRILL_ORIGIN = { kind: 'weakKeys', mode: 'typing', stageId: null, roundIndex: null };
 
 /** Misses a weak key half of the time and any other key 2% of the time. */
-function createLearner(random, { weakKeys = [], slowKeys = [] }) {
+function createLearner(random, { weakKeys, correctedKey }) {
   return {
     random,
     chooseKey(key) {
+      if (key === correctedKey) return key;
       const wrongKey = key === 'ㄅ' ? 'ㄆ' : 'ㄅ';
       return random() < (weakKeys.includes(key) ? 0.5 : 0.02) ? wrongKey : key;
     },
-    getLatencyMs: (key) => (slowKeys.includes(key) ? 1800 : 600) * (0.75 + random() / 2),
+    getLatencyMs: () => 600,
   };
 }
 
@@ -32,8 +33,12 @@ function simulatePath(learner) {
   );
 }
 
+function findWeakKeys(history) {
+  return listWeakKeys(history).map(({ key }) => key);
+}
+
 function selectDrill(history, random) {
-  return selectDrillItems(COURSE_ITEMS, findWeakKeys(history), random);
+  return selectDrillItems(COURSE_ITEMS, listWeakKeys(history), random);
 }
 
 function getKeystrokeShare(items, keys) {
@@ -60,7 +65,7 @@ test('three weak keys get at least twice the share of keystrokes of a random pic
 
 test('a key that is no longer missed drops out within six drills', () => {
   checkLearners(({ weakKeys: [correctedKey, ...weakKeys], history: initialHistory, random }) => {
-    const learner = createLearner(random, { weakKeys });
+    const learner = createLearner(random, { weakKeys, correctedKey });
     let history = initialHistory;
     for (let count = 0; count < 6 && findWeakKeys(history).includes(correctedKey); count++) {
       const plan = { origin: DRILL_ORIGIN, items: selectDrill(history, random) };
@@ -70,9 +75,11 @@ test('a key that is no longer missed drops out within six drills', () => {
   });
 });
 
-test('a key that is typed correctly but slowly is weak', () => {
-  const history = simulatePath(createLearner(createSeededRandom(1), { slowKeys: ['ㄤ'] }));
-  expect(findWeakKeys(history)).toEqual(['ㄤ']);
+test('after one session, the weak keys are its missed keys', () => {
+  const session = createRoundSession(1, 0, {
+    substitutions: { ㄈ: 'ㄇ', ㄛ: 'ㄜ', ˇ: 'ˊ', '˙': ' ' },
+  });
+  expect(new Set(findWeakKeys(addSessions(EMPTY_HISTORY, [session])))).toEqual(new Set('ㄈㄛˇ˙'));
 });
 
 test('after the first lesson, the pool has only its keys', () => {
@@ -83,5 +90,6 @@ test('after the first lesson, the pool has only its keys', () => {
 });
 
 test('a drill has at most 24 items', () => {
-  expect(selectDrillItems(COURSE_ITEMS, [...'ㄧㄨㄢˋˇ'], Math.random)).toHaveLength(24);
+  const weakKeys = [...'ㄧㄨㄢˋˇ'].map((key) => ({ key, count: 3 }));
+  expect(selectDrillItems(COURSE_ITEMS, weakKeys, Math.random)).toHaveLength(24);
 });

@@ -1,8 +1,10 @@
+import { sumBy } from 'es-toolkit';
+
 import { COURSE_ITEMS, listIntroducedKeys } from '../course/course';
+import type { KeyCount } from '../records/keyHistory';
 import { MAX_SESSION_ITEMS } from '../records/session';
 import type { StageProgress } from '../records/stageProgress';
 import { listItemKeys, type PracticeItem } from '../typing/typingTarget';
-import type { ZhuyinKey } from '../zhuyin/keys';
 
 /** Random noise of up to this size is added to each item's share, so that drills vary. */
 const SHARE_JITTER = 0.1;
@@ -17,25 +19,27 @@ export function listTaughtItems(stages: readonly StageProgress[]): PracticeItem[
 
 /**
  * Picks the items in which `weakKeys` have the largest share of the keystrokes. Selection is
- * round-robin over the keys, so that a rare key gets as many items as a common one.
+ * round-robin over the keys, and each gets items in proportion to its misses.
  */
 export function selectDrillItems(
   items: readonly PracticeItem[],
-  weakKeys: readonly ZhuyinKey[],
+  weakKeys: readonly KeyCount[],
   random: () => number,
 ): PracticeItem[] {
-  if (weakKeys.length === 0) return [];
+  const weakKeySet = new Set(weakKeys.map(({ key }) => key));
+  const totalMissCount = sumBy(weakKeys, ({ count }) => count);
   const rankedItems = items
     .map((item) => {
       const keys = listItemKeys(item);
-      const share = keys.filter((key) => weakKeys.includes(key)).length / keys.length;
+      const share = keys.filter((key) => weakKeySet.has(key)).length / keys.length;
       return { item, keys, score: share + SHARE_JITTER * random() };
     })
     .sort((left, right) => right.score - left.score);
 
   const selectedItems = new Map<string, PracticeItem>();
-  for (let pass = 0; pass < MAX_SESSION_ITEMS / weakKeys.length; pass++) {
-    for (const weakKey of weakKeys) {
+  for (let pass = 0; pass < MAX_SESSION_ITEMS; pass++) {
+    for (const { key: weakKey, count } of weakKeys) {
+      if (pass >= (MAX_SESSION_ITEMS * count) / totalMissCount) continue;
       const match = rankedItems.find(
         ({ item, keys }) => keys.includes(weakKey) && !selectedItems.has(item.hanzi),
       );

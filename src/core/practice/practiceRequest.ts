@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { PRACTICE_MODES, type PracticeMode } from '../records/session';
+import { PRACTICE_MODE_NAMES, type PracticeMode } from './practiceModes';
 
-const modeSchema = z.enum(PRACTICE_MODES).default('typing');
+const modeSchema = z.enum(PRACTICE_MODE_NAMES).default('typing');
 
 /** The query parameters of the practice route. They can come from a link, so they are validated. */
 export const practiceRequestSchema = z.discriminatedUnion('kind', [

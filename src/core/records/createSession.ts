@@ -1,32 +1,12 @@
-import { isMiss, type Keystroke, type TypingState } from '../typing/typingEngine';
-import { ZHUYIN_KEYS, type ZhuyinKey } from '../zhuyin/keys';
+import type { PracticeMode } from '../practice/practiceModes';
+import { isMiss, type TypingState } from '../typing/typingEngine';
+import { countKeys, rankKeys } from './keyHistory';
 import { formatLocalDate } from './localDate';
 import type { KeyMiss, KeyStatistics, Session } from './session';
 
-/** A longer gap is a distraction rather than a search for the key. */
-const MAX_KEY_LATENCY_MS = 10_000;
-
-/**
- * Returns the time taken to find a key, or null if the keystroke does not measure that: a miss, a
- * correction, or a syllable's first key, whose time includes reading the character.
- */
-function getKeyLatencyMs(keystroke: Keystroke, previous: Keystroke | undefined): number | null {
-  if (!previous || keystroke.keyIndex === 0 || isMiss(keystroke) || isMiss(previous)) return null;
-  const latencyMs = Math.round(keystroke.activeMs - previous.activeMs);
-  return latencyMs <= MAX_KEY_LATENCY_MS ? latencyMs : null;
-}
-
-function computeKeyStatistics(key: ZhuyinKey, keystrokes: readonly Keystroke[]): KeyStatistics {
-  const statistics = { key, attemptCount: 0, timedCount: 0, totalLatencyMs: 0 };
-  keystrokes.forEach((keystroke, index) => {
-    if (keystroke.expectedKey !== key) return;
-    statistics.attemptCount += 1;
-    const latencyMs = getKeyLatencyMs(keystroke, keystrokes[index - 1]);
-    if (latencyMs === null) return;
-    statistics.timedCount += 1;
-    statistics.totalLatencyMs += latencyMs;
-  });
-  return statistics;
+function listKeyStatistics({ keystrokes }: TypingState): KeyStatistics[] {
+  const counts = countKeys(keystrokes.map((keystroke) => keystroke.expectedKey));
+  return rankKeys((key) => counts[key]).map(({ key, count }) => ({ key, attemptCount: count }));
 }
 
 function listMisses({ targets, keystrokes }: TypingState): KeyMiss[] {
@@ -44,7 +24,9 @@ function listMisses({ targets, keystrokes }: TypingState): KeyMiss[] {
   );
 }
 
-export type SessionOrigin = Pick<Session, 'kind' | 'mode' | 'stageId' | 'roundIndex'>;
+export interface SessionOrigin extends Pick<Session, 'kind' | 'stageId' | 'roundIndex'> {
+  readonly mode: PracticeMode;
+}
 
 interface SessionDetails extends SessionOrigin {
   readonly id: string;
@@ -62,9 +44,7 @@ export function createSession(state: TypingState, details: SessionDetails): Sess
     keystrokeCount: state.keystrokes.length,
     activeMs: Math.round(state.timer.activeMs),
     characterCount: state.targets.reduce((count, target) => count + target.syllables.length, 0),
-    keyStatistics: ZHUYIN_KEYS.map((key) => computeKeyStatistics(key, state.keystrokes)).filter(
-      ({ attemptCount }) => attemptCount > 0,
-    ),
+    keyStatistics: listKeyStatistics(state),
     misses: listMisses(state),
   };
 }

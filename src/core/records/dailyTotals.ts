@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 
 import { formatLocalDate } from './localDate';
@@ -13,10 +14,12 @@ export interface DailyTotals {
   readonly totals: Totals | undefined;
 }
 
-/** Returns the last 14 local days, oldest first, ending with the day of `now`. */
+/** Returns the last 14 local days, oldest first. After travel west, the latest can be tomorrow. */
 export function listRecentDays(history: PracticeHistory, now: Date): DailyTotals[] {
+  const tomorrow = addDays(now, 1);
+  const lastDate = formatLocalDate(tomorrow) in history.totalsByDate ? tomorrow : now;
   return Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
-    const date = subDays(now, RECENT_DAY_COUNT - 1 - index);
+    const date = subDays(lastDate, RECENT_DAY_COUNT - 1 - index);
     return { date, totals: history.totalsByDate[formatLocalDate(date)] };
   });
 }

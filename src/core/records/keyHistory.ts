@@ -3,30 +3,17 @@ import type { KeyMiss, KeyStatistics } from './session';
 
 export type KeyCounts = Readonly<Partial<Record<ZhuyinKey, number>>>;
 
-/** Sums in which a result loses half of its weight after `HALF_LIFE_ATTEMPTS` later attempts. */
-export interface RecentKeyResults {
-  readonly attemptCount: number;
-  readonly missCount: number;
-  readonly timedCount: number;
-  readonly totalLatencyMs: number;
-}
-
 export interface KeyHistory {
-  readonly attemptCount: number;
   readonly missCount: number;
+  /** A moving average, in which an attempt loses half of its weight after `HALF_LIFE_ATTEMPTS` more. */
+  readonly recentMissRate: number;
   /** How often each other key was pressed instead. */
   readonly substitutions: KeyCounts;
-  readonly recent: RecentKeyResults;
 }
 
-const HALF_LIFE_ATTEMPTS = 20;
+const HALF_LIFE_ATTEMPTS = 10;
 
-export const EMPTY_KEY_HISTORY: KeyHistory = {
-  attemptCount: 0,
-  missCount: 0,
-  substitutions: {},
-  recent: { attemptCount: 0, missCount: 0, timedCount: 0, totalLatencyMs: 0 },
-};
+export const EMPTY_KEY_HISTORY: KeyHistory = { missCount: 0, recentMissRate: 0, substitutions: {} };
 
 export function countKeys(keys: readonly ZhuyinKey[], initialCounts: KeyCounts = {}): KeyCounts {
   const counts = { ...initialCounts };
@@ -52,18 +39,12 @@ export function addKeyResults(
   statistics: KeyStatistics,
   misses: readonly KeyMiss[],
 ): KeyHistory {
-  const { recent } = history;
   const decay = 0.5 ** (statistics.attemptCount / HALF_LIFE_ATTEMPTS);
+  const missRate = misses.length / statistics.attemptCount;
   const pressedKeys = misses.map((miss) => miss.pressedKey);
   return {
-    attemptCount: history.attemptCount + statistics.attemptCount,
     missCount: history.missCount + misses.length,
     substitutions: countKeys(pressedKeys, history.substitutions),
-    recent: {
-      attemptCount: recent.attemptCount * decay + statistics.attemptCount,
-      missCount: recent.missCount * decay + misses.length,
-      timedCount: recent.timedCount * decay + statistics.timedCount,
-      totalLatencyMs: recent.totalLatencyMs * decay + statistics.totalLatencyMs,
-    },
+    recentMissRate: decay * history.recentMissRate + (1 - decay) * missRate,
   };
 }

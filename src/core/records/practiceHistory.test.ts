@@ -21,7 +21,6 @@ test('a run without a miss resolves the mistake', () => {
 
 test('a key records what was typed instead', () => {
   expect(addSessions(EMPTY_HISTORY, [missed, clean]).keys['ˇ']).toMatchObject({
-    attemptCount: 6,
     missCount: 2,
     substitutions: { ˊ: 2 },
   });

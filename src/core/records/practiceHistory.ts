@@ -1,6 +1,13 @@
+import { PRACTICE_MODES } from '../practice/practiceModes';
 import type { ZhuyinKey } from '../zhuyin/keys';
 import { addKeyResults, EMPTY_KEY_HISTORY, type KeyHistory } from './keyHistory';
-import type { ChatSession, KeyMiss, LoggedSession, Session } from './session';
+import {
+  type ChatSession,
+  type KeyMiss,
+  type LoggedSession,
+  RETIRED_MODE,
+  type Session,
+} from './session';
 import { addTotals, EMPTY_TOTALS, getAccuracy, getSessionTotals, type Totals } from './totals';
 
 export interface RoundHistory {
@@ -48,6 +55,12 @@ export function getRoundId(stageId: number, roundIndex: number): string {
   return `${stageId}.${roundIndex}`;
 }
 
+/** Returns undefined unless `session` counts towards a round of the path. */
+export function findPathRoundId({ stageId, roundIndex, mode }: Session): string | undefined {
+  if (stageId === null || roundIndex === null || mode === RETIRED_MODE) return undefined;
+  return PRACTICE_MODES[mode].advancesPath ? getRoundId(stageId, roundIndex) : undefined;
+}
+
 function updateTotals(history: PracticeHistory, session: LoggedSession): void {
   const totals = getSessionTotals(session);
   const dayTotals = history.totalsByDate[session.localDate] ?? EMPTY_TOTALS;
@@ -56,8 +69,8 @@ function updateTotals(history: PracticeHistory, session: LoggedSession): void {
 }
 
 function updateRound(history: PracticeHistory, session: Session): void {
-  if (session.stageId === null || session.roundIndex === null || session.mode !== 'typing') return;
-  const roundId = getRoundId(session.stageId, session.roundIndex);
+  const roundId = findPathRoundId(session);
+  if (roundId === undefined) return;
   const totals = getSessionTotals(session);
   const { attemptCount, best } = history.rounds[roundId] ?? { attemptCount: 0, best: totals };
   history.rounds[roundId] = {

@@ -1,10 +1,11 @@
+import type { PracticeMode } from '../practice/practiceModes';
 import type { ZhuyinKey } from '../zhuyin/keys';
 
 export const SESSION_KINDS = ['stage', 'custom', 'mistakes', 'weakKeys'] as const;
 export type SessionKind = (typeof SESSION_KINDS)[number];
 
-export const PRACTICE_MODES = ['typing', 'listening', 'choosing'] as const;
-export type PracticeMode = (typeof PRACTICE_MODES)[number];
+/** Sessions in this mode still count, but it can no longer be started. */
+export const RETIRED_MODE = 'choosing';
 
 export const MAX_SESSION_ITEMS = 24;
 
@@ -21,16 +22,13 @@ export interface KeyStatistics {
   readonly key: ZhuyinKey;
   /** Keystrokes, right or wrong, made while this key was expected. */
   readonly attemptCount: number;
-  /** The attempts whose latency is summed in `totalLatencyMs`. */
-  readonly timedCount: number;
-  readonly totalLatencyMs: number;
 }
 
 /** The one record that a finished session writes. Progress and statistics derive from these. */
 export interface Session {
   readonly id: string;
   readonly kind: SessionKind;
-  readonly mode: PracticeMode;
+  readonly mode: PracticeMode | typeof RETIRED_MODE;
   readonly stageId: number | null;
   readonly roundIndex: number | null;
   readonly itemIds: readonly string[];

@@ -1,4 +1,5 @@
 import { type Stage, STAGES } from '../course/course';
+import { PRACTICE_MODES, type PracticeMode } from '../practice/practiceModes';
 import { getRoundId, type PracticeHistory, type RoundHistory } from './practiceHistory';
 import { addTotals, getAccuracy } from './totals';
 
@@ -46,4 +47,8 @@ export function listStageProgress(history: PracticeHistory): StageProgress[] {
       attemptCount: rounds.reduce((count, round) => count + (round?.attemptCount ?? 0), 0),
     };
   });
+}
+
+export function isModeUnlocked({ state }: StageProgress, mode: PracticeMode): boolean {
+  return state === 'completed' || (state === 'available' && PRACTICE_MODES[mode].advancesPath);
 }

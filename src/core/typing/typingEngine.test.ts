@@ -19,7 +19,7 @@ function startItem(hanzi, zhuyin) {
 }
 
 function pressKeys(state, keys) {
-  return [...keys].reduce((current, key) => pressKey(current, key, 0), state);
+  return [...keys].reduce((current, key) => pressKey(current, key, 0).state, state);
 }
 
 /** For example "ㄋㄧˇ/ㄏ[ㄠ] misses=1", where the brackets hold the expected key. */
@@ -47,6 +47,16 @@ describe('pressKey', () => {
   });
 });
 
+test.each([
+  ['', 'ㄅ', 'correct'],
+  ['', 'ㄆ', 'miss'],
+  ['ㄅㄚ', ' ', 'itemFinished'],
+  ['ㄅㄚ ', 'ㄅ', 'ignored'],
+])('in 八 after "%s", the outcome of "%s" is %s', (typedKeys, key, expected) => {
+  const state = pressKeys(startItem('八', 'ㄅㄚ'), typedKeys);
+  expect(pressKey(state, key, 0).outcome.type).toBe(expected);
+});
+
 describe('a tone that lands before the last symbol', () => {
   const state = pressKeys(startItem('你好', 'ㄋㄧˇ ㄏㄠˇ'), 'ㄋˇㄧ');
 
@@ -65,12 +75,12 @@ describe('a tone that lands before the last symbol', () => {
 
 describe('active time', () => {
   test('counts a long pause as 30 seconds', () => {
-    expect(pressKey(startItem('八', 'ㄅㄚ'), 'ㄅ', 600_000).timer.activeMs).toBe(30_000);
+    expect(pressKey(startItem('八', 'ㄅㄚ'), 'ㄅ', 600_000).state.timer.activeMs).toBe(30_000);
   });
 
   test('excludes the time between pause and resume', () => {
     const resumed = resumeTyping(pauseTyping(startItem('八', 'ㄅㄚ'), 1000), 21_000);
-    expect(pressKey(resumed, 'ㄅ', 21_500).timer.activeMs).toBe(1500);
+    expect(pressKey(resumed, 'ㄅ', 21_500).state.timer.activeMs).toBe(1500);
   });
 });
 
@@ -86,7 +96,7 @@ describe('for any course items and any keys', () => {
     fc.assert(
       fc.property(arbitraryState, (initial) => {
         let state = initial;
-        while (!isFinished(state)) state = pressKey(state, getExpectedKey(state), 0);
+        while (!isFinished(state)) state = pressKey(state, getExpectedKey(state), 0).state;
         expect(state.keystrokes.filter(isMiss)).toEqual(initial.keystrokes.filter(isMiss));
       }),
     );
@@ -96,8 +106,8 @@ describe('for any course items and any keys', () => {
     const getCursor = (state) => [state.itemIndex, state.completedSyllables, state.typedKeys];
     fc.assert(
       fc.property(arbitraryState, fc.constantFrom(...ZHUYIN_KEYS), (state, key) => {
-        const next = pressKey(state, key, 0);
-        fc.pre(isMiss(next.keystrokes.at(-1)));
+        const { state: next, outcome } = pressKey(state, key, 0);
+        fc.pre(outcome.type === 'miss');
         expect(getCursor(next)).toEqual(getCursor(state));
       }),
     );

@@ -5,12 +5,14 @@ import {
   type KeySequence,
   type TargetSyllable,
   type TypingTarget,
-  type WordChoice,
 } from './typingTarget';
 
-export interface Keystroke {
+export interface SyllablePosition {
   readonly itemIndex: number;
   readonly syllableIndex: number;
+}
+
+export interface Keystroke extends SyllablePosition {
   /** The number of keys of the syllable that were already typed. */
   readonly keyIndex: number;
   /** Equals `pressedKey` if the keystroke was correct. */
@@ -32,6 +34,18 @@ export interface TypingState {
   readonly timer: ActiveTimer;
 }
 
+export type KeyOutcome =
+  | { readonly type: 'correct' }
+  | { readonly type: 'miss'; readonly keystroke: Keystroke }
+  /** `syllables` holds the keys with which each syllable of the item was typed. */
+  | { readonly type: 'itemFinished'; readonly syllables: readonly KeySequence[] }
+  | { readonly type: 'ignored' };
+
+export interface KeyResult<State = TypingState> {
+  readonly state: State;
+  readonly outcome: KeyOutcome;
+}
+
 export function startTyping(targets: readonly TypingTarget[], nowMs: number): TypingState {
   return {
     targets,
@@ -49,6 +63,10 @@ export function isFinished(state: TypingState): boolean {
 
 export function isMiss(keystroke: Keystroke): boolean {
   return keystroke.pressedKey !== keystroke.expectedKey;
+}
+
+export function getCursor(state: TypingState): SyllablePosition {
+  return { itemIndex: state.itemIndex, syllableIndex: state.completedSyllables.length };
 }
 
 function getSyllable(state: TypingState, offset = 0): TargetSyllable | undefined {
@@ -70,24 +88,21 @@ function acceptsKeys(syllable: TargetSyllable | undefined, keys: KeySequence): b
   return syllable !== undefined && findKeySequence(syllable, keys) !== undefined;
 }
 
-/** Returns the choice that the learner must make before typing on, if there is one. */
-export function getPendingChoice(state: TypingState): WordChoice | undefined {
-  const choice = getSyllable(state)?.choice;
-  return choice && getExpectedKey(state) === undefined ? choice : undefined;
-}
-
-function completeSyllable(state: TypingState): TypingState {
-  if (!getSyllable(state, 1)) {
-    return { ...state, itemIndex: state.itemIndex + 1, completedSyllables: [], typedKeys: [] };
-  }
-  const completedSyllables = [...state.completedSyllables, state.typedKeys];
-  return { ...state, completedSyllables, typedKeys: [] };
-}
-
-function advanceCursor(previous: TypingState, key: ZhuyinKey): TypingState {
+function advanceCursor(previous: TypingState, key: ZhuyinKey): KeyResult {
   const state = { ...previous, typedKeys: [...previous.typedKeys, key] };
-  const needsInput = getExpectedKey(state) !== undefined || getPendingChoice(state) !== undefined;
-  return needsInput ? state : completeSyllable(state);
+  if (getExpectedKey(state) !== undefined) return { state, outcome: { type: 'correct' } };
+
+  const syllables = [...state.completedSyllables, state.typedKeys];
+  if (getSyllable(state, 1)) {
+    return {
+      state: { ...state, completedSyllables: syllables, typedKeys: [] },
+      outcome: { type: 'correct' },
+    };
+  }
+  return {
+    state: { ...state, itemIndex: state.itemIndex + 1, completedSyllables: [], typedKeys: [] },
+    outcome: { type: 'itemFinished', syllables },
+  };
 }
 
 /**
@@ -103,34 +118,29 @@ function applyTransposedTone(state: TypingState, nextKey: ZhuyinKey): TypingStat
   const isTransposed =
     isMiss(earlyTone) && earlyTone.pressedKey === expectedKey && !isMiss(lastSymbol);
   return isTransposed && acceptsKeys(getSyllable(state, 1), [nextKey])
-    ? advanceCursor(state, expectedKey)
+    ? advanceCursor(state, expectedKey).state
     : state;
 }
 
 /** A correct key advances the cursor. A wrong key is logged and leaves the cursor where it is. */
-export function pressKey(previous: TypingState, key: ZhuyinKey, nowMs: number): TypingState {
+export function pressKey(previous: TypingState, key: ZhuyinKey, nowMs: number): KeyResult {
   const state = applyTransposedTone(previous, key);
   const expectedKey = getExpectedKey(state);
-  if (expectedKey === undefined) return state;
+  if (expectedKey === undefined) return { state, outcome: { type: 'ignored' } };
 
   const isCorrect = acceptsKeys(getSyllable(state), [...state.typedKeys, key]);
   const timer = advanceTimer(state.timer, nowMs);
   const keystroke: Keystroke = {
-    itemIndex: state.itemIndex,
-    syllableIndex: state.completedSyllables.length,
+    ...getCursor(state),
     keyIndex: state.typedKeys.length,
     expectedKey: isCorrect ? key : expectedKey,
     pressedKey: key,
     activeMs: timer.activeMs,
   };
   const logged = { ...state, timer, keystrokes: [...state.keystrokes, keystroke] };
-  return isCorrect ? advanceCursor(logged, key) : logged;
-}
-
-/** The right candidate advances the cursor. A wrong one is not a keystroke and is not logged. */
-export function pickCandidate(previous: TypingState, text: string, nowMs: number): TypingState {
-  const state = { ...previous, timer: advanceTimer(previous.timer, nowMs) };
-  return getPendingChoice(state)?.word === text ? completeSyllable(state) : state;
+  return isCorrect
+    ? advanceCursor(logged, key)
+    : { state: logged, outcome: { type: 'miss', keystroke } };
 }
 
 export function pauseTyping(state: TypingState, nowMs: number): TypingState {

@@ -16,23 +16,10 @@ export interface PracticeItem {
 
 export type KeySequence = readonly ZhuyinKey[];
 
-export interface WordCandidate {
-  readonly text: string;
-  readonly meaning: string | undefined;
-}
-
-export interface WordChoice {
-  readonly word: string;
-  /** Homophones, commonest first. One of them is `word`. */
-  readonly candidates: readonly WordCandidate[];
-}
-
 export interface TargetSyllable {
   /** Every correct way to type the syllable. The first is the reading that is shown. */
   readonly keySequences: readonly KeySequence[];
   readonly pinyin: string;
-  /** If present, the word that ends here must be picked before the cursor moves on. */
-  readonly choice?: WordChoice;
 }
 
 export interface TypingTarget {

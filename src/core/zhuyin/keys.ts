@@ -31,6 +31,6 @@ export function isToneKey(text: string): text is ToneKey {
 }
 
 /** The first tone is drawn as a space-bar sign, because a dash would look like ㄧ. */
-export function getKeyGlyph(key: ZhuyinKey): string {
+export function getKeyGlyph(key: string): string {
   return key === FIRST_TONE_KEY ? '␣' : key;
 }

@@ -1,4 +1,3 @@
-import type { ZhuyinSymbol } from './keys';
 import { NEUTRAL_TONE, parseSyllable, replaceTone, type Tone, TONES } from './syllable';
 import { TONELESS_SYLLABLES } from './syllableInventory';
 
@@ -47,8 +46,9 @@ export function convertSyllableToPinyin(syllable: string): string {
   return addToneDiacritic(spelling, parts.tone);
 }
 
-export function convertSymbolToPinyin(symbol: ZhuyinSymbol): string {
-  return INITIAL_SPELLINGS[symbol] ?? RIME_SPELLINGS[symbol]?.[0] ?? '';
+/** `symbols` is one symbol or a compound final. Returns the empty string for anything else. */
+export function convertSymbolToPinyin(symbols: string): string {
+  return symbols && (INITIAL_SPELLINGS[symbols] ?? RIME_SPELLINGS[symbols]?.[0] ?? '');
 }
 
 const SYLLABLES_BY_SPELLING: ReadonlyMap<string, string> = new Map(

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue } from 'react';
 
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
@@ -22,8 +21,6 @@ export const LibraryScreen = observer(function LibraryScreen() {
   const greeting = currentStage
     ? t(`library.greetings.stage${currentStage.id}`)
     : t('library.greetings.completed');
-  // False in the first render, so that the path is drawn before the other cards at start-up.
-  const isPathRendered = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -39,13 +36,11 @@ export const LibraryScreen = observer(function LibraryScreen() {
       <ResponsiveColumns
         first={<StagePath stages={stages} />}
         second={
-          isPathRendered && (
-            <>
-              {isPathCompleted && <OwnItemsCard mode="typing" />}
-              {isPathCompleted && <KeyboardGuideLink />}
-              <MorePracticeCard />
-            </>
-          )
+          <>
+            {isPathCompleted && <OwnItemsCard mode="typing" />}
+            {isPathCompleted && <KeyboardGuideLink />}
+            <MorePracticeCard />
+          </>
         }
       />
     </Screen>

@@ -1,31 +1,22 @@
 import { router } from 'expo-router';
 import Ear from 'lucide-react-native/icons/ear';
 import Grid from 'lucide-react-native/icons/grid-3x3';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Target from 'lucide-react-native/icons/target';
 import { observer } from 'mobx-react-lite';
 
-import { findWeakKeys } from '../../core/coach/weakKeys';
+import { listWeakKeys } from '../../core/coach/weakKeys';
 import { createPracticeHref } from '../../core/practice/practiceRequest';
-import { isModeUnlocked } from '../../core/practice/stageModes';
+import { isModeUnlocked } from '../../core/records/stageProgress';
 import { getKeyGlyph } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 
-const EXTRA_MODES = [
-  { mode: 'listening', icon: Ear },
-  { mode: 'choosing', icon: ListChecks },
-] as const;
-
 /** Each row appears once it can be used. */
 export const MorePracticeCard = observer(function MorePracticeCard() {
   const { history, stages } = useStores().sessions;
-  const weakKeys = findWeakKeys(history);
-  const unlockedModes = EXTRA_MODES.filter(({ mode }) =>
-    stages.some((progress) => isModeUnlocked(progress, mode)),
-  );
+  const weakKeys = listWeakKeys(history).map(({ key }) => key);
 
   return (
     <Card title={t('library.more.title')}>
@@ -37,15 +28,14 @@ export const MorePracticeCard = observer(function MorePracticeCard() {
           onPress={() => router.navigate(createPracticeHref({ kind: 'weakKeys' }))}
         />
       )}
-      {unlockedModes.map(({ mode, icon }) => (
+      {stages.some((progress) => isModeUnlocked(progress, 'listening')) && (
         <ListRow
-          key={mode}
-          icon={icon}
-          title={t(`library.more.${mode}.title`)}
-          description={t(`library.more.${mode}.description`)}
-          onPress={() => router.navigate(`/${mode}`)}
+          icon={Ear}
+          title={t('library.more.listening.title')}
+          description={t('library.more.listening.description')}
+          onPress={() => router.navigate('/listening')}
         />
-      ))}
+      )}
       <ListRow
         icon={Grid}
         title={t('reference.chart.title')}

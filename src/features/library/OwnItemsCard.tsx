@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 
-import { MAX_SESSION_ITEMS, type PracticeMode } from '../../core/records/session';
+import type { PracticeMode } from '../../core/practice/practiceModes';
+import { MAX_SESSION_ITEMS } from '../../core/records/session';
 import { t } from '../../i18n/i18n';
 import { Card, getSelectedStyle } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

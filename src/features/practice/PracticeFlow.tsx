@@ -1,8 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
-import type { Dictionary } from '../../core/dictionary/dictionary';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
@@ -13,40 +11,33 @@ import type { PracticePlan } from './practicePlan';
 import { PracticeSession } from './PracticeSession';
 import { Summary } from './summary/Summary';
 import { TypingView } from './TypingView';
+import { useSessionClock } from './useSessionClock';
 import { useSessionResult } from './useSessionResult';
 
-interface PracticeFlowProps {
-  plan: PracticePlan;
-  dictionary?: Dictionary;
-}
-
 /** Runs one session: typing, then the summary. */
-export const PracticeFlow = observer(function PracticeFlow({
-  plan,
-  dictionary,
-}: PracticeFlowProps) {
+export const PracticeFlow = observer(function PracticeFlow({ plan }: { plan: PracticePlan }) {
   const { haptics, HardwareKeyListener } = useServices();
   const { settings } = useStores();
-  const [session] = useState(() => new PracticeSession(plan, settings, haptics, dictionary));
+  const [session] = useState(
+    () => new PracticeSession(plan, settings.keyboardArrangement, haptics),
+  );
   const result = useSessionResult(session);
   const leaveRequest = useLeaveGuard(!result || result.saveError !== null);
   const isConfirmingLeave = leaveRequest !== null;
+  useSessionClock(session, isConfirmingLeave);
+  const showsSummary = result !== null && session.finishedItem === null;
 
   // A toast from the previous screen would cover keys.
   useEffect(hideToast, []);
 
-  useEffect(() => {
-    session.setPaused(isConfirmingLeave);
-    const subscription = AppState.addEventListener('change', (appState) =>
-      session.setPaused(isConfirmingLeave || appState !== 'active'),
-    );
-    return () => subscription.remove();
-  }, [session, isConfirmingLeave]);
-
   return (
     <>
-      {result ? <Summary session={session} result={result} /> : <TypingView session={session} />}
-      {!result && !isConfirmingLeave && (
+      {showsSummary ? (
+        <Summary session={session} result={result} />
+      ) : (
+        <TypingView session={session} />
+      )}
+      {!showsSummary && !isConfirmingLeave && (
         <HardwareKeyListener onKeyPress={session.pressHardwareKey} />
       )}
       {leaveRequest && (

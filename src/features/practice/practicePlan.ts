@@ -1,16 +1,22 @@
+import { shuffle } from 'es-toolkit';
+
 import { listTaughtItems, selectDrillItems } from '../../core/coach/weakKeyDrill';
-import { findWeakKeys } from '../../core/coach/weakKeys';
+import { listWeakKeys } from '../../core/coach/weakKeys';
+import type { CueContext } from '../../core/practice/cues';
+import { PRACTICE_MODES } from '../../core/practice/practiceModes';
 import type { PracticeRequest } from '../../core/practice/practiceRequest';
-import { isModeUnlocked } from '../../core/practice/stageModes';
+import type { Exercise } from '../../core/practice/practiceState';
 import type { SessionOrigin } from '../../core/records/createSession';
+import { getRoundId } from '../../core/records/practiceHistory';
 import { MAX_SESSION_ITEMS } from '../../core/records/session';
-import type { PracticeItem } from '../../core/typing/typingTarget';
+import { isModeUnlocked } from '../../core/records/stageProgress';
+import { createTypingTarget, type PracticeItem } from '../../core/typing/typingTarget';
 import { listMistakes } from '../../storage/queries';
 import type { Stores } from '../../storage/stores';
 
 export interface PracticePlan {
   readonly origin: SessionOrigin;
-  readonly items: readonly PracticeItem[];
+  readonly exercises: readonly Exercise[];
 }
 
 function listRequestedItems(request: PracticeRequest, stores: Stores): readonly PracticeItem[] {
@@ -29,18 +35,31 @@ function listRequestedItems(request: PracticeRequest, stores: Stores): readonly 
     case 'weakKeys': {
       const ownItems = sessions.isPathCompleted ? words.items : [];
       const items = [...listTaughtItems(sessions.stages), ...ownItems];
-      return selectDrillItems(items, findWeakKeys(sessions.history), Math.random);
+      return selectDrillItems(items, listWeakKeys(sessions.history), Math.random);
     }
   }
+}
+
+function getOrigin(request: PracticeRequest): SessionOrigin {
+  if (request.kind === 'stage') return request;
+  return { kind: request.kind, mode: request.mode, stageId: null, roundIndex: null };
+}
+
+function getCueContext(request: PracticeRequest, { settings, sessions }: Stores): CueContext {
+  if (request.kind !== 'stage') return { settings: settings.current };
+  const isReplay = getRoundId(request.stageId, request.roundIndex) in sessions.history.rounds;
+  return { settings: settings.current, pathRun: isReplay ? 'replay' : 'first' };
 }
 
 /** Returns null if the request names no items, or ones that the learner has not unlocked. */
 export function createPracticePlan(request: PracticeRequest, stores: Stores): PracticePlan | null {
   const items = listRequestedItems(request, stores).slice(0, MAX_SESSION_ITEMS);
   if (items.length === 0) return null;
-  if (request.kind === 'stage') return { items, origin: request };
-  return {
-    items,
-    origin: { kind: request.kind, mode: request.mode, stageId: null, roundIndex: null },
-  };
+  const { getCues, isShuffled } = PRACTICE_MODES[request.mode];
+  const context = getCueContext(request, stores);
+  const exercises = items.map((item) => ({
+    ...createTypingTarget(item),
+    cues: getCues(item, context),
+  }));
+  return { origin: getOrigin(request), exercises: isShuffled ? shuffle(exercises) : exercises };
 }

@@ -1,41 +1,46 @@
-import { autorun } from 'mobx';
 import { useCallback, useEffect } from 'react';
 
 import { isCourseItem } from '../../core/course/course';
+import type { Exercise } from '../../core/practice/practiceState';
 import { useServices } from '../../services/services';
-import { scheduleAfterFrame } from '../../ui/scheduleAfterFrame';
-import type { PracticeSession } from './PracticeSession';
+import { useStores } from '../../storage/stores';
+import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 
-/** Autoplays each item if the setting is on, and returns a function that plays the current one. */
-export function useItemAudio(session: PracticeSession): () => void {
+/** Autoplays `exercise` if its cues say so. Items outside the course use the device's voice. */
+export function useItemAudio(exercise: Exercise, nextExercise: Exercise | undefined) {
   const { clipPlayer, speech } = useServices();
-  const { voice, autoplay } = session.settings;
+  const { voice } = useStores().settings.current;
+  const hasClip = isCourseItem(exercise.item);
+  const isVoiceMissing = useIsVoiceMissing(!hasClip) && !hasClip;
+  const isAutoplayed = exercise.cues.sound === 'autoplay';
+  const preloadedItem = (isAutoplayed ? nextExercise : exercise)?.item;
 
   const playItem = useCallback(() => {
-    const item = session.target?.item;
-    if (!item) return;
-    if (isCourseItem(item)) {
+    if (hasClip) {
       speech.stopSpeaking();
-      clipPlayer.playClip(item.id, voice);
+      clipPlayer.playClip(exercise.item.id, voice);
     } else {
       clipPlayer.stopClip();
-      speech.speakText(item.hanzi);
+      speech.speakText(exercise.item.hanzi);
     }
-  }, [clipPlayer, session, speech, voice]);
+  }, [clipPlayer, speech, voice, exercise, hasClip]);
 
   useEffect(() => {
-    function startItem(): void {
-      if (autoplay) playItem();
-      const nextItem = session.plan.items[session.itemIndex + (autoplay ? 1 : 0)];
-      if (nextItem && isCourseItem(nextItem)) clipPlayer.preloadClip(nextItem.id, voice);
-    }
-    const dispose = autorun(startItem, { scheduler: scheduleAfterFrame });
-    return () => {
-      dispose();
+    if (isAutoplayed) playItem();
+  }, [isAutoplayed, playItem]);
+
+  useEffect(() => {
+    if (preloadedItem && isCourseItem(preloadedItem))
+      clipPlayer.preloadClip(preloadedItem.id, voice);
+  }, [clipPlayer, voice, preloadedItem]);
+
+  useEffect(
+    () => () => {
       clipPlayer.stopClip();
       speech.stopSpeaking();
-    };
-  }, [autoplay, clipPlayer, playItem, session, speech, voice]);
+    },
+    [clipPlayer, speech],
+  );
 
-  return playItem;
+  return { playItem, isVoiceMissing };
 }

@@ -5,6 +5,7 @@ import type { UsageEvent } from '../../core/api/usage';
 import { createSession } from '../../core/records/createSession';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { Session, SessionKind } from '../../core/records/session';
+import { isFinished } from '../../core/typing/typingEngine';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
@@ -21,6 +22,8 @@ export interface SessionResult {
   readonly record: Session;
   /** The history before this session. */
   readonly previousHistory: PracticeHistory;
+  /** Whether this session was the last one that the path lacked. */
+  readonly completesPath: boolean;
   /** The message for the learner if the save failed. */
   readonly saveError: string | null;
   readonly retrySave: () => void;
@@ -34,19 +37,21 @@ export function useSessionResult(session: PracticeSession): SessionResult | null
 
   useEffect(() => {
     async function saveRecord(record: Session, previousHistory: PracticeHistory): Promise<void> {
+      const wasPathCompleted = sessions.isPathCompleted;
       const saveError = await sessions.saveSession(record).then(() => null, describeStorageError);
       const retrySave = () => void saveRecord(record, previousHistory);
-      setResult({ record, previousHistory, saveError, retrySave });
+      const completesPath = sessions.isPathCompleted && !wasPathCompleted;
+      setResult({ record, previousHistory, completesPath, saveError, retrySave });
     }
 
     function finishSession(): void {
-      const { typing, plan, startedAt } = session;
+      const { state, plan, startedAt } = session;
       const details = { ...plan.origin, id: createUuid(), startedAt, endedAt: new Date() };
-      void saveRecord(createSession(typing, details), sessions.history);
+      void saveRecord(createSession(state.typing, details), sessions.history);
       void usage.recordEvent(USAGE_EVENTS_BY_KIND[plan.origin.kind]);
     }
 
-    return when(() => session.isFinished, finishSession);
+    return when(() => isFinished(session.state.typing), finishSession);
   }, [session, sessions, usage, createUuid]);
 
   return result;

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
-import { findWeakKeys } from '../../core/coach/weakKeys';
+import { listMissedKeys, listWeakKeys, type MissedKey } from '../../core/coach/weakKeys';
 import { createPracticeHref } from '../../core/practice/practiceRequest';
-import { type KeyCount, rankKeys } from '../../core/records/keyHistory';
+import { rankKeys } from '../../core/records/keyHistory';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
 import { getKeyGlyph } from '../../core/zhuyin/keys';
@@ -11,16 +10,23 @@ import { formatKeyName } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { KeyboardDiagram, type KeyColors } from '../../ui/keyboard/KeyboardDiagram';
 import { KeyCap } from '../../ui/keyboard/KeyCap';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { MissHeatMap } from './MissHeatMap';
+import { useColors } from '../../ui/theme/theme';
+import type { Colors } from '../../ui/theme/tokens';
 
-const MAX_LISTED_KEYS = 10;
 const MAX_LISTED_SUBSTITUTES = 3;
 
-function MissedKeyRow({ missedKey, history }: { missedKey: KeyCount; history: PracticeHistory }) {
-  const { key, count } = missedKey;
+function getKeyColors(missedKey: MissedKey | undefined, colors: Colors): KeyColors {
+  if (missedKey?.isWeak) return { background: colors.wrongKey, foreground: colors.onWrongKey };
+  return { background: missedKey ? colors.heatLow : colors.key, foreground: colors.text };
+}
+
+function MissedKeyRow({ missedKey, history }: { missedKey: MissedKey; history: PracticeHistory }) {
+  const colors = useColors();
+  const { key, count, isWeak } = missedKey;
   const substitutes = rankKeys((pressedKey) => history.keys[key]?.substitutions[pressedKey])
     .slice(0, MAX_LISTED_SUBSTITUTES)
     .map((substitute) => substitute.key);
@@ -31,10 +37,13 @@ function MissedKeyRow({ missedKey, history }: { missedKey: KeyCount; history: Pr
   });
   return (
     <Row gap="md" accessible role="group" aria-label={label}>
-      <KeyCap zhuyinKey={key} />
-      <Text color="muted" style={styles.substitutes}>
-        {t('records.typedAs', { substitutes: substitutes.map(getKeyGlyph).join(' ') })}
-      </Text>
+      <KeyCap zhuyinKey={key} colors={getKeyColors(missedKey, colors)} />
+      <Column fill>
+        <Text>{t('records.typedAs', { substitutes: substitutes.map(getKeyGlyph).join(' ') })}</Text>
+        <Text preset="caption" color={isWeak ? 'danger' : 'muted'}>
+          {isWeak ? t('records.weakKey') : t('records.recoveredKey')}
+        </Text>
+      </Column>
       <Text preset="strong">{count}</Text>
     </Row>
   );
@@ -45,23 +54,35 @@ interface MissedKeysProps {
   arrangement: KeyboardArrangement;
 }
 
+/** The keys that are red on the map and in the list are the keys that the drill takes. */
 export function MissedKeys({ history, arrangement }: MissedKeysProps) {
-  const missedKeys = rankKeys((key) => history.keys[key]?.missCount).slice(0, MAX_LISTED_KEYS);
+  const colors = useColors();
+  const missedKeys = listMissedKeys(history);
+  const weakKeys = listWeakKeys(history).map(({ key }) => key);
   return (
     <Card title={t('records.missedKeys')}>
-      <MissHeatMap history={history} arrangement={arrangement} />
-      {findWeakKeys(history).length > 0 && (
-        <Button
-          label={t('records.drill')}
-          onPress={() => router.navigate(createPracticeHref({ kind: 'weakKeys' }))}
-        />
-      )}
       {missedKeys.length === 0 && <Text color="muted">{t('records.noMisses')}</Text>}
+      {weakKeys.length > 0 && (
+        <>
+          <KeyboardDiagram
+            label={t('records.mapLabel', { keys: weakKeys.map(formatKeyName).join(', ') })}
+            arrangement={arrangement}
+            getKeyColors={(key) =>
+              getKeyColors(
+                missedKeys.find((entry) => entry.key === key),
+                colors,
+              )
+            }
+          />
+          <Button
+            label={t('records.drill', { keys: weakKeys.map(getKeyGlyph).join(' ') })}
+            onPress={() => router.navigate(createPracticeHref({ kind: 'weakKeys' }))}
+          />
+        </>
+      )}
       {missedKeys.map((missedKey) => (
         <MissedKeyRow key={missedKey.key} missedKey={missedKey} history={history} />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ substitutes: { flex: 1 } });

@@ -11,14 +11,15 @@ import { MistakesChip } from '../../ui/MistakesChip';
 import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
 import { Screen } from '../../ui/Screen';
 import { StatTiles } from '../../ui/StatTiles';
-import { DailyCharts } from './DailyCharts';
 import { MissedKeys } from './MissedKeys';
+import { RecentDays } from './RecentDays';
 import { StageBests } from './StageBests';
 
 export const RecordsScreen = observer(function RecordsScreen() {
   const stores = useStores();
   const { history, stages } = stores.sessions;
   const { totals } = history;
+  const minuteCount = Math.max(1, Math.round(getMinutes(totals)));
   const title = t('common.tabs.records');
 
   if (totals.sessionCount === 0) {
@@ -44,7 +45,7 @@ export const RecordsScreen = observer(function RecordsScreen() {
             label: t('records.sessions', { count: totals.sessionCount }),
             value: totals.sessionCount,
           },
-          { label: t('records.minutes'), value: Math.round(getMinutes(totals)) },
+          { label: t('records.minutes', { count: minuteCount }), value: minuteCount },
           {
             label: t('practice.summary.speed'),
             value: hasKeystrokes(totals) ? getCharactersPerMinute(totals) : t('records.noValue'),
@@ -54,7 +55,7 @@ export const RecordsScreen = observer(function RecordsScreen() {
       <ResponsiveColumns
         first={
           <>
-            <DailyCharts history={history} />
+            <RecentDays history={history} />
             <StageBests stages={stages} />
           </>
         }

@@ -2,10 +2,10 @@ import { observer } from 'mobx-react-lite';
 
 import { VOICE_SAMPLE_ITEM_ID } from '../../core/course/course';
 import { type Voice, VOICES } from '../../core/course/courseItem';
+import { HINT_LEVELS } from '../../core/practice/cues';
 import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
-import { HINT_LEVELS } from '../../storage/schemas/settings';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -47,11 +47,12 @@ export const PracticeSettings = observer(function PracticeSettings() {
           value={current.hints}
           onChange={(hints) => void updateSettings({ hints })}
         />
-        <SwitchRow
-          label={t('settings.showPinyin')}
-          description={t('settings.showPinyinDescription')}
-          value={current.showPinyin}
-          onChange={(showPinyin) => updateSettings({ showPinyin })}
+        <SegmentedControl
+          label={t('settings.pinyin')}
+          options={HINT_LEVELS}
+          getOptionLabel={(level) => t(`settings.hintLevels.${level}`)}
+          value={current.pinyin}
+          onChange={(pinyin) => void updateSettings({ pinyin })}
         />
         <SwitchRow
           label={t('settings.keyGuidance')}

@@ -15,7 +15,6 @@ const PROTECTED_ROUTES = [
   '(tabs)',
   'about',
   'add-item',
-  'choosing',
   'folder/[folderId]',
   'item/[itemId]',
   'keyboard-guide',

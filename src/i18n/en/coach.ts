@@ -9,7 +9,7 @@ export const coach = {
     iu: 'Pinyin -iu is short for -iou, so it is typed ㄧㄡ.',
     ui: 'Pinyin -ui is short for -uei, so it is typed ㄨㄟ.',
     un: 'Pinyin -un is short for -uen, so it is typed ㄨㄣ.',
-    finalN: 'ㄋ only starts a syllable. “{{pinyin}}” ends with {{expected}}.',
+    finalN: 'ㄋ only starts a syllable. “{{pinyin}}” ends with {{final}}.',
     hiddenUmlaut: 'After j, q, x and y, Pinyin u is really ü, typed ㄩ.',
     umlaut: 'Pinyin ü is typed ㄩ. ㄨ is the plain u.',
     ian: 'Pinyin -ian sounds like “yen”, but it is typed ㄧㄢ.',
@@ -18,13 +18,21 @@ export const coach = {
     spelledFinal: 'Pinyin “{{finalPinyin}}” is one key: {{final}}.',
     letterY: 'Zhuyin has no y. “{{pinyin}}” is just {{syllable}}.',
     letterW: 'Zhuyin has no w. “{{pinyin}}” is just {{syllable}}.',
+    textbookNeutralTone:
+      'Even where textbooks teach ˙, keyboards want the full tone. Here it is {{expectedName}}.',
     spaceForNeutral: 'No mark in Pinyin means the neutral tone: ˙. Space is the first tone.',
     neutralForSpace: 'No mark in Zhuyin means the first tone: space. ˙ is the neutral tone.',
     forgottenSpace: 'Press space first. It ends a first-tone syllable.',
     forgottenTone: 'This syllable still needs its tone: {{expected}}.',
     thirdToneSandhi: 'Before another ˇ it is spoken as ˊ, but it is still typed ˇ.',
     secondAndThirdTone: 'ˊ rises straight up, and ˇ stays low. This one is {{expected}}.',
-    toneMarkShape: 'Read the marks from left to right: ˊ rises and ˋ falls.',
+    toneMarkShape:
+      'Read the marks from left to right: ˊ rises and ˋ falls. This one is {{expected}}.',
+    wrongTone: 'This one has {{expectedTone}}.',
+    earlyTone: 'The tone comes last. Type {{expected}} first.',
+    toneForSymbol: 'A symbol alone has no tone. Just press {{expected}}.',
+    skippedSymbol: '{{expected}} comes before {{pressed}}: “{{pinyin}}” is {{syllable}}.',
+    repeatedSymbol: 'You have already typed {{pressed}}. Next is {{expected}}.',
     aspiration: '{{second}} has a puff of air, and {{first}} has none.',
     retroflex: 'The tongue curls back for {{first}} and lies flat for {{second}}.',
     palatal: '{{first}} comes before ㄧ or ㄩ. {{second}} never does.',
@@ -34,6 +42,15 @@ export const coach = {
     similarShape:
       'They look alike: {{expected}} is “{{expectedPinyin}}”, and {{pressed}} is “{{pressedPinyin}}”.',
     adjacentKey: 'One key off: {{expected}} is next to {{pressed}}.',
+    unrelatedSymbol:
+      '{{pressed}} is “{{pressedPinyin}}”. You need “{{expectedPinyin}}”, which is {{expected}}.',
+  },
+  tones: {
+    tone1: 'the high, level first tone: space',
+    tone2: 'the rising second tone: ˊ',
+    tone3: 'the low third tone: ˇ',
+    tone4: 'the falling fourth tone: ˋ',
+    tone5: 'the short, light neutral tone: ˙',
   },
   keyLocation: '{{key}} is on the {{keyName}} key: {{finger}}.',
   punctuationKeys: {
@@ -55,6 +72,4 @@ export const coach = {
     rightLittle: 'right little finger',
     thumb: 'either thumb',
   },
-  wrongCandidate: '{{text}} means “{{meaning}}”. Try another.',
-  wrongCandidateWithoutMeaning: '{{text}} sounds the same, but it is another word. Try another.',
 } as const;

@@ -1,9 +1,9 @@
 export const course = {
   stageTitles: {
     stage1: 'First sounds and tones',
-    stage2: 'The three medials',
-    stage3: 'Gliding finals',
-    stage4: 'Nasal finals',
+    stage2: 'You and me',
+    stage3: 'Cats and dogs',
+    stage4: 'Home and money',
     stage5: 'The last seven',
     stage6: '100 words',
     stage7: '20 sentences',

@@ -19,12 +19,6 @@ export const library = {
       description: 'Type what you hear',
       instructions: 'Each item is played, and its characters appear as you type them.',
     },
-    choosing: {
-      title: 'Choosing characters',
-      description: 'Pick 是 from 是事市試, as on a real keyboard',
-      instructions:
-        'After each word, pick it from the words that sound the same, by touch or by number key.',
-    },
   },
   greetings: {
     stage1: 'Let’s start with seven symbols and the five tones. Then you can type 媽!',

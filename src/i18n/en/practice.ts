@@ -4,9 +4,9 @@ export const practice = {
   position: '{{number}} / {{total}}',
   play: 'Play sound',
   listeningPrompt: 'Type what you hear',
-  previousItem: 'Last one: {{hanzi}} {{meaning}}',
-  candidates: 'Candidates',
-  candidatesPlaceholder: 'Type a word, then pick it here.',
+  readingPrompt: 'Read it, then type it',
+  hiddenItem: 'Hidden until you type it',
+  showMe: 'Show me',
   fewerHints: {
     offer: 'That was very accurate. Fewer hints will help you type from memory.',
     afterError: 'Show hints only after an error',
@@ -23,6 +23,9 @@ export const practice = {
   summary: {
     stageDone: 'Stage {{stageId}} complete',
     roundDone: 'Round {{number}} of {{total}} done',
+    pathDone: 'You finished the path!',
+    pathDoneMessage:
+      '37 symbols, five tones, 100 words and 20 sentences. You can type Zhuyin now. 恭喜！',
     sessionDone: 'Session complete',
     newBest: 'Your best accuracy so far.',
     perfect: 'Not a single wrong key.',
@@ -33,10 +36,11 @@ export const practice = {
     missedKeys: 'Missed keys',
     noMissedKeys: 'None. Well typed!',
     missCount: '×{{count}}',
-    mainPattern_one: 'Main pattern, once',
-    mainPattern_other: 'Main pattern, {{count}} times',
+    mainPattern: 'The same slip, {{count}} times',
+    missedItems: 'Missed items',
     reviewMistakes: 'Review mistakes',
     nextRound: 'Next: {{title}}',
+    drillMistakes: 'Drill the mistakes',
     saveAgain: 'Try saving again',
   },
 } as const;

@@ -2,7 +2,15 @@ export const reference = {
   chart: {
     title: 'Symbol chart',
     summary: 'All 37 symbols and the tones',
-    help: 'In keyboard order, column by column. Tap one to hear it.',
+    help: 'Tap one to hear it and see how to remember it.',
+    sections: {
+      initials: 'Consonants',
+      vowels: 'Vowels',
+      compounds: 'Two-key vowels',
+      tones: 'Tones',
+    },
+    compound: 'Pinyin “{{pinyin}}” is two keys: {{first}}, then {{second}}.',
+    compoundAlone: 'With no consonant before it, it is spelled “{{pinyin}}”.',
     example: '{{hanzi}} {{syllable}} · {{meaning}}',
   },
   guide: {

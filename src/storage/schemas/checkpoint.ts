@@ -21,15 +21,9 @@ const totalsSchema = z.object({
 });
 
 const keyHistorySchema = z.object({
-  attemptCount: countSchema,
   missCount: countSchema,
+  recentMissRate: z.number(),
   substitutions: z.partialRecord(zhuyinKeySchema, countSchema),
-  recent: z.object({
-    attemptCount: z.number(),
-    missCount: z.number(),
-    timedCount: z.number(),
-    totalLatencyMs: z.number(),
-  }),
 });
 
 const mistakeSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type LoggedSession, PRACTICE_MODES, SESSION_KINDS } from '../../core/records/session';
+import { PRACTICE_MODE_NAMES } from '../../core/practice/practiceModes';
+import { type LoggedSession, RETIRED_MODE, SESSION_KINDS } from '../../core/records/session';
 import type { Table } from '../table';
 import { countSchema, instantSchema, localDateSchema, zhuyinKeySchema } from './primitives';
 
@@ -14,16 +15,17 @@ export const keyMissSchema = z.object({
 
 const keyStatisticsSchema = z.object({
   key: zhuyinKeySchema,
-  attemptCount: countSchema,
-  timedCount: countSchema,
-  totalLatencyMs: countSchema,
+  attemptCount: countSchema.positive(),
+  // Only sessions of format 1 have these two.
+  timedCount: countSchema.optional(),
+  totalLatencyMs: countSchema.optional(),
 });
 
 /** A field that older sessions lack needs `.default()` or `.optional()`. */
 const sessionSchema = z.object({
   id: z.guid(),
   kind: z.enum(SESSION_KINDS),
-  mode: z.enum(PRACTICE_MODES),
+  mode: z.enum([...PRACTICE_MODE_NAMES, RETIRED_MODE]),
   stageId: countSchema.nullable(),
   roundIndex: countSchema.nullable(),
   itemIds: z.array(z.string()),

@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
 import { VOICES } from '../../core/course/courseItem';
+import { HINT_LEVELS } from '../../core/practice/cues';
 import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
 import type { Table } from '../table';
-
-export const HINT_LEVELS = ['always', 'afterError', 'never'] as const;
 
 /** A missing or invalid field takes the value in its `catch`, and the other fields are kept. */
 const settingsSchema = z.object({
   introDone: z.boolean().catch(false),
   voice: z.enum(VOICES).catch('female'),
   hints: z.enum(HINT_LEVELS).catch('always'),
-  showPinyin: z.boolean().catch(true),
+  pinyin: z.enum(HINT_LEVELS).catch('always'),
   keyGuidance: z.boolean().catch(true),
   autoplay: z.boolean().catch(true),
   /** Null follows the device. */
@@ -28,13 +27,23 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const format1SettingsSchema = z.looseObject({ showPinyin: z.boolean() });
+
+/** Format 1 showed Pinyin together with the hints, if `showPinyin` was true. */
+function migrateFormat1Settings(record: unknown): unknown {
+  const settings = format1SettingsSchema.safeParse(record).data;
+  return settings
+    ? { ...settings, pinyin: settings.showPinyin ? settings.hints : 'never' }
+    : record;
+}
+
 const FALLBACK_SETTINGS = settingsSchema.parse({});
 
 export const DEFAULT_SETTINGS: Settings = { ...FALLBACK_SETTINGS, analyticsOn: true };
 
 export const SETTINGS_TABLE: Table<Settings> = {
   prefix: 'settings:',
-  schema: settingsSchema,
+  schema: z.preprocess(migrateFormat1Settings, settingsSchema),
   replacement: FALLBACK_SETTINGS,
 };
 export const SETTINGS_RECORD_ID = 'current';

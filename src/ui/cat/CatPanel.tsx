@@ -4,11 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../Text';
 import { SPACING } from '../theme/tokens';
 import { Cat, type CatMood } from './Cat';
+import { Confetti } from './Confetti';
 
 interface CatPanelProps {
   title: string;
   message?: string;
   mood?: CatMood;
+  isCelebrating?: boolean;
   /** Centres the panel in the free space, as an empty state does. */
   fill?: boolean;
   children?: ReactNode;
@@ -18,10 +20,11 @@ const MAX_CAT_SIZE = 200;
 const CAT_HEIGHT_RATIO = 0.2;
 
 /** The cat above a centred title: introductions, results and empty states. */
-export function CatPanel({ title, message, mood, fill, children }: CatPanelProps) {
+export function CatPanel({ title, message, mood, isCelebrating, fill, children }: CatPanelProps) {
   const { height } = useWindowDimensions();
   return (
     <View style={[styles.panel, fill && styles.fill]}>
+      {isCelebrating && <Confetti />}
       <Cat size={Math.min(MAX_CAT_SIZE, height * CAT_HEIGHT_RATIO)} mood={mood} />
       <Text preset="display" role="heading" centered maxFontSizeMultiplier={1.4}>
         {title}

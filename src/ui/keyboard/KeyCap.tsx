@@ -5,13 +5,19 @@ import { formatKeyName } from '../../i18n/format';
 import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import type { KeyColors } from './KeyboardDiagram';
 
 /** A picture of one key. */
-export function KeyCap({ zhuyinKey }: { zhuyinKey: ZhuyinKey }) {
+export function KeyCap({ zhuyinKey, colors }: { zhuyinKey: ZhuyinKey; colors?: KeyColors }) {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={formatKeyName(zhuyinKey)} style={styles.cap}>
-      <Text allowFontScaling={false} style={styles.glyph}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatKeyName(zhuyinKey)}
+      style={[styles.cap, colors && { backgroundColor: colors.background }]}
+    >
+      <Text allowFontScaling={false} style={[styles.glyph, colors && { color: colors.foreground }]}>
         {getKeyGlyph(zhuyinKey)}
       </Text>
     </View>

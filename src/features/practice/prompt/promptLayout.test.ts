@@ -1,37 +1,68 @@
 import fc from 'fast-check';
 
 import { splitIntoCells } from '../../../core/zhuyin/han';
-import { computePromptLayout, getCellWidth } from './promptLayout';
+import {
+  CHARACTER_BOX,
+  computeSentenceLayout,
+  getFirstVisibleLine,
+  measureCells,
+} from './promptLayout';
 
 const arbitraryCells = fc
-  .string({ unit: fc.constantFrom(...'你好嗎，。A1 😀'), minLength: 1, maxLength: 60, size: 'max' })
+  .string({
+    unit: fc.constantFrom(...'你好嗎', '好，', '嗎。', '去KTV', '好😀'),
+    minLength: 1,
+    maxLength: 30,
+    size: 'max',
+  })
   .map(splitIntoCells);
 const arbitraryArea = fc.record({
-  width: fc.integer({ min: 280, max: 1400 }),
-  height: fc.integer({ min: 100, max: 700 }),
+  width: fc.integer({ min: 280, max: 900 }),
+  height: fc.integer({ min: 96, max: 700 }),
 });
 
-function listRowTexts(text, area) {
-  const { rows } = computePromptLayout(splitIntoCells(text), area);
-  return rows.map((row) => row.map((cell) => cell.text).join(''));
+function listLineTexts(text, area) {
+  const { lines } = computeSentenceLayout(splitIntoCells(text), area);
+  return lines.map((line) => line.map((cell) => cell.text).join(''));
 }
 
-test('no row is wider than the area', () => {
+test('no line is wider than the area', () => {
   fc.assert(
     fc.property(arbitraryCells, arbitraryArea, (cells, area) => {
-      const { rows, metrics } = computePromptLayout(cells, area);
-      const rowWidths = rows.map((row) =>
-        row.reduce((width, cell) => width + getCellWidth(cell, metrics, area.width), 0),
-      );
-      expect(Math.max(...rowWidths)).toBeLessThanOrEqual(area.width);
+      const { lines, fontSize } = computeSentenceLayout(cells, area);
+      const maxLength = Math.max(...lines.map(measureCells));
+      expect(maxLength * fontSize * CHARACTER_BOX.width).toBeLessThanOrEqual(area.width + 0.01);
     }),
   );
 });
 
-test('a four-character word stays on one row of a small phone', () => {
-  expect(listRowTexts('珍珠奶茶', { width: 304, height: 400 })).toEqual(['珍珠奶茶']);
+test('the current character is always on a visible line', () => {
+  fc.assert(
+    fc.property(arbitraryCells, arbitraryArea, fc.nat(), (cells, area, offset) => {
+      const typedCells = cells.filter((cell) => cell.syllableIndex !== null);
+      const cell = typedCells[offset % typedCells.length];
+      const layout = computeSentenceLayout(cells, area);
+      const startIndex = getFirstVisibleLine(layout, cell.syllableIndex);
+      expect(layout.lines.slice(startIndex, startIndex + layout.visibleLineCount).flat()).toContain(
+        cell,
+      );
+    }),
+  );
 });
 
-test('punctuation does not start a row', () => {
-  expect(listRowTexts('不好意思，我', { width: 290, height: 90 })).toEqual(['不好意', '思，我']);
+test.each([
+  [304, 140],
+  [374, 250],
+])('in %i × %i points, a sentence breaks at its comma', (width, height) => {
+  expect(listLineTexts('外面在下雨，記得帶傘。', { width, height })).toEqual([
+    '外面在下雨，',
+    '記得帶傘。',
+  ]);
+});
+
+test('a clause that is too long for a line is split evenly', () => {
+  expect(listLineTexts('我們明天早上一起去吃早餐。', { width: 304, height: 140 })).toEqual([
+    '我們明天早上一',
+    '起去吃早餐。',
+  ]);
 });

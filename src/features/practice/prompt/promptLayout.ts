@@ -1,107 +1,119 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 import { groupCells, type TextCell } from '../../../core/zhuyin/han';
 
-/** Sizes in points of the parts of a cell: a character above its key slots and its Pinyin. */
-export interface CellMetrics {
-  readonly characterSize: number;
-  readonly characterHeight: number;
-  readonly slotWidth: number;
-  readonly slotHeight: number;
-  readonly pinyinSize: number;
-  readonly pinyinHeight: number;
-  readonly width: number;
-  readonly height: number;
-}
+// Sizes are in points, and lengths of text are in character widths.
 
 export interface Size {
   readonly width: number;
   readonly height: number;
 }
 
-export interface PromptLayout {
-  readonly metrics: CellMetrics;
-  readonly rows: readonly (readonly TextCell[])[];
-  /** How many of the rows fit at once. At least 1. */
-  readonly visibleRowCount: number;
-}
+/** The box of a character, as a multiple of its font size. */
+export const CHARACTER_BOX = { width: 1.1, height: 1.3 } as const;
+/** The height of a syllable's keys and Pinyin, as a multiple of the size of one key. */
+const SYLLABLE_HEIGHT_RATIO = 2.3;
 
-const MAX_KEYS_PER_SYLLABLE = 4;
-/** An item of up to this many cells is kept on one row. */
 const MAX_WORD_LENGTH = 4;
-const CELL_PADDING = 5;
-export const UNTYPED_TEXT_SCALE = 0.55;
+const SENTENCE_FONT_SIZES = [64, 56, 48, 42, 36, 32, 28];
+const MIN_SENTENCE_FONT_SIZE = 25;
+const CLAUSE_END = /[，、。！？；：…,!?;:]/;
 
-function createMetrics(characterSize: number): CellMetrics {
-  const characterHeight = Math.round(characterSize * 1.25);
-  const slotWidth = Math.max(15, Math.round(characterSize * 0.31));
-  const slotHeight = Math.round(slotWidth * 1.2) + 4;
-  const pinyinSize = Math.max(13, Math.round(characterSize * 0.19));
-  const pinyinHeight = Math.round(pinyinSize * 1.6);
-  return {
-    characterSize,
-    characterHeight,
-    slotWidth,
-    slotHeight,
-    pinyinSize,
-    pinyinHeight,
-    width: MAX_KEYS_PER_SYLLABLE * slotWidth + 2 * CELL_PADDING,
-    height: characterHeight + slotHeight + pinyinHeight + 2 * CELL_PADDING,
-  };
+/** A word has the keys of every syllable under its characters. */
+export function isWord(cells: readonly TextCell[]): boolean {
+  return cells.length <= MAX_WORD_LENGTH && cells.every((cell) => cell.syllableIndex !== null);
 }
 
-export const SMALLEST_METRICS = createMetrics(34);
-const LARGER_METRICS = [112, 96, 84, 72, 62, 54, 48, 40].map(createMetrics);
-export const ALL_METRICS = [...LARGER_METRICS, SMALLEST_METRICS];
-
-export function getCellWidth(cell: TextCell, metrics: CellMetrics, maxWidth: number): number {
-  if (cell.syllableIndex !== null) return metrics.width;
-  const narrowCount = cell.text.match(/[ -~]/g)?.length ?? 0;
-  const emCount = Array.from(cell.text).length - 0.3 * narrowCount;
-  return Math.min(
-    maxWidth,
-    Math.ceil((emCount + 0.3) * metrics.characterSize * UNTYPED_TEXT_SCALE),
-  );
+export function computeWordSizes(characterCount: number, area: Size) {
+  const fittingSize = Math.min((area.width / characterCount - 10) / 1.24, area.height / 2.3);
+  const fontSize = Math.floor(clamp(fittingSize, 34, 112));
+  return { fontSize, keySize: Math.max(15, Math.floor(fontSize * 0.31)) };
 }
 
-function wrapCells(
-  cells: readonly TextCell[],
-  metrics: CellMetrics,
-  maxWidth: number,
+export interface SentenceLayout {
+  readonly fontSize: number;
+  /** The size of one key of the current syllable. */
+  readonly keySize: number;
+  /** The space between the lines and the current syllable. */
+  readonly gap: number;
+  readonly lines: readonly (readonly TextCell[])[];
+  /** How many of the lines fit at once. At least 1. */
+  readonly visibleLineCount: number;
+}
+
+export function measureCells(cells: readonly TextCell[]): number {
+  const characters = cells.flatMap((cell) => Array.from(cell.text));
+  return sumBy(characters, (character) => (/[ -~]/.test(character) ? 0.7 : 1));
+}
+
+/** Joins consecutive `groups` into lines. A line ends before the group for which `canJoin` fails. */
+function joinGroups(
+  groups: readonly TextCell[][],
+  canJoin: (line: readonly TextCell[], group: readonly TextCell[]) => boolean,
 ): TextCell[][] {
-  const measureCells = (row: readonly TextCell[]) =>
-    row.reduce((width, cell) => width + getCellWidth(cell, metrics, maxWidth), 0);
-
-  const rows: TextCell[][] = [];
-  for (const group of groupCells(cells)) {
-    const lastRow = rows.at(-1);
-    if (lastRow && measureCells([...lastRow, ...group]) <= maxWidth) lastRow.push(...group);
-    else rows.push(group);
+  const lines: TextCell[][] = [];
+  for (const group of groups) {
+    const line = lines.at(-1);
+    if (line && canJoin(line, group)) line.push(...group);
+    else lines.push([...group]);
   }
-  return rows;
+  return lines;
 }
 
-function createLayout(cells: readonly TextCell[], metrics: CellMetrics, area: Size): PromptLayout {
-  const visibleRowCount = Math.max(1, Math.floor(area.height / metrics.height));
-  return { metrics, visibleRowCount, rows: wrapCells(cells, metrics, area.width) };
+/** A clause longer than `maxLength` is split evenly, so that no line is left with one character. */
+function wrapClauses(clauses: readonly TextCell[][], maxLength: number): TextCell[][] {
+  const fitsLine = (line: readonly TextCell[], group: readonly TextCell[]) =>
+    measureCells(line) + measureCells(group) <= maxLength;
+  const parts = clauses.flatMap((clause) => {
+    const partLength = measureCells(clause) / Math.ceil(measureCells(clause) / maxLength);
+    return joinGroups(
+      groupCells(clause),
+      (line, group) => measureCells(line) < partLength && fitsLine(line, group),
+    );
+  });
+  return joinGroups(parts, fitsLine);
 }
 
-/** Uses the largest size at which all cells fit `area`, or else the smallest size. */
-export function computePromptLayout(cells: readonly TextCell[], area: Size): PromptLayout {
-  for (const metrics of LARGER_METRICS) {
-    const layout = createLayout(cells, metrics, area);
-    const rowCount = layout.rows.length;
-    const isWordWrapped = cells.length <= MAX_WORD_LENGTH && rowCount > 1;
-    if (rowCount * metrics.height <= area.height && !isWordWrapped) return layout;
-  }
-  return createLayout(cells, SMALLEST_METRICS, area);
-}
-
-/** Returns the syllable's row, or an earlier one if the rows from there would not fill the area. */
-export function getFirstVisibleRow(
-  { rows, visibleRowCount }: PromptLayout,
-  syllableIndex: number,
-): number {
-  const rowIndex = rows.findIndex((row) =>
-    row.some((cell) => cell.syllableIndex === syllableIndex),
+/** Uses the largest font at which every line is visible, preferring one that splits no clause. */
+export function computeSentenceLayout(cells: readonly TextCell[], area: Size): SentenceLayout {
+  const clauses = joinGroups(
+    groupCells(cells),
+    (line) => !CLAUSE_END.test(line.at(-1)?.text ?? ''),
   );
-  return Math.max(0, Math.min(rowIndex, rows.length - visibleRowCount));
+  const longestClauseLength = Math.max(...clauses.map(measureCells));
+  const getMaxLength = (fontSize: number) =>
+    Math.floor(area.width / (fontSize * CHARACTER_BOX.width));
+
+  function createLayout(fontSize: number): SentenceLayout {
+    const keySize = Math.floor(clamp(Math.min(fontSize, area.width / 9.5), 26, 48));
+    const gap = (fontSize - MIN_SENTENCE_FONT_SIZE) / 2;
+    const textHeight = area.height - gap - keySize * SYLLABLE_HEIGHT_RATIO;
+    const visibleLineCount = Math.max(
+      1,
+      Math.floor(textHeight / (fontSize * CHARACTER_BOX.height)),
+    );
+    return {
+      fontSize,
+      keySize,
+      gap,
+      visibleLineCount,
+      lines: wrapClauses(clauses, getMaxLength(fontSize)),
+    };
+  }
+
+  const canKeepClauses = longestClauseLength <= getMaxLength(MIN_SENTENCE_FONT_SIZE);
+  for (const fontSize of SENTENCE_FONT_SIZES) {
+    if (canKeepClauses && longestClauseLength > getMaxLength(fontSize)) continue;
+    const layout = createLayout(fontSize);
+    if (layout.lines.length <= layout.visibleLineCount) return layout;
+  }
+  return createLayout(MIN_SENTENCE_FONT_SIZE);
+}
+
+/** Returns the syllable's line, or an earlier one if the lines from there would not fill the area. */
+export function getFirstVisibleLine(layout: SentenceLayout, syllableIndex: number): number {
+  const lineIndex = layout.lines.findLastIndex((line) =>
+    line.some((cell) => cell.syllableIndex !== null && cell.syllableIndex <= syllableIndex),
+  );
+  return Math.max(0, Math.min(lineIndex, layout.lines.length - layout.visibleLineCount));
 }

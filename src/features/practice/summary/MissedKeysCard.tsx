@@ -1,6 +1,5 @@
-import type { MissPattern } from '../../../core/coach/diagnoseMiss';
+import { type Diagnosis, findMainPattern } from '../../../core/coach/diagnoseMiss';
 import { countKeys, rankKeys } from '../../../core/records/keyHistory';
-import type { KeyMiss } from '../../../core/records/session';
 import { t } from '../../../i18n/i18n';
 import { Card } from '../../../ui/Card';
 import { KeyCap } from '../../../ui/keyboard/KeyCap';
@@ -8,12 +7,8 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { formatDiagnosis } from '../coachText';
 
-interface MissedKeysCardProps {
-  misses: readonly KeyMiss[];
-  mainPattern: MissPattern | undefined;
-}
-
-export function MissedKeysCard({ misses, mainPattern }: MissedKeysCardProps) {
+export function MissedKeysCard({ misses }: { misses: readonly Diagnosis[] }) {
+  const mainPattern = findMainPattern(misses);
   const missCounts = countKeys(misses.map((miss) => miss.expectedKey));
   return (
     <Card title={t('practice.summary.missedKeys')} testID="missed-keys">

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
-import { findMainPattern } from '../../../core/coach/diagnoseMiss';
-import { createPracticeHref } from '../../../core/practice/practiceRequest';
+import { PRACTICE_MODES } from '../../../core/practice/practiceModes';
+import type { SessionOrigin } from '../../../core/records/createSession';
 import {
   getAccuracy,
   getCharactersPerMinute,
   getSessionTotals,
 } from '../../../core/records/totals';
-import { formatDuration, formatPercent, formatRoundTitle } from '../../../i18n/format';
+import { formatDuration, formatPercent } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
@@ -21,28 +21,17 @@ import { useIsShortScreen } from '../../../ui/theme/screenSize';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
 import { FewerHintsOffer } from './FewerHintsOffer';
+import { MissedItemsCard } from './MissedItemsCard';
 import { MissedKeysCard } from './MissedKeysCard';
+import { getNextStep } from './nextStep';
 import { getSummaryMessage, getSummaryTitle } from './summaryText';
 
-const NextRoundButton = observer(function NextRoundButton() {
-  const progress = useStores().sessions.stages.find(({ state }) => state === 'available');
-  if (!progress) return null;
-  const { stage } = progress;
-  const roundIndex = progress.nextRoundIndex ?? 0;
-  return (
-    <Button
-      grow
-      testID="summary-next"
-      label={t('practice.summary.nextRound', { title: formatRoundTitle(stage, roundIndex) })}
-      onPress={() =>
-        router.replace(createPracticeHref({ kind: 'stage', stageId: stage.id, roundIndex }))
-      }
-    />
-  );
+const NextStepButton = observer(function NextStepButton({ origin }: { origin: SessionOrigin }) {
+  const { label, href } = getNextStep(origin, useStores());
+  return <Button grow testID="summary-next" label={label} onPress={() => router.replace(href)} />;
 });
 
-function SummaryActions({ result }: { result: SessionResult }) {
-  const { record, saveError } = result;
+function ExitButtons() {
   const isFooterRow = useIsShortScreen();
   const exitButtons = (
     <>
@@ -61,18 +50,12 @@ function SummaryActions({ result }: { result: SessionResult }) {
       />
     </>
   );
-  return (
-    <>
-      {isFooterRow ? exitButtons : <Row wrap>{exitButtons}</Row>}
-      {record.kind === 'stage' && record.mode === 'typing' && saveError === null && (
-        <NextRoundButton />
-      )}
-    </>
-  );
+  return isFooterRow ? exitButtons : <Row wrap>{exitButtons}</Row>;
 }
 
 export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
-  const { record, previousHistory, saveError, retrySave } = result;
+  const { origin, exercises } = session.plan;
+  const { record, saveError, retrySave } = result;
   const totals = getSessionTotals(record);
   return (
     <Screen
@@ -84,12 +67,18 @@ export function Summary({ session, result }: { session: PracticeSession; result:
           </Notice>
         )
       }
-      footer={<SummaryActions result={result} />}
+      footer={
+        <>
+          <ExitButtons />
+          {saveError === null && <NextStepButton origin={origin} />}
+        </>
+      }
     >
       <CatPanel
         mood="happy"
-        title={getSummaryTitle(record)}
-        message={getSummaryMessage(record, previousHistory)}
+        isCelebrating={result.completesPath}
+        title={getSummaryTitle(result)}
+        message={getSummaryMessage(result)}
       />
       <StatTiles
         statistics={[
@@ -98,11 +87,11 @@ export function Summary({ session, result }: { session: PracticeSession; result:
           { label: t('practice.summary.speed'), value: getCharactersPerMinute(totals) },
         ]}
       />
-      <MissedKeysCard
-        misses={record.misses}
-        mainPattern={findMainPattern(session.plan.items, record.misses, session.arrangement)}
-      />
-      {record.mode !== 'listening' && <FewerHintsOffer totals={totals} />}
+      {PRACTICE_MODES[origin.mode].offersFewerHints && <FewerHintsOffer totals={totals} />}
+      <MissedKeysCard misses={session.state.diagnoses} />
+      {record.misses.length > 0 && (
+        <MissedItemsCard items={exercises.map(({ item }) => item)} misses={record.misses} />
+      )}
     </Screen>
   );
 }

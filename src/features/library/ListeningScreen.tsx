@@ -2,7 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
 import { createPracticeHref } from '../../core/practice/practiceRequest';
-import { isModeUnlocked } from '../../core/practice/stageModes';
+import { isModeUnlocked } from '../../core/records/stageProgress';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
@@ -14,24 +14,25 @@ import { RoundRows } from './RoundRows';
 
 const STAGE_KINDS = ['symbol', 'word', 'sentence'] as const;
 
-/** Lists everything that can be practised in one of the extra modes. */
-const ModeScreen = observer(function ModeScreen({ mode }: { mode: 'listening' | 'choosing' }) {
+const MODE = 'listening';
+
+export const ListeningScreen = observer(function ListeningScreen() {
   const { sessions } = useStores();
-  const unlockedStages = sessions.stages.filter((progress) => isModeUnlocked(progress, mode));
+  const unlockedStages = sessions.stages.filter((progress) => isModeUnlocked(progress, MODE));
   const groups = STAGE_KINDS.map((kind) => ({
     kind,
     stages: unlockedStages.filter(({ stage }) => stage.kind === kind),
   })).filter(({ stages }) => stages.length > 0);
 
   function openRound(stageId: number, roundIndex: number): void {
-    router.navigate(createPracticeHref({ kind: 'stage', mode, stageId, roundIndex }));
+    router.navigate(createPracticeHref({ kind: 'stage', mode: MODE, stageId, roundIndex }));
   }
 
   if (groups.length === 0) return <Redirect href="/" />;
   return (
-    <Screen title={t(`library.more.${mode}.title`)} onBack={navigateBack}>
-      <Text color="muted">{t(`library.more.${mode}.instructions`)}</Text>
-      {sessions.isPathCompleted && <OwnItemsCard mode={mode} />}
+    <Screen title={t('library.more.listening.title')} onBack={navigateBack}>
+      <Text color="muted">{t('library.more.listening.instructions')}</Text>
+      {sessions.isPathCompleted && <OwnItemsCard mode={MODE} />}
       {groups.map(({ kind, stages }) => (
         <Card key={kind} title={t(`library.stageKinds.${kind}`)}>
           {stages.map((progress) => (
@@ -46,11 +47,3 @@ const ModeScreen = observer(function ModeScreen({ mode }: { mode: 'listening' | 
     </Screen>
   );
 });
-
-export function ListeningScreen() {
-  return <ModeScreen mode="listening" />;
-}
-
-export function ChoosingScreen() {
-  return <ModeScreen mode="choosing" />;
-}

@@ -1,1 +1,0 @@
-export { ChoosingScreen as default } from '../features/library/ModeScreen';

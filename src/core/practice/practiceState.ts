@@ -1,0 +1,88 @@
+import { diagnoseMiss, type Diagnosis } from '../coach/diagnoseMiss';
+import type { InputDevice } from '../coach/missRules';
+import {
+  getCursor,
+  getExpectedKeys,
+  type KeyResult,
+  pauseTyping,
+  pressKey,
+  resumeTyping,
+  startTyping,
+  type SyllablePosition,
+  type TypingState,
+} from '../typing/typingEngine';
+import type { KeySequence, TypingTarget } from '../typing/typingTarget';
+import type { ZhuyinKey } from '../zhuyin/keys';
+import type { Cues } from './cues';
+
+export interface Exercise extends TypingTarget {
+  readonly cues: Cues;
+}
+
+export interface FinishedItem {
+  readonly itemIndex: number;
+  readonly syllables: readonly KeySequence[];
+}
+
+export interface PracticeState {
+  readonly exercises: readonly Exercise[];
+  readonly typing: TypingState;
+  /** One for each miss so far. */
+  readonly diagnoses: readonly Diagnosis[];
+  /** The syllables for which the learner pressed "Show me". */
+  readonly reveals: readonly SyllablePosition[];
+  /** Stays on screen until `showNextItem`, although `typing` has already moved on. */
+  readonly finishedItem: FinishedItem | null;
+}
+
+export function startPractice(exercises: readonly Exercise[], nowMs: number): PracticeState {
+  const typing = startTyping(exercises, nowMs);
+  return { exercises, typing, diagnoses: [], reveals: [], finishedItem: null };
+}
+
+export function getExercise({ exercises }: PracticeState, itemIndex: number): Exercise {
+  const exercise = exercises[itemIndex];
+  if (!exercise) throw new RangeError(`itemIndex ${itemIndex} is not below ${exercises.length}`);
+  return exercise;
+}
+
+export function typeKey(
+  state: PracticeState,
+  key: ZhuyinKey,
+  device: InputDevice,
+  nowMs: number,
+): KeyResult<PracticeState> {
+  const { itemIndex } = state.typing;
+  const { state: typing, outcome } = pressKey(state.typing, key, nowMs);
+  switch (outcome.type) {
+    case 'ignored':
+      return { state, outcome };
+    case 'correct':
+      return { state: { ...state, typing, finishedItem: null }, outcome };
+    case 'itemFinished': {
+      const finishedItem = { itemIndex, syllables: outcome.syllables };
+      return { state: { ...state, typing: pauseTyping(typing, nowMs), finishedItem }, outcome };
+    }
+    case 'miss': {
+      // An item that is not on screen yet cannot be missed.
+      if (state.finishedItem) return { state, outcome: { type: 'ignored' } };
+      const { item } = getExercise(state, itemIndex);
+      const diagnosis = diagnoseMiss(outcome.keystroke, item, getExpectedKeys(typing), device);
+      return { state: { ...state, typing, diagnoses: [...state.diagnoses, diagnosis] }, outcome };
+    }
+  }
+}
+
+export function showNextItem(state: PracticeState, nowMs: number): PracticeState {
+  return { ...state, typing: resumeTyping(state.typing, nowMs), finishedItem: null };
+}
+
+/** Shows the current syllable and its keys, whatever the cues are. */
+export function revealSyllable(state: PracticeState): PracticeState {
+  if (state.finishedItem) return state;
+  return { ...state, reveals: [...state.reveals, getCursor(state.typing)] };
+}
+
+export function setPaused(state: PracticeState, isPaused: boolean, nowMs: number): PracticeState {
+  return { ...state, typing: (isPaused ? pauseTyping : resumeTyping)(state.typing, nowMs) };
+}
