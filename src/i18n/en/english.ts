@@ -1,5 +1,6 @@
 import { about } from './about';
 import { addItem } from './addItem';
+import { chat } from './chat';
 import { coach } from './coach';
 import { common } from './common';
 import { composer } from './composer';
@@ -23,6 +24,7 @@ import { writing } from './writing';
 export const english = {
   about,
   addItem,
+  chat,
   coach,
   common,
   composer,
