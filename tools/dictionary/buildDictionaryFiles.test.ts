@@ -4,6 +4,7 @@ import {
   READING_REPLACEMENTS,
   SENSE_REPLACEMENTS,
 } from './corrections/characterReadings';
+import { PHRASE_READINGS } from './corrections/phraseReadings';
 import { READING_EXAMPLES } from './corrections/usage';
 import { FALSE_PHRASE_PATTERNS, FALSE_WORDS, WORD_READINGS } from './corrections/wordReadings';
 import { loadDictionaryFromDisk, readDictionaryFile } from './loadDictionaryFromDisk';
@@ -17,6 +18,14 @@ test('the readings file is at most 2.5 MB', () => {
 test('every corrected character and word has its listed reading', () => {
   const rows = [...DEFAULT_READINGS, ...WORD_READINGS];
   expect(rows.map(({ text }) => ({ text, zhuyin: dictionary.getReadings(text) }))).toEqual(rows);
+});
+
+test('every set phrase has its listed reading in running text', () => {
+  const misreadPhrases = PHRASE_READINGS.filter(
+    ({ text, character, reading }) =>
+      dictionary.getReadings(`${text}。`)[text.indexOf(character)] !== reading,
+  );
+  expect(misreadPhrases).toEqual([]);
 });
 
 test('every reading replacement is a pair of real syllables', () => {

@@ -26,7 +26,7 @@ export const DEFAULT_READINGS = parseTable(`
   翹:ㄑㄧㄠˋ 舍:ㄕㄜˋ 模:ㄇㄛˊ 任:ㄖㄣˋ 鮮:ㄒㄧㄢ 沈:ㄕㄣˇ 葉:ㄧㄝˋ 仇:ㄔㄡˊ 單:ㄉㄢ
   查:ㄔㄚˊ 區:ㄑㄩ 解:ㄐㄧㄝˇ 華:ㄏㄨㄚˊ 賈:ㄐㄧㄚˇ 柏:ㄅㄛˊ 仔:ㄗㄞˇ 遛:ㄌㄧㄡˋ
   拚:ㄆㄢˋ 誒:ㄟˋ 待:ㄉㄞ 炸:ㄓㄚˊ 咽:ㄧㄢˋ 嗯:ㄣ˙ 哩:ㄌㄧˇ 唄:ㄅㄟ˙ 雋:ㄐㄩㄣˋ
-  扒:ㄅㄚ 葛:ㄍㄜˇ 檻:ㄎㄢˇ 勁:ㄐㄧㄥˋ
+  扒:ㄅㄚ 葛:ㄍㄜˇ 檻:ㄎㄢˇ 勁:ㄐㄧㄥˋ 蛤:ㄏㄚˊ 咧:ㄌㄧㄝ˙ 嗄:ㄚˊ 逮:ㄉㄞˇ 朴:ㄆㄨˊ
 `);
 
 /** A mainland or dated reading, then the Taiwan reading that replaces it in every word. */

@@ -1,8 +1,12 @@
+import { sumBy } from 'es-toolkit';
+
 import { PackedTable, packTable } from '../../../src/core/dictionary/format/PackedTable';
 import { encodeWord } from '../../../src/core/dictionary/format/records';
 import { Lexicon } from '../../../src/core/dictionary/Lexicon';
 import { resolveReadings } from '../../../src/core/dictionary/rules/resolveReadings';
+import { findBestSegments } from '../../../src/core/dictionary/segmentation';
 import type { Word } from '../../../src/core/dictionary/word';
+import { PHRASE_READINGS } from '../corrections/phraseReadings';
 import { FALSE_PHRASE_PATTERNS, FALSE_WORDS, WORD_READINGS } from '../corrections/wordReadings';
 import type { SourceData } from '../sourceData';
 import { parseWordPinyin } from '../sources/parsePinyin';
@@ -124,6 +128,18 @@ function pruneWords(data: SourceData, words: readonly Word[]): Word[] {
   );
 }
 
+/** A set phrase costs just less than its words, so it does not take characters from other words. */
+function listSetPhrases(words: readonly Word[]): Word[] {
+  const lexicon = createLexicon(words);
+  return PHRASE_READINGS.map(({ text, character, reading }) => {
+    const parts = findBestSegments(text, (index) => lexicon.listWordsAt(text, index));
+    const zhuyin = resolveReadings(parts).with(text.indexOf(character), reading);
+    const cost = sumBy(parts, (part) => part.cost) - 1;
+    const { partOfSpeech = 'other', isHeadword = false } = lexicon.findWord(text) ?? {};
+    return { text, zhuyin, cost, partOfSpeech, isHeadword };
+  });
+}
+
 /** Returns every character, word and phrase of the lexicon, keyed by its text. */
 export function buildWords(data: SourceData): Map<string, Word> {
   const { readings } = data;
@@ -136,5 +152,5 @@ export function buildWords(data: SourceData): Map<string, Word> {
   // Corrections come last, so that they replace the sources' entries.
   const corrections = WORD_READINGS.map(({ text, zhuyin }) => createWord(data, text, zhuyin, true));
   const words = pruneWords(data, [...characters, ...sourceWords, ...corrections]);
-  return new Map(words.map((word) => [word.text, word]));
+  return new Map([...words, ...listSetPhrases(words)].map((word) => [word.text, word]));
 }

@@ -19,6 +19,12 @@ export const isAfterWord = defineTextCondition(
 export const isBeforeWord = defineTextCondition(({ nextWord }, text) => nextWord?.text === text);
 export const hasEarlier = defineTextCondition(({ textBefore }, text) => textBefore.includes(text));
 export const hasLater = defineTextCondition(({ textAfter }, text) => textAfter.includes(text));
+export const hasEarlierWord = defineTextCondition(({ wordsBefore }, text) =>
+  wordsBefore.some((word) => word.text === text),
+);
+export const hasLaterWord = defineTextCondition(({ wordsAfter }, text) =>
+  wordsAfter.some((word) => word.text === text),
+);
 
 const NEARBY_LENGTH = 5;
 
@@ -37,16 +43,10 @@ export function isBeforePartOfSpeech(...partsOfSpeech: PartOfSpeech[]): Conditio
   return ({ nextWord }) => !!nextWord && partsOfSpeech.includes(nextWord.partOfSpeech);
 }
 
-export const startsClause: Condition = ({ textBefore }) => textBefore.trim() === '';
-export const endsClause: Condition = ({ textAfter }) => textAfter.trim() === '';
-export const isBeforeLastWord: Condition = ({ wordsAfter }) => wordsAfter.length === 1;
-export const isAfterDigit: Condition = ({ textBefore }) => /[0-9０-９] ?$/.test(textBefore);
+export const startsClause: Condition = ({ textBefore }) => textBefore === '';
+export const endsClause: Condition = ({ textAfter }) => textAfter === '';
 export const isAfterSingleCharacter: Condition = ({ previousWord }) =>
   previousWord?.zhuyin.length === 1;
-
-/** The clause ends with two characters that form no word and hold no aspect marker. */
-export const isBeforeGivenName: Condition = ({ wordsAfter, textAfter }) =>
-  wordsAfter.length === 2 && /^[^了著過]{2}$/.test(textAfter);
 
 /** As after 慢慢 or 一步一步. */
 export const isAfterReduplication: Condition = ({ textBefore }) => /(..?)\1$/.test(textBefore);
@@ -60,6 +60,10 @@ export const hasLaterMainVerb: Condition = ({ wordsAfter }) => {
 
 export function not(condition: Condition): Condition {
   return (context) => !condition(context);
+}
+
+export function allOf(...conditions: Condition[]): Condition {
+  return (context) => conditions.every((condition) => condition(context));
 }
 
 export function anyOf(...conditions: Condition[]): Condition {

@@ -5,6 +5,8 @@ export interface RuleContext {
   /** The adjacent words, unless they are punctuation, digits or other non-Han text. */
   readonly previousWord: Word | undefined;
   readonly nextWord: Word | undefined;
+  /** Nearest first. */
+  readonly wordsBefore: readonly Word[];
   readonly wordsAfter: readonly Word[];
   readonly textBefore: string;
   readonly textAfter: string;
@@ -13,12 +15,12 @@ export interface RuleContext {
 export type Condition = (context: RuleContext) => boolean;
 
 export interface ContextRule {
-  /** The reading of the word's character at `characterIndex`. */
+  /** The reading of the word's first character. */
   readonly reading: string;
-  /** Defaults to 0. */
-  readonly characterIndex?: number;
   /** Text in which this rule decides the reading. A test runs it. */
   readonly example: string;
+  /** Similar text in which the word has another reading. A test runs it. */
+  readonly counterExample: string;
   /** The rule applies if all of these hold. */
   readonly when: readonly Condition[];
 }

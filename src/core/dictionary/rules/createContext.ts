@@ -27,8 +27,9 @@ export function createContext(words: readonly Word[], index: number): RuleContex
   return {
     previousWord: getAdjacentHanWord(wordsBefore),
     nextWord: getAdjacentHanWord(wordsAfter),
+    wordsBefore,
     wordsAfter,
-    textBefore: wordsBefore.reduce((text, word) => word.text + text, ''),
-    textAfter: wordsAfter.reduce((text, word) => text + word.text, ''),
+    textBefore: wordsBefore.reduce((text, word) => word.text + text, '').trim(),
+    textAfter: wordsAfter.reduce((text, word) => text + word.text, '').trim(),
   };
 }

@@ -1,12 +1,6 @@
 import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not, startsClause } from './conditions';
 import type { Condition } from './contextRule';
-import {
-  COURTESY_TITLES,
-  DEMONSTRATIVES,
-  NUMERALS,
-  OCCUPATION_TITLES,
-  PRONOUNS,
-} from './wordClasses';
+import { DEMONSTRATIVES, NUMBERS, PRONOUNS } from './wordClasses';
 
 interface FormRule {
   /** The Traditional form of the character. */
@@ -17,7 +11,7 @@ interface FormRule {
   readonly when: readonly Condition[];
 }
 
-const NUMBERS = `${NUMERALS} 0 1 2 3 4 5 6 7 8 9`;
+const TITLES = '先生 小姐 太太 女士 老師 同學 醫師 醫生 教授 經理 老闆';
 const DAY_COUNTS = NUMBERS.replace(/\S+/g, '$&天');
 const INTENSIFIERS = '很 太 真 超 非常 有點';
 /** These keep their form as surnames, and usually change it in other words. */
@@ -36,10 +30,7 @@ function createSurnameRules(surname: string): FormRule[] {
     {
       form: surname,
       example: `这是${surname}老师`,
-      when: [
-        anyOf(startsClause, isAfter('是 叫 找 跟 和 給 問 請 的 位 謝謝')),
-        isBefore(`${COURTESY_TITLES} ${OCCUPATION_TITLES}`),
-      ],
+      when: [anyOf(startsClause, isAfter('是 叫 找 跟 和 給 問 請 的 位 謝謝')), isBefore(TITLES)],
     },
   ];
 }

@@ -5,16 +5,23 @@ import { findContextRule, resolveReadings, RULES_BY_WORD } from './resolveReadin
 
 const lexicon = new Lexicon(openTableFile('readings', readDictionaryFile('readings')).words);
 
-describe.each([...RULES_BY_WORD])('%s', (_word, rules) => {
+describe.each([...RULES_BY_WORD])('%s', (word, rules) => {
   test.each(rules)('its rule gives $reading in $example', (rule) => {
     const words = lexicon.splitIntoWords(rule.example);
-    expect(words.map((word, index) => findContextRule(words, index) ?? word.text)).toContain(rule);
+    expect(words.map(({ text }, index) => findContextRule(words, index) ?? text)).toContain(rule);
     expect(resolveReadings(words)).toContain(rule.reading);
+  });
+
+  test.each(rules)('its rule does not give $reading in $counterExample', (rule) => {
+    const words = lexicon.splitIntoWords(rule.counterExample);
+    const index = words.findIndex(({ text }) => text === word);
+    expect(index).not.toBe(-1);
+    expect(findContextRule(words, index)?.reading ?? words[index].zhuyin[0]).not.toBe(rule.reading);
   });
 });
 
 test('a rule does not look past the end of the clause', () => {
-  expect(resolveReadings(lexicon.splitIntoWords('我把書看完，當了老師'))).toContain('ㄉㄤ');
+  expect(resolveReadings(lexicon.splitIntoWords('我背完了，包包給你'))).toContain('ㄅㄟˋ');
 });
 
 test('好學 keeps its stored reading when it describes a person', () => {

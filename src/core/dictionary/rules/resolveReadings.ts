@@ -1,12 +1,11 @@
 import type { Word } from '../word';
-import { COMPOUND_RULES } from './compoundRules';
 import { CONTENT_WORD_RULES } from './contentWordRules';
 import type { ContextRule } from './contextRule';
 import { createContext } from './createContext';
 import { FUNCTION_WORD_RULES } from './functionWordRules';
 
 export const RULES_BY_WORD: ReadonlyMap<string, readonly ContextRule[]> = new Map(
-  Object.entries({ ...FUNCTION_WORD_RULES, ...CONTENT_WORD_RULES, ...COMPOUND_RULES }),
+  Object.entries({ ...FUNCTION_WORD_RULES, ...CONTENT_WORD_RULES }),
 );
 
 const LETTER_OR_DIGIT = /[\p{Script=Han}\w]/u;
@@ -29,7 +28,7 @@ export function resolveReadings(words: readonly Word[]): string[] {
     const rule = findContextRule(words, index);
     const startIndex = zhuyin.length;
     zhuyin.push(...word.zhuyin);
-    if (rule) zhuyin[startIndex + (rule.characterIndex ?? 0)] = rule.reading;
+    if (rule) zhuyin[startIndex] = rule.reading;
   });
   return zhuyin;
 }
