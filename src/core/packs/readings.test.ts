@@ -8,8 +8,6 @@ const dictionary = loadDictionaryFromDisk();
 const EXEMPT_ITEM_IDS = [
   // Out of context, the dictionary reads 得 as the verb ㄉㄜˊ. The item is the particle ㄉㄜ˙.
   'word-particle-de',
-  // The dictionary reads 嗯 as ㄣ˙, which libchewing rejects. The item has ㄣ.
-  'word-mm-hm',
 ];
 
 function acceptsDictionaryReading({ hanzi, zhuyin }) {

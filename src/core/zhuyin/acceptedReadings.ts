@@ -29,6 +29,7 @@ const VARIANT_RULES: readonly VariantRule[] = [
   { character: '啊', readings: ['ㄚ˙', 'ㄚ'] },
   { character: '啦', readings: ['ㄌㄚ˙', 'ㄌㄚ'] },
   { character: '哇', readings: ['ㄨㄚ˙', 'ㄨㄚ'] },
+  { character: '嗯', readings: ['ㄣ', 'ㄣ˙'] },
   // 和 is ㄏㄢˋ only as "and", and 兒 is ㄦ only as a suffix.
   { character: '和', readings: ['ㄏㄢˋ'], extraReadings: ['ㄏㄜˊ'] },
   { character: '兒', readings: ['ㄦ'], extraReadings: ['ㄦˊ'] },
