@@ -1,3 +1,4 @@
+import { encodeText } from '../../src/core/dictionary/format/PackedTable';
 import {
   encodeCharacterForm,
   encodeHomophones,
@@ -12,7 +13,7 @@ import { loadSourceData } from './sourceData';
 import { buildHomophones } from './tables/homophones';
 import { buildMeanings } from './tables/meanings';
 import { buildReadingOptions, countReadings } from './tables/readingOptions';
-import { buildCharacterForms, buildWordForms } from './tables/scriptForms';
+import { buildCharacterForms, buildTraditionalForms, buildWordForms } from './tables/scriptForms';
 import { buildWords } from './tables/words';
 
 export function buildDictionaryFiles(): DictionaryFiles {
@@ -29,6 +30,7 @@ export function buildDictionaryFiles(): DictionaryFiles {
       ),
       characterForms: mapValues(characterForms, encodeCharacterForm),
       wordForms: mapValues(buildWordForms(data, characterForms), encodeWordForm),
+      traditionalForms: mapValues(buildTraditionalForms(data), encodeText),
     }),
     homophones: packTableFile('homophones', {
       homophones: mapValues(buildHomophones(data, readingCounts, characterForms), encodeHomophones),

@@ -4,7 +4,8 @@ import { loadDictionaryFromDisk } from '../../../tools/dictionary/loadDictionary
 import { COURSE_ITEMS } from '../course/course';
 import { FORM_RULES } from './rules/formRules';
 
-const { convertFromSimplified, convertToTraditional, detectScript } = loadDictionaryFromDisk();
+const { convertFromSimplified, convertToTraditional, detectScript, listTraditionalForms } =
+  loadDictionaryFromDisk();
 
 test.each([
   ['by character', '我在台湾学中文。', '我在台灣學中文。'],
@@ -101,5 +102,18 @@ describe('convertFromSimplified', () => {
     ['只', 'ㄓˇ', '只'],
   ])('converts %s, read %s, to %s', (text, zhuyin, expected) => {
     expect(convertFromSimplified(text, zhuyin.split(' '))).toBe(expected);
+  });
+});
+
+describe('listTraditionalForms', () => {
+  test.each(['发發髮', '干乾幹', '面麵', '台臺颱', '里裡', '后後', '着著', '么麼'])(
+    'lists all of %s for the first of them',
+    (forms) => {
+      expect(listTraditionalForms(forms[0])).toEqual(expect.arrayContaining([...forms]));
+    },
+  );
+
+  test.each(['貓', 'a'])('lists %s alone', (character) => {
+    expect(listTraditionalForms(character)).toEqual([character]);
   });
 });

@@ -1,5 +1,8 @@
+import { uniq } from 'es-toolkit';
+
 import { containsHan } from '../zhuyin/han';
 import type { Dictionary } from './dictionary';
+import { decodeText } from './format/PackedTable';
 import { decodeHomophones, decodeMeaning, decodeReadingOptions } from './format/records';
 import { createReadingKey } from './format/syllableCodes';
 import { type DictionaryFiles, openTableFile } from './format/tableFile';
@@ -66,6 +69,11 @@ export function createDictionary(files: DictionaryFiles): Dictionary {
     convertFromSimplified: (text, zhuyin) => converter.convertFromSimplified(text, zhuyin),
 
     convertToTraditional: (text) => converter.convertToTraditional(text),
+
+    listTraditionalForms(character) {
+      const forms = decodeText(tables.traditionalForms.findValue(character) ?? []);
+      return uniq([character, converter.normalizeCharacter(character), ...forms]);
+    },
 
     findMeaning(word, zhuyin = []) {
       const key = normalizeText(word);

@@ -26,6 +26,8 @@ export interface Dictionary {
   convertFromSimplified(text: string, zhuyin?: readonly string[]): string;
   /** Converts `text` if `detectScript` finds it Simplified, and otherwise returns it unchanged. */
   convertToTraditional(text: string): string;
+  /** Returns `character` and every form that it can stand for, such as 發 and 髮 for 发. */
+  listTraditionalForms(character: string): string[];
   /** Returns a short English meaning. `zhuyin` selects among a word's readings. */
   findMeaning(word: string, zhuyin?: readonly string[]): string | undefined;
   /** Returns the words that are typed as `zhuyin`, commonest first. */

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { CharacterForm, WordForm } from '../../../src/core/dictionary/format/records';
 import { mapValues } from '../collections';
 import { SHARED_CHARACTERS, VARIANT_CHARACTERS } from '../corrections/usage';
@@ -35,6 +37,17 @@ export function buildCharacterForms({ orthography }: SourceData): Map<string, Ch
     const traditional = orthography.convertToTraditional(character);
     if (traditional !== character)
       forms.set(character, { traditional, kind: classifyCharacter(character) });
+  }
+  return forms;
+}
+
+/** Returns the Traditional forms of each Simplified character as one string: 發髮 for 发. */
+export function buildTraditionalForms({ orthography }: SourceData): Map<string, string> {
+  const forms = new Map<string, string>();
+  for (const [traditional, simplified] of readOpenCcTable('TSCharacters')) {
+    const knownForms = forms.get(simplified) ?? '';
+    const taiwanForm = orthography.applyTaiwanForms(traditional);
+    forms.set(simplified, uniq([...knownForms, traditional, taiwanForm]).join(''));
   }
   return forms;
 }

@@ -2,7 +2,7 @@ import { PackedTable, packTable, type TableContent } from './PackedTable';
 
 /** The tables of each dictionary file, in stored order. */
 const TABLE_NAMES = {
-  readings: ['words', 'readingOptions', 'characterForms', 'wordForms'],
+  readings: ['words', 'readingOptions', 'characterForms', 'wordForms', 'traditionalForms'],
   homophones: ['homophones'],
   meanings: ['meanings'],
 } as const;
