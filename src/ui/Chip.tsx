@@ -17,18 +17,20 @@ interface ChipProps {
   selected?: boolean;
   /** Disables the chip, and is shown under its label. */
   disabledReason?: string;
+  /** The accessible name, where `label` alone is ambiguous. */
+  'aria-label'?: string;
 }
 
-export function Chip({ label, onPress, icon, isLarge, selected, disabledReason }: ChipProps) {
+export function Chip({ label, icon, isLarge, selected, disabledReason, ...props }: ChipProps) {
   const styles = useStyles();
   const isDisabled = disabledReason !== undefined;
   const enabledColor = selected ? 'primary' : 'text';
   const color = isDisabled ? 'muted' : enabledColor;
   return (
     <Touchable
+      {...props}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      onPress={onPress}
       disabled={isDisabled}
       disabledStyle={styles.disabled}
       style={[styles.chip, selected && styles.selected]}

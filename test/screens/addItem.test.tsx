@@ -166,7 +166,7 @@ describe('File', () => {
     const { services } = await openMode('File');
     mockPickedFile(services, [0xa7, 0x41, 0xa6, 0x6e]);
     await pressButton('Choose a file');
-    await pressButton('Open as Big5');
+    await pressButton(/Open as Big5/);
     expect(screen.getByRole('checkbox', { name: 'Include 你好' })).toBeChecked();
   });
 

@@ -1,46 +1,65 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import {
+  getBOMEncoding,
+  legacyHookDecode,
+  TextDecoder as StandardTextDecoder,
+} from '@exodus/bytes/encoding.js';
 
-import { assertImportSize, ImportError } from './importLimits';
+import { ImportError } from './ImportError';
+import { MAX_IMPORT_BYTES } from './importLimits';
+import { assertSupportedFormat, createFileError, SIGNATURE_LENGTH } from './refusals';
 
-const WORKBOOK_SIGNATURES = [
-  // ZIP: .xlsx, .ods and .numbers.
-  [0x50, 0x4b, 0x03, 0x04],
-  // Compound File Binary: .xls.
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
-const UTF8_BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
-const UTF8_REPLACEMENT_CHARACTER = [0xef, 0xbf, 0xbd];
+export interface ImportFile {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}
+
+const LEGACY_ENCODINGS = ['big5', 'gb18030', 'shift_jis'] as const;
+export type LegacyEncoding = (typeof LEGACY_ENCODINGS)[number];
+
+export interface EncodingPreview {
+  readonly encoding: LegacyEncoding;
+  readonly lines: readonly string[];
+}
+
 const BINARY_CONTROL_CHARACTER = /[\u0000-\u0008]/;
-
-function hasSequenceAt(bytes: Uint8Array, sequence: readonly number[], offset: number): boolean {
-  return sequence.every((byte, index) => bytes[offset + index] === byte);
-}
-
-/** The decoder emits U+FFFD for invalid bytes, but a valid file may also contain that character. */
-function hasDecodingErrors(bytes: Uint8Array, text: string): boolean {
-  const decodedCount = text.match(/\ufffd/g)?.length ?? 0;
-  if (decodedCount === 0) return false;
-  const encodedCount = bytes.filter((_, offset) =>
-    hasSequenceAt(bytes, UTF8_REPLACEMENT_CHARACTER, offset),
-  ).length;
-  return decodedCount > encodedCount;
-}
+/** A ZIP file that is named like a text file is nearly always a renamed workbook. */
+const ZIP_SIGNATURE = 'PK\u0003\u0004';
+const NON_ASCII_CHARACTER = /[^\u0000-\u007f]/;
+const LINE_FEED = 0x0a;
+const PREVIEW_BYTE_COUNT = 2048;
+const PREVIEW_LINE_COUNT = 3;
 
 /**
  * Decodes a text file, or throws an `ImportError`. `encoding` is a WHATWG label, which a byte
  * order mark overrides.
  */
-export function decodeFile(bytes: Uint8Array, encoding = 'utf-8'): string {
-  assertImportSize(bytes.length);
-  if (WORKBOOK_SIGNATURES.some((signature) => hasSequenceAt(bytes, signature, 0))) {
-    throw new ImportError('workbook');
+export function decodeFile({ name, bytes }: ImportFile, encoding = 'utf-8'): string {
+  const declaredEncoding = getBOMEncoding(bytes);
+  const prefix = legacyHookDecode(bytes.subarray(0, SIGNATURE_LENGTH), encoding);
+  assertSupportedFormat(prefix);
+  if (!declaredEncoding && BINARY_CONTROL_CHARACTER.test(prefix)) {
+    throw createFileError(name, prefix.startsWith(ZIP_SIGNATURE) ? 'workbook' : 'binary');
   }
+  if (bytes.length > MAX_IMPORT_BYTES) throw createFileError(name, 'tooLarge');
 
-  const text = legacyHookDecode(bytes, encoding);
+  const decoder = new StandardTextDecoder(declaredEncoding ?? encoding, { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch {
+    throw new ImportError(encoding === 'utf-8' ? 'notUnicode' : 'wrongEncoding');
+  }
+}
 
-  const isDeclaredText = hasSequenceAt(bytes, UTF8_BYTE_ORDER_MARK, 0);
-  if (!isDeclaredText && BINARY_CONTROL_CHARACTER.test(text)) throw new ImportError('binary');
-  if (hasDecodingErrors(bytes, text)) throw new ImportError('notUnicode');
-  if (text.trim() === '') throw new ImportError('empty');
-  return text;
+/** Decodes the first lines of `bytes` that are not ASCII in each legacy encoding. */
+export function previewEncodings(bytes: Uint8Array): EncodingPreview[] {
+  const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
+  const start = bytes.lastIndexOf(LINE_FEED, firstNonAsciiIndex) + 1;
+  const sample = bytes.subarray(start, start + PREVIEW_BYTE_COUNT);
+  return LEGACY_ENCODINGS.map((encoding) => ({
+    encoding,
+    lines: legacyHookDecode(sample, encoding)
+      .split(/[\r\n]/)
+      .filter((line) => NON_ASCII_CHARACTER.test(line))
+      .slice(0, PREVIEW_LINE_COUNT),
+  }));
 }

@@ -1,4 +1,4 @@
-import { parseImport } from './parseImport';
+import { formatRows } from '../../../test/support/importing';
 
 test.each([
   ['我餓了。你呢？走吧！', ['我餓了。', '你呢？', '走吧！']],
@@ -16,16 +16,16 @@ test.each([
   ['我學中文，他學英文\n我們是朋友', ['我學中文，他學英文', '我們是朋友']],
   ['我每天背單字\n第一課很難。', ['我每天背單字', '第一課很難。']],
   ['蘋果、香蕉、西瓜', ['蘋果、香蕉、西瓜']],
-])('splits the paste %j', (text, expected) => {
-  expect(parseImport(text, 'paste')).toEqual(expected.map((hanzi) => ({ hanzi, meaning: '' })));
+])('splits the paste %j', async (text, expected) => {
+  expect(await formatRows(text, 'paste')).toEqual(expected.map((hanzi) => `${hanzi}|`));
 });
 
-test('keeps a line of a file as one item', () => {
-  expect(parseImport('我餓了。你呢？', 'file')).toEqual([{ hanzi: '我餓了。你呢？', meaning: '' }]);
+test('keeps a line of a file as one item', async () => {
+  expect(await formatRows('我餓了。你呢？', 'file')).toEqual(['我餓了。你呢？|']);
 });
 
-test('splits a line of a file that is too long for one item', () => {
-  expect(parseImport('今天天氣很好。'.repeat(9), 'file')).toEqual(
-    Array(9).fill({ hanzi: '今天天氣很好。', meaning: '' }),
+test('splits a line of a file that is too long for one item', async () => {
+  expect(await formatRows('今天天氣很好。'.repeat(9), 'file')).toEqual(
+    Array(9).fill('今天天氣很好。|'),
   );
 });

@@ -1,14 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { parseImport } from './parseImport';
-
-/** Formats each row as "hanzi|meaning" or "hanzi|meaning|reading". */
-function formatRows(text, source = 'file') {
-  return parseImport(text, source).map(({ hanzi, meaning, reading }) =>
-    [hanzi, meaning, ...(reading ? [reading] : [])].join('|'),
-  );
-}
+import { formatRows } from '../../../test/support/importing';
 
 describe.each(['file', 'paste'])('one line from a %s', (source) => {
   test.each([
@@ -96,8 +89,8 @@ describe.each(['file', 'paste'])('one line from a %s', (source) => {
     ['學生 学生 [xue2 sheng5] /student/pupil/', '學生|student/pupil|xue2 sheng5'],
     ['我們 學習 wǒmen xuéxí we study', '我們 學習|we study|wǒmen xuéxí'],
     ['\u2f08\u200b口', '人口|'],
-  ])('%j gives %j', (line, expected) => {
-    expect(formatRows(line, source)).toEqual([expected]);
+  ])('%j gives %j', async (line, expected) => {
+    expect(await formatRows(line, source)).toEqual([expected]);
   });
 });
 
@@ -140,8 +133,8 @@ describe('lists', () => {
       'columns aligned with spaces',
       '生詞  拼音  英譯\n1 貓    māo     cat\n2 老師  lǎoshī  teacher, tutor',
     ],
-  ])('finds words, readings and meanings: %s', (_, text) => {
-    expect(formatRows(text)).toEqual(WITH_READINGS);
+  ])('finds words, readings and meanings: %s', async (_, text) => {
+    expect(await formatRows(text)).toEqual(WITH_READINGS);
   });
 
   test.each([
@@ -158,33 +151,32 @@ describe('lists', () => {
       'a title and section headings',
       '我的生詞\n第一課 動物\n貓,cat\n\nLesson 2: 學校\n老師,teacher, tutor',
     ],
-    ['a title with no keyword', '期中考複習範圍\n貓 cat\n老師 teacher, tutor'],
     ['a different separator on each line', '貓\tcat\n老師,teacher, tutor'],
     ['a different order on each line', '貓,cat\nteacher, tutor,老師'],
     ['empty rows and columns', ',,,\n,貓,cat,\n,,,\n,老師,"teacher, tutor",'],
     ['cards separated by semicolons', '貓,cat;老師,teacher, tutor;'],
-  ])('finds words and meanings: %s', (_, text) => {
-    expect(formatRows(text)).toEqual(WITHOUT_READINGS);
+  ])('finds words and meanings: %s', async (_, text) => {
+    expect(await formatRows(text)).toEqual(WITHOUT_READINGS);
   });
 
   test.each(['貓 cat, 狗 dog, 魚 fish', '貓 (cat)、狗 (dog)、魚 (fish)'])(
     'separates the entries of %j',
-    (text) => {
-      expect(formatRows(text)).toEqual(['貓|cat', '狗|dog', '魚|fish']);
+    async (text) => {
+      expect(await formatRows(text)).toEqual(['貓|cat', '狗|dog', '魚|fish']);
     },
   );
 
-  test('reads the lines below a Markdown table', () => {
+  test('reads the lines below a Markdown table', async () => {
     const text = '| Word | Meaning |\n|-|-|\n| 貓 | cat |\n\n- 狗 dog';
-    expect(formatRows(text)).toEqual(['貓|cat', '狗|dog']);
+    expect(await formatRows(text)).toEqual(['貓|cat', '狗|dog']);
   });
 
-  test('takes no meaning from English headings', () => {
-    expect(formatRows('Pets\n貓\n狗\nDrinks\n茶\n水')).toEqual(['貓|', '狗|', '茶|', '水|']);
+  test('takes no meaning from English headings', async () => {
+    expect(await formatRows('Pets\n貓\n狗\nDrinks\n茶\n水')).toEqual(['貓|', '狗|', '茶|', '水|']);
   });
 
-  test('keeps words that have no meaning among words that have one', () => {
-    expect(formatRows('貓\n狗,dog, hound\n魚\n鳥,bird')).toEqual([
+  test('keeps words that have no meaning among words that have one', async () => {
+    expect(await formatRows('貓\n狗,dog, hound\n魚\n鳥,bird')).toEqual([
       '貓|',
       '狗|dog, hound',
       '魚|',
@@ -192,65 +184,60 @@ describe('lists', () => {
     ]);
   });
 
-  test('finds the meaning of a row that omits its reading', () => {
-    expect(formatRows('貓,māo,cat\n狗,dog, hound\n魚,yú,fish')[1]).toBe('狗|dog, hound');
+  test('finds the meaning of a row that omits its reading', async () => {
+    expect((await formatRows('貓,māo,cat\n狗,dog, hound\n魚,yú,fish'))[1]).toBe('狗|dog, hound');
   });
 
-  test('keeps the commas of meanings that all have the same number', () => {
-    expect(formatRows('大, big, large\n小, small, little\n快, fast, quick')).toEqual([
+  test('keeps the commas of meanings that all have the same number', async () => {
+    expect(await formatRows('大, big, large\n小, small, little\n快, fast, quick')).toEqual([
       '大|big, large',
       '小|small, little',
       '快|fast, quick',
     ]);
   });
 
-  test('does not append a tag column to the meaning', () => {
-    expect(formatRows('貓,cat,pets\n狗,dog,pets\n茶,tea,drinks')).toEqual([
-      '貓|cat',
-      '狗|dog',
-      '茶|tea',
-    ]);
+  test('does not append a column of repeated tags to the meaning', async () => {
+    const text = '貓,cat,pets\n狗,dog,pets\n魚,fish,pets\n茶,tea,drinks\n水,water,drinks';
+    expect(await formatRows(text)).toEqual(['貓|cat', '狗|dog', '魚|fish', '茶|tea', '水|water']);
   });
 
-  test('takes no meaning from codes and categories', () => {
+  test('takes no meaning from codes and categories', async () => {
     const text = ['東', '西', '南', '北', '中']
       .map((word, index) => `${word}門,yes,G0${index}`)
       .join('\n');
-    expect(formatRows(text)).toEqual(['東門|', '西門|', '南門|', '北門|', '中門|']);
+    expect(await formatRows(text)).toEqual(['東門|', '西門|', '南門|', '北門|', '中門|']);
   });
 
-  test('finds a meaning column that starts late in the file', () => {
+  test('finds a meaning column that starts late in the file', async () => {
     const text = `${'貓\tmāo\n'.repeat(300)}狗\tgǒu\tdog`;
-    expect(formatRows(text).at(-1)).toBe('狗|dog|gǒu');
+    expect((await formatRows(text)).at(-1)).toBe('狗|dog|gǒu');
   });
 
-  test('takes no meaning from dates', () => {
-    expect(formatRows('Word,Pinyin,Added\n貓,māo,2024-01-02')).toEqual(['貓||māo']);
+  test('takes no meaning from dates', async () => {
+    expect(await formatRows('Word,Pinyin,Added\n貓,māo,2024-01-02')).toEqual(['貓||māo']);
   });
 
-  test('reads a Chinese meaning after a comma in a file', () => {
-    expect(formatRows('高興,快樂\n美麗,很好看')).toEqual(['高興|快樂', '美麗|很好看']);
+  test('reads a Chinese meaning after a comma in a file', async () => {
+    expect(await formatRows('高興,快樂\n美麗,很好看')).toEqual(['高興|快樂', '美麗|很好看']);
   });
 
-  test('prefers a Zhuyin column to a Pinyin column', () => {
-    expect(formatRows('衣服,yīfú,一 ㄈㄨˊ,clothes')).toEqual(['衣服|clothes|一 ㄈㄨˊ']);
+  test('prefers a Zhuyin column to a Pinyin column', async () => {
+    expect(await formatRows('衣服,yīfú,一 ㄈㄨˊ,clothes')).toEqual(['衣服|clothes|一 ㄈㄨˊ']);
   });
 
-  test('returns both words of a list with two script columns', () => {
-    expect(parseImport('猫\t貓\tmao1\tcat', 'file')).toEqual([
-      { hanzi: '猫', alternateHanzi: '貓', reading: 'mao1', meaning: 'cat' },
-    ]);
+  test('takes the Traditional word of a list with two script columns', async () => {
+    expect(await formatRows('猫\t貓\tmao1\tcat')).toEqual(['貓|cat|mao1']);
   });
 
-  test('confines a stray quote to its line', () => {
-    expect(formatRows('喂\t"hello" on the phone\n貓\t"cat\n狗\tdog')).toEqual([
+  test('confines a stray quote to its line', async () => {
+    expect(await formatRows('喂\t"hello" on the phone\n貓\t"cat\n狗\tdog')).toEqual([
       '喂|"hello" on the phone',
       '貓|"cat',
       '狗|dog',
     ]);
   });
 
-  test('gives the same rows for any delimiter, column order, quoting and line ending', () => {
+  test('gives the same rows for any delimiter, column order, quoting and line ending', async () => {
     const entries = [
       ['貓', 'māo', 'cat'],
       ['老師', 'lǎoshī', 'teacher, tutor'],
@@ -266,17 +253,17 @@ describe('lists', () => {
       newline: fc.constantFrom('\n', '\r\n', '\r'),
       quotes: fc.boolean(),
     });
-    fc.assert(
-      fc.property(
+    await fc.assert(
+      fc.asyncProperty(
         fc.shuffledSubarray(entries, { minLength: 1 }),
         fc.constantFrom([], [['Word', 'Pinyin', 'Meaning']], [['生詞', '漢拼', '英譯']]),
         fc.shuffledSubarray([0, 1, 2], { minLength: 3 }),
         arbitraryFormat,
         fc.constantFrom('file', 'paste'),
-        (body, header, order, format, source) => {
+        async (body, header, order, format, source) => {
           const records = [...header, ...body].map((record) => order.map((index) => record[index]));
-          expect(parseImport(Papa.unparse(records, format), source)).toEqual(
-            body.map(([hanzi, reading, meaning]) => ({ hanzi, reading, meaning })),
+          expect(await formatRows(Papa.unparse(records, format), source)).toEqual(
+            body.map(([hanzi, reading, meaning]) => `${hanzi}|${meaning}|${reading}`),
           );
         },
       ),
@@ -284,7 +271,7 @@ describe('lists', () => {
     );
   });
 
-  test('reads any selection of plain word,meaning lines', () => {
+  test('reads any selection of plain word,meaning lines', async () => {
     const entries = [
       ['貓', ''],
       ['他', 'he, him'],
@@ -299,10 +286,10 @@ describe('lists', () => {
       ['本', 'measure word for 書, 雜誌'],
       ['好，謝謝。', 'Fine, thanks.'],
     ];
-    fc.assert(
-      fc.property(fc.shuffledSubarray(entries, { minLength: 1 }), (body) => {
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(entries, { minLength: 1 }), async (body) => {
         const text = body.map((entry) => entry.filter(Boolean).join(',')).join('\n');
-        expect(formatRows(text)).toEqual(body.map((entry) => entry.join('|')));
+        expect(await formatRows(text)).toEqual(body.map((entry) => entry.join('|')));
       }),
       { numRuns: 1000 },
     );

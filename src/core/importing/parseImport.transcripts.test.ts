@@ -1,8 +1,4 @@
-import { parseImport } from './parseImport';
-
-function listHanzi(text) {
-  return parseImport(text, 'file').map(({ hanzi }) => hanzi);
-}
+import { formatRows, importHanzi } from '../../../test/support/importing';
 
 test.each([
   [
@@ -20,18 +16,18 @@ test.each([
     'WEBVTT\n\n00:01.000 --> 00:03.000\n<v 小美>你好嗎？</v>\n\n00:04.000 --> 00:05.000\n<c.red>我很好</c>',
   ],
   ['LRC lyrics', '[ti:問候]\n[00:12.30]你好嗎？\n[00:16.80][01:20.00]我很好'],
-])('keeps only the spoken text of %s', (_, text) => {
-  expect(parseImport(text, 'file')).toEqual([
-    { hanzi: '你好嗎？', meaning: '' },
-    { hanzi: '我很好', meaning: '' },
-  ]);
+])('keeps only the spoken text of %s', async (_, text) => {
+  expect(await formatRows(text)).toEqual(['你好嗎？|', '我很好|']);
 });
 
-test('takes the meanings of bilingual subtitles', () => {
+test('takes the meanings of bilingual subtitles', async () => {
   const text = '1\n00:00:01,000 --> 00:00:03,000\n你好嗎？\nHow are you?';
-  expect(parseImport(text, 'file')).toEqual([{ hanzi: '你好嗎？', meaning: 'How are you?' }]);
+  expect(await formatRows(text)).toEqual(['你好嗎？|How are you?']);
 });
 
-test('does not read the words after a timestamp column as senders', () => {
-  expect(listHanzi('3/4/2024 10:00:00\t貓\tcat\n3/4/2024 10:01:00\t狗\tdog')).toEqual(['貓', '狗']);
+test('does not read the words after a timestamp column as senders', async () => {
+  expect(await importHanzi('3/4/2024 10:00:00\t貓\tcat\n3/4/2024 10:01:00\t狗\tdog')).toEqual([
+    '貓',
+    '狗',
+  ]);
 });

@@ -21,7 +21,7 @@ export function createDraft(candidate: Candidate): ItemDraft {
 }
 
 /** Fills an empty meaning, or replaces a suggested one. A typed, imported or saved meaning stays. */
-function suggestMeaning(draft: ItemDraft, dictionary: Dictionary): ItemDraft {
+export function suggestMeaning(draft: ItemDraft, dictionary: Dictionary): ItemDraft {
   if (draft.meaning !== '' && !draft.isMeaningSuggested) return draft;
   const meaning = dictionary.findMeaning(draft.hanzi, draft.zhuyin) ?? '';
   return { ...draft, meaning, isMeaningSuggested: true };

@@ -1,7 +1,11 @@
-import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 
+import type { ImportSource, LeftOutLine } from '../../core/importing/importRow';
+import type { LongTask } from '../../core/scheduling/LongTask';
 import type { ItemSource } from '../../core/words/customItem';
-import { type ImportTools, Review, type ReviewInput } from './review/Review';
+import { readFirstPart, Review } from './review/Review';
+import { type ImportTools, ReviewPart } from './review/ReviewPart';
+import { createReviewRow, type ReviewInput } from './review/reviewRow';
 
 type FieldName = 'chinese' | 'meaning' | 'sourceText' | 'pastedText';
 
@@ -39,8 +43,27 @@ export class AddItemForm {
     this.fields[name] = text;
   }
 
-  startReview(inputs: readonly ReviewInput[], source: ItemSource): void {
-    this.review = new Review(this.tools, inputs, source, this.folderId);
+  startReview(
+    inputs: readonly ReviewInput[],
+    source: ItemSource,
+    leftOutLines: readonly LeftOutLine[] = [],
+  ): void {
+    const { importer, dictionary } = this.tools;
+    const rows = inputs.map((input, index) =>
+      createReviewRow(String(index), input, importer.createCandidate(input, dictionary)),
+    );
+    const firstPart = new ReviewPart(this.tools, rows, leftOutLines);
+    this.review = new Review(this.tools, { firstPart }, source, this.folderId);
+  }
+
+  /** Starts the review of a list or of prose, or rejects with an `ImportError`. */
+  async importText(text: string, source: ImportSource, task: LongTask): Promise<void> {
+    const { importer, dictionary } = this.tools;
+    const list = await importer.openList(text, source, dictionary, task.createSubtask(0, 0.4));
+    const content = await readFirstPart(this.tools, list, task.createSubtask(0.4, 1));
+    runInAction(() => {
+      this.review = new Review(this.tools, content, source, this.folderId);
+    });
   }
 
   readonly closeReview = (): void => {

@@ -9,6 +9,7 @@ export const addItem = {
     photo: 'Photo',
   },
   continue: 'Continue',
+  reading: 'Reading your list…',
   typed: {
     placeholder: 'A word or a sentence',
     meaning: 'Meaning (optional)',
@@ -38,8 +39,11 @@ export const addItem = {
   file: {
     help: 'A .txt or .csv file of up to 1 MB, with one item per line and an optional meaning after a comma. Exports from Pleco, Anki and spreadsheets work as they are.',
     choose: 'Choose a file',
-    openAsBig5: 'Open as Big5',
-    notBig5: 'This file isn’t Big5 either. Save it again as UTF-8 and choose that file.',
+    encodings: {
+      big5: 'Open as Big5 (Taiwan)',
+      gb18030: 'Open as GB (mainland China)',
+      shift_jis: 'Open as Shift JIS (Japan)',
+    },
   },
   photo: {
     help: 'Photograph a textbook page, a menu or a chat. The photo is read on this device and never leaves it.',
@@ -58,9 +62,22 @@ export const addItem = {
     empty: 'There is no text to import: it is empty.',
     tooLarge: 'This is larger than 1 MB, the most that one import takes. Split it and try again.',
     binary: 'This isn’t a text file. Choose a .txt or .csv file, saved as UTF-8.',
-    workbook: 'This is a spreadsheet workbook or a similar document. Save it as CSV or text first.',
+    workbook:
+      'This is a spreadsheet workbook. Save it as “CSV UTF-8”, or copy its cells and use Paste.',
+    ankiPackage:
+      'This is an Anki package. In Anki, choose Export, then “Notes in Plain Text”, and choose that file here.',
+    plecoBackup:
+      'This is Pleco’s XML or a Pleco backup. In Pleco, choose Export Cards, set the file format to text, and choose that file here.',
+    document: 'This is a formatted document. Open it, copy its text and use Paste.',
+    image: 'This is a picture. Use Photo to read the text in it.',
+    archive: 'This is a compressed archive. Unpack it, and choose the .txt or .csv file inside.',
+    structuredData:
+      'This is XML or JSON data. Export the list from its app as text or CSV instead.',
+    styledSubtitles: 'These are SubStation subtitles. Save them as SRT in a subtitle editor.',
     notUnicode:
-      'This file isn’t valid Unicode text. Excel in Taiwan often saves files as Big5 instead.',
+      'This file isn’t saved as Unicode. Choose the preview that looks right. If none does, save the file again as UTF-8.',
+    wrongEncoding:
+      'Some of this file can’t be read that way. Choose another preview, or save the file again as UTF-8.',
     noChinese: 'There are no Chinese characters in this text.',
   },
   review: {
@@ -79,11 +96,41 @@ export const addItem = {
     save_other: 'Save {{count}} items',
     saved_one: 'Saved {{count}} item in {{name}}.',
     saved_other: 'Saved {{count}} items in {{name}}.',
-    parts:
-      'This list has {{rowCount, number}} lines. One import takes up to {{maxRows}}, so it comes in {{partCount}} parts.',
-    part: 'Part {{number}} of {{total}}',
+    listedAs: 'Your list has {{text}}',
+    meaningShortened: 'The meaning was shortened to fit.',
+    split_one: 'Split into {{count}} item',
+    split_other: 'Split into {{count}} items',
+    splitHelp: 'To split this item, type a space where it should break.',
+    addRow: 'Add another item',
+    parts: 'One import takes up to {{maxRows}} items, so this list comes in parts.',
+    part: 'Part {{number}}',
+    partEnd: 'Up to line {{lineNumber, number}} of {{lineCount, number}}',
     skipPart: 'Skip this part',
     previousPart: 'Previous part',
     nextPart: 'Next part',
+  },
+  columns: {
+    help: 'Columns. Tap one to change it.',
+    button: 'Column {{number}}, {{example}}: {{role}}',
+    question: 'What is in column {{number}}?',
+    chineseRequired: 'Choose the column that has the Chinese.',
+    roles: { chinese: 'Chinese', reading: 'Reading', meaning: 'Meaning', skip: 'Skip' },
+  },
+  leftOut: {
+    title_one: '{{count, number}} line left out',
+    title_other: '{{count, number}} lines left out',
+    add: 'Add',
+    addLine: 'Add {{text}}',
+    showMore: 'Show more',
+    reasons: {
+      title: 'Looks like a title',
+      header: 'Looks like column names',
+      comment: 'Looks like a comment or a category',
+      markup: 'Only formatting codes',
+      timestamp: 'A date or a time',
+      attachment: 'A sticker or an attachment',
+      emptyColumn: 'No Chinese in the Chinese column',
+      noChinese: 'No Chinese characters',
+    },
   },
 } as const;

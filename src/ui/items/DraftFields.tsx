@@ -21,12 +21,14 @@ function countLines(text: string, charactersPerLine: number): number {
 
 /** The text fields of an item, each with its validation error. */
 export function DraftFields({ draft, onChange, dictionary }: DraftFieldsProps) {
+  const [initialDraft] = useState(draft);
   // The heights are fixed on opening, because a field loses the focus when it becomes multiline.
-  const [lineCounts] = useState({
-    hanzi: countLines(draft.inputText, 14),
-    meaning: countLines(draft.meaning, 30),
-  });
-  const error = validateItem(draft);
+  const lineCounts = {
+    hanzi: countLines(initialDraft.inputText, 14),
+    meaning: countLines(initialDraft.meaning, 30),
+  };
+  const isUntouchedBlank = draft === initialDraft && draft.inputText === '' && draft.meaning === '';
+  const error = isUntouchedBlank ? null : validateItem(draft);
   const message = error && formatValidationError(error);
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Dictionary } from '../../dictionary/dictionary';
 import { extractHanCharacters } from '../../zhuyin/han';
 import { getTone, NEUTRAL_TONE, removeTone, replaceTone } from '../../zhuyin/syllable';
-import { containsZhuyin, parseReading } from './parseReading';
+import { containsZhuyin, hasReadingMarks, parseReading } from './parseReading';
 
 interface SyllableChoice {
   readonly character: string;
@@ -9,6 +9,8 @@ interface SyllableChoice {
   readonly listedReading: string;
   readonly nextReading: string;
   readonly isOnlyCharacter: boolean;
+  /** True for Pinyin without any tone mark, whose syllables all parse as the neutral tone. */
+  readonly isToneless: boolean;
 }
 
 /** Lists often print the tone that is spoken, while input methods expect the dictionary tone. */
@@ -35,9 +37,9 @@ function chooseSyllable(choice: SyllableChoice, dictionary: Dictionary): string 
     ...dictionary.listReadingOptions(character).map(({ reading }) => reading),
   ];
   if (options.includes(listedReading)) return listedReading;
-  // Toneless Pinyin parses as the neutral tone, and selects a reading by its symbols alone.
+  if (!choice.isToneless) return defaultReading;
   return (
-    options.find((option) => replaceTone(option, NEUTRAL_TONE) === listedReading) ?? defaultReading
+    options.find((option) => removeTone(option) === removeTone(listedReading)) ?? defaultReading
   );
 }
 
@@ -55,6 +57,7 @@ export function chooseReadings(hanzi: string, reading: string, dictionary: Dicti
         listedReading: listedReadings[index] ?? '',
         nextReading: defaultReadings[index + 1] ?? '',
         isOnlyCharacter: defaultReadings.length === 1,
+        isToneless: !hasReadingMarks(reading),
       },
       dictionary,
     ),

@@ -1,11 +1,12 @@
+import type { Dictionary } from '../../dictionary/dictionary';
 import { containsHan, extractHanCharacters } from '../../zhuyin/han';
 import { extractHeadword } from '../text/headword';
 import { BRACKETED_TEXT, trimSeparators, unwrapText } from '../text/punctuation';
+import { DISTINCTIVE_READING_MARK, isReadingOf } from './isReadingOf';
 import {
   containsZhuyin,
   hasReadingMarks,
   MAX_READING_LENGTH,
-  parseReading,
   parseSyllables,
   READING_WORD,
 } from './parseReading';
@@ -26,23 +27,19 @@ const READING_SUFFIX = /^(?:[.!?]+|\(\p{L}{1,6}\d?\)|\/[\p{L}\d/]+(?=\s))/u;
 /** In "chá, tea" the toneless text is a meaning, unlike the second reading in "cháng, zhǎng". */
 const MEANING_AFTER_COMMA = /[,;][a-z' -]+$/i;
 
-/** The words whose Pinyin never has a tone mark, by that Pinyin. */
-// prettier-ignore
-const NEUTRAL_PARTICLES: ReadonlyMap<string, string> = new Map([
-  ['a', '啊'], ['ba', '吧'], ['de', '的得地'], ['ge', '個个'], ['guo', '過过'], ['la', '啦'],
-  ['le', '了'], ['ma', '嗎吗嘛'], ['men', '們们'], ['ne', '呢'], ['zhe', '著着'],
-]);
-
-/** Other toneless Pinyin is distinguishable from English only as several separate syllables. */
-function isReading(text: string, headword: string): boolean {
+function isReading(text: string, headword: string, dictionary: Dictionary): boolean {
   if (MEANING_AFTER_COMMA.test(text)) return false;
-  // Zhuyin may annotate only part of a word, as in 名字(˙ㄗ).
-  if (containsZhuyin(text)) return parseSyllables(text) !== null;
-  if (NEUTRAL_PARTICLES.get(text)?.includes(headword)) return true;
-  const syllableCount = extractHanCharacters(headword).length;
-  const isSpacedPinyin =
-    syllableCount > 1 && /^[a-zü ]+$/.test(text) && text.split(' ').length === syllableCount;
-  return (hasReadingMarks(text) || isSpacedPinyin) && parseReading(text, syllableCount) !== null;
+  const syllables = parseSyllables(text) ?? [];
+  // Zhuyin may annotate only part of a word, as in 名字(˙ㄗ), and Pinyin may be mainland: 垃圾 lājī.
+  if (containsZhuyin(text)) return syllables.length > 0;
+  if (syllables.length > 1 && DISTINCTIVE_READING_MARK.test(text)) return true;
+  if (!isReadingOf(text, headword, dictionary)) return false;
+  if (hasReadingMarks(text)) return true;
+
+  // Toneless text may be a meaning (Taiwan, mama), unless it is spaced out or reads a particle.
+  return syllables.length > 1
+    ? text === text.toLowerCase() && text.split(' ').length === syllables.length
+    : dictionary.getReadings(headword).join() === syllables.join();
 }
 
 /** Returns the span of the first `words` that together spell `syllableCount` syllables. */
@@ -79,11 +76,18 @@ function* generateSpans(gloss: string, syllableCount: number): Generator<Span | 
   }
 }
 
-function findReading(gloss: string, headword: string): Required<Gloss> | null {
+function findReading(
+  gloss: string,
+  headword: string,
+  dictionary: Dictionary,
+): Required<Gloss> | null {
   for (const span of generateSpans(gloss, extractHanCharacters(headword).length)) {
     if (!span) continue;
-    const reading = unwrapText(gloss.slice(span.start, span.end));
-    if (!isReading(reading, headword)) continue;
+    // The reading of SIM 卡 is written "SIM kǎ".
+    const reading = unwrapText(gloss.slice(span.start, span.end))
+      .replace(/\b[A-Z]+\b/g, (letters) => (headword.includes(letters) ? '' : letters))
+      .trim();
+    if (!isReading(reading, headword, dictionary)) continue;
     const textAfter = gloss.slice(span.end).replace(READING_SUFFIX, '');
     return { meaning: trimSeparators(gloss.slice(0, span.start) + textAfter), reading };
   }
@@ -94,16 +98,16 @@ function findReading(gloss: string, headword: string): Required<Gloss> | null {
  * Separates the reading of `hanzi` from its meaning in a gloss such as "(nǐ hǎo) hello" or
  * "(nǐ hǎo, hello)". Of Pinyin and Zhuyin together, the Zhuyin is returned.
  */
-export function extractReading(gloss: string, hanzi: string): Gloss {
+export function extractReading(gloss: string, hanzi: string, dictionary: Dictionary): Gloss {
   if (gloss === '') return { meaning: '' };
   const headword = extractHeadword(hanzi);
   const unwrappedGloss = unwrapText(gloss);
   const first =
-    findReading(gloss, headword) ??
-    (unwrappedGloss === gloss ? null : findReading(unwrappedGloss, headword));
+    findReading(gloss, headword, dictionary) ??
+    (unwrappedGloss === gloss ? null : findReading(unwrappedGloss, headword, dictionary));
   if (!first) return { meaning: gloss };
 
-  const second = containsZhuyin(gloss) ? findReading(first.meaning, headword) : null;
+  const second = containsZhuyin(gloss) ? findReading(first.meaning, headword, dictionary) : null;
   if (!second) return first;
   return containsZhuyin(first.reading) ? { ...second, reading: first.reading } : second;
 }

@@ -12,7 +12,8 @@ export const READING_WORD = /(?:u:|[\p{L}\p{M}\d˙])+/gu;
 const ZHUYIN_SYMBOL = /[ㄅ-ㄩ]/;
 const PINYIN_TONE = /[āáǎăàēéěĕèīíǐĭìōóǒŏòūúǔŭùǖǘǚǜ]|[aeiouüvngr:][1-5]/i;
 /** Initial, vowels, coda and tone number. Rejects most English cheaply, before any conversion. */
-const PINYIN_SYLLABLE_SHAPE = /^(?:[zcs]h|[b-df-hj-np-tw-z])?[^b-df-hj-np-tw-z\d]+(?:ng?|r)?\d?$/i;
+const PINYIN_SYLLABLE_SHAPE =
+  /^(?:[zcs]h|[b-df-hj-np-tw-z])?[aeiouv:à-ǜ\u0300-\u030c]+(?:ng?|r)?\d?$/i;
 const ERHUA_SUFFIX = /^r5?$/;
 const DOT_FIRST_SYLLABLE = /˙?(?=[ㄅ-ㄩ])[ㄅ-ㄙ]?[ㄧㄨㄩ]?[ㄚ-ㄦ]?[ˉˊˇˋ]?/g;
 const DOT_LAST_SYLLABLE = /(?=[ㄅ-ㄩ])[ㄅ-ㄙ]?[ㄧㄨㄩ]?[ㄚ-ㄦ]?[ˉˊˇˋ˙]?/g;

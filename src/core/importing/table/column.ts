@@ -1,40 +1,63 @@
-import { isChineseCell } from './delimiter';
-import type { ColumnRole } from './header';
+import { containsHan } from '../../zhuyin/han';
+import { isMajority } from '../sampling';
+import { extractHeadword } from '../text/headword';
+import { findLabelRole } from './header';
+import { getCell, type TextRecord } from './records';
+import { type ColumnRole, isPunctuation } from './table';
+
+export interface TableSample {
+  readonly records: readonly TextRecord[];
+  readonly delimiter: string;
+  readonly header?: TextRecord;
+  /** The columns that the file declares not to be content. */
+  readonly metadataIndexes: readonly number[];
+}
 
 export interface Column {
   readonly index: number;
-  readonly role?: ColumnRole;
-  /** One trimmed cell for each record. */
+  /** The role that the file itself gives the column. */
+  readonly label?: ColumnRole;
+  /** One trimmed cell for each record of the sample. */
   readonly cells: readonly string[];
 }
 
-export interface Sample {
-  readonly columns: readonly Column[];
-  readonly delimiter: string;
+/** The number of cells that are looked up in the dictionary to classify a column. */
+const MAX_LOOKUP_COUNT = 15;
+
+/** Unquoted commas make some records wider than the table, so the median width counts. */
+function countColumns({ records, delimiter, header }: TableSample): number {
+  const widths = records.map(({ length }) => length).sort((left, right) => left - right);
+  if (!isPunctuation(delimiter)) return Math.max(header?.length ?? 0, ...widths);
+  return header?.length ?? widths[Math.floor((widths.length - 1) / 2)] ?? 0;
 }
 
-export type CellPredicate = (cell: string, rowIndex: number) => boolean;
-
-/** Returns the fraction of the filled cells that satisfy `predicate`. */
-export function getMatchRatio({ cells }: Column, predicate: CellPredicate): number {
-  const matchCount = cells.filter((cell, rowIndex) => cell && predicate(cell, rowIndex)).length;
-  return matchCount / Math.max(1, cells.filter(Boolean).length);
+export function listColumns(sample: TableSample): Column[] {
+  const { records, header = [], metadataIndexes } = sample;
+  return Array.from({ length: countColumns(sample) }, (_, index) => ({
+    index,
+    label: metadataIndexes.includes(index) ? 'skip' : findLabelRole(getCell(header, index)),
+    cells: records.map((record) => getCell(record, index)),
+  }));
 }
 
-export function countDistinct(cells: readonly string[]): number {
+export function hasMostly({ cells }: Column, predicate: (cell: string) => boolean): boolean {
+  return isMajority(cells.filter(Boolean), predicate);
+}
+
+export function countDistinct({ cells }: Column): number {
   return new Set(cells.filter(Boolean)).size;
 }
 
-/** Returns the columns, in order, whose score is more than half of the best. */
-export function filterByScore(
-  columns: readonly Column[],
-  getScore: (column: Column) => number,
-): Column[] {
-  const scores = columns.map(getScore);
-  const threshold = Math.max(...scores) / 2;
-  return columns.filter((_, index) => (scores[index] ?? 0) > threshold);
-}
-
-export function isForeignColumn(column: Column): boolean {
-  return getMatchRatio(column, isChineseCell) < 0.5;
+/** Returns the fraction of the first filled cells that satisfy `predicate` with their row's word. */
+export function getMatchRatio(
+  column: Column,
+  wordColumn: Column,
+  predicate: (cell: string, word: string) => boolean,
+): number {
+  const results = column.cells
+    .map((cell, rowIndex) => ({ cell, word: getCell(wordColumn.cells, rowIndex) }))
+    .filter(({ cell, word }) => cell !== '' && containsHan(word))
+    .slice(0, MAX_LOOKUP_COUNT)
+    .map(({ cell, word }) => predicate(cell, extractHeadword(word)));
+  return results.filter(Boolean).length / Math.max(1, results.length);
 }

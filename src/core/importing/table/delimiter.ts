@@ -1,56 +1,48 @@
-import { containsHan } from '../../zhuyin/han';
+import { maxBy } from 'es-toolkit';
+
+import type { Dictionary } from '../../dictionary/dictionary';
 import type { ImportSource } from '../importRow';
-import { BRACKETED_TEXT, trimSeparators } from '../text/punctuation';
+import { isMajority } from '../sampling';
 import { containsSentenceEnd } from '../text/sentences';
-import { splitEntry } from '../text/splitEntry';
-import { hasColumnLabels } from './header';
-import {
-  DELIMITERS,
-  listFilledCells,
-  readContentRecords,
-  SAMPLE_SIZE,
-  type TextRecord,
-} from './records';
+import { isPunctuation } from './table';
 
-const SAMPLE_LENGTH = 32_768;
-const KANA = /[ぁ-ゖァ-ヺ]/;
+export const KANA = /[ぁ-ゖァ-ヺ]/;
+/** A tab between two cells, or else the first delimiter that touches Chinese. */
+const DELIMITER_PATTERNS = [
+  /\S *(\t)\s*\S/,
+  /(?:[\p{Script=Han}。！？][!?]*|[)）\]])[" ]*([,;|])|([,;|])[" ]*\p{Script=Han}/u,
+  /([,;|])\S/,
+];
+/** The Chinese has its gloss before any delimiter, as in "貓 - cat,kitten" or "貓 cat, 狗 dog". */
+const NOTE = /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] |\p{Ll}\)?[,;] \p{Script=Han})/u;
+/** A delimiter with Chinese on both sides, or in the middle of a later sentence. */
+const CLAUSE_DELIMITER =
+  /^[^,;]*(?:\p{Script=Han}[\w ]*[,;] ?\p{Script=Han}|[。！？][^,;]*[^,;。！？」][,;])/u;
 
-/** True for a Chinese word or sentence, with or without its reading and notes, but no meaning. */
-export function isChineseCell(cell: string): boolean {
-  if (!containsHan(cell) || KANA.test(cell)) return false;
-  const text = cell.replace(BRACKETED_TEXT, '').trim();
-  // After a separator, a bracket is the meaning and not a note: "本 - (for books)".
-  return text.endsWith(trimSeparators(text)) && splitEntry(text).meaning === '';
+function findDelimiter(line: string): string | undefined {
+  const match = DELIMITER_PATTERNS.map((pattern) => pattern.exec(line)).find(Boolean);
+  return match?.[1] ?? match?.[2];
 }
 
-function isThousandsGroup(cell: string, previousCell = ''): boolean {
-  return /^\d{3}$/.test(cell) && /\d$/.test(previousCell);
+/** Returns the comma, unless another delimiter separates fields on more of `lines`. */
+export function detectDelimiter(lines: readonly string[]): string {
+  const votes = lines.map(findDelimiter);
+  const countVotes = (delimiter: string) => votes.filter((vote) => vote === delimiter).length;
+  return maxBy([',', '\t', ';', '|'], countVotes);
 }
 
-/**
- * Decides whether the delimiters in `record` separate fields. They are punctuation in
- * "你好 - hello, hi" and in "你好,我是學生。".
- */
-export function isTabular(record: TextRecord, delimiter: string, source: ImportSource): boolean {
-  const cells = listFilledCells(record);
-  if (cells.length < 2) return false;
-  if (delimiter === '\t') return cells.some(containsHan);
+/** False if `delimiter` is only punctuation in `line`, as in "你好 hello, hi". */
+export function hasFields(line: string, delimiter: string): boolean {
+  return !isPunctuation(delimiter) || (findDelimiter(line) !== undefined && !NOTE.test(line));
+}
 
-  if (!cells.some(isChineseCell)) return false;
-  const hasOtherField = cells.some(
-    (cell, index) => !isChineseCell(cell) && !isThousandsGroup(cell, cells[index - 1]),
+/** True if the commas of `lines` are those of Chinese sentences, as in "你好,我是學生。". */
+export function isProse(lines: readonly string[], source: ImportSource, dictionary: Dictionary) {
+  const startsWithWord = (line: string) => !!dictionary.findMeaning(line.replace(/[,;].*/, ''));
+  const canBeGlossary = !lines.some(containsSentenceEnd) || (source === 'file' && lines.length > 1);
+  if (KANA.test(lines.join()) || (canBeGlossary && isMajority(lines, startsWithWord))) return false;
+  return isMajority(
+    lines,
+    (line) => CLAUSE_DELIMITER.test(line) && (source === 'paste' || containsSentenceEnd(line)),
   );
-  if (hasOtherField || delimiter === '|') return true;
-  return source === 'file' && !cells.some(containsSentenceEnd);
-}
-
-/** Returns the delimiter that separates fields on the most lines at the start of `text`. */
-export function detectDelimiter(text: string, source: ImportSource): string {
-  const scores = DELIMITERS.map((delimiter) => {
-    const records = readContentRecords(text.slice(0, SAMPLE_LENGTH), delimiter);
-    return records
-      .slice(0, SAMPLE_SIZE)
-      .filter((record) => isTabular(record, delimiter, source) || hasColumnLabels(record)).length;
-  });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? DELIMITERS[0];
 }

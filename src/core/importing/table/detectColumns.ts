@@ -1,111 +1,97 @@
-import { MAX_HANZI_LENGTH } from '../../words/customItem';
-import { containsHan, extractHanCharacters } from '../../zhuyin/han';
-import { containsZhuyin } from '../reading/parseReading';
-import { countHeadwordSyllables } from '../text/headword';
+import { minBy } from 'es-toolkit';
+
+import type { Dictionary } from '../../dictionary/dictionary';
+import { containsHan } from '../../zhuyin/han';
+import { extractReading } from '../reading/extractReading';
+import { isReadingOf, isSameWord } from '../reading/isReadingOf';
+import { containsZhuyin, hasReadingMarks, parseSyllables } from '../reading/parseReading';
+import { extractHeadword } from '../text/headword';
 import {
-  type CellPredicate,
   type Column,
   countDistinct,
-  filterByScore,
   getMatchRatio,
-  isForeignColumn,
-  type Sample,
+  hasMostly,
+  listColumns,
+  type TableSample,
 } from './column';
-import { isChineseCell } from './delimiter';
-import { findColumnRole } from './header';
-import { findMeaningColumn } from './meaningColumn';
-import { isReadingColumn } from './readingColumn';
-import { getCell, type TextRecord } from './records';
+import { KANA } from './delimiter';
+import { findMeaningColumns } from './meaningColumns';
+import type { ColumnRole, Table } from './table';
 
-/** The index of the column that holds each field. */
-export interface ColumnLayout {
-  readonly word: number;
-  readonly alternateWord?: number;
-  readonly reading?: number;
-  readonly meaning?: number;
+function isReadingColumn(column: Column, word: Column, dictionary: Dictionary): boolean {
+  // Without tone marks, a capitalized word is a name: 台灣,Taiwan.
+  const isReading = (cell: string, headword: string) =>
+    !/^[A-Z][a-z]*$/.test(cell) &&
+    !!parseSyllables(cell) &&
+    isReadingOf(cell, headword, dictionary);
+  return column.label ? column.label === 'reading' : getMatchRatio(column, word, isReading) > 0.5;
 }
 
-export interface TableFormat {
-  readonly delimiter: string;
-  /** The number of cells in the header or in nearly every record. Undefined if it varies. */
-  readonly width?: number;
-}
-
-const MAX_COLUMN_COUNT = 64;
-
-/** Prefers a labelled column, then one that has a reading, then the first with varied Chinese. */
-function findWordColumn(sample: Sample): Column | undefined {
-  const { columns } = sample;
-  const chineseColumns = columns.filter(
-    (column) => column.role !== 'reading' && getMatchRatio(column, containsHan) >= 0.5,
-  );
-  const labelledColumn =
-    chineseColumns.find(({ role, cells }) => role === 'traditional' && cells.every(Boolean)) ??
-    chineseColumns.find(({ role }) => role === 'word');
-  if (labelledColumn) return labelledColumn;
-
-  const variedColumns = filterByScore(chineseColumns, ({ cells }) =>
-    countDistinct(cells.filter(isChineseCell)),
-  );
-  const hasReading = (wordColumn: Column) =>
-    columns.some((column) => isReadingColumn(column, wordColumn, sample));
-  return variedColumns.find(hasReading) ?? variedColumns[0] ?? chineseColumns[0];
-}
-
-/** The same words in the other script have equal lengths, and usually some equal characters. */
-function isAlternateColumn(column: Column, wordColumn: Column, { columns }: Sample): boolean {
-  if (column.role === 'traditional') return true;
-  if (column.role === 'meaning' || column.role === 'other') return false;
-  const hasEqualLength: CellPredicate = (cell, rowIndex) =>
-    isChineseCell(cell) &&
-    countHeadwordSyllables(cell) === countHeadwordSyllables(getCell(wordColumn.cells, rowIndex));
-  const sharesCharacter: CellPredicate = (cell, rowIndex) =>
-    extractHanCharacters(cell.slice(0, MAX_HANZI_LENGTH)).some((character) =>
-      getCell(wordColumn.cells, rowIndex).includes(character),
-    );
+/** Prefers a labelled column, then one that has a reading, then the first whose words vary. */
+function findWordColumn(columns: readonly Column[], dictionary: Dictionary): Column | undefined {
+  const isChinese = (cell: string) => containsHan(cell) && !KANA.test(cell);
+  const candidates = columns.filter((column) => !column.label && hasMostly(column, isChinese));
+  const minDistinctCount = columns.length > 2 ? Math.max(...candidates.map(countDistinct)) / 2 : 0;
+  const hasReading = (word: Column) =>
+    columns.some(({ index, cells }) => isReadingColumn({ index, cells }, word, dictionary));
   return (
-    getMatchRatio(column, hasEqualLength) > 0.9 &&
-    (columns.some(isForeignColumn) || getMatchRatio(column, sharesCharacter) >= 0.5)
+    columns.find(({ label, cells }) => label === 'chinese' && cells.some(containsHan)) ??
+    candidates.find(hasReading) ??
+    candidates.find((column) => countDistinct(column) > minDistinctCount) ??
+    columns.find(({ cells }) => cells.some(containsHan))
   );
 }
 
-/** Infers the layout from the content of `records` and any labels. Returns null without Chinese. */
-export function detectColumns(
-  records: readonly TextRecord[],
-  header: TextRecord,
-  { delimiter, width }: TableFormat,
-): ColumnLayout | null {
-  const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
-    Math.max(0, ...records.map(({ length }) => length)),
+/** If a column has the words in the other script, returns the Traditional one as `word`. */
+function findScriptColumns(columns: readonly Column[], word: Column, dictionary: Dictionary) {
+  const isTwin = (cell: string, headword: string) =>
+    containsHan(cell) && isSameWord(extractHeadword(cell), headword, dictionary);
+  const twin = columns.find(
+    (column) =>
+      column !== word &&
+      (column.label ?? 'chinese') === 'chinese' &&
+      getMatchRatio(column, word, isTwin) > 0.85,
   );
-  const columns = Array.from({ length: columnCount }, (_, index): Column => ({
-    index,
-    role: findColumnRole(getCell(header, index)),
-    cells: records.map((record) => getCell(record, index)),
-  })).filter(({ cells }) => cells.some(Boolean));
+  if (!twin) return { word };
+  const countSimplified = ({ cells }: Column) =>
+    cells.filter((cell) => dictionary.detectScript(cell) === 'simplified').length;
+  // By convention Simplified comes first, so the twin wins a tie.
+  return minBy([twin, word], countSimplified) === twin
+    ? { word: twin, twin: word }
+    : { word, twin };
+}
 
-  const sample = { columns, delimiter };
-  const wordColumn = findWordColumn(sample);
-  if (!wordColumn) return null;
-  const readingColumns = columns.filter((column) => isReadingColumn(column, wordColumn, sample));
-  const otherColumns = columns.filter(
-    (column) => column !== wordColumn && !readingColumns.includes(column),
-  );
-  const alternateColumn = otherColumns.find((column) =>
-    isAlternateColumn(column, wordColumn, sample),
-  );
-  const isRagged = width === undefined && delimiter !== '\t';
-  const meaningColumn = findMeaningColumn(
-    otherColumns.filter((column) => column !== alternateColumn),
-    wordColumn,
-    isRagged,
-  );
-  const zhuyinColumn = readingColumns.find(({ cells }) => cells.some(containsZhuyin));
+/** Infers the role of each column from its label, its content and the dictionary. */
+export function detectColumns(sample: TableSample, dictionary: Dictionary): Table {
+  const { header } = sample;
+  const allColumns = listColumns(sample);
+  const columns = allColumns.filter(({ cells, label }) => label ?? cells.some(Boolean));
+  const firstWord = findWordColumn(columns, dictionary);
+  if (!firstWord) return { roles: ['chinese', 'meaning'], exampleCells: [], header };
+
+  // In a pair, the other script and toneless Pinyin are meanings: 學校,学校 and 媽媽,mama.
+  const isPair = !header && columns.length === 2;
+  const { word, twin } = findScriptColumns(isPair ? [] : columns, firstWord, dictionary);
+  const readings = columns
+    .filter((column) => !isPair || hasMostly(column, hasReadingMarks))
+    .filter((column) => isReadingColumn(column, word, dictionary));
+  const reading = readings.find(({ cells }) => cells.some(containsZhuyin)) ?? readings[0];
+  const others = columns.filter((column) => ![word, twin, ...readings].includes(column));
+  const meanings =
+    isPair && word === columns[0] ? others : findMeaningColumns(others, word, sample);
+
+  const getRole = (column: Column): ColumnRole => {
+    if (column === word) return 'chinese';
+    if (column === reading) return 'reading';
+    return meanings.includes(column) ? 'meaning' : 'skip';
+  };
+  const holdsReading = (cell: string, headword: string) =>
+    extractReading(cell, headword, dictionary).reading !== undefined;
   return {
-    word: wordColumn.index,
-    alternateWord: alternateColumn?.index,
-    reading: (zhuyinColumn ?? readingColumns[0])?.index,
-    meaning: meaningColumn?.index,
+    header,
+    roles: allColumns.map(getRole),
+    exampleCells: allColumns.map(({ cells }) => cells.find(Boolean) ?? ''),
+    otherScriptIndex: twin?.index,
+    hasInlineReadings: meanings.some((column) => getMatchRatio(column, word, holdsReading) > 0.5),
   };
 }

@@ -1,21 +1,17 @@
 import Papa from 'papaparse';
 
-import { stripMarkup } from '../text/cleanText';
+import type { LongTask } from '../../scheduling/LongTask';
+import { cleanText } from '../text/cleanText';
 
 /** The cells of one line, or of several lines if a quoted cell spans them. */
 export type TextRecord = readonly string[];
 
-/** In order of preference. */
-export const DELIMITERS = ['\t', ';', '|', ','] as const;
-
-/** The number of records from which the delimiter and the columns are inferred. */
-export const SAMPLE_SIZE = 100;
-
+/** Inference needs only the start of a long cell, and the first columns of a wide table. */
+const MAX_SAMPLE_CELL_LENGTH = 200;
+const MAX_SAMPLE_MARKUP_LENGTH = 1000;
+const MAX_COLUMN_COUNT = 40;
 /** A lone # is a column label, and #1 is an item number. */
 const COMMENT = /^(?:\/\/|#\D)/;
-const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
-/** Anki declares the columns that are not fields of the note, as in "#deck column:2". */
-const METADATA_COLUMN = /^#\w+ column:(\d+)/gm;
 
 function parseQuotedText(text: string, delimiter: string): string[][] | null {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -23,10 +19,14 @@ function parseQuotedText(text: string, delimiter: string): string[][] | null {
 }
 
 /** Parses CSV. Text with invalid quoting is parsed by line, so a stray quote affects only one. */
-export function parseRecords(text: string, delimiter: string): TextRecord[] {
+export async function parseRecords(
+  text: string,
+  delimiter: string,
+  task: LongTask,
+): Promise<TextRecord[]> {
   return (
-    parseQuotedText(text, delimiter) ??
-    text.split('\n').map((line) => {
+    parseQuotedText(text.replace(/\n$/, ''), delimiter) ??
+    task.map(text.split('\n'), (line) => {
       const records = line.includes('"') ? parseQuotedText(line.trimEnd(), delimiter) : null;
       return records?.[0] ?? line.split(delimiter);
     })
@@ -38,24 +38,37 @@ export function listFilledCells(record: TextRecord): string[] {
 }
 
 export function joinFilledCells(record: TextRecord, delimiter: string): string {
-  return record.filter((cell) => cell.trim() !== '').join(delimiter);
+  return record
+    .filter((cell) => cell.trim() !== '')
+    .join(delimiter)
+    .trim();
 }
 
 /** Returns the trimmed cell, or the empty string if the record has no such column. */
-export function getCell(record: TextRecord, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : (record[columnIndex]?.trim() ?? '');
+export function getCell(record: TextRecord, columnIndex: number): string {
+  return record[columnIndex]?.trim() ?? '';
 }
 
-function cleanCell(cell: string): string {
-  return SPREADSHEET_ERROR.test(cell) ? '' : stripMarkup(cell);
+export function isComment(record: TextRecord): boolean {
+  return COMMENT.test(getCell(record, 0));
 }
 
-/** Returns the records of `text` without comments, blank lines, metadata columns or markup. */
-export function readContentRecords(text: string, delimiter: string): TextRecord[] {
-  const metadataIndexes = new Set(
-    Array.from(text.matchAll(METADATA_COLUMN), (match) => Number(match[1]) - 1),
-  );
-  return parseRecords(text, delimiter)
-    .map((record) => record.filter((_, index) => !metadataIndexes.has(index)).map(cleanCell))
-    .filter((record) => listFilledCells(record).length > 0 && !COMMENT.test(getCell(record, 0)));
+/** Three digits that continue a number, unlike those of the meaning in "台北101,101 Tower". */
+const THOUSANDS_GROUP = /^\d{3}(?:\.\d+)?(?:$| ?[\p{Script=Han}。！？，])/u;
+
+/** Undoes the split of a first cell at a thousands separator, as in "一共1,200元". */
+export function joinLeadingNumber(record: TextRecord): TextRecord {
+  let end = 1;
+  while (/(?<!\d)\d{1,3}$/.test(record[end - 1] ?? '') && THOUSANDS_GROUP.test(record[end] ?? '')) {
+    end++;
+  }
+  return end === 1 ? record : [record.slice(0, end).join(','), ...record.slice(end)];
+}
+
+export function cleanSampleCell(cell: string): string {
+  return cleanText(cell.slice(0, MAX_SAMPLE_MARKUP_LENGTH)).slice(0, MAX_SAMPLE_CELL_LENGTH);
+}
+
+export function cleanSampleRecord(record: TextRecord): TextRecord {
+  return record.slice(0, MAX_COLUMN_COUNT).map(cleanSampleCell);
 }

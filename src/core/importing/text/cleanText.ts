@@ -10,10 +10,13 @@ const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 /** Text copied from a PDF often has the radical ⼈ (U+2F08) in place of the character 人. */
 const KANGXI_RADICAL = /[\u2f00-\u2fd5]/g;
 
+export function normalizeLineBreaks(text: string): string {
+  return text.replace(LINE_BREAK, '\n');
+}
+
 /** Applies NFKC only to radicals, because it would decompose the neutral tone mark ˙. */
-export function normalizeText(text: string): string {
+function normalizeCharacters(text: string): string {
   return text
-    .replace(LINE_BREAK, '\n')
     .replace(NO_BREAK_SPACE, ' ')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(KANGXI_RADICAL, (radical) => radical.normalize('NFKC'))
@@ -26,7 +29,9 @@ const MARKUP_START = /[<&[{*`♪]/;
 const BLOCK_TAG = /<\/?(?:br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
 const INLINE_TAG =
   /<\/?(?:a|b|i|u|s|em|strong|span|font|img|sub|sup|small|big|ruby|rb)(?:[\s/][^<>]*)?>/gi;
-const HIDDEN_ELEMENT = /<(rt|rp|style)>[^<]*<\/\1>/gi;
+/** Any other tag is told from such a label by an attribute or a closing tag. */
+const OTHER_TAG = /<\/[a-z]+>|<[a-z]+\s[^<>=]*=[^<>]*>|<([a-z]+)>(?=.{0,1000}<\/\1>)/gi;
+const HIDDEN_ELEMENT = /<(rt|rp|style|script)>[^<]*<\/\1>/gi;
 const SOUND_REFERENCE = /\[sound:[^[\]]*\]/g;
 const CLOZE_DELETION = /\{\{c\d+::([^{}:]*)(?:::[^{}]*)?\}\}/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
@@ -40,13 +45,13 @@ const SUBTITLE_TAG = /<v [^<>]*>|<c\.[^<>]*>|<\/[cv]>|\{\\[^{}]*\}|♪/g;
 const LYRICS_TAG = /\[(?:\d+:\d\d(?:\.\d+)?|(?:ti|ar|al|by|offset):[^[\]]*)\]/g;
 const FOOTNOTE_REFERENCES = /(?<=[\p{Script=Han}。，」])(?:\[\d+\])+/gu;
 
-/** Returns the visible text of a cell or a line. Block elements become line breaks. */
-export function stripMarkup(text: string): string {
+function stripMarkup(text: string): string {
   if (!MARKUP_START.test(text)) return text;
   const visibleText = text
     .replace(HIDDEN_ELEMENT, '')
     .replace(BLOCK_TAG, '\n')
     .replace(INLINE_TAG, '')
+    .replace(OTHER_TAG, '')
     .replace(SOUND_REFERENCE, '')
     .replace(CLOZE_DELETION, '$1')
     .replace(MARKDOWN_BOLD, '$1')
@@ -57,6 +62,13 @@ export function stripMarkup(text: string): string {
     .replace(LYRICS_TAG, '')
     .replace(FOOTNOTE_REFERENCES, '');
   return decodeHTMLStrict(visibleText);
+}
+
+const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
+
+/** Returns the visible text of a cell or a line. Block elements become line breaks. */
+export function cleanText(text: string): string {
+  return SPREADSHEET_ERROR.test(text) ? '' : stripMarkup(normalizeCharacters(text));
 }
 
 export function collapseWhitespace(text: string): string {

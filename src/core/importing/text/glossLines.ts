@@ -1,51 +1,63 @@
-import type { ImportRow } from '../importRow';
+import { compact } from 'es-toolkit';
+
+import type { Dictionary } from '../../dictionary/dictionary';
+import { isLeftOut, type LeftOutLine, type ListEntry, type ListRow } from '../importRow';
 import { extractReading } from '../reading/extractReading';
-import { hasReadingMarks, parseSyllables } from '../reading/parseReading';
+import { DISTINCTIVE_READING_MARK } from '../reading/isReadingOf';
+import { parseSyllables } from '../reading/parseReading';
 
-/** If fewer entries have a line below them, such lines are headings or remarks. */
+/** Where a list with one field a line has each item's meaning. */
+export type MeaningPosition = 'above' | 'below' | 'none';
+
+/** If fewer rows have a line beside them, such lines are headings or remarks. */
 const MIN_GLOSSED_RATIO = 0.7;
-const SUBTITLE_TIMING = /\d --> \d/;
 
-function isReadingLine(line: string): boolean {
-  return hasReadingMarks(line) && parseSyllables(line) !== null;
+function isGlossLine({ text, reason }: LeftOutLine): boolean {
+  return reason === 'noChinese' && /^(?!https?:|www\.).*\p{L}/u.test(text);
 }
 
-function isMeaningLine(line: string): boolean {
-  return /\p{L}/u.test(line) && !SUBTITLE_TIMING.test(line) && !isReadingLine(line);
+function isMeaningLine(line: LeftOutLine): boolean {
+  const isPinyin = DISTINCTIVE_READING_MARK.test(line.text) && parseSyllables(line.text) !== null;
+  return isGlossLine(line) && !isPinyin;
 }
 
-/**
- * Returns the text that belongs to each entry, or an empty array if the lines are irregular.
- * `lineGroups[index]` precedes the entry at `index`, and the last group follows the last entry.
- */
-function assignLines(lineGroups: readonly (readonly string[])[]): string[] {
-  const textsAbove = lineGroups.slice(0, -1).map((lines) => lines.at(-1) ?? '');
-  const textsBelow = lineGroups.slice(1).map((lines) => lines.join('\n'));
-  const isAbove = textsAbove.length > 1 && textsAbove.every(Boolean) && !textsBelow.at(-1);
-  if (isAbove) return textsAbove;
-  const isBelow = textsBelow.filter(Boolean).length >= MIN_GLOSSED_RATIO * textsBelow.length;
-  return isBelow ? textsBelow : [];
+export function detectMeaningPosition(entries: readonly ListEntry[]): MeaningPosition {
+  const lines = entries.filter((entry) => !isLeftOut(entry) || isMeaningLine(entry));
+  const isRow = lines.map((entry) => !isLeftOut(entry));
+  const rowCount = isRow.filter(Boolean).length;
+  const hasLinesAt = (offset: number) =>
+    isRow.filter((value, index) => value && isRow[index + offset] === false).length >=
+    MIN_GLOSSED_RATIO * rowCount;
+  if (rowCount > 1 && !isRow[0] && isRow.at(-1) && hasLinesAt(-1)) return 'above';
+  return hasLinesAt(1) ? 'below' : 'none';
 }
 
-/** Fills the entries' missing readings and meanings from the non-Chinese lines between them. */
-export function attachGlossLines(entriesAndLines: readonly (ImportRow | string)[]): ImportRow[] {
-  const entries: ImportRow[] = [];
-  const lineGroups: string[][] = [[]];
-  for (const entryOrLine of entriesAndLines) {
-    if (typeof entryOrLine === 'string') {
-      lineGroups.at(-1)?.push(entryOrLine);
-    } else {
-      entries.push(entryOrLine);
-      lineGroups.push([]);
-    }
+/** Moves the readings and meanings that stand on their own lines into the rows beside them. */
+export function* attachGlossLines<Row extends ListRow>(
+  entries: Iterable<Row | LeftOutLine>,
+  position: MeaningPosition,
+  dictionary: Dictionary,
+): Generator<Row | LeftOutLine> {
+  /** Returns null unless `line` holds only what `row` lacks. */
+  function mergeLine(row: Row, line: LeftOutLine, side: MeaningPosition): Row | null {
+    const { meaning, reading } = extractReading(line.text, row.hanzi, dictionary);
+    const canTakeMeaning = row.meaning === '' && side === position && isMeaningLine(line);
+    if (!isGlossLine(line) || (reading && row.reading) || (meaning && !canTakeMeaning)) return null;
+    return { ...row, meaning: meaning || row.meaning, reading: reading ?? row.reading };
   }
 
-  // Lyrics have Pinyin above a line and its translation below, so each is assigned separately.
-  const readings = assignLines(lineGroups.map((lines) => lines.filter(isReadingLine)));
-  const glosses = assignLines(lineGroups.map((lines) => lines.filter(isMeaningLine)));
-  return entries.map((entry, index) => {
-    const gloss = extractReading(glosses[index] ?? '', entry.hanzi);
-    const reading = [entry.reading, readings[index], gloss.reading].find(Boolean);
-    return { ...entry, meaning: entry.meaning || gloss.meaning, reading };
-  });
+  let row: Row | null = null;
+  let lineAbove: LeftOutLine | null = null;
+  for (const entry of entries) {
+    if (isLeftOut(entry)) {
+      const mergedRow: Row | null = row && mergeLine(row, entry, 'below');
+      if (!mergedRow) yield* compact([row, lineAbove]);
+      [row, lineAbove] = [mergedRow, mergedRow ? null : entry];
+    } else {
+      const mergedRow: Row | null = lineAbove && mergeLine(entry, lineAbove, 'above');
+      if (!mergedRow) yield* compact([row, lineAbove]);
+      [row, lineAbove] = [mergedRow ?? entry, null];
+    }
+  }
+  yield* compact([row, lineAbove]);
 }

@@ -30,7 +30,7 @@ function selectFirstVariant(text: string): string {
 }
 
 /** Returns the Traditional half of 简体[簡體], and any other text unchanged. */
-function selectTraditionalForm(text: string): string {
+export function selectTraditionalForm(text: string): string {
   const [, simplified = '', traditional = ''] = BOTH_SCRIPTS.exec(text) ?? [];
   const [simplifiedLength, traditionalLength] = [simplified, traditional].map(
     (form) => extractHanCharacters(selectFirstVariant(form)).length,
@@ -54,9 +54,4 @@ export function extractHeadword(text: string): string {
       .split(VARIANT_SEPARATOR)
       .some((variant) => extractHanCharacters(variant).length > MAX_HEADWORD_LENGTH);
   return isProse ? entry : headword;
-}
-
-/** Returns the number of syllables that a reading of the headword of `text` has. */
-export function countHeadwordSyllables(text: string): number {
-  return extractHanCharacters(extractHeadword(text)).length;
 }

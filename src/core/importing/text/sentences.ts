@@ -5,6 +5,10 @@ export function containsSentenceEnd(text: string): boolean {
   return text.search(SENTENCE_END) !== -1;
 }
 
+export function endsWithSentenceEnd(text: string): boolean {
+  return /(?:[。！？｡]|\p{Script=Han}[!?]+)[」』”"]?$/u.test(text.trimEnd().slice(-8));
+}
+
 function hasOddQuoteCount(text: string): boolean {
   return (text.match(/"/g)?.length ?? 0) % 2 === 1;
 }
@@ -25,4 +29,22 @@ export function splitSentences(text: string): string[] {
     start = end;
   }
   return [...sentences, text.slice(start)].map((sentence) => sentence.trim()).filter(Boolean);
+}
+
+/** Splits text that is not Chinese after each of its sentences. */
+export function splitForeignSentences(text: string): string[] {
+  return text.split(/(?<=[.!?])\s+|(?<=[。！？])/).filter(Boolean);
+}
+
+/** A Chinese sentence end, then a translation that ends directly before more Chinese. */
+const INNER_TRANSLATION =
+  /(?:[。！？]|\p{Script=Han}[!?])[^\p{Script=Han}。！？]*(?:\p{Ll}[.!?]+["”)）]?|(?: \p{Ll}+){2})(?=\s*[「“]?\p{Script=Han})/gu;
+/** A Chinese sentence end before a translation that precedes its own Chinese. */
+const END_BEFORE_TRANSLATION = /[。！？](?=[^\p{Script=Han}。！？]*\p{Ll}[.!?]\s*\p{Script=Han})/gu;
+const LEADING_TRANSLATION = /^\P{Script=Han}*\p{Ll}[.!?]\s*\p{Script=Han}/u;
+
+/** Splits a line in which sentences alternate with their translations, keeping each pair together. */
+export function splitTranslatedPairs(line: string): string[] {
+  const boundary = LEADING_TRANSLATION.test(line) ? END_BEFORE_TRANSLATION : INNER_TRANSLATION;
+  return line.replace(boundary, '$&\n').split('\n');
 }

@@ -1,64 +1,90 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 
-import { ImportError, MAX_IMPORT_BYTES } from '../../../core/importing/importLimits';
+import type {
+  EncodingPreview,
+  ImportFile,
+  LegacyEncoding,
+} from '../../../core/importing/decodeFile';
+import { ImportError } from '../../../core/importing/ImportError';
+import { MAX_IMPORT_BYTES } from '../../../core/importing/importLimits';
+import { createFileError } from '../../../core/importing/refusals';
 import { t } from '../../../i18n/i18n';
 import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
+import { TaskProgress } from '../../../ui/TaskProgress';
 import { Text } from '../../../ui/Text';
+import { useLongTask } from '../../../ui/useLongTask';
 import type { AddItemForm } from '../AddItemForm';
 
-interface FileFailure {
-  readonly message: string;
-  /** The file's content, if it can be opened as Big5 instead. */
-  readonly undecodedBytes?: Uint8Array;
+const MAX_PREVIEW_LINE_LENGTH = 30;
+
+/** A file that is not Unicode, whose encoding the learner chooses. */
+interface UndecodedFile {
+  readonly file: ImportFile;
+  readonly previews: readonly EncodingPreview[];
+}
+
+function describeError(error: unknown): string {
+  return error instanceof ImportError
+    ? t(`addItem.importErrors.${error.reason}`)
+    : t('common.readFailed');
 }
 
 export function FilePanel({ form }: { form: AddItemForm }) {
   const { files } = useServices();
-  const [failure, setFailure] = useState<FileFailure | null>(null);
-  const undecodedBytes = failure?.undecodedBytes;
+  const { decodeFile, previewEncodings } = form.tools.importer;
+  const { progressRatio, runTask, cancelTask } = useLongTask();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [undecoded, setUndecoded] = useState<UndecodedFile | null>(null);
+  const showError = (error: unknown) => setErrorMessage(describeError(error));
 
-  function importBytes(bytes: Uint8Array, encoding?: 'big5'): void {
-    const { decodeFile, parseImport } = form.tools.importer;
+  async function importFile(file: ImportFile, encoding?: LegacyEncoding): Promise<void> {
     try {
-      form.startReview(parseImport(decodeFile(bytes, encoding), 'file'), 'file');
+      await runTask((task) => form.importText(decodeFile(file, encoding), 'file', task));
     } catch (error) {
-      if (!(error instanceof ImportError)) throw error;
-      const message = t(`addItem.importErrors.${error.reason}`);
-      if (error.reason !== 'notUnicode') setFailure({ message });
-      else if (encoding) setFailure({ message: t('addItem.file.notBig5') });
-      else setFailure({ message, undecodedBytes: bytes });
+      showError(error);
+      if (error instanceof ImportError && error.reason === 'notUnicode') {
+        setUndecoded({ file, previews: previewEncodings(file.bytes) });
+      }
     }
   }
 
-  async function importFile(): Promise<void> {
+  async function pickFile(): Promise<void> {
     const result = await files.pickFile(MAX_IMPORT_BYTES);
-    if (result.status === 'picked') importBytes(result.bytes);
-    if (result.status === 'tooLarge') setFailure({ message: t('addItem.importErrors.tooLarge') });
+    if (result.status === 'cancelled') return;
+    setErrorMessage(null);
+    setUndecoded(null);
+    if (result.status === 'tooLarge') showError(createFileError(result.name, 'tooLarge'));
+    else await importFile(result);
   }
 
+  if (progressRatio !== null) {
+    return (
+      <TaskProgress label={t('addItem.reading')} ratio={progressRatio} onCancel={cancelTask} />
+    );
+  }
   return (
     <>
-      <Text color="muted">{t('addItem.file.help')}</Text>
+      {!undecoded && <Text color="muted">{t('addItem.file.help')}</Text>}
       <Button
         icon={FileText}
         label={t('addItem.file.choose')}
-        onPress={() =>
-          void importFile().catch(() => setFailure({ message: t('common.readFailed') }))
-        }
+        onPress={() => void pickFile().catch(showError)}
       />
-      {failure && (
-        <Notice isError message={failure.message}>
-          {undecodedBytes && (
-            <Button
-              label={t('addItem.file.openAsBig5')}
-              onPress={() => importBytes(undecodedBytes, 'big5')}
-            />
-          )}
-        </Notice>
-      )}
+      {errorMessage !== null && <Notice isError message={errorMessage} />}
+      {undecoded?.previews.map(({ encoding, lines }) => (
+        <Card key={encoding}>
+          <ListRow
+            title={t(`addItem.file.encodings.${encoding}`)}
+            description={lines.map((line) => line.slice(0, MAX_PREVIEW_LINE_LENGTH)).join('\n')}
+            onPress={() => void importFile(undecoded.file, encoding)}
+          />
+        </Card>
+      ))}
     </>
   );
 }

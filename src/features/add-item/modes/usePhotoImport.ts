@@ -18,11 +18,12 @@ export function usePhotoImport(form: AddItemForm) {
     if (!photo) return;
     const controller = new AbortController();
     const { signal } = controller;
+    const { importer, dictionary } = form.tools;
     textRecognizer
       .recognizeText(photo, { signal, onProgress: setProgress })
-      .then((passages) => {
-        if (signal.aborted) return;
-        form.startReview(form.tools.importer.parseImport(passages.join('\n'), 'paste'), 'photo');
+      .then((passages) => importer.parseImport(passages.join('\n'), 'paste', dictionary))
+      .then(({ rows, leftOutLines }) => {
+        if (!signal.aborted) form.startReview(rows, 'photo', leftOutLines);
       })
       .catch(() => {
         // An empty result, a damaged file and an engine failure all get the same message.

@@ -1,29 +1,48 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Dictionary } from '../../../core/dictionary/dictionary';
 import type { ItemDraft } from '../../../core/words/itemDraft';
+import { splitItemText } from '../../../core/words/splitDraft';
 import { formatValidationError } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { useStores } from '../../../storage/stores';
 import { getCardStyle } from '../../../ui/Card';
 import { CheckboxIcon } from '../../../ui/CheckboxIcon';
+import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
 import { DraftFields } from '../../../ui/items/DraftFields';
 import { ReadingEditor } from '../../../ui/items/ReadingEditor';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { isDuplicateError, type ReviewRow, type RowError } from './Review';
+import { isDuplicateError, type ReviewRow, type RowError } from './reviewRow';
+import { RowNotes } from './RowNotes';
 
 function formatRowError(error: RowError, folderName: string): string {
   return isDuplicateError(error)
     ? t(`addItem.review.${error}`, { name: folderName })
     : formatValidationError(error);
+}
+
+function SplitControl({ hanzi, onSplit }: { hanzi: string; onSplit: () => void }) {
+  const count = splitItemText(hanzi).length;
+  if (hanzi.length < 2) return null;
+  return count > 1 ? (
+    <Row>
+      <Chip icon={Scissors} label={t('addItem.review.split', { count })} onPress={onSplit} />
+    </Row>
+  ) : (
+    <Text preset="small" color="muted">
+      {t('addItem.review.splitHelp')}
+    </Text>
+  );
 }
 
 interface CandidateRowProps {
@@ -32,6 +51,7 @@ interface CandidateRowProps {
   folderName: string;
   dictionary: Dictionary;
   onChange: (row: ReviewRow) => void;
+  onSplit: (row: ReviewRow) => void;
 }
 
 export const CandidateRow = observer(function CandidateRow({
@@ -40,12 +60,13 @@ export const CandidateRow = observer(function CandidateRow({
   folderName,
   dictionary,
   onChange,
+  onSplit,
 }: CandidateRowProps) {
   const styles = useStyles();
   const { settings } = useStores();
-  const [isEditing, setIsEditing] = useState(false);
-  const { draft, alternativeMeaning } = row;
-  const { hanzi, meaning, simplifiedText } = draft;
+  const { draft } = row;
+  const { hanzi, meaning } = draft;
+  const [isEditing, setIsEditing] = useState(hanzi === '');
   const isDuplicate = isDuplicateError(error);
   const isChecked = row.isIncluded && !isDuplicate;
   const editorProps = {
@@ -67,6 +88,7 @@ export const CandidateRow = observer(function CandidateRow({
         <CheckboxIcon checked={isChecked} />
       </Touchable>
       <View style={styles.content}>
+        {row.input.illustration}
         <ReadingEditor
           {...editorProps}
           arrangement={settings.keyboardArrangement}
@@ -74,23 +96,15 @@ export const CandidateRow = observer(function CandidateRow({
         />
         {isEditing && <DraftFields {...editorProps} />}
         {!isEditing && meaning !== '' && <Text color="muted">{meaning}</Text>}
-        {alternativeMeaning !== undefined && (
-          <Text preset="small" color="primary">
-            {alternativeMeaning === meaning
-              ? t('addItem.review.alternative')
-              : t('addItem.review.alternativeWithMeaning', { meaning: alternativeMeaning })}
-          </Text>
-        )}
-        {simplifiedText !== undefined && (
-          <Text preset="small" color="primary">
-            {t('items.convertedFromSimplified', { text: simplifiedText })}
-          </Text>
-        )}
+        <RowNotes row={row} />
         {/* While editing, the fields show the validation errors. */}
         {error && (isDuplicate || !isEditing) && (
           <Text preset="small" color={isDuplicate ? 'text' : 'danger'}>
             {formatRowError(error, folderName)}
           </Text>
+        )}
+        {(isEditing || error === 'hanziTooLong') && (
+          <SplitControl hanzi={hanzi} onSplit={() => onSplit(row)} />
         )}
       </View>
       <IconButton

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { UsageEvent } from '../../../core/api/usage';
 import type { ItemSource } from '../../../core/words/customItem';
@@ -8,16 +9,23 @@ import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
 import { formatFolderName } from '../../../ui/folders/folderNames';
 import { FolderSelect } from '../../../ui/folders/FolderSelect';
+import { Column } from '../../../ui/layout';
 import { List } from '../../../ui/List';
 import { DiscardDialog } from '../../../ui/navigation/DiscardDialog';
 import { useLeaveInterceptor } from '../../../ui/navigation/useLeaveInterceptor';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { TaskProgress } from '../../../ui/TaskProgress';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import { showToast } from '../../../ui/toast';
+import { useLongTask } from '../../../ui/useLongTask';
 import { useSaveAction } from '../../../ui/useSaveAction';
 import { CandidateRow } from './CandidateRow';
+import { ColumnsCard } from './ColumnsCard';
+import { PartAdditions } from './PartAdditions';
+import { PartSelector } from './PartSelector';
 import type { Review } from './Review';
-import { ReviewHeader } from './ReviewHeader';
 
 const USAGE_EVENTS_BY_SOURCE: Readonly<Record<ItemSource, UsageEvent>> = {
   translate: 'items_added_by_translation',
@@ -43,7 +51,9 @@ export const ReviewStep = observer(function ReviewStep({
   const { words, usage } = useStores();
   const { isSaving, saveError, runSave } = useSaveAction();
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
-  const { rows, errorsByRowId } = review;
+  const { progressRatio, runTask, cancelTask } = useLongTask();
+  const { part, errorsByRowId } = review;
+  const table = review.list?.table;
   const count = review.savableRows.length;
   const folderName = formatFolderName(words.findFolder(review.folderId));
 
@@ -53,19 +63,43 @@ export const ReviewStep = observer(function ReviewStep({
   }
   useLeaveInterceptor(!review.isComplete, handleBack);
 
-  function skipPart(): void {
-    review.skipPart();
+  function continueReview(): void {
     if (review.isComplete) onComplete();
+    else void runTask((task) => review.openIncompletePart(task));
+  }
+
+  function skipPart(): void {
+    part.markSubmitted([]);
+    continueReview();
   }
 
   async function saveRows(): Promise<void> {
     await review.saveRows();
     void usage.recordEvent(USAGE_EVENTS_BY_SOURCE[review.source]);
     showToast(t('addItem.review.saved', { count, name: folderName }));
-    if (review.isComplete) onComplete();
+    continueReview();
   }
 
-  const footer = (
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      {review.hasSeveralParts && (
+        <PartSelector
+          review={review}
+          onOpenPart={(index) => void runTask((task) => review.openPart(index, task))}
+        />
+      )}
+      {table && table.exampleCells.length > 1 && (
+        <ColumnsCard
+          table={table}
+          hasEdits={review.isEdited}
+          onChange={(roles) => void runTask((task) => review.changeColumns(roles, task))}
+        />
+      )}
+      {part.isLong && <PartAdditions part={part} />}
+      {part.rows.length > 0 && <Text color="muted">{t('addItem.review.help')}</Text>}
+    </Column>
+  );
+  const saveControls = (
     <>
       <FolderSelect source={words} folderId={review.folderId} onChange={review.setFolder} />
       {review.canSkipPart ? (
@@ -84,22 +118,30 @@ export const ReviewStep = observer(function ReviewStep({
   return (
     <Screen
       scrollable={false}
-      title={t('addItem.review.title', { count: rows.length })}
+      title={t('addItem.review.title', { count: part.rows.length })}
       onBack={handleBack}
-      footer={footer}
+      footer={
+        progressRatio === null ? (
+          saveControls
+        ) : (
+          <TaskProgress label={t('addItem.reading')} ratio={progressRatio} onCancel={cancelTask} />
+        )
+      }
     >
       {saveError !== null && <Notice isError message={saveError} />}
       <List
         key={review.partIndex}
-        data={rows}
-        ListHeaderComponent={<ReviewHeader review={review} />}
+        data={part.rows}
+        ListHeaderComponent={header}
+        ListFooterComponent={part.isLong ? null : <PartAdditions part={part} />}
         renderItem={({ item: row }) => (
           <CandidateRow
             row={row}
             error={errorsByRowId.get(row.id)}
             folderName={folderName}
             dictionary={review.tools.dictionary}
-            onChange={review.updateRow}
+            onChange={part.updateRow}
+            onSplit={part.splitRow}
           />
         )}
       />
@@ -109,3 +151,5 @@ export const ReviewStep = observer(function ReviewStep({
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({ header: { marginBottom: SPACING.md } });
