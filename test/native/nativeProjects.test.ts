@@ -73,6 +73,14 @@ describe('iOS', () => {
     expect(readText('ios/Podfile')).toMatch(/setup_permissions\(\[\s*'Camera',\s*\]\)/);
   });
 
+  test('declares usage counts and translated text in the privacy manifest', () => {
+    const manifest = plist.parse(readText(`${IOS_APP}/PrivacyInfo.xcprivacy`));
+    expect(manifest.NSPrivacyCollectedDataTypes).toMatchObject([
+      { NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeProductInteraction' },
+      { NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeOtherUserContent' },
+    ]);
+  });
+
   test('has no entitlements', () => {
     expect(plist.parse(readText(`${IOS_APP}/ZhuyinTypingTutor.entitlements`))).toEqual({});
   });

@@ -1,38 +1,42 @@
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
 import { t } from '../../i18n/i18n';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { AppVersion } from './AppVersion';
 
-const PRIVACY_TOPICS = ['local', 'translation', 'usage'] as const;
 // prettier-ignore
 const CREDITS = [
   'course', 'voices', 'cedict', 'cns', 'jieba', 'opencc', 'pinyinPro', 'tesseract', 'font', 'icons',
 ] as const;
 
-type Topic = (typeof PRIVACY_TOPICS | typeof CREDITS)[number];
-
-function TopicCard({ title, topics }: { title: string; topics: readonly Topic[] }) {
-  return (
-    <Card title={title}>
-      {topics.map((topic) => (
-        <Column key={topic}>
-          <Text>{t(`about.topics.${topic}.name`)}</Text>
-          <Text preset="small" color="muted">
-            {t(`about.topics.${topic}.text`)}
-          </Text>
-        </Column>
-      ))}
-    </Card>
-  );
-}
-
 export function AboutScreen() {
   return (
     <Screen isScrollViewFocusable title={t('about.title')} onBack={navigateBack}>
-      <TopicCard title={t('about.privacy')} topics={PRIVACY_TOPICS} />
-      <TopicCard title={t('about.credits')} topics={CREDITS} />
+      <AppVersion />
+      <Card title={t('about.privacy')}>
+        <Text color="muted">{t('privacy.summary')}</Text>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
+      </Card>
+      <Card title={t('about.credits')}>
+        {CREDITS.map((topic) => (
+          <Column key={topic}>
+            <Text>{t(`about.topics.${topic}.name`)}</Text>
+            <Text preset="small" color="muted">
+              {t(`about.topics.${topic}.text`)}
+            </Text>
+          </Column>
+        ))}
+      </Card>
     </Screen>
   );
 }

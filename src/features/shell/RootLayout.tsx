@@ -56,6 +56,7 @@ export const RootLayout = observer(function RootLayout() {
           ))}
         </Stack.Protected>
         <Stack.Screen name="intro" />
+        <Stack.Screen name="privacy" />
       </Stack>
       <ToastHost />
       <BackgroundTasks />

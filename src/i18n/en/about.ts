@@ -1,23 +1,12 @@
 export const about = {
   title: 'About',
+  version: 'Zhuyin Typing Tutor, version {{version}}',
   privacy: 'What leaves this device',
   credits: 'Credits',
   topics: {
-    local: {
-      name: 'Your progress, words and photos',
-      text: 'They stay here, unless you save a backup or an export and send it yourself. There is no account and there are no ads.',
-    },
-    translation: {
-      name: 'Text that you ask to translate',
-      text: '“From my language” sends the text and its language to the app’s server, which may pass it to a translation provider. The app’s server doesn’t store or log it.',
-    },
-    usage: {
-      name: 'Anonymous usage counts',
-      text: 'Once a day, the app sends a date and how often each feature was used, with no ID and none of your text. You can turn this off in Settings.',
-    },
     course: {
       name: 'The course',
-      text: 'Its readings and English meanings are model-labelled. The readings were checked against the libchewing input method.',
+      text: 'Its words, sentences, readings and English meanings were written with AI, and not checked by a native speaker. The readings were compared with the libchewing input method.',
     },
     voices: {
       name: 'The voices: gcin-voice',

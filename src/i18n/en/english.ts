@@ -14,6 +14,7 @@ import { library } from './library';
 import { mistakes } from './mistakes';
 import { picker } from './picker';
 import { practice } from './practice';
+import { privacy } from './privacy';
 import { records } from './records';
 import { reference } from './reference';
 import { reminder } from './reminder';
@@ -38,6 +39,7 @@ export const english = {
   mistakes,
   picker,
   practice,
+  privacy,
   records,
   reference,
   reminder,

@@ -19,6 +19,8 @@ const settingsSchema = z.object({
   systemKeyboardOn: z.boolean().catch(false),
   /** The source language of "From my language". Null follows the device. */
   translationLanguage: z.string().nullable().catch(null),
+  /** The learner has agreed that "From my language" may send text off the device. */
+  translationAllowed: z.boolean().catch(false),
   reminderOn: z.boolean().catch(false),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }).catch('20:00'),
   /** A lost value may have been an opt-out, so only a new install defaults to true. */
