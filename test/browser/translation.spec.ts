@@ -4,6 +4,7 @@ test('"taxi" is saved as 計程車 through the real server', async ({ page }) =>
   await openAddItemMode(page, 'From my language');
   await page.getByLabel('Word or sentence').fill('taxi');
   await getButton(page, 'Translate').click();
+  await getButton(page, 'Allow and translate').click();
   await getButton(page, 'Save 1 item').click();
   await getButton(page, 'Unsorted, 1 item').click();
   await expect(page.getByTestId('item-row')).toHaveText('計ㄐㄧˋ程ㄔㄥˊ車ㄔㄜtaxi');

@@ -183,6 +183,7 @@ describe('From my language', () => {
     const app = await openMode('From my language', { services });
     await enterText('Word or sentence', text);
     await pressButton('Translate');
+    await pressButton('Allow and translate');
     return app;
   }
 

@@ -19,7 +19,8 @@ export const addItem = {
     chooseLanguage: 'Translate from',
     deviceLanguage: 'Device language ({{languageCode}})',
     text: 'Word or sentence',
-    privacy: 'This text leaves your device: it is sent to the app’s server to be translated.',
+    privacy:
+      'This text leaves your device: it goes to the app’s server, and may go on to a translation provider.',
     submit: 'Translate',
     working: 'Translating…',
     offline: 'Needs a connection.',

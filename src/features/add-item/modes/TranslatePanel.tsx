@@ -8,6 +8,7 @@ import { useServices } from '../../../services/services';
 import { TranslationError } from '../../../services/translator';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
+import { Dialog } from '../../../ui/Dialog';
 import { Notice } from '../../../ui/Notice';
 import { showStorageError } from '../../../ui/storageErrors';
 import { Text } from '../../../ui/Text';
@@ -32,6 +33,7 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
   const { settings } = useStores();
   const isOffline = useIsOnline() === false;
   const [isTranslating, setIsTranslating] = useState(false);
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const source = settings.current.translationLanguage ?? getDeviceLanguage();
   const text = form.fields.sourceText.trim();
@@ -39,7 +41,6 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
   const canSubmit = text !== '' && !isTooLong && !isOffline && !isTranslating;
 
   async function translateText(): Promise<void> {
-    if (!canSubmit) return;
     setIsTranslating(true);
     setErrorMessage(null);
     try {
@@ -57,6 +58,18 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
     }
   }
 
+  function submitText(): void {
+    if (!canSubmit) return;
+    if (settings.current.translationAllowed) void translateText();
+    else setIsAskingConsent(true);
+  }
+
+  function allowTranslation(): void {
+    setIsAskingConsent(false);
+    settings.updateSettings({ translationAllowed: true }).catch(showStorageError);
+    void translateText();
+  }
+
   function selectLanguage(translationLanguage: string): void {
     setErrorMessage(null);
     settings.updateSettings({ translationLanguage }).catch(showStorageError);
@@ -69,7 +82,7 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
         label={t('addItem.translate.text')}
         value={form.fields.sourceText}
         onChangeText={(value) => form.setField('sourceText', value)}
-        onSubmitEditing={() => void translateText()}
+        onSubmitEditing={submitText}
         autoCapitalize="none"
         returnKeyType="go"
         error={
@@ -83,8 +96,16 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
       <Button
         label={isTranslating ? t('addItem.translate.working') : t('addItem.translate.submit')}
         disabled={!canSubmit}
-        onPress={() => void translateText()}
+        onPress={submitText}
       />
+      {isAskingConsent && (
+        <Dialog
+          title={t('privacy.consent.title')}
+          message={t('privacy.consent.message')}
+          onDismiss={() => setIsAskingConsent(false)}
+          action={{ label: t('privacy.consent.allow'), onPress: allowTranslation }}
+        />
+      )}
     </>
   );
 });
