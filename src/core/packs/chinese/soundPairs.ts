@@ -25,7 +25,7 @@ export const SOUND_PAIRS_PACKS = [
       sentence-mr-chen-conscientious 陳先生很認真。 ㄔㄣˊ ㄒㄧㄢ ㄕㄥ ㄏㄣˇ ㄖㄣˋ ㄓㄣ
       sentence-always-happy-together 祝你們永遠幸福！ ㄓㄨˋ ㄋㄧˇ ㄇㄣ˙ ㄩㄥˇ ㄩㄢˇ ㄒㄧㄥˋ ㄈㄨˊ
       sentence-lovely-voice 林小姐的聲音很好聽。 ㄌㄧㄣˊ ㄒㄧㄠˇ ㄐㄧㄝˇ ㄉㄜ˙ ㄕㄥ ㄧㄣ ㄏㄣˇ ㄏㄠˇ ㄊㄧㄥ
-      sentence-wait-little 請您等一等。 ㄑㄧㄥˇ ㄋㄧㄣˊ ㄉㄥˇ ㄧ ㄉㄥˇ
+      sentence-wait-little 請您稍等一下。 ㄑㄧㄥˇ ㄋㄧㄣˊ ㄕㄠ ㄉㄥˇ ㄧ ㄒㄧㄚˋ
     `,
   },
   {
@@ -170,7 +170,7 @@ export const SOUND_PAIRS_PACKS = [
       sentence-dumplings-not-sleep 我想吃水餃，不想睡覺。 ㄨㄛˇ ㄒㄧㄤˇ ㄔ ㄕㄨㄟˇ ㄐㄧㄠˇ ㄅㄨˋ ㄒㄧㄤˇ ㄕㄨㄟˋ ㄐㄧㄠˋ
       sentence-buying-selling 你要買還是要賣？ ㄋㄧˇ ㄧㄠˋ ㄇㄞˇ ㄏㄞˊ ㄕˋ ㄧㄠˋ ㄇㄞˋ
       sentence-eight-buns 爸爸把八個包子吃了。 ㄅㄚˋ ㄅㄚ˙ ㄅㄚˇ ㄅㄚ ㄍㄜ˙ ㄅㄠ ㄗ˙ ㄔ ㄌㄜ˙
-      sentence-good-idea 這真是個好主意！ ㄓㄜˋ ㄓㄣ ㄕˋ ㄍㄜ˙ ㄏㄠˇ ㄓㄨˇ ㄧˋ
+      sentence-good-idea 這個主意不錯！ ㄓㄜˋ ㄍㄜ˙ ㄓㄨˇ ㄧˋ ㄅㄨˋ ㄘㄨㄛˋ
     `,
   },
 ] as const;

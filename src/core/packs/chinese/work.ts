@@ -52,7 +52,7 @@ export const WORK_PACKS = [
       word-stress 壓力 ㄧㄚ ㄌㄧˋ
       word-resign 辭職 ㄘˊ ㄓˊ
       sentence-what-job 你做什麼工作？ ㄋㄧˇ ㄗㄨㄛˋ ㄕㄣˊ ㄇㄜ˙ ㄍㄨㄥ ㄗㄨㄛˋ
-      sentence-work-part-time 我在咖啡店打工。 ㄨㄛˇ ㄗㄞˋ ㄎㄚ ㄈㄟ ㄉㄧㄢˋ ㄉㄚˇ ㄍㄨㄥ
+      sentence-work-part-time 我在咖啡廳打工。 ㄨㄛˇ ㄗㄞˋ ㄎㄚ ㄈㄟ ㄊㄧㄥ ㄉㄚˇ ㄍㄨㄥ
       sentence-interview-next-week 我下週有一個面試。 ㄨㄛˇ ㄒㄧㄚˋ ㄓㄡ ㄧㄡˇ ㄧ ㄍㄜ˙ ㄇㄧㄢˋ ㄕˋ
       sentence-work-stress 最近工作壓力很大。 ㄗㄨㄟˋ ㄐㄧㄣˋ ㄍㄨㄥ ㄗㄨㄛˋ ㄧㄚ ㄌㄧˋ ㄏㄣˇ ㄉㄚˋ
     `,

@@ -22,7 +22,7 @@ export const SOUND_PAIRS_MEANINGS = {
   'sentence-mr-chen-conscientious': 'Mr Chen is very conscientious.',
   'sentence-always-happy-together': 'May you always be happy together!',
   'sentence-lovely-voice': 'Ms Lin has a lovely voice.',
-  'sentence-wait-little': 'Please wait a little.',
+  'sentence-wait-little': 'One moment, please.',
 
   'word-ask-in-return': 'to ask in return',
   'word-interview-someone': 'to interview someone',
@@ -147,5 +147,5 @@ export const SOUND_PAIRS_MEANINGS = {
   'sentence-dumplings-not-sleep': 'I want to eat dumplings, not to sleep.',
   'sentence-buying-selling': 'Are you buying or selling?',
   'sentence-eight-buns': 'Dad ate all eight buns.',
-  'sentence-good-idea': 'That’s a really good idea!',
+  'sentence-good-idea': 'That’s a good idea!',
 };
