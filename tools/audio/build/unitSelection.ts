@@ -18,6 +18,9 @@ const PINNED_TONES: Readonly<Record<string, Tone>> = {
   ㄛ: 2,
   // The aspiration is so short that it resembles ㄐ.
   ㄑㄩ: 2,
+  // The vowel's onset peaks so high that the clip cannot reach TARGET_SPEECH_LEVEL.
+  ㄔㄤ: 2,
+  ㄕㄣ: 2,
 };
 
 /** Vowels that are cut from a recording, between two fractions of its voiced part. */
