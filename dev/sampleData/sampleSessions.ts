@@ -29,12 +29,12 @@ function createLearner(skill: number, random: Random): SimulatedLearner {
   };
 }
 
-/** Returns a session on a run of the learner's own items, or a replay if there are none. */
+/** Returns a review of a run of the learner's own items, or a replay if there are none. */
 function createLaterPlan({ words }: Stores, random: Random): SessionPlan {
   if (words.itemCount === 0) return pickRandom(PATH_PLANS, random);
   const startIndex = Math.floor(random() * Math.max(0, words.itemCount - MAX_SESSION_ITEMS));
   return {
-    origin: { kind: 'custom', mode: 'typing', stageId: null, roundIndex: null },
+    origin: { kind: 'today', mode: 'recall', stageId: null, roundIndex: null },
     items: words.items.slice(startIndex, startIndex + MAX_SESSION_ITEMS),
   };
 }

@@ -35,3 +35,10 @@ export function countMistakes(stores: Stores): number {
   const itemIds = Object.keys(stores.sessions.history.mistakesByItemId);
   return itemIds.filter((itemId) => findItem(stores, itemId)).length;
 }
+
+/** Returns the items whose latest attempt from memory succeeded. */
+export function listRecalledItems(stores: Stores): PracticeItem[] {
+  return Object.entries(stores.sessions.history.memoriesByItemId)
+    .filter(([, memory]) => memory.isRecalled)
+    .flatMap(([itemId]) => findItem(stores, itemId) ?? []);
+}

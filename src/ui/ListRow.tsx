@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type LucideIcon } from './Icon';
@@ -14,14 +16,25 @@ interface ListRowProps {
   /** A short value at the end of the row. */
   detail?: string;
   icon?: LucideIcon;
+  /** If given, the row expands and collapses content below it. */
+  isExpanded?: boolean;
   destructive?: boolean;
   disabled?: boolean;
 }
 
 /** A row that opens a screen or runs an action. */
-export function ListRow({ title, description, detail, icon, destructive, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  description,
+  detail,
+  icon,
+  isExpanded,
+  destructive,
+  ...props
+}: ListRowProps) {
+  const disclosureIcon = isExpanded ? ChevronUp : ChevronDown;
   return (
-    <Touchable {...props} style={styles.row}>
+    <Touchable {...props} aria-expanded={isExpanded} style={styles.row}>
       {icon && <Icon icon={icon} color={destructive ? 'danger' : 'primary'} />}
       <Column fill>
         <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
@@ -36,7 +49,11 @@ export function ListRow({ title, description, detail, icon, destructive, ...prop
           {detail}
         </Text>
       )}
-      <Icon icon={ChevronRight} color="muted" size={18} />
+      <Icon
+        icon={isExpanded === undefined ? ChevronRight : disclosureIcon}
+        color="muted"
+        size={18}
+      />
     </Touchable>
   );
 }

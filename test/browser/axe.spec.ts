@@ -27,9 +27,15 @@ const SCENARIOS = {
   ],
   'the Library and a session': [
     { url: '/', expected: ['button', 'Symbol chart'] },
+    { click: 'The path', expected: ['button', /^Stage 6/] },
     { click: /^Stage 6/, expected: ['dialog', '100 words'] },
     { click: 'Food and drink', expected: ['button', 'Play sound'] },
     { click: 'Close practice', expected: ['dialog', 'Leave this session?'] },
+  ],
+  'the word packs': [
+    { url: '/packs', expected: ['button', 'First verbs'] },
+    { click: 'First verbs', expected: ['button', 'Practise'] },
+    { url: '/today-sources', expected: ['checkbox', 'My folders'] },
   ],
   'the picker': [
     { url: '/listening', expected: ['heading', 'Listening'] },

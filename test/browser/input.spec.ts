@@ -3,7 +3,9 @@ import { expect, expectPrompt, getButton, openStage, test, typeKeys } from './su
 test.use({ hasTouch: true });
 
 // With hints off, the prompt's text is the characters and the keys typed so far.
-test.beforeEach(({ page }) => openStage(page, 6, { settings: { hints: 'never' } }));
+test.beforeEach(({ page }) =>
+  openStage(page, 6, { settings: { hints: 'never', pinyin: 'never' } }),
+);
 
 async function expectTypedWithoutMiss(page, expectedText) {
   await expect(page.getByTestId('prompt')).toHaveText(expectedText);

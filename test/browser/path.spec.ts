@@ -16,6 +16,7 @@ test('a newcomer plays the whole path, and the progress survives a reload', asyn
   }
 
   await page.reload();
+  await page.getByRole('button', { name: 'The path' }).click();
   await expect(page.getByRole('button', { name: /100% best accuracy, completed/ })).toHaveCount(7);
 });
 

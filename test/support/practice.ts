@@ -13,7 +13,7 @@ export function startItems(items, { mode = 'typing', settings, ...context } = {}
     ...createTypingTarget(item),
     cues: PRACTICE_MODES[mode].getCues(item, cueContext),
   }));
-  return startPractice(exercises, 0);
+  return startPractice(mode, exercises, 0);
 }
 
 export function applyKeys(state, keys, device = TOUCH_SCREEN) {

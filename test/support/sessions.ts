@@ -45,3 +45,18 @@ export function createFinishedChat(chatId, { verdicts = ['accepted'], endedAt = 
   const details = { id: randomUUID(), chatId, activeMs: 60_000, startedAt: endedAt, endedAt };
   return createChatSession(exchanges, details);
 }
+
+export function getTestDate(day) {
+  return new Date(2027, 0, 1 + day, 20);
+}
+
+/** Returns a Today session on `getTestDate(day)`. `gradesByItemId` gives its items. */
+export function createRecallSession(gradesByItemId, day) {
+  return {
+    ...createItemSession(['symbol-b'], { endedAt: getTestDate(day) }),
+    kind: 'today',
+    mode: 'recall',
+    itemIds: Object.keys(gradesByItemId),
+    recalls: Object.entries(gradesByItemId).map(([itemId, grade]) => ({ itemId, grade })),
+  };
+}

@@ -90,6 +90,6 @@ test('after the first lesson, the pool has only its keys', () => {
 });
 
 test('a drill has at most 24 items', () => {
-  const weakKeys = [...'ㄧㄨㄢˋˇ'].map((key) => ({ key, count: 3 }));
+  const weakKeys = [...'ㄧㄨㄢˋˇ'].map((key) => ({ key, recentMissRate: 0.3 }));
   expect(selectDrillItems(COURSE_ITEMS, weakKeys, Math.random)).toHaveLength(24);
 });

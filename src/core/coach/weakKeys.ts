@@ -2,10 +2,11 @@ import { type KeyCount, rankKeys } from '../records/keyHistory';
 import type { PracticeHistory } from '../records/practiceHistory';
 
 const MAX_MISSED_KEYS = 10;
-/** One miss among a key's last 20 attempts exceeds this. */
-const MIN_WEAK_MISS_RATE = 0.035;
+/** A session with one miss in up to 20 attempts at a key exceeds this. */
+const MIN_WEAK_MISS_RATE = 0.045;
 
 export interface MissedKey extends KeyCount {
+  readonly recentMissRate: number;
   /** False once enough correct presses have followed its misses. */
   readonly isWeak: boolean;
 }
@@ -14,11 +15,10 @@ export interface MissedKey extends KeyCount {
 export function listMissedKeys({ keys }: PracticeHistory): MissedKey[] {
   return rankKeys((key) => keys[key]?.missCount)
     .slice(0, MAX_MISSED_KEYS)
-    .map(({ key, count }) => ({
-      key,
-      count,
-      isWeak: (keys[key]?.recentMissRate ?? 0) >= MIN_WEAK_MISS_RATE,
-    }));
+    .map(({ key, count }) => {
+      const recentMissRate = keys[key]?.recentMissRate ?? 0;
+      return { key, count, recentMissRate, isWeak: recentMissRate >= MIN_WEAK_MISS_RATE };
+    });
 }
 
 export function listWeakKeys(history: PracticeHistory): MissedKey[] {

@@ -1,7 +1,9 @@
 import { type Tip, TIPS } from '../coach/tips';
 import { findCourseItem } from '../course/course';
+import { isIdentifiedByMeaning } from '../packs/meaningCues';
+import type { Strength } from '../review/strength';
 import type { PracticeItem } from '../typing/typingTarget';
-import type { ZhuyinKey } from '../zhuyin/keys';
+import { isZhuyinSymbol, type ZhuyinKey } from '../zhuyin/keys';
 
 export const HINT_LEVELS = ['always', 'afterError', 'never'] as const;
 export type HintLevel = (typeof HINT_LEVELS)[number];
@@ -31,6 +33,7 @@ export interface HelpSettings {
 
 export interface CueContext {
   readonly settings: HelpSettings;
+  readonly strength: Strength;
   /** Absent unless the session is a round of the path. */
   readonly pathRun?: 'first' | 'replay';
 }
@@ -68,4 +71,35 @@ export function getListeningCues(_item: PracticeItem, { settings }: CueContext):
     pinyin: hideUntilError(settings.pinyin),
     keyGuidance: settings.keyGuidance,
   };
+}
+
+/** Shows a new item in full. Otherwise hides the Zhuyin, and gives fewer cues as strength grows. */
+export function getRecallCues(item: PracticeItem, { settings, strength }: CueContext): Cues {
+  const pinyin = settings.pinyin === 'never' ? 'never' : 'always';
+  const cues: Cues = {
+    ...getSettingsCues(settings),
+    zhuyin: 'afterError',
+    pinyin: hideUntilError(pinyin),
+  };
+  if (isZhuyinSymbol(item.hanzi)) return { ...cues, showsCharacters: false, pinyin: 'always' };
+
+  // A lone character keeps its meaning, because it can have several readings.
+  const charactersOnly: Cues = {
+    ...cues,
+    sound: 'onRequest',
+    showsMeaning: item.zhuyin.length === 1,
+  };
+  const meaningOnly: Cues = { ...cues, sound: 'onRequest', showsCharacters: false };
+  switch (strength) {
+    case 'new':
+      return { ...cues, zhuyin: 'always', pinyin };
+    case 'seen':
+      return { ...cues, pinyin };
+    case 'learning':
+      return cues;
+    case 'familiar':
+      return charactersOnly;
+    case 'strong':
+      return isIdentifiedByMeaning(item) ? meaningOnly : charactersOnly;
+  }
 }

@@ -1,5 +1,5 @@
 import type { PracticeItem } from '../typing/typingTarget';
-import { type CueContext, type Cues, getListeningCues, getTypingCues } from './cues';
+import { type CueContext, type Cues, getListeningCues, getRecallCues, getTypingCues } from './cues';
 
 export interface ModeDefinition {
   readonly getCues: (item: PracticeItem, context: CueContext) => Cues;
@@ -10,6 +10,8 @@ export interface ModeDefinition {
   /** Whether an item that cannot be played is impossible to type. */
   readonly requiresSound: boolean;
   readonly isShuffled: boolean;
+  /** Whether an item with a miss or a reveal is asked once more at the end. */
+  readonly repeatsMissedItems: boolean;
   /** How long a finished item stays on screen. */
   readonly finishedItemMs: number;
 }
@@ -22,6 +24,7 @@ export const PRACTICE_MODES = {
     offersFewerHints: true,
     requiresSound: false,
     isShuffled: false,
+    repeatsMissedItems: false,
     finishedItemMs: 450,
   },
   listening: {
@@ -30,7 +33,17 @@ export const PRACTICE_MODES = {
     offersFewerHints: false,
     requiresSound: true,
     isShuffled: true,
+    repeatsMissedItems: false,
     finishedItemMs: 1100,
+  },
+  recall: {
+    getCues: getRecallCues,
+    advancesPath: false,
+    offersFewerHints: false,
+    requiresSound: false,
+    isShuffled: true,
+    repeatsMissedItems: true,
+    finishedItemMs: 800,
   },
 } as const satisfies Record<string, ModeDefinition>;
 

@@ -14,6 +14,7 @@ import {
 import type { KeySequence, TypingTarget } from '../typing/typingTarget';
 import type { ZhuyinKey } from '../zhuyin/keys';
 import type { Cues } from './cues';
+import { PRACTICE_MODES, type PracticeMode } from './practiceModes';
 
 export interface Exercise extends TypingTarget {
   readonly cues: Cues;
@@ -25,6 +26,7 @@ export interface FinishedItem {
 }
 
 export interface PracticeState {
+  readonly mode: PracticeMode;
   readonly exercises: readonly Exercise[];
   readonly typing: TypingState;
   /** One for each miss so far. */
@@ -35,15 +37,33 @@ export interface PracticeState {
   readonly finishedItem: FinishedItem | null;
 }
 
-export function startPractice(exercises: readonly Exercise[], nowMs: number): PracticeState {
+export function startPractice(
+  mode: PracticeMode,
+  exercises: readonly Exercise[],
+  nowMs: number,
+): PracticeState {
   const typing = startTyping(exercises, nowMs);
-  return { exercises, typing, diagnoses: [], reveals: [], finishedItem: null };
+  return { mode, exercises, typing, diagnoses: [], reveals: [], finishedItem: null };
 }
 
 export function getExercise({ exercises }: PracticeState, itemIndex: number): Exercise {
   const exercise = exercises[itemIndex];
   if (!exercise) throw new RangeError(`itemIndex ${itemIndex} is not below ${exercises.length}`);
   return exercise;
+}
+
+/** Appends the item at `itemIndex` if the mode repeats it and it has not been repeated yet. */
+function queueRepeat(state: PracticeState, itemIndex: number): PracticeState {
+  if (!PRACTICE_MODES[state.mode].repeatsMissedItems) return state;
+  const exercise = getExercise(state, itemIndex);
+  const isFirstRun = state.exercises.findIndex(({ item }) => item === exercise.item) === itemIndex;
+  const isMissed = [...state.diagnoses, ...state.reveals].some(
+    (position) => position.itemIndex === itemIndex,
+  );
+  if (!isFirstRun || !isMissed) return state;
+  // A copy, so that the screen treats an immediate repeat as a new exercise.
+  const exercises = [...state.exercises, { ...exercise }];
+  return { ...state, exercises, typing: { ...state.typing, targets: exercises } };
 }
 
 export function typeKey(
@@ -61,7 +81,8 @@ export function typeKey(
       return { state: { ...state, typing, finishedItem: null }, outcome };
     case 'itemFinished': {
       const finishedItem = { itemIndex, syllables: outcome.syllables };
-      return { state: { ...state, typing: pauseTyping(typing, nowMs), finishedItem }, outcome };
+      const finishedState = { ...state, typing: pauseTyping(typing, nowMs), finishedItem };
+      return { state: queueRepeat(finishedState, itemIndex), outcome };
     }
     case 'miss': {
       // An item that is not on screen yet cannot be missed.

@@ -1,8 +1,10 @@
+import { uniq } from 'es-toolkit';
+
 import type { PracticeMode } from '../practice/practiceModes';
 import { isMiss, type TypingState } from '../typing/typingEngine';
 import { countKeys, rankKeys } from './keyHistory';
 import { formatLocalDate } from './localDate';
-import type { KeyMiss, KeyStatistics, Session } from './session';
+import type { KeyMiss, KeyStatistics, Recall, Session } from './session';
 
 function listKeyStatistics({ keystrokes }: TypingState): KeyStatistics[] {
   const counts = countKeys(keystrokes.map((keystroke) => keystroke.expectedKey));
@@ -32,6 +34,7 @@ interface SessionDetails extends SessionOrigin {
   readonly id: string;
   readonly startedAt: Date;
   readonly endedAt: Date;
+  readonly recalls: readonly Recall[];
 }
 
 export function createSession(state: TypingState, details: SessionDetails): Session {
@@ -40,7 +43,7 @@ export function createSession(state: TypingState, details: SessionDetails): Sess
     startedAt: details.startedAt.toISOString(),
     endedAt: details.endedAt.toISOString(),
     localDate: formatLocalDate(details.endedAt),
-    itemIds: state.targets.map((target) => target.item.id),
+    itemIds: uniq(state.targets.map((target) => target.item.id)),
     keystrokeCount: state.keystrokes.length,
     activeMs: Math.round(state.timer.activeMs),
     characterCount: state.targets.reduce((count, target) => count + target.syllables.length, 0),

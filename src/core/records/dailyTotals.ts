@@ -5,7 +5,7 @@ import { formatLocalDate } from './localDate';
 import type { PracticeHistory } from './practiceHistory';
 import { addTotals, getCharactersPerMinute, hasKeystrokes, type Totals } from './totals';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const RECENT_DAY_COUNT = 2 * DAYS_PER_WEEK;
 
 export interface DailyTotals {

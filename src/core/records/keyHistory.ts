@@ -11,7 +11,7 @@ export interface KeyHistory {
   readonly substitutions: KeyCounts;
 }
 
-const HALF_LIFE_ATTEMPTS = 10;
+const HALF_LIFE_ATTEMPTS = 5;
 
 export const EMPTY_KEY_HISTORY: KeyHistory = { missCount: 0, recentMissRate: 0, substitutions: {} };
 

@@ -1,4 +1,8 @@
+import { uniqBy } from 'es-toolkit';
+
 import { PRACTICE_MODES } from '../practice/practiceModes';
+import { applyGrade, type Memory } from '../review/memory';
+import { getReviewDay, type ReviewClock } from '../review/reviewClock';
 import type { ZhuyinKey } from '../zhuyin/keys';
 import { addKeyResults, EMPTY_KEY_HISTORY, type KeyHistory } from './keyHistory';
 import {
@@ -37,6 +41,11 @@ export interface PracticeHistory {
   mistakesByItemId: Record<string, Mistake>;
   /** The position in the log, from 1, of the last session that included the item. */
   lastSessionNumberByItemId: Record<string, number>;
+  memoriesByItemId: Record<string, Memory>;
+  /** Null until the first session. */
+  reviewClock: ReviewClock | null;
+  /** The local date of the latest Today session. */
+  lastTodayDate: string | null;
   /** The result with the most first tries, for each finished chat. */
   bestResultsByChatId: Record<string, ChatResult>;
 }
@@ -48,6 +57,9 @@ export const EMPTY_HISTORY: PracticeHistory = {
   keys: {},
   mistakesByItemId: {},
   lastSessionNumberByItemId: {},
+  memoriesByItemId: {},
+  reviewClock: null,
+  lastTodayDate: null,
   bestResultsByChatId: {},
 };
 
@@ -87,11 +99,15 @@ function updateKeys(history: PracticeHistory, session: Session): void {
   }
 }
 
+function hasCleanRepeat({ recalls }: Session, itemId: string): boolean {
+  return recalls.findLast((recall) => recall.itemId === itemId)?.grade === 'good';
+}
+
 function updateItems(history: PracticeHistory, session: Session): void {
   for (const itemId of session.itemIds) {
     history.lastSessionNumberByItemId[itemId] = history.totals.sessionCount;
     const latestMisses = session.misses.filter((miss) => miss.itemId === itemId);
-    if (latestMisses.length === 0) {
+    if (latestMisses.length === 0 || hasCleanRepeat(session, itemId)) {
       delete history.mistakesByItemId[itemId];
       continue;
     }
@@ -101,6 +117,16 @@ function updateItems(history: PracticeHistory, session: Session): void {
       missCount: (history.mistakesByItemId[itemId]?.missCount ?? 0) + latestMisses.length,
       latestMisses,
     };
+  }
+}
+
+/** Only an item's first attempt is graded, because a repeat comes just after its answer was shown. */
+function updateSchedule(history: PracticeHistory, { kind, localDate, recalls }: Session): void {
+  const day = getReviewDay(history.reviewClock, localDate);
+  history.reviewClock = { localDate, day };
+  if (kind === 'today') history.lastTodayDate = localDate;
+  for (const { itemId, grade } of uniqBy(recalls, (recall) => recall.itemId)) {
+    history.memoriesByItemId[itemId] = applyGrade(history.memoriesByItemId[itemId], grade, day);
   }
 }
 
@@ -114,12 +140,13 @@ function updateChat(history: PracticeHistory, session: ChatSession): void {
 /** Returns a copy that `applySession` can change without affecting `previous`. */
 export function copyHistory(previous: PracticeHistory): PracticeHistory {
   return {
-    totals: previous.totals,
+    ...previous,
     totalsByDate: { ...previous.totalsByDate },
     rounds: { ...previous.rounds },
     keys: { ...previous.keys },
     mistakesByItemId: { ...previous.mistakesByItemId },
     lastSessionNumberByItemId: { ...previous.lastSessionNumberByItemId },
+    memoriesByItemId: { ...previous.memoriesByItemId },
     bestResultsByChatId: { ...previous.bestResultsByChatId },
   };
 }
@@ -131,6 +158,7 @@ export function applySession(history: PracticeHistory, session: LoggedSession): 
   updateRound(history, session);
   updateKeys(history, session);
   updateItems(history, session);
+  updateSchedule(history, session);
 }
 
 /** Returns a new history. `sessions` must be in the order in which they were saved. */

@@ -1,7 +1,15 @@
 import type { PracticeMode } from '../practice/practiceModes';
 import type { ZhuyinKey } from '../zhuyin/keys';
 
-export const SESSION_KINDS = ['stage', 'custom', 'mistakes', 'weakKeys'] as const;
+export const SESSION_KINDS = [
+  'stage',
+  'custom',
+  'mistakes',
+  'weakKeys',
+  'today',
+  'check',
+  'pack',
+] as const;
 export type SessionKind = (typeof SESSION_KINDS)[number];
 
 /** Sessions in this mode still count, but it can no longer be started. */
@@ -24,6 +32,15 @@ export interface KeyStatistics {
   readonly attemptCount: number;
 }
 
+export const GRADES = ['again', 'hard', 'good'] as const;
+export type Grade = (typeof GRADES)[number];
+
+/** One attempt to type an item from memory. */
+export interface Recall {
+  readonly itemId: string;
+  readonly grade: Grade;
+}
+
 /** The one record that a finished session writes. Progress and statistics derive from these. */
 export interface Session {
   readonly id: string;
@@ -42,6 +59,8 @@ export interface Session {
   readonly characterCount: number;
   readonly keyStatistics: readonly KeyStatistics[];
   readonly misses: readonly KeyMiss[];
+  /** In order. A copied item has none, and an item that was asked again has two. */
+  readonly recalls: readonly Recall[];
 }
 
 /** The record of a finished chat. It has no keys, because a reply has no single right spelling. */

@@ -52,3 +52,8 @@ export function listStageProgress(history: PracticeHistory): StageProgress[] {
 export function isModeUnlocked({ state }: StageProgress, mode: PracticeMode): boolean {
   return state === 'completed' || (state === 'available' && PRACTICE_MODES[mode].advancesPath);
 }
+
+export function countUnfinishedRounds(stages: readonly StageProgress[]): number {
+  return stages.flatMap((stage) => stage.roundAccuracies).filter((accuracy) => accuracy === null)
+    .length;
+}

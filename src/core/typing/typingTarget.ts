@@ -61,3 +61,10 @@ export function findKeySequence(
 export function listItemKeys({ hanzi, zhuyin }: Omit<PracticeItem, 'id'>): ZhuyinKey[] {
   return isZhuyinSymbol(hanzi) ? [hanzi] : zhuyin.flatMap(convertSyllableToKeys);
 }
+
+const MAX_WORD_SYLLABLES = 6;
+
+export function getItemKind({ hanzi, zhuyin }: PracticeItem): 'symbol' | 'word' | 'sentence' {
+  if (isZhuyinSymbol(hanzi)) return 'symbol';
+  return /[，。！？]/.test(hanzi) || zhuyin.length > MAX_WORD_SYLLABLES ? 'sentence' : 'word';
+}

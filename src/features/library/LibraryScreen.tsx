@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
+import { isChatUnlocked } from '../../core/chat/chatProgress';
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
+import { Card } from '../../ui/Card';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
 import { KeyboardGuideLink } from '../../ui/KeyboardGuideLink';
@@ -10,18 +12,72 @@ import { Row } from '../../ui/layout';
 import { MistakesChip } from '../../ui/MistakesChip';
 import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
 import { Screen } from '../../ui/Screen';
+import { ChatRow } from './ChatRow';
+import { CollapsedPath } from './CollapsedPath';
 import { MorePracticeCard } from './MorePracticeCard';
-import { OwnItemsCard } from './OwnItemsCard';
+import { NextPacks } from './NextPacks';
+import { OwnItemsRow } from './OwnItemsRow';
 import { StagePath } from './StagePath';
+import { TodayCard } from './TodayCard';
+
+const LibraryDuringPath = observer(function LibraryDuringPath() {
+  const { stages, history } = useStores().sessions;
+  const currentStage = stages.find(({ state }) => state === 'available')?.stage;
+  return (
+    <ResponsiveColumns
+      first={
+        <>
+          {stages.some(({ state }) => state === 'completed') && <TodayCard />}
+          {currentStage && (
+            <Row>
+              <Cat size={68} />
+              <SpeechBubble message={t(`library.greetings.stage${currentStage.id}`)} />
+            </Row>
+          )}
+          <StagePath stages={stages} />
+        </>
+      }
+      second={
+        <>
+          {isChatUnlocked(stages) && (
+            <Card>
+              <ChatRow history={history} />
+            </Card>
+          )}
+          <MorePracticeCard />
+        </>
+      }
+    />
+  );
+});
+
+const LibraryAfterPath = observer(function LibraryAfterPath() {
+  const { stages, history } = useStores().sessions;
+  return (
+    <ResponsiveColumns
+      first={
+        <>
+          <TodayCard />
+          <Card>
+            <ChatRow history={history} />
+            <OwnItemsRow mode="typing" />
+          </Card>
+          <CollapsedPath stages={stages} />
+        </>
+      }
+      second={
+        <>
+          <NextPacks />
+          <MorePracticeCard />
+          <KeyboardGuideLink />
+        </>
+      }
+    />
+  );
+});
 
 export const LibraryScreen = observer(function LibraryScreen() {
   const stores = useStores();
-  const { stages, isPathCompleted } = stores.sessions;
-  const currentStage = stages.find(({ state }) => state === 'available')?.stage;
-  const greeting = currentStage
-    ? t(`library.greetings.stage${currentStage.id}`)
-    : t('library.greetings.completed');
-
   return (
     <Screen
       isTab
@@ -29,20 +85,7 @@ export const LibraryScreen = observer(function LibraryScreen() {
       title={t('common.tabs.library')}
       headerActions={<MistakesChip count={countMistakes(stores)} />}
     >
-      <Row>
-        <Cat size={68} mood={currentStage ? 'calm' : 'happy'} />
-        <SpeechBubble message={greeting} />
-      </Row>
-      <ResponsiveColumns
-        first={<StagePath stages={stages} />}
-        second={
-          <>
-            {isPathCompleted && <OwnItemsCard mode="typing" />}
-            {isPathCompleted && <KeyboardGuideLink />}
-            <MorePracticeCard />
-          </>
-        }
-      />
+      {stores.sessions.isPathCompleted ? <LibraryAfterPath /> : <LibraryDuringPath />}
     </Screen>
   );
 });

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { OwnItemsCard } from './OwnItemsCard';
+import { OwnItemsRow } from './OwnItemsRow';
 import { RoundRows } from './RoundRows';
 
 const STAGE_KINDS = ['symbol', 'word', 'sentence'] as const;
@@ -32,7 +32,11 @@ export const ListeningScreen = observer(function ListeningScreen() {
   return (
     <Screen title={t('library.more.listening.title')} onBack={navigateBack}>
       <Text color="muted">{t('library.more.listening.instructions')}</Text>
-      {sessions.isPathCompleted && <OwnItemsCard mode={MODE} />}
+      {sessions.isPathCompleted && (
+        <Card>
+          <OwnItemsRow mode={MODE} />
+        </Card>
+      )}
       {groups.map(({ kind, stages }) => (
         <Card key={kind} title={t(`library.stageKinds.${kind}`)}>
           {stages.map((progress) => (

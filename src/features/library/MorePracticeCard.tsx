@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import Ear from 'lucide-react-native/icons/ear';
 import Grid from 'lucide-react-native/icons/grid-3x3';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Target from 'lucide-react-native/icons/target';
 import { observer } from 'mobx-react-lite';
 
+import { isChatUnlocked } from '../../core/chat/chatProgress';
 import { listWeakKeys } from '../../core/coach/weakKeys';
 import { createPracticeHref } from '../../core/practice/practiceRequest';
 import { isModeUnlocked } from '../../core/records/stageProgress';
@@ -34,6 +36,14 @@ export const MorePracticeCard = observer(function MorePracticeCard() {
           title={t('library.more.listening.title')}
           description={t('library.more.listening.description')}
           onPress={() => router.navigate('/listening')}
+        />
+      )}
+      {isChatUnlocked(stages) && (
+        <ListRow
+          icon={PenLine}
+          title={t('writing.title')}
+          description={t('writing.summary')}
+          onPress={() => router.navigate('/write')}
         />
       )}
       <ListRow

@@ -1,7 +1,9 @@
 import { action, makeObservable, observable } from 'mobx';
 
+import { formatLocalDate } from '../../core/records/localDate';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import { MAX_SESSION_ITEMS } from '../../core/records/session';
+import { sortByReviewNeed } from '../../core/review/reviewQueue';
 import type { CustomItem } from '../../core/words/customItem';
 
 /** The items chosen for a custom session, up to `MAX_SESSION_ITEMS`. */
@@ -21,10 +23,7 @@ export class ItemSelection {
     return selectedCount === items.length ? true : 'mixed';
   }
 
-  /**
-   * Deselects `items` if any is selected. Otherwise selects as many as fit, starting with those
-   * never practised, then those practised longest ago.
-   */
+  /** Deselects `items` if any is selected. Otherwise selects as many as fit, missed and due first. */
   toggleItems(items: readonly CustomItem[]): void {
     const selectedItems = this.listSelected(items);
     const freeCount = MAX_SESSION_ITEMS - this.itemIds.size;
@@ -33,18 +32,13 @@ export class ItemSelection {
     } else if (freeCount === 0) {
       this.onLimitReached();
     } else {
-      for (const { id } of this.sortByLastPractice(items).slice(0, freeCount)) this.itemIds.add(id);
+      const sortedItems = sortByReviewNeed(items, this.history, formatLocalDate(new Date()));
+      for (const { id } of sortedItems.slice(0, freeCount)) this.itemIds.add(id);
     }
   }
 
   private listSelected(items: readonly CustomItem[]): CustomItem[] {
     const selectedIds = new Set(this.itemIds);
     return items.filter(({ id }) => selectedIds.has(id));
-  }
-
-  private sortByLastPractice(items: readonly CustomItem[]): CustomItem[] {
-    const getSessionNumber = ({ id }: CustomItem) =>
-      this.history.lastSessionNumberByItemId[id] ?? 0;
-    return [...items].sort((left, right) => getSessionNumber(left) - getSessionNumber(right));
   }
 }

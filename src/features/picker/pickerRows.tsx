@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
+import { getStrength } from '../../core/review/strength';
 import type { CustomItem } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
@@ -12,6 +13,7 @@ import { formatFolderName } from '../../ui/folders/folderNames';
 import { FolderSummary, formatFolderSummary } from '../../ui/folders/FolderSummary';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
+import { StrengthMeter } from '../../ui/StrengthMeter';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -68,6 +70,7 @@ export const PickerItemRow = observer(function PickerItemRow({
   selection,
 }: PickerItemRowProps) {
   const styles = useStyles();
+  const { history } = useStores().sessions;
   const isChecked = selection.itemIds.has(item.id);
   return (
     <Touchable
@@ -85,6 +88,7 @@ export const PickerItemRow = observer(function PickerItemRow({
           </Text>
         )}
       </Column>
+      <StrengthMeter strength={getStrength(history, item.id)} />
     </Touchable>
   );
 });

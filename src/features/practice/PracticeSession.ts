@@ -28,7 +28,7 @@ export class PracticeSession {
     readonly arrangement: KeyboardArrangement,
     private readonly haptics: Haptics,
   ) {
-    this.state = startPractice(plan.exercises, performance.now());
+    this.state = startPractice(plan.origin.mode, plan.exercises, performance.now());
     makeObservable<this, 'typeKey'>(this, {
       state: observableRef,
       keyFlash: observableRef,

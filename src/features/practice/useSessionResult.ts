@@ -2,6 +2,7 @@ import { when } from 'mobx';
 import { useEffect, useState } from 'react';
 
 import type { UsageEvent } from '../../core/api/usage';
+import { listRecalls } from '../../core/practice/grading';
 import { createSession } from '../../core/records/createSession';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { Session, SessionKind } from '../../core/records/session';
@@ -16,6 +17,9 @@ const USAGE_EVENTS_BY_KIND: Readonly<Record<SessionKind, UsageEvent>> = {
   custom: 'custom_session_finished',
   mistakes: 'mistakes_session_finished',
   weakKeys: 'weak_keys_session_finished',
+  today: 'today_session_finished',
+  check: 'check_session_finished',
+  pack: 'pack_session_finished',
 };
 
 export interface SessionResult {
@@ -46,7 +50,13 @@ export function useSessionResult(session: PracticeSession): SessionResult | null
 
     function finishSession(): void {
       const { state, plan, startedAt } = session;
-      const details = { ...plan.origin, id: createUuid(), startedAt, endedAt: new Date() };
+      const details = {
+        ...plan.origin,
+        id: createUuid(),
+        startedAt,
+        endedAt: new Date(),
+        recalls: listRecalls(state),
+      };
       void saveRecord(createSession(state.typing, details), sessions.history);
       void usage.recordEvent(USAGE_EVENTS_BY_KIND[plan.origin.kind]);
     }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
-import { getCharactersPerMinute, getMinutes, hasKeystrokes } from '../../core/records/totals';
+import { getMinutes } from '../../core/records/totals';
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
@@ -11,6 +11,7 @@ import { MistakesChip } from '../../ui/MistakesChip';
 import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
 import { Screen } from '../../ui/Screen';
 import { StatTiles } from '../../ui/StatTiles';
+import { KnownItems } from './KnownItems';
 import { MissedKeys } from './MissedKeys';
 import { RecentDays } from './RecentDays';
 import { StageBests } from './StageBests';
@@ -20,6 +21,7 @@ export const RecordsScreen = observer(function RecordsScreen() {
   const { history, stages } = stores.sessions;
   const { totals } = history;
   const minuteCount = Math.max(1, Math.round(getMinutes(totals)));
+  const dayCount = Object.keys(history.totalsByDate).length;
   const title = t('common.tabs.records');
 
   if (totals.sessionCount === 0) {
@@ -46,12 +48,10 @@ export const RecordsScreen = observer(function RecordsScreen() {
             value: totals.sessionCount,
           },
           { label: t('records.minutes', { count: minuteCount }), value: minuteCount },
-          {
-            label: t('practice.summary.speed'),
-            value: hasKeystrokes(totals) ? getCharactersPerMinute(totals) : t('records.noValue'),
-          },
+          { label: t('records.days', { count: dayCount }), value: dayCount },
         ]}
       />
+      <KnownItems />
       <ResponsiveColumns
         first={
           <>

@@ -20,12 +20,15 @@ const PROTECTED_ROUTES = [
   'keyboard-guide',
   'listening',
   'mistakes',
+  'pack/[packId]',
+  'packs',
   'picker',
   'symbol-chart',
+  'today-sources',
 ];
 
 /** These show the Zhuyin keyboard, where a thumb on a key would start iOS's back swipe. */
-const KEYBOARD_ROUTES = ['practice'];
+const KEYBOARD_ROUTES = ['practice', 'write'];
 
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 

@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next: {{title}}',
   save: 'Save',
   delete: 'Delete',
   undo: 'Undo',

@@ -19,6 +19,7 @@ import { records } from './records';
 import { reference } from './reference';
 import { reminder } from './reminder';
 import { settings } from './settings';
+import { today } from './today';
 import { words } from './words';
 import { writing } from './writing';
 
@@ -44,6 +45,7 @@ export const english = {
   reference,
   reminder,
   settings,
+  today,
   words,
   writing,
 };

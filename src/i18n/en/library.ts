@@ -10,6 +10,8 @@ export const library = {
   nextRound: 'Round {{number}} of {{total}}: {{theme}}\nBest so far: {{accuracy}}',
   chooseRound: 'Choose a round to replay.',
   ownItemsDescription: 'Up to {{max}} of your own words and sentences',
+  path: { title: 'The path', description: 'All seven stages done. Replay any.' },
+  chatsDone: 'Every chat done. Replay any.',
   stageKinds: { symbol: 'Lessons', word: 'Words', sentence: 'Sentences' },
   more: {
     title: 'More practice',
@@ -28,6 +30,5 @@ export const library = {
     stage5: 'Seven more, and you know the whole keyboard.',
     stage6: 'You know every key. Now for words you’ll use every day.',
     stage7: 'The last stage: sentences you can really send.',
-    completed: 'You finished the path! Replay any stage, or practise your own words.',
   },
 } as const;

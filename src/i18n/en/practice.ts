@@ -25,7 +25,7 @@ export const practice = {
     roundDone: 'Round {{number}} of {{total}} done',
     pathDone: 'You finished the path!',
     pathDoneMessage:
-      '37 symbols, five tones, 100 words and 20 sentences. You can type Zhuyin now. 恭喜！',
+      '37 symbols, five tones, 100 words and 20 sentences. 恭喜！\nWord packs and your own words are now open, and Today will keep it all fresh.',
     sessionDone: 'Session complete',
     newBest: 'Your best accuracy so far.',
     perfect: 'Not a single wrong key.',
@@ -39,7 +39,8 @@ export const practice = {
     mainPattern: 'The same slip, {{count}} times',
     missedItems: 'Missed items',
     reviewMistakes: 'Review mistakes',
-    nextRound: 'Next: {{title}}',
+    check: 'Check from memory',
+    checkDescription: 'Hear each new symbol and find its key. It takes a minute.',
     drillMistakes: 'Drill the mistakes',
     saveAgain: 'Try saving again',
   },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { Table } from '../table';
-import { countSchema, instantSchema, zhuyinKeySchema } from './primitives';
+import { countSchema, instantSchema, localDateSchema, zhuyinKeySchema } from './primitives';
 import { keyMissSchema } from './session';
 
 /** The history of every session up to and including the record `lastRecordId`. */
@@ -33,6 +33,14 @@ const mistakeSchema = z.object({
   latestMisses: z.array(keyMissSchema),
 });
 
+const memorySchema = z.object({
+  stability: z.number().positive(),
+  difficulty: z.number().min(1),
+  reviewDay: countSchema,
+  dueDay: countSchema,
+  isRecalled: z.boolean(),
+});
+
 const checkpointSchema = z.object({
   lastRecordId: z.string(),
   history: z.object({
@@ -42,6 +50,9 @@ const checkpointSchema = z.object({
     keys: z.partialRecord(zhuyinKeySchema, keyHistorySchema),
     mistakesByItemId: z.record(z.string(), mistakeSchema),
     lastSessionNumberByItemId: z.record(z.string(), z.number()),
+    memoriesByItemId: z.record(z.string(), memorySchema),
+    reviewClock: z.object({ localDate: localDateSchema, day: countSchema }).nullable(),
+    lastTodayDate: localDateSchema.nullable(),
     bestResultsByChatId: z.record(
       z.string(),
       z.object({ replyCount: countSchema, firstTryCount: countSchema }),

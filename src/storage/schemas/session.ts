@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { PRACTICE_MODE_NAMES } from '../../core/practice/practiceModes';
-import { type LoggedSession, RETIRED_MODE, SESSION_KINDS } from '../../core/records/session';
+import {
+  GRADES,
+  type LoggedSession,
+  RETIRED_MODE,
+  SESSION_KINDS,
+} from '../../core/records/session';
 import type { Table } from '../table';
 import { countSchema, instantSchema, localDateSchema, zhuyinKeySchema } from './primitives';
 
@@ -37,6 +42,7 @@ const sessionSchema = z.object({
   characterCount: countSchema,
   keyStatistics: z.array(keyStatisticsSchema),
   misses: z.array(keyMissSchema),
+  recalls: z.array(z.object({ itemId: z.string(), grade: z.enum(GRADES) })).default([]),
 });
 
 const chatSessionSchema = sessionSchema

@@ -21,6 +21,8 @@ const settingsSchema = z.object({
   translationLanguage: z.string().nullable().catch(null),
   /** The learner has agreed that "From my language" may send text off the device. */
   translationAllowed: z.boolean().catch(false),
+  /** The packs and folders that do not feed Today. */
+  disabledSourceIds: z.array(z.string()).catch([]),
   reminderOn: z.boolean().catch(false),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }).catch('20:00'),
   /** A lost value may have been an opt-out, so only a new install defaults to true. */

@@ -49,11 +49,10 @@ export async function typeKeys(page, keys) {
   for (const key of keys) await page.keyboard.press(getPhysicalKey(key).code);
 }
 
+/** Types ahead, without waiting for each finished item to give way to the next. */
 export async function typeItems(page, items) {
-  for (const item of items) {
-    await expectPrompt(page, item.hanzi);
-    await typeKeys(page, listItemKeys(item));
-  }
+  await expectPrompt(page, items[0].hanzi);
+  await typeKeys(page, items.flatMap(listItemKeys));
 }
 
 export function expectPrompt(page, hanzi) {

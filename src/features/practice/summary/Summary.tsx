@@ -20,6 +20,7 @@ import { StatTiles } from '../../../ui/StatTiles';
 import { useIsShortScreen } from '../../../ui/theme/screenSize';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
+import { CheckOffer } from './CheckOffer';
 import { FewerHintsOffer } from './FewerHintsOffer';
 import { MissedItemsCard } from './MissedItemsCard';
 import { MissedKeysCard } from './MissedKeysCard';
@@ -87,6 +88,7 @@ export function Summary({ session, result }: { session: PracticeSession; result:
           { label: t('practice.summary.speed'), value: getCharactersPerMinute(totals) },
         ]}
       />
+      {saveError === null && <CheckOffer origin={origin} />}
       {PRACTICE_MODES[origin.mode].offersFewerHints && <FewerHintsOffer totals={totals} />}
       <MissedKeysCard misses={session.state.diagnoses} />
       {record.misses.length > 0 && (

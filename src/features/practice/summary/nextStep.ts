@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 
+import { findNextChatId } from '../../../core/chat/chatProgress';
 import type { Stage } from '../../../core/course/course';
 import { PRACTICE_MODES, type PracticeMode } from '../../../core/practice/practiceModes';
 import { createPracticeHref } from '../../../core/practice/practiceRequest';
@@ -9,6 +10,7 @@ import { formatRoundTitle } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { countMistakes } from '../../../storage/queries';
 import type { Stores } from '../../../storage/stores';
+import { getTodayPlan, isTodayDone } from '../../../storage/todayQueries';
 
 export interface NextStep {
   readonly label: string;
@@ -16,7 +18,7 @@ export interface NextStep {
 }
 
 function createStep(title: string, href: Href): NextStep {
-  return { label: t('practice.summary.nextRound', { title }), href };
+  return { label: t('common.next', { title }), href };
 }
 
 function createRoundStep(stage: Stage, roundIndex: number, mode: PracticeMode): NextStep {
@@ -50,11 +52,24 @@ function findMistakeDrill(stores: Stores): NextStep | undefined {
   };
 }
 
+function findToday(stores: Stores): NextStep | undefined {
+  const now = new Date();
+  if (isTodayDone(stores, now) || getTodayPlan(stores, now).reviewItems.length === 0)
+    return undefined;
+  return createStep(t('today.startLabel'), createPracticeHref({ kind: 'today' }));
+}
+
+function findChat({ sessions }: Stores): NextStep | undefined {
+  return findNextChatId(sessions.history) && createStep(t('chat.title'), '/chats');
+}
+
 export function getNextStep(origin: SessionOrigin, stores: Stores): NextStep {
   return (
     findFollowingRound(origin, stores) ??
     findPathRound(stores) ??
     findMistakeDrill(stores) ??
-    createStep(t('picker.title'), '/picker')
+    findToday(stores) ??
+    findChat(stores) ??
+    createStep(t('today.packs.title'), '/packs')
   );
 }

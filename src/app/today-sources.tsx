@@ -1,0 +1,1 @@
+export { TodaySourcesScreen as default } from '../features/packs/TodaySourcesScreen';
