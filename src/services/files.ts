@@ -14,4 +14,6 @@ export interface Files {
   pickFile(maxBytes: number): Promise<FilePickResult>;
   /** Hands the file to the learner as UTF-8, through the share sheet or a download. */
   exportFile(file: TextFile): Promise<void>;
+  /** Writes the file to a directory that the learner picks. Absent where `exportFile` can save. */
+  readonly saveFile?: (file: TextFile) => Promise<'saved' | 'cancelled'>;
 }

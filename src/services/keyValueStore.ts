@@ -1,3 +1,5 @@
+import type { LongTask } from '../core/scheduling/LongTask';
+
 export interface StorageChange {
   readonly key: string;
   /** Null removes the key. */
@@ -17,14 +19,14 @@ export class StorageError extends Error {
   }
 }
 
-/** Persistent string storage. Every method rejects with a `StorageError`. */
+/** Persistent string storage. A method rejects with a `StorageError` or a `TaskCancelledError`. */
 export interface KeyValueStore {
   /** Returns the keys that start with `prefix`, in ascending order. */
   listKeys(prefix: string): Promise<string[]>;
   /** Returns the entries whose key starts with `prefix` and sorts after `afterKey`, in order. */
-  readEntries(prefix: string, afterKey?: string): Promise<StorageEntry[]>;
-  /** Applies all of `changes` in order, or none of them, even if the process is killed. */
-  commit(changes: readonly StorageChange[]): Promise<void>;
+  readEntries(prefix: string, afterKey?: string, task?: LongTask): Promise<StorageEntry[]>;
+  /** Applies all of `changes` in order or none, even if `task` is cancelled or the process dies. */
+  commit(changes: readonly StorageChange[], task?: LongTask): Promise<void>;
   /** Asks the platform not to evict the data. Absent where data is never evicted. */
   requestPersistence?(): void;
   /** Runs `task` while no other instance of the app runs one. Absent where only one runs. */

@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import type { LongTask } from '../core/scheduling/LongTask';
 import type { Database, RecordChanges } from './Database';
 import type { Table } from './table';
 
@@ -7,10 +8,14 @@ import type { Table } from './table';
 export class Collection<T> {
   private readonly recordsBox = observable.box<ReadonlyMap<string, T>>(new Map(), { deep: false });
 
-  static async load<T>(database: Database, table: Table<T>): Promise<Collection<T>> {
+  static async load<T>(
+    database: Database,
+    table: Table<T>,
+    task?: LongTask,
+  ): Promise<Collection<T>> {
     const collection = new Collection<T>();
     database.subscribe(table, (changes) => collection.applyChanges(changes));
-    collection.applyChanges(await database.readRecords(table));
+    collection.applyChanges(await database.readRecords(table, task));
     return collection;
   }
 

@@ -1,9 +1,12 @@
+import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { seedSampleSessions } from '../../dev/sampleData/sampleSessions';
 import { seedSampleWords } from '../../dev/sampleData/sampleWords';
 import { seedLessonFolder } from '../../test/support/items';
-import { openLearnerStores } from '../../test/support/stores';
+import { mockSlowClock } from '../../test/support/slowClock';
+import { createLearnerEntries, openLearnerStores, openTestStores } from '../../test/support/stores';
 import { EMPTY_HISTORY } from '../core/records/practiceHistory';
-import { parseBackupFile } from './backupFile';
+import { LongTask, TaskCancelledError } from '../core/scheduling/LongTask';
+import { parseBackupFile } from './backup/parseBackupFile';
 
 async function seedSampleLearner(stores) {
   await seedSampleWords(stores);
@@ -19,8 +22,20 @@ function getContent({ settings, words, sessions }) {
   };
 }
 
-const parseText = (text) => parseBackupFile(new TextEncoder().encode(text));
-const exportText = async ({ data }) => JSON.stringify(await data.createBackup());
+async function exportAndParse({ data }) {
+  return parseBackupFile(new TextEncoder().encode(await data.createBackupText()));
+}
+
+function createTaskCancelledAtYield(yieldIndex) {
+  const controller = new AbortController();
+  let yieldCount = 0;
+  function onProgress() {
+    if (yieldCount++ === yieldIndex) controller.abort();
+  }
+  return new LongTask({ signal: controller.signal, onProgress });
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('restore', () => {
   test("replaces a device's data with the backup's", async () => {
@@ -29,15 +44,39 @@ describe('restore', () => {
       seed: seedSampleLearner,
     });
     const target = await openLearnerStores({ completedStageCount: 2, seed: seedLessonFolder });
-    await target.data.restoreBackup(parseText(await exportText(source)));
+    await target.data.restoreBackup(await exportAndParse(source));
     expect(getContent(target)).toEqual(getContent(source));
   });
 
   test('onto the same device changes nothing', async () => {
     const stores = await openLearnerStores({ completedStageCount: 1, seed: seedLessonFolder });
     const expected = getContent(stores);
-    await stores.data.restoreBackup(parseText(await exportText(stores)));
+    await stores.data.restoreBackup(await exportAndParse(stores));
     expect(getContent(stores)).toEqual(expected);
+  });
+
+  test('that is cancelled at any yield changes nothing, also after a restart', async () => {
+    const backup = await exportAndParse(await openLearnerStores({ completedStageCount: 2 }));
+    const initialEntries = await createLearnerEntries({
+      completedStageCount: 1,
+      seed: seedLessonFolder,
+    });
+    const openEntries = (entries) => openTestStores(createMemoryStore(entries));
+    const expected = getContent(await openEntries(initialEntries));
+    mockSlowClock();
+    const onProgress = jest.fn();
+    const uncancelled = await openEntries(new Map(initialEntries));
+    await uncancelled.data.restoreBackup(backup, new LongTask({ onProgress }));
+    expect(onProgress).toHaveBeenCalled();
+
+    for (const yieldIndex of onProgress.mock.calls.keys()) {
+      const entries = new Map(initialEntries);
+      const stores = await openEntries(entries);
+      const result = stores.data.restoreBackup(backup, createTaskCancelledAtYield(yieldIndex));
+      await expect(result).rejects.toThrow(TaskCancelledError);
+      expect(getContent(stores)).toEqual(expected);
+      expect(getContent(await openEntries(entries))).toEqual(expected);
+    }
   });
 
   test.each([
@@ -54,32 +93,10 @@ describe('restore', () => {
   );
 });
 
-describe('a backup file', () => {
-  test('holds no usage counts', async () => {
-    const stores = await openLearnerStores();
-    await stores.usage.recordEvent('app_opened');
-    expect(await exportText(stores)).not.toContain('app_opened');
-  });
-
-  test('opens after an editor has added a byte order mark', async () => {
-    const text = await exportText(await openLearnerStores());
-    expect(parseText(`\ufeff${text}\r\n`)).toEqual(JSON.parse(text));
-  });
-
-  test.each([
-    ['that is truncated', (text) => text.slice(0, -20), 'damaged'],
-    ['with one invalid item', (text) => text.replace('你好', 'hello'), 'damaged'],
-    [
-      'from a newer version',
-      (text) => text.replace('"formatVersion":2', '"formatVersion":3'),
-      'newerFormat',
-    ],
-    ['from another app', () => '{"items":[]}', 'notBackup'],
-    ['that is empty', () => '', 'notBackup'],
-  ])('%s is refused', async (_fault, corruptText, reason) => {
-    const text = corruptText(await exportText(await openLearnerStores({ seed: seedLessonFolder })));
-    expect(() => parseText(text)).toThrow(expect.objectContaining({ reason }));
-  });
+test('a backup holds no usage counts', async () => {
+  const stores = await openLearnerStores();
+  await stores.usage.recordEvent('app_opened');
+  expect(await stores.data.createBackupText()).not.toContain('app_opened');
 });
 
 test('reset clears the history and keeps the items and settings', async () => {

@@ -1,12 +1,15 @@
+import type { LoggedSession } from '../core/records/session';
+import { LongTask } from '../core/scheduling/LongTask';
 import type { StorageChange } from '../services/keyValueStore';
-import { type Backup, BACKUP_APP_ID } from './backupFile';
+import { advanceCheckpoint, EMPTY_CHECKPOINT } from './advanceCheckpoint';
+import type { Backup } from './backup/backup';
+import { serializeBackup } from './backup/serializeBackup';
 import { Collection } from './Collection';
 import type { Database } from './Database';
-import { CHECKPOINT_TABLE } from './schemas/checkpoint';
+import { CHECKPOINT_RECORD_ID, CHECKPOINT_TABLE } from './schemas/checkpoint';
 import {
   createQuarantineDelete,
   createQuarantinePut,
-  FORMAT_VERSION,
   QUARANTINE_TABLE,
   type QuarantinedRecord,
 } from './schemas/metadata';
@@ -15,19 +18,52 @@ import { SETTINGS_RECORD_ID, SETTINGS_TABLE } from './schemas/settings';
 import { FOLDER_TABLE, ITEM_TABLE } from './schemas/words';
 import type { SettingsStore } from './SettingsStore';
 import { createDelete, createPut, type Table } from './table';
+import type { WordStore } from './WordStore';
 
 const PROGRESS_TABLES = [SESSION_TABLE, CHECKPOINT_TABLE];
+
+async function createWordPuts(
+  { folders, items }: Backup,
+  task: LongTask,
+): Promise<StorageChange[]> {
+  return [
+    ...folders.map((folder) => createPut(FOLDER_TABLE, folder.id, folder)),
+    ...(await task.map(items, (item) => createPut(ITEM_TABLE, item.id, item))),
+  ];
+}
+
+/** Includes the checkpoint, so that the slow replay happens while a restore can be cancelled. */
+async function createProgressPuts(
+  sessions: readonly LoggedSession[],
+  task: LongTask,
+): Promise<StorageChange[]> {
+  const records = new Map(
+    sessions.map((session, index) => [createSessionRecordId(index + 1, session), session]),
+  );
+  const checkpoint = await advanceCheckpoint(EMPTY_CHECKPOINT, records, task.createSubtask(0, 0.8));
+  const checkpointPut = createPut(CHECKPOINT_TABLE, CHECKPOINT_RECORD_ID, checkpoint);
+  const sessionPuts = await task
+    .createSubtask(0.8, 1)
+    .map([...records], ([recordId, session]) => createPut(SESSION_TABLE, recordId, session));
+  return [...sessionPuts, checkpointPut];
+}
 
 /** Operations on the store as a whole: backup, restore and reset. */
 export class DataManager {
   private constructor(
     private readonly database: Database,
     private readonly settings: SettingsStore,
+    private readonly words: WordStore,
     private readonly quarantine: Collection<QuarantinedRecord>,
   ) {}
 
-  static async load(database: Database, settings: SettingsStore): Promise<DataManager> {
-    return new DataManager(database, settings, await Collection.load(database, QUARANTINE_TABLE));
+  static async load(
+    database: Database,
+    settings: SettingsStore,
+    words: WordStore,
+  ): Promise<DataManager> {
+    const quarantine = await Collection.load(database, QUARANTINE_TABLE);
+    return new DataManager(database, settings, words, quarantine);
   }
 
   get quarantinedRecords(): QuarantinedRecord[] {
@@ -39,33 +75,40 @@ export class DataManager {
     return this.database.unreadableKeys.size;
   }
 
-  async createBackup(): Promise<Backup> {
+  async createBackup(task = new LongTask()): Promise<Backup> {
+    // This read yields and can quarantine records, so everything else is copied after it.
+    const sessions = await this.database.readRecords(SESSION_TABLE, task);
     return {
-      app: BACKUP_APP_ID,
-      formatVersion: FORMAT_VERSION,
       exportedAt: new Date().toISOString(),
       settings: this.settings.current,
-      folders: await this.readTable(FOLDER_TABLE),
-      items: await this.readTable(ITEM_TABLE),
-      sessions: await this.readTable(SESSION_TABLE),
+      folders: this.words.folders,
+      items: this.words.items,
+      sessions: [...sessions.values()],
       quarantinedRecords: this.quarantinedRecords,
     };
   }
 
+  /** Returns the text of a backup file. */
+  async createBackupText(task = new LongTask()): Promise<string> {
+    const backup = await this.createBackup(task.createSubtask(0, 0.35));
+    return serializeBackup(backup, task.createSubtask(0.35, 1));
+  }
+
   /** Replaces the learner's data in one commit. Usage counts stay off if either side has them off. */
-  async restoreBackup(backup: Backup): Promise<void> {
+  async restoreBackup(backup: Backup, task = new LongTask()): Promise<void> {
+    const wordPuts = await createWordPuts(backup, task.createSubtask(0, 0.05));
+    const progressPuts = await createProgressPuts(backup.sessions, task.createSubtask(0.05, 0.8));
+    const deletes = await this.createDeletes([...PROGRESS_TABLES, FOLDER_TABLE, ITEM_TABLE]);
     const analyticsOn = backup.settings.analyticsOn && this.settings.current.analyticsOn;
-    await this.database.commit([
-      ...(await this.createDeletes([...PROGRESS_TABLES, FOLDER_TABLE, ITEM_TABLE])),
+    const changes = [
+      ...deletes,
       ...this.quarantinedRecords.map(createQuarantineDelete),
       createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, { ...backup.settings, analyticsOn }),
-      ...backup.folders.map((folder) => createPut(FOLDER_TABLE, folder.id, folder)),
-      ...backup.items.map((item) => createPut(ITEM_TABLE, item.id, item)),
-      ...backup.sessions.map((session, index) =>
-        createPut(SESSION_TABLE, createSessionRecordId(index + 1, session), session),
-      ),
+      ...wordPuts,
+      ...progressPuts,
       ...backup.quarantinedRecords.map(createQuarantinePut),
-    ]);
+    ];
+    await this.database.commit(changes, task.createSubtask(0.8, 1));
   }
 
   /** Deletes every session, and with them all progress, records and mistakes. */
@@ -77,10 +120,6 @@ export class DataManager {
       ...(await this.createDeletes(PROGRESS_TABLES)),
       ...quarantinedSessions.map(createQuarantineDelete),
     ]);
-  }
-
-  private async readTable<T>(table: Table<T>): Promise<T[]> {
-    return [...(await this.database.readRecords(table)).values()];
   }
 
   private async createDeletes(tables: readonly Table<unknown>[]): Promise<StorageChange[]> {

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { seedLessonFolder } from '../../test/support/items';
 import { createLearnerEntries, openTestStores } from '../../test/support/stores';
@@ -49,6 +51,7 @@ test('writes stop once another tab has migrated the store to a newer format', as
   const { words } = await openTestStores({ ...createMemoryStore(), subscribeToExternalCommits });
   const [emitCommit] = subscribeToExternalCommits.mock.lastCall;
   emitCommit([{ key: 'format:version', value: '3' }]);
+  await setImmediate();
   await expect(words.createFolder('New')).rejects.toMatchObject({ reason: 'newerFormat' });
 });
 

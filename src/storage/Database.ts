@@ -1,5 +1,6 @@
 import { observable, runInAction } from 'mobx';
 
+import { LongTask } from '../core/scheduling/LongTask';
 import { TaskQueue } from '../core/scheduling/TaskQueue';
 import { type KeyValueStore, type StorageChange, StorageError } from '../services/keyValueStore';
 import {
@@ -14,12 +15,26 @@ import { createDelete, createPut, getRecordId, parseRecord, type Table } from '.
 /** The records of one table that a commit changed, by id. A deleted record is undefined. */
 export type RecordChanges<T> = ReadonlyMap<string, T | undefined>;
 
-type CommitListener = (changes: readonly StorageChange[]) => void | Promise<void>;
+type CommitListener = (changes: readonly StorageChange[], task: LongTask) => Promise<void>;
 
 interface PendingQuarantine {
   readonly record: QuarantinedRecord;
   /** Deletes or replaces the record under its original key. */
   readonly removal: StorageChange;
+}
+
+async function parseChanges<T>(
+  table: Table<T>,
+  changes: readonly StorageChange[],
+  task: LongTask,
+): Promise<RecordChanges<T>> {
+  const records = new Map<string, T | undefined>();
+  const tableChanges = changes.filter(({ key }) => key.startsWith(table.prefix));
+  await task.forEach(tableChanges, ({ key, value }) => {
+    const id = getRecordId(table, key);
+    records.set(id, value === null ? undefined : parseRecord(table, id, value));
+  });
+  return records;
 }
 
 /** Validated, versioned records on top of a key-value store. */
@@ -32,7 +47,8 @@ export class Database {
   });
   private readonly writeQueue = new TaskQueue();
   private readonly listeners: CommitListener[] = [];
-  private storedVersion = FORMAT_VERSION;
+  /** A store with no readable version is migrated from the first. */
+  private storedVersion = 1;
 
   private constructor(private readonly store: KeyValueStore) {}
 
@@ -40,18 +56,16 @@ export class Database {
   static async open(store: KeyValueStore): Promise<Database> {
     const database = new Database(store);
     // A newer release in another browser tab can migrate the store while this one is open.
-    database.subscribe(FORMAT_TABLE, (changes) => {
-      database.storedVersion = changes.get(FORMAT_RECORD_ID) ?? FORMAT_VERSION;
-    });
+    database.subscribe(FORMAT_TABLE, (changes) => database.updateFormatVersion(changes));
     store.subscribeToExternalCommits?.((changes) => void database.notifyListeners(changes));
 
-    const storedVersion = (await database.readRecords(FORMAT_TABLE)).get(FORMAT_RECORD_ID);
-    if (storedVersion === undefined || storedVersion < FORMAT_VERSION) {
-      await database.commit([createPut(FORMAT_TABLE, FORMAT_RECORD_ID, FORMAT_VERSION)]);
-    } else if (storedVersion > FORMAT_VERSION) {
-      throw new StorageError('newerFormat');
-    }
+    database.updateFormatVersion(await database.readRecords(FORMAT_TABLE));
+    if (database.formatVersion > FORMAT_VERSION) throw new StorageError('newerFormat');
     return database;
+  }
+
+  get formatVersion(): number {
+    return this.storedVersion;
   }
 
   /** Stays non-empty for as long as the store refuses writes. */
@@ -65,19 +79,33 @@ export class Database {
   }
 
   /** Returns the records after `afterId` in id order, and quarantines the unreadable ones. */
-  async readRecords<T>(table: Table<T>, afterId = ''): Promise<Map<string, T>> {
+  async readRecords<T>(
+    table: Table<T>,
+    task = new LongTask(),
+    afterId = '',
+  ): Promise<Map<string, T>> {
+    const afterKey = table.prefix + afterId;
+    const entries = await this.store.readEntries(
+      table.prefix,
+      afterKey,
+      task.createSubtask(0, 0.2),
+    );
     const records = new Map<string, T>();
-    for (const [key, value] of await this.store.readEntries(table.prefix, table.prefix + afterId)) {
-      const record = parseRecord(table, value) ?? this.quarantineRecord(table, key, value);
-      if (record !== undefined) records.set(getRecordId(table, key), record);
-    }
+    await task.createSubtask(0.2, 1).forEach(entries, ([key, value]) => {
+      const id = getRecordId(table, key);
+      const record = parseRecord(table, id, value) ?? this.quarantineRecord(table, key, value);
+      if (record !== undefined) records.set(id, record);
+    });
     if (this.pendingQuarantines.size > 0) await this.tryCommit([]);
     return records;
   }
 
-  /** Writes all of `changes` or none, and resolves once every subscriber has seen them. */
-  async commit(changes: readonly StorageChange[]): Promise<void> {
-    const writtenChanges = await this.writeQueue.runTask(() => this.writeChanges(changes));
+  /**
+   * Writes all of `changes` or none, and resolves once every subscriber has seen them. Cancelling
+   * `task` has no effect once they are written.
+   */
+  async commit(changes: readonly StorageChange[], task?: LongTask): Promise<void> {
+    const writtenChanges = await this.writeQueue.runTask(() => this.writeChanges(changes, task));
     await this.notifyListeners(writtenChanges);
   }
 
@@ -100,21 +128,23 @@ export class Database {
     table: Table<T>,
     listener: (changes: RecordChanges<T>) => void | Promise<void>,
   ): void {
-    this.listeners.push((changes) => {
-      const records = new Map<string, T | undefined>();
-      for (const { key, value } of changes) {
-        if (!key.startsWith(table.prefix)) continue;
-        records.set(
-          getRecordId(table, key),
-          value === null ? undefined : parseRecord(table, value),
-        );
-      }
-      return records.size > 0 ? listener(records) : undefined;
+    // Parsing yields, so without a queue a small commit could overtake a large one.
+    const parseQueue = new TaskQueue();
+    this.listeners.push(async (changes, task) => {
+      const records = await parseQueue.runTask(() => parseChanges(table, changes, task));
+      if (records.size > 0) await listener(records);
     });
   }
 
+  private updateFormatVersion(records: RecordChanges<number>): void {
+    this.storedVersion = records.get(FORMAT_RECORD_ID) ?? this.storedVersion;
+  }
+
   /** Writes the pending quarantines and then `changes` in one commit, and returns both. */
-  private async writeChanges(changes: readonly StorageChange[]): Promise<StorageChange[]> {
+  private async writeChanges(
+    changes: readonly StorageChange[],
+    task?: LongTask,
+  ): Promise<StorageChange[]> {
     const quarantines = [...this.pendingQuarantines.values()];
     const allChanges = [
       ...quarantines.flatMap(({ record, removal }) => [createQuarantinePut(record), removal]),
@@ -122,7 +152,7 @@ export class Database {
     ];
     if (allChanges.length === 0) return [];
     if (this.storedVersion > FORMAT_VERSION) throw new StorageError('newerFormat');
-    await this.store.commit(allChanges);
+    await this.store.commit(allChanges, task);
     runInAction(() => {
       for (const { record } of quarantines) this.pendingQuarantines.delete(record.key);
     });
@@ -130,7 +160,8 @@ export class Database {
   }
 
   private async notifyListeners(changes: readonly StorageChange[]): Promise<void> {
-    await Promise.all(this.listeners.map(async (listener) => listener(changes)));
+    const task = new LongTask();
+    await Promise.all(this.listeners.map((listener) => listener(changes, task)));
   }
 
   /** Queues the record's move to the quarantine, and returns the table's replacement for it. */

@@ -1,9 +1,11 @@
 import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 
-import { addSessions, EMPTY_HISTORY, type PracticeHistory } from '../core/records/practiceHistory';
+import { addSessions, type PracticeHistory } from '../core/records/practiceHistory';
 import type { LoggedSession } from '../core/records/session';
 import { listStageProgress, type StageProgress } from '../core/records/stageProgress';
+import { LongTask } from '../core/scheduling/LongTask';
 import { TaskQueue } from '../core/scheduling/TaskQueue';
+import { advanceCheckpoint, EMPTY_CHECKPOINT } from './advanceCheckpoint';
 import type { Database, RecordChanges } from './Database';
 import { type Checkpoint, CHECKPOINT_RECORD_ID, CHECKPOINT_TABLE } from './schemas/checkpoint';
 import { createSessionRecordId, getSequenceNumber, SESSION_TABLE } from './schemas/session';
@@ -11,8 +13,6 @@ import { createPut } from './table';
 
 /** A load that replays this many sessions writes a new checkpoint. */
 export const CHECKPOINT_INTERVAL = 20;
-
-const EMPTY_CHECKPOINT: Checkpoint = { lastRecordId: '', history: EMPTY_HISTORY };
 
 /** The append-only log of finished sessions, and the history that is derived from it. */
 export class SessionStore {
@@ -23,9 +23,9 @@ export class SessionStore {
     makeObservable<this, 'state'>(this, { state: observableRef, stages: computed });
   }
 
-  static async load(database: Database): Promise<SessionStore> {
+  static async load(database: Database, task: LongTask): Promise<SessionStore> {
     const store = new SessionStore(database);
-    await store.replayLog();
+    await store.replayLog(task);
     database.subscribe(SESSION_TABLE, (changes) => store.applyChanges(changes));
     return store;
   }
@@ -57,32 +57,35 @@ export class SessionStore {
     if (change && changes.size === 1) {
       const [recordId, session] = change;
       const isAppend = session !== undefined && recordId > this.state.lastRecordId;
-      if (isAppend) return this.appendSessions(this.state, new Map([[recordId, session]]));
+      if (isAppend) return this.appendSession(recordId, session);
     }
-    await this.replayLog();
+    await this.replayLog(new LongTask());
   }
 
-  private appendSessions(base: Checkpoint, sessions: ReadonlyMap<string, LoggedSession>): void {
-    runInAction(() => {
-      this.state = {
-        lastRecordId: [...sessions.keys()].at(-1) ?? base.lastRecordId,
-        history: addSessions(base.history, sessions.values()),
-      };
-    });
+  private appendSession(recordId: string, session: LoggedSession): void {
+    this.setState({ lastRecordId: recordId, history: addSessions(this.history, [session]) });
   }
 
-  private async replayLog(): Promise<void> {
-    const checkpoint = await this.readCheckpoint();
-    const sessions = await this.database.readRecords(SESSION_TABLE, checkpoint.lastRecordId);
-    this.appendSessions(checkpoint, sessions);
+  private setState(state: Checkpoint): void {
+    runInAction(() => (this.state = state));
+  }
+
+  private async replayLog(task: LongTask): Promise<void> {
+    const checkpoint = await this.readCheckpoint(task.createSubtask(0, 0));
+    const sessions = await this.database.readRecords(
+      SESSION_TABLE,
+      task.createSubtask(0, 0.3),
+      checkpoint.lastRecordId,
+    );
+    this.setState(await advanceCheckpoint(checkpoint, sessions, task.createSubtask(0.3, 1)));
     if (sessions.size < CHECKPOINT_INTERVAL) return;
     await this.database.tryCommit([createPut(CHECKPOINT_TABLE, CHECKPOINT_RECORD_ID, this.state)]);
   }
 
   /** A checkpoint is valid only if no session before its last one was added or removed. */
-  private async readCheckpoint(): Promise<Checkpoint> {
+  private async readCheckpoint(task: LongTask): Promise<Checkpoint> {
     const [checkpoints, recordIds] = await Promise.all([
-      this.database.readRecords(CHECKPOINT_TABLE),
+      this.database.readRecords(CHECKPOINT_TABLE, task),
       this.database.listIds(SESSION_TABLE),
     ]);
     const checkpoint = checkpoints.get(CHECKPOINT_RECORD_ID) ?? EMPTY_CHECKPOINT;

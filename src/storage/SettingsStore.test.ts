@@ -1,5 +1,5 @@
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
-import { openTestStores } from '../../test/support/stores';
+import { createLearnerEntries, openTestStores } from '../../test/support/stores';
 import { DEFAULT_SETTINGS } from './schemas/settings';
 
 const STORED_SETTINGS = { ...DEFAULT_SETTINGS, introDone: true, voice: 'male', hints: 'never' };
@@ -50,3 +50,10 @@ test.each([
     expect(await readSettings({ hints, showPinyin })).toMatchObject({ hints, pinyin: expected });
   },
 );
+
+test('a used store that has lost its settings does not switch usage counts on', async () => {
+  const entries = await createLearnerEntries({ completedStageCount: 1 });
+  entries.delete('settings:current');
+  const { settings } = await openTestStores(createMemoryStore(entries));
+  expect(settings.current.analyticsOn).toBe(false);
+});

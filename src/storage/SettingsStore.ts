@@ -40,6 +40,13 @@ export class SettingsStore {
     return this.current.keyboardArrangement ?? this.deviceArrangement;
   }
 
+  /** For a store that has been used, in which a missing record may have held an opt-out. */
+  async replaceMissingRecord(): Promise<void> {
+    if (this.collection.records.has(SETTINGS_RECORD_ID)) return;
+    const settings = { ...DEFAULT_SETTINGS, analyticsOn: false };
+    await this.database.tryCommit([createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, settings)]);
+  }
+
   updateSettings(patch: Partial<Settings>): Promise<void> {
     return this.queue.runTask(() =>
       this.database.commit([

@@ -1,7 +1,9 @@
+import { differenceBy, uniqBy } from 'es-toolkit';
 import { computed, makeObservable } from 'mobx';
 
+import type { LongTask } from '../core/scheduling/LongTask';
 import type { CustomItem, ItemContent, ItemSource } from '../core/words/customItem';
-import { type Folder, UNSORTED_FOLDER_ID } from '../core/words/folder';
+import { createUniqueFolderName, type Folder, UNSORTED_FOLDER_ID } from '../core/words/folder';
 import type { StorageChange } from '../services/keyValueStore';
 import { Collection } from './Collection';
 import type { Database } from './Database';
@@ -11,11 +13,33 @@ import { createDelete, createPut } from './table';
 /** What happens to the items of a deleted folder. */
 export type FolderItemAction = 'moveToUnsorted' | 'delete';
 
+export interface UndoResult {
+  /** The items that were left deleted, because their folder now has the same Chinese. */
+  readonly duplicateCount: number;
+  /** Present if the folder was restored under a new name, because another one now has its name. */
+  readonly newFolderName?: string;
+}
+
 /** Reverses a deletion. */
-export type Undo = () => Promise<void>;
+export type Undo = () => Promise<UndoResult>;
+
+export interface MoveResult {
+  readonly movedCount: number;
+  /** The items that stayed where they were, because the folder already has their Chinese. */
+  readonly duplicateCount: number;
+}
 
 function sortByCreation<T extends { createdAt: string }>(records: Iterable<T>): T[] {
   return [...records].sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1));
+}
+
+function getHanzi({ hanzi }: CustomItem): string {
+  return hanzi;
+}
+
+/** Two items are duplicates if they have the same Chinese in the same folder. */
+function getDuplicateKey({ folderId, hanzi }: CustomItem): string {
+  return `${folderId}:${hanzi}`;
 }
 
 function createItemPut(item: CustomItem): StorageChange {
@@ -42,10 +66,14 @@ export class WordStore {
     });
   }
 
-  static async load(database: Database, createUuid: () => string): Promise<WordStore> {
+  static async load(
+    database: Database,
+    createUuid: () => string,
+    task: LongTask,
+  ): Promise<WordStore> {
     const [folders, items] = await Promise.all([
       Collection.load(database, FOLDER_TABLE),
-      Collection.load(database, ITEM_TABLE),
+      Collection.load(database, ITEM_TABLE, task),
     ]);
     return new WordStore(database, folders, items, createUuid);
   }
@@ -113,11 +141,18 @@ export class WordStore {
       ...(isMove ? this.createMoves(items, UNSORTED_FOLDER_ID) : items.map(createItemDelete)),
       createDelete(FOLDER_TABLE, folder.id),
     ]);
-    return () =>
-      this.database.commit([
-        createPut(FOLDER_TABLE, folder.id, folder),
-        ...(isMove ? this.createMoves(items, folder.id) : items.map(createItemPut)),
+    return async () => {
+      const otherNames = this.folders.filter(({ id }) => id !== folder.id).map(({ name }) => name);
+      const name = createUniqueFolderName(folder.name, otherNames);
+      const unmovedItems = items.filter(
+        ({ id }) => this.findItem(id)?.folderId === UNSORTED_FOLDER_ID,
+      );
+      await this.database.commit([
+        createPut(FOLDER_TABLE, folder.id, { ...folder, name }),
+        ...(isMove ? this.createMoves(unmovedItems, folder.id) : items.map(createItemPut)),
       ]);
+      return { duplicateCount: 0, newFolderName: name === folder.name ? undefined : name };
+    };
   }
 
   addItems(contents: readonly ItemContent[], folderId: string, source: ItemSource): Promise<void> {
@@ -131,27 +166,40 @@ export class WordStore {
     return this.database.commit(items.map(createItemPut));
   }
 
-  /** Writes only what differs from `original`, so that another tab's edit of the rest is kept. */
+  /**
+   * Writes only what differs from `original`, so that another tab's edit of the rest is kept. New
+   * Chinese or a new reading gives the item a new id, which detaches it from its practice history.
+   */
   updateItem(original: CustomItem, content: ItemContent, folderId: string): Promise<void> {
     const { hanzi, zhuyin, meaning } = content;
     const isTextEdited = hanzi !== original.hanzi || zhuyin.join() !== original.zhuyin.join();
-    const item = {
+    const put = createItemPut({
       ...(this.findItem(original.id) ?? original),
-      ...(isTextEdited && { hanzi, zhuyin }),
+      ...(isTextEdited && { id: this.createUuid(), hanzi, zhuyin }),
       ...(meaning !== original.meaning && { meaning }),
       ...(folderId !== original.folderId && { folderId }),
       updatedAt: new Date().toISOString(),
-    };
-    return this.database.commit([createItemPut(item)]);
+    });
+    return this.database.commit(isTextEdited ? [createItemDelete(original), put] : [put]);
   }
 
-  moveItems(items: readonly CustomItem[], folderId: string): Promise<void> {
-    return this.database.commit(this.createMoves(items, folderId));
+  async moveItems(items: readonly CustomItem[], folderId: string): Promise<MoveResult> {
+    const newItems = differenceBy(items, this.listFolderItems(folderId), getHanzi);
+    const movedItems = uniqBy(newItems, getHanzi);
+    await this.database.commit(this.createMoves(movedItems, folderId));
+    return { movedCount: movedItems.length, duplicateCount: items.length - movedItems.length };
   }
 
   async deleteItems(items: readonly CustomItem[]): Promise<Undo> {
     await this.database.commit(items.map(createItemDelete));
-    return () => this.database.commit(items.map(createItemPut));
+    const remainingItems = this.items;
+    return async () => {
+      // Duplicates that existed before the deletion are restored as they were.
+      const addedItems = differenceBy(this.items, remainingItems, getDuplicateKey);
+      const restoredItems = differenceBy(items, addedItems, getDuplicateKey);
+      await this.database.commit(restoredItems.map(createItemPut));
+      return { duplicateCount: items.length - restoredItems.length };
+    };
   }
 
   /** Moves the current version of each item that still exists. */

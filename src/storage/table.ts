@@ -7,6 +7,8 @@ export interface Table<T> {
   readonly prefix: `${string}:`;
   /** Pass a large table's schema through `z.compile`, which is far faster without a JIT. */
   readonly schema: z.ZodType<T>;
+  /** For records that hold their own id. One that is stored under another id is unreadable. */
+  getId?(this: void, record: T): string;
   /** Cached records can be recomputed, so an unreadable one is ignored instead of quarantined. */
   readonly isCache?: boolean;
   /** If present, this replaces a quarantined record. */
@@ -26,10 +28,11 @@ export function getRecordId(table: Table<unknown>, key: string): string {
   return key.slice(table.prefix.length);
 }
 
-/** Returns undefined if `json` is malformed or fails the schema. */
-export function parseRecord<T>(table: Table<T>, json: string): T | undefined {
+/** Returns undefined if `json` is malformed, fails the schema or does not belong under `id`. */
+export function parseRecord<T>(table: Table<T>, id: string, json: string): T | undefined {
   try {
-    return table.schema.parse(JSON.parse(json));
+    const record = table.schema.parse(JSON.parse(json));
+    return !table.getId || table.getId(record) === id ? record : undefined;
   } catch {
     return undefined;
   }

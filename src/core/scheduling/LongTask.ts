@@ -27,9 +27,15 @@ export class LongTask {
   /** Returns a task whose progress from 0 to 1 is this task's from `startRatio` to `endRatio`. */
   createSubtask(startRatio: number, endRatio: number): LongTask {
     const { signal, onProgress } = this.options;
-    const reportProgress = (ratio: number) =>
+    const reportScaledProgress = (ratio: number) =>
       onProgress?.(startRatio + ratio * (endRatio - startRatio));
-    return new LongTask({ signal, onProgress: reportProgress }, this.slice);
+    return new LongTask({ signal, onProgress: reportScaledProgress }, this.slice);
+  }
+
+  /** For work that yields by other means, such as awaiting a database request. */
+  reportProgress(ratio: number): void {
+    this.throwIfCancelled();
+    this.options.onProgress?.(ratio);
   }
 
   /** Reports `ratio` and yields if the current time slice has ended. */
@@ -40,8 +46,7 @@ export class LongTask {
 
   /** Reports `ratio` and starts a new time slice. Use it before a long library call. */
   async yieldNow(ratio: number): Promise<void> {
-    this.throwIfCancelled();
-    this.options.onProgress?.(ratio);
+    this.reportProgress(ratio);
     // React Native implements setImmediate as a microtask, which lets no touch or frame through.
     await new Promise((resolve) => setTimeout(resolve, 0));
     this.slice.startedAtMs = performance.now();

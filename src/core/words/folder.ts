@@ -24,3 +24,14 @@ export function validateFolderName(
   const isDuplicate = otherNames.some((other) => other.toLowerCase() === name.toLowerCase());
   return isDuplicate ? 'duplicate' : null;
 }
+
+/** Returns `name`, or the first of "name (2)", "name (3)" and so on that is not in `otherNames`. */
+export function createUniqueFolderName(name: string, otherNames: readonly string[]): string {
+  let candidate = name;
+  for (let number = 2; validateFolderName(candidate, otherNames) === 'duplicate'; number++) {
+    const suffix = ` (${number})`;
+    const prefixLength = MAX_FOLDER_NAME_LENGTH - suffix.length;
+    candidate = Array.from(name).slice(0, prefixLength).join('') + suffix;
+  }
+  return candidate;
+}

@@ -3,12 +3,37 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { Files } from '../../services/files';
+import type { Files, TextFile } from '../../services/files';
 
 const IOS_TYPE_IDENTIFIERS = {
   'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
 } as const;
+
+/** Resolves to null if the learner closes the picker. */
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
+
+async function saveFile({ name, mimeType, text }: TextFile): Promise<'saved' | 'cancelled'> {
+  const directory = await pickDirectory();
+  if (!directory) return 'cancelled';
+  // If the name is taken, Android numbers the new file and keeps the existing one.
+  const file = directory.createFile(name, mimeType);
+  try {
+    file.write(text);
+  } catch (error) {
+    // A truncated file would look like a saved one.
+    file.delete();
+    throw error;
+  }
+  return 'saved';
+}
 
 export const files: Files = {
   async pickFile(maxBytes) {
@@ -36,4 +61,7 @@ export const files: Files = {
     file.write(text);
     await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
   },
+
+  // Android's share sheet lists only apps, and has no equivalent of "Save to Files".
+  saveFile: Platform.OS === 'android' ? saveFile : undefined,
 };

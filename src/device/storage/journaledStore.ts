@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { LongTask, TaskCancelledError } from '../../core/scheduling/LongTask';
+import { TaskQueue } from '../../core/scheduling/TaskQueue';
 import {
   type KeyValueStore,
   type StorageChange,
@@ -15,95 +19,128 @@ export interface SyncStore {
   getAllKeys(): string[];
 }
 
+/** The values from before a commit, by key, with null for a key that the commit added. */
+type UndoValues = ReadonlyMap<string, string | null>;
+
 const JOURNAL_KEY = 'undo-journal';
 const UNREADABLE_JOURNAL_KEY = 'unreadable-undo-journal';
 
-function removeKey(store: SyncStore, key: string): void {
-  if (!store.remove(key) && store.getString(key) !== undefined) {
-    throw new Error(`Failed to remove key "${key}"`);
-  }
-}
+const journalSchema = z.array(z.object({ key: z.string().min(1), value: z.string().nullable() }));
 
-function applyChanges(store: SyncStore, changes: readonly StorageChange[]): void {
-  for (const { key, value } of changes) {
-    if (value === null) removeKey(store, key);
-    else store.set(key, value);
-  }
-}
-
-/** Returns undefined if `journal` is malformed. */
-function parseJournal(journal: string): StorageChange[] | undefined {
+/** Returns undefined if `journal` is not JSON or fails the schema. */
+function parseJournal(journal: string): UndoValues | undefined {
   try {
-    return JSON.parse(journal) as StorageChange[];
+    return new Map(journalSchema.parse(JSON.parse(journal)).map(({ key, value }) => [key, value]));
   } catch {
     return undefined;
   }
 }
 
-function rollBackIncompleteCommit(store: SyncStore): void {
-  const journal = store.getString(JOURNAL_KEY);
-  if (journal === undefined) return;
-  applyChanges(store, parseJournal(journal) ?? [{ key: UNREADABLE_JOURNAL_KEY, value: journal }]);
-  removeKey(store, JOURNAL_KEY);
-}
-
-function commitChanges(store: SyncStore, changes: readonly StorageChange[]): void {
-  rollBackIncompleteCommit(store);
-  if (changes.length === 1) return applyChanges(store, changes);
-  const undoChanges = changes.map(({ key }) => ({ key, value: store.getString(key) ?? null }));
-  store.set(JOURNAL_KEY, JSON.stringify(undoChanges));
-  applyChanges(store, changes);
-  removeKey(store, JOURNAL_KEY);
-}
-
-/**
- * Returns the values from before an incomplete commit, with null for a key that it added. Reads
- * overlay these instead of rolling back, because a full store refuses the rollback's writes.
- */
-function readUndoValues(store: SyncStore): Map<string, string | null> {
-  const undoChanges = parseJournal(store.getString(JOURNAL_KEY) ?? '[]') ?? [];
-  return new Map(undoChanges.map(({ key, value }) => [key, value]));
-}
-
-function listKeys(store: SyncStore, prefix: string): string[] {
-  const keys = new Set(store.getAllKeys());
-  keys.delete(JOURNAL_KEY);
-  for (const [key, value] of readUndoValues(store)) {
-    if (value === null) keys.delete(key);
-    else keys.add(key);
-  }
-  return [...keys].filter((key) => key.startsWith(prefix)).sort();
-}
-
-function readEntries(store: SyncStore, prefix: string, afterKey: string): StorageEntry[] {
-  const undoValues = readUndoValues(store);
-  return listKeys(store, prefix)
-    .filter((key) => key > afterKey)
-    .map((key) => [key, undoValues.get(key) ?? store.getString(key) ?? '']);
-}
-
 /**
  * Makes multi-key commits atomic with an undo journal: the previous values are written under one
  * key before the changes, and restored by the next commit if that key is still present.
- * `openStore` is called by the first operation, so that its failure is reported like any other.
  */
-export function createJournaledStore(openStore: () => SyncStore): KeyValueStore {
-  let openedStore: SyncStore | undefined;
+class JournaledStore {
+  /**
+   * Defined after a commit that crashed, failed or was cancelled. Reads overlay these values
+   * instead of rolling back, because a full store refuses the rollback's writes.
+   */
+  private undoValues: UndoValues | undefined;
 
-  function runOperation<T>(operation: (store: SyncStore) => T): Promise<T> {
-    try {
-      openedStore ??= openStore();
-      return Promise.resolve(operation(openedStore));
-    } catch (cause) {
-      // An open MMKV store fails only when it cannot grow its file.
-      return Promise.reject(new StorageError(openedStore ? 'full' : 'unavailable', { cause }));
+  constructor(private readonly store: SyncStore) {
+    const journal = store.getString(JOURNAL_KEY);
+    if (journal !== undefined) this.undoValues = parseJournal(journal);
+  }
+
+  listKeys(prefix: string): string[] {
+    const { store, undoValues } = this;
+    const keys = undoValues
+      ? [...new Set([...store.getAllKeys(), ...undoValues.keys()])]
+      : store.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(prefix))
+      .filter((key) => key !== JOURNAL_KEY && undoValues?.get(key) !== null)
+      .sort();
+  }
+
+  readEntries(prefix: string, afterKey: string, task: LongTask): Promise<StorageEntry[]> {
+    const keys = this.listKeys(prefix).filter((key) => key > afterKey);
+    return task.map(keys, (key) => [
+      key,
+      this.undoValues?.get(key) ?? this.store.getString(key) ?? '',
+    ]);
+  }
+
+  async commit(changes: readonly StorageChange[], task: LongTask): Promise<void> {
+    await this.rollBackIncompleteCommit(task.createSubtask(0, 0));
+    const needsJournal = changes.length > 1;
+    if (needsJournal) await this.writeJournal(changes, task.createSubtask(0, 0.5));
+    await task.createSubtask(0.5, 1).forEach(changes, ({ key, value }) => {
+      this.writeValue(key, value);
+    });
+    if (needsJournal) this.removeJournal();
+  }
+
+  private async rollBackIncompleteCommit(task: LongTask): Promise<void> {
+    if (this.undoValues) {
+      await task.forEach([...this.undoValues], ([key, value]) => this.writeValue(key, value));
+      return this.removeJournal();
     }
+    const unreadableJournal = this.store.getString(JOURNAL_KEY);
+    if (unreadableJournal === undefined) return;
+    this.writeValue(UNREADABLE_JOURNAL_KEY, unreadableJournal);
+    this.removeJournal();
+  }
+
+  private async writeJournal(changes: readonly StorageChange[], task: LongTask): Promise<void> {
+    const keys = [...new Set(changes.map(({ key }) => key))];
+    const undoValues = new Map<string, string | null>();
+    const journalEntries = await task.map(keys, (key) => {
+      const value = this.store.getString(key) ?? null;
+      undoValues.set(key, value);
+      return JSON.stringify({ key, value });
+    });
+    this.writeValue(JOURNAL_KEY, `[${journalEntries.join(',')}]`);
+    this.undoValues = undoValues;
+  }
+
+  private removeJournal(): void {
+    this.writeValue(JOURNAL_KEY, null);
+    this.undoValues = undefined;
+  }
+
+  private writeValue(key: string, value: string | null): void {
+    if (value !== null) return this.store.set(key, value);
+    if (!this.store.remove(key) && this.store.getString(key) !== undefined) {
+      throw new Error(`Failed to remove key "${key}"`);
+    }
+  }
+}
+
+/** `openStore` is called by the first operation, so that its failure is reported like any other. */
+export function createJournaledStore(openStore: () => SyncStore): KeyValueStore {
+  // Operations yield between time slices, and must not see each other's partial writes.
+  const queue = new TaskQueue();
+  let openedStore: JournaledStore | undefined;
+
+  function runOperation<T>(operation: (store: JournaledStore) => T | Promise<T>): Promise<T> {
+    return queue.runTask(async () => {
+      try {
+        openedStore ??= new JournaledStore(openStore());
+        return await operation(openedStore);
+      } catch (cause) {
+        if (cause instanceof TaskCancelledError) throw cause;
+        // An open MMKV store fails only when it cannot grow its file.
+        throw new StorageError(openedStore ? 'full' : 'unavailable', { cause });
+      }
+    });
   }
 
   return {
-    listKeys: (prefix) => runOperation((store) => listKeys(store, prefix)),
-    readEntries: (prefix, afterKey = '') =>
-      runOperation((store) => readEntries(store, prefix, afterKey)),
-    commit: (changes) => runOperation((store) => commitChanges(store, changes)),
+    listKeys: (prefix) => runOperation((store) => store.listKeys(prefix)),
+    readEntries: (prefix, afterKey = '', task = new LongTask()) =>
+      runOperation((store) => store.readEntries(prefix, afterKey, task)),
+    commit: (changes, task = new LongTask()) =>
+      runOperation((store) => store.commit(changes, task)),
   };
 }

@@ -1,5 +1,7 @@
+import { chunk } from 'es-toolkit';
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
+import { type LongTask, TaskCancelledError } from '../../core/scheduling/LongTask';
 import {
   type KeyValueStore,
   type StorageChange,
@@ -14,6 +16,8 @@ interface Schema extends DBSchema {
 }
 type Connection = IDBPDatabase<Schema>;
 
+const WRITE_BATCH_SIZE = 200;
+
 function createKeyRange(prefix: string, afterKey = prefix): IDBKeyRange {
   return IDBKeyRange.bound(afterKey, `${prefix}\uffff`, true);
 }
@@ -24,18 +28,39 @@ async function readRange(connection: Connection, range: IDBKeyRange): Promise<St
   return keys.map((key, index) => [key, values[index] ?? '']);
 }
 
-async function writeChanges(connection: Connection, changes: readonly StorageChange[]) {
+async function writeChanges(
+  connection: Connection,
+  changes: readonly StorageChange[],
+  task?: LongTask,
+): Promise<void> {
   const transaction = connection.transaction('records', 'readwrite', { durability: 'strict' });
-  const requests = changes.map(async ({ key, value }) => {
+  const { store } = transaction;
+
+  function requestBatch(batch: readonly StorageChange[], ratio: number): Promise<unknown> {
+    const requests: Promise<unknown>[] = [];
     try {
-      return value === null ? transaction.store.delete(key) : transaction.store.put(value, key);
+      task?.reportProgress(ratio);
+      for (const { key, value } of batch) {
+        requests.push(value === null ? store.delete(key) : store.put(value, key));
+      }
+      return Promise.all(requests);
     } catch (error) {
       // A failed request aborts its transaction, but a call that throws does not.
       transaction.abort();
+      void Promise.allSettled(requests);
       throw error;
     }
-  });
-  await Promise.all([...requests, transaction.done]);
+  }
+
+  // Awaiting a request yields to the page. Awaiting a timer would commit the transaction early.
+  async function writeBatches(): Promise<void> {
+    const batches = chunk(changes, WRITE_BATCH_SIZE);
+    for (const [index, batch] of batches.entries()) {
+      await requestBatch(batch, index / batches.length);
+    }
+  }
+
+  await Promise.all([writeBatches(), transaction.done]);
 }
 
 function createStorageError(cause: unknown): StorageError {
@@ -54,6 +79,7 @@ export function createKeyValueStore(name: string): KeyValueStore {
       });
       return await operation(await connection);
     } catch (cause) {
+      if (cause instanceof TaskCancelledError) throw cause;
       // Browsers close idle connections, so a retry must open a new one.
       connection = undefined;
       throw createStorageError(cause);
@@ -65,8 +91,8 @@ export function createKeyValueStore(name: string): KeyValueStore {
       runOperation((database) => database.getAllKeys('records', createKeyRange(prefix))),
     readEntries: (prefix, afterKey) =>
       runOperation((database) => readRange(database, createKeyRange(prefix, afterKey))),
-    async commit(changes) {
-      await runOperation((database) => writeChanges(database, changes));
+    async commit(changes, task) {
+      await runOperation((database) => writeChanges(database, changes, task));
       channel.postMessage(changes);
     },
     requestPersistence() {

@@ -1,35 +1,23 @@
-import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { formatLocalDate } from '../../core/records/localDate';
 import { t } from '../../i18n/i18n';
-import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { showToast } from '../../ui/toast';
+import { BackupRow } from './BackupRow';
 import { ResetDialog } from './ResetDialog';
 import { RestoreRow } from './RestoreRow';
 import { useSettings } from './useSettings';
 
 export const DataSettings = observer(function DataSettings() {
-  const { files } = useServices();
   const { data } = useStores();
   const [current, updateSettings] = useSettings();
   const [isResetting, setIsResetting] = useState(false);
   const quarantinedCount = data.quarantinedRecords.length;
-
-  async function exportBackup(): Promise<void> {
-    await files.exportFile({
-      name: `zhuyin-backup-${formatLocalDate(new Date())}.json`,
-      mimeType: 'application/json',
-      text: JSON.stringify(await data.createBackup()),
-    });
-  }
 
   return (
     <Card title={t('data.title')}>
@@ -42,12 +30,7 @@ export const DataSettings = observer(function DataSettings() {
         value={current.analyticsOn}
         onChange={(analyticsOn) => updateSettings({ analyticsOn })}
       />
-      <ListRow
-        icon={Download}
-        title={t('data.backup')}
-        description={t('data.backupDescription')}
-        onPress={() => void exportBackup().catch(() => showToast(t('common.exportFailed')))}
-      />
+      <BackupRow />
       <RestoreRow />
       <ListRow
         destructive

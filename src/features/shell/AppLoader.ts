@@ -1,7 +1,11 @@
 import { action, makeObservable, observableRef } from 'mobx';
 
+import { LongTask } from '../../core/scheduling/LongTask';
 import type { Services } from '../../services/services';
 import { openStores, type Stores } from '../../storage/stores';
+
+/** A shorter load keeps the splash screen, so that a progress bar does not flash. */
+const PROGRESS_DELAY_MS = 400;
 
 type LoadResult = { readonly stores: Stores } | { readonly error: unknown };
 
@@ -9,15 +13,28 @@ type LoadResult = { readonly stores: Stores } | { readonly error: unknown };
 export class AppLoader {
   /** Null while loading. */
   result: LoadResult | null = null;
+  /** Null unless loading has taken more than `PROGRESS_DELAY_MS`. */
+  progressRatio: number | null = null;
 
   constructor(readonly services: Services) {
-    makeObservable<this, 'setResult'>(this, { result: observableRef, setResult: action });
+    makeObservable<this, 'setResult'>(this, {
+      result: observableRef,
+      progressRatio: observableRef,
+      setResult: action,
+    });
     this.startLoading();
   }
 
   readonly startLoading = (): void => {
     this.setResult(null);
-    Promise.all([openStores(this.services), this.tryLoadFonts()]).then(
+    const startedAtMs = performance.now();
+    const onProgress = action((ratio: number) => {
+      if (performance.now() - startedAtMs > PROGRESS_DELAY_MS) this.progressRatio = ratio;
+    });
+    Promise.all([
+      openStores(this.services, new LongTask({ onProgress })),
+      this.tryLoadFonts(),
+    ]).then(
       ([stores]) => this.setResult({ stores }),
       (error: unknown) => this.setResult({ error }),
     );
@@ -34,5 +51,6 @@ export class AppLoader {
 
   private setResult(result: LoadResult | null): void {
     this.result = result;
+    this.progressRatio = null;
   }
 }

@@ -13,41 +13,46 @@ import { ColorsContext, FontScaleContext } from '../../ui/theme/theme';
 import { DARK_COLORS, LIGHT_COLORS } from '../../ui/theme/tokens';
 import type { AppLoader } from './AppLoader';
 import { ErrorScreen } from './ErrorScreen';
+import { OpeningScreen } from './OpeningScreen';
 
 interface AppProvidersProps {
   loader: AppLoader;
   children: ReactNode;
 }
 
-/** Keeps the splash screen until `loader` finishes, then renders `children` or the failure. */
+/** Keeps the splash screen, or shows progress, until `loader` finishes or fails. */
 export const AppProviders = observer(function AppProviders({
   loader,
   children,
 }: AppProvidersProps) {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   const { fontScale } = useWindowDimensions();
-  const { result } = loader;
+  const { result, progressRatio } = loader;
+  const hasContent = result !== null || progressRatio !== null;
 
   useEffect(() => {
-    if (result) SplashScreen.hide();
-  }, [result]);
+    if (hasContent) SplashScreen.hide();
+  }, [hasContent]);
 
-  if (!result) return null;
+  if (!hasContent) return null;
   return (
     <ColorsContext value={colors}>
       <FontScaleContext value={fontScale}>
         <SystemKeyboardProvider>
-          {'stores' in result ? (
+          {result && 'stores' in result ? (
             <ServicesContext value={loader.services}>
               <StoresContext value={result.stores}>{children}</StoresContext>
             </ServicesContext>
           ) : (
             <SafeAreaProvider>
-              <ErrorScreen
-                title={t('common.errors.openTitle')}
-                message={describeStorageError(result.error)}
-                actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
-              />
+              {progressRatio !== null && <OpeningScreen progressRatio={progressRatio} />}
+              {result && (
+                <ErrorScreen
+                  title={t('common.errors.openTitle')}
+                  message={describeStorageError(result.error)}
+                  actions={[{ label: t('common.tryAgain'), onPress: loader.startLoading }]}
+                />
+              )}
             </SafeAreaProvider>
           )}
         </SystemKeyboardProvider>

@@ -1,9 +1,12 @@
-import type { Folder } from '../../core/words/folder';
+import { intersectionBy } from 'es-toolkit';
+
+import { type Folder, UNSORTED_FOLDER_ID } from '../../core/words/folder';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import type { FolderItemAction } from '../../storage/WordStore';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { Notice } from '../../ui/Notice';
 import { showStorageError } from '../../ui/storageErrors';
 import { showUndoToast } from './showUndoToast';
 
@@ -15,13 +18,16 @@ interface DeleteFolderDialogProps {
 
 export function DeleteFolderDialog({ folder, onClose, onDeleted }: DeleteFolderDialogProps) {
   const { words } = useStores();
-  const count = words.listFolderItems(folder.id).length;
+  const items = words.listFolderItems(folder.id);
+  const count = items.length;
+  const unsortedItems = words.listFolderItems(UNSORTED_FOLDER_ID);
+  const duplicateCount = intersectionBy(items, unsortedItems, ({ hanzi }) => hanzi).length;
   const title = t('words.deleteFolder.title', { name: folder.name });
 
   function deleteFolder(itemAction: FolderItemAction): void {
     onClose();
     words.deleteFolder(folder, itemAction).then((undo) => {
-      showUndoToast(t('words.deleteFolder.done', { name: folder.name }), undo);
+      showUndoToast(t('words.deletedName', { name: folder.name }), undo);
       onDeleted?.();
     }, showStorageError);
   }
@@ -36,6 +42,9 @@ export function DeleteFolderDialog({ folder, onClose, onDeleted }: DeleteFolderD
   }
   return (
     <Dialog title={title} message={t('words.deleteFolder.message', { count })} onDismiss={onClose}>
+      {duplicateCount > 0 && (
+        <Notice message={t('words.deleteFolder.duplicates', { count: duplicateCount })} />
+      )}
       <Button
         label={t('words.deleteFolder.moveItems')}
         onPress={() => deleteFolder('moveToUnsorted')}

@@ -24,7 +24,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 import { useSaveAction } from '../../ui/useSaveAction';
-import { showUndoToast } from './showUndoToast';
+import { showDeletedItemsToast } from './showUndoToast';
 
 interface EditItemFormProps {
   item: CustomItem;
@@ -44,11 +44,11 @@ export const EditItemForm = observer(function EditItemForm({
   const { isSaving, saveError, runSave } = useSaveAction();
   const isMoved = folderId !== item.folderId;
   const { leaveRequest, closeForm } = useFormExit(draft !== initialDraft || isMoved);
-  // Moving several items can leave equal ones in a folder, and each must stay editable.
+  // Deleting a folder can leave equal items in Unsorted, and each must stay editable.
   const isNewDuplicate =
     (isMoved || draft.hanzi !== item.hanzi) &&
     words
-      .listFolderItems(folderId)
+      .listFolderItems(words.resolveFolderId(folderId))
       .some(({ id, hanzi }) => id !== item.id && hanzi === draft.hanzi);
 
   async function saveItem(): Promise<void> {
@@ -57,7 +57,7 @@ export const EditItemForm = observer(function EditItemForm({
   }
 
   async function deleteItem(): Promise<void> {
-    showUndoToast(t('words.deleted', { count: 1 }), await words.deleteItems([item]));
+    showDeletedItemsToast([item], await words.deleteItems([item]));
     closeForm();
   }
 

@@ -5,14 +5,13 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
 import { t } from '../../i18n/i18n';
-import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { formatFolderName } from '../../ui/folders/folderNames';
 import { IconButton } from '../../ui/IconButton';
-import { showToast } from '../../ui/toast';
+import { showExportError, useFileExport } from '../../ui/useFileExport';
 import { AddItemPrompt } from './addItemControls';
+import { createFolderCsvFile } from './createFolderCsvFile';
 import { DeleteFolderDialog } from './DeleteFolderDialog';
-import { exportFolder } from './exportFolder';
 import { FolderNameDialog } from './FolderNameDialog';
 import { ItemList } from './ItemList';
 
@@ -26,7 +25,7 @@ export const FolderItems = observer(function FolderItems({
   folderId,
   onFolderDeleted,
 }: FolderItemsProps) {
-  const { files } = useServices();
+  const { exportFile, exportDialog } = useFileExport();
   const { words } = useStores();
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const folder = words.findFolder(folderId);
@@ -34,9 +33,7 @@ export const FolderItems = observer(function FolderItems({
   const closeDialog = () => setDialog(null);
 
   function handleExport(): void {
-    exportFolder(files, formatFolderName(folder), items).catch(() =>
-      showToast(t('common.exportFailed')),
-    );
+    createFolderCsvFile(formatFolderName(folder), items).then(exportFile, showExportError);
   }
 
   const actions = (
@@ -68,6 +65,7 @@ export const FolderItems = observer(function FolderItems({
         actions={actions}
         emptyState={<AddItemPrompt folderId={folderId} />}
       />
+      {exportDialog}
       {folder && dialog === 'rename' && <FolderNameDialog folder={folder} onClose={closeDialog} />}
       {folder && dialog === 'delete' && (
         <DeleteFolderDialog folder={folder} onClose={closeDialog} onDeleted={onFolderDeleted} />

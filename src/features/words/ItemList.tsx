@@ -8,6 +8,7 @@ import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
+import { useAndroidBack } from '../../ui/navigation/useAndroidBack';
 import { ItemRow } from './ItemRow';
 import { SelectionActions } from './SelectionActions';
 
@@ -16,6 +17,10 @@ interface ItemListProps {
   emptyState: ReactElement;
   /** Shown in the toolbar, except in selection mode. */
   actions?: ReactNode;
+  /** For a list whose items come from several folders. */
+  getFolderName?: (item: CustomItem) => string;
+  /** Handles Android's back button outside selection mode. */
+  onBack?: () => void;
 }
 
 function openItem(itemId: string): void {
@@ -23,7 +28,7 @@ function openItem(itemId: string): void {
 }
 
 /** Items that open for editing, or can be selected to be moved or deleted together. */
-export function ItemList({ items, emptyState, actions }: ItemListProps) {
+export function ItemList({ items, emptyState, actions, getFolderName, onBack }: ItemListProps) {
   // The selection is null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const selectedItems = selectedIds && items.filter(({ id }) => selectedIds.has(id));
@@ -40,6 +45,9 @@ export function ItemList({ items, emptyState, actions }: ItemListProps) {
   const startSelection = useCallback((itemId: string) => setSelectedIds(new Set([itemId])), []);
   const selectAll = () => setSelectedIds(new Set(items.map(({ id }) => id)));
   const endSelection = () => setSelectedIds(null);
+
+  const handleBack = selectedIds ? endSelection : onBack;
+  useAndroidBack(handleBack !== undefined, () => handleBack?.());
 
   return (
     <Column fill gap="sm">
@@ -68,6 +76,7 @@ export function ItemList({ items, emptyState, actions }: ItemListProps) {
         renderItem={({ item }) => (
           <ItemRow
             item={item}
+            folderName={getFolderName?.(item)}
             isSelected={selectedIds?.has(item.id)}
             onPress={selectedIds ? toggleItem : openItem}
             onLongPress={selectedIds ? toggleItem : startSelection}

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FolderIcon from 'lucide-react-native/icons/folder';
 import { memo } from 'react';
 
 import type { CustomItem } from '../../core/words/customItem';
@@ -6,13 +7,14 @@ import { getListCardStyle } from '../../ui/Card';
 import { CheckboxIcon } from '../../ui/CheckboxIcon';
 import { Icon } from '../../ui/Icon';
 import { AnnotatedText } from '../../ui/items/AnnotatedText';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface ItemRowProps {
   item: CustomItem;
+  folderName?: string;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onPress: (itemId: string) => void;
@@ -21,6 +23,7 @@ interface ItemRowProps {
 
 export const ItemRow = memo(function ItemRow({
   item,
+  folderName,
   isSelected,
   onPress,
   onLongPress,
@@ -40,10 +43,21 @@ export const ItemRow = memo(function ItemRow({
       <Column fill gap="xs">
         <AnnotatedText hanzi={item.hanzi} zhuyin={item.zhuyin} />
         {item.meaning !== '' && <Text color="muted">{item.meaning}</Text>}
+        {folderName !== undefined && (
+          <Row gap="xs">
+            <Icon icon={FolderIcon} color="muted" size={14} />
+            <Text preset="small" color="muted" style={styles.folderName}>
+              {folderName}
+            </Text>
+          </Row>
+        )}
       </Column>
       {!isSelectable && <Icon icon={ChevronRight} color="muted" size={18} />}
     </Touchable>
   );
 });
 
-const useStyles = createStylesHook((colors) => ({ row: getListCardStyle(colors) }));
+const useStyles = createStylesHook((colors) => ({
+  row: getListCardStyle(colors),
+  folderName: { flexShrink: 1 },
+}));

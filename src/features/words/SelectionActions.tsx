@@ -13,7 +13,7 @@ import { Row } from '../../ui/layout';
 import { showStorageError } from '../../ui/storageErrors';
 import { SPACING } from '../../ui/theme/tokens';
 import { showToast } from '../../ui/toast';
-import { showUndoToast } from './showUndoToast';
+import { showDeletedItemsToast } from './showUndoToast';
 
 interface SelectionActionsProps {
   items: readonly CustomItem[];
@@ -27,15 +27,17 @@ export function SelectionActions({ items, onDone }: SelectionActionsProps) {
 
   function moveItems(folderId: string): void {
     setIsChoosingFolder(false);
-    words.moveItems(items, folderId).then(() => {
-      showToast(t('words.moved', { count, name: formatFolderName(words.findFolder(folderId)) }));
+    words.moveItems(items, folderId).then(({ movedCount, duplicateCount }) => {
+      const name = formatFolderName(words.findFolder(folderId));
+      if (movedCount > 0) showToast(t('words.moved', { count: movedCount, name }));
+      if (duplicateCount > 0) showToast(t('words.notMoved', { count: duplicateCount, name }));
       onDone();
     }, showStorageError);
   }
 
   function deleteItems(): void {
     words.deleteItems(items).then((undo) => {
-      showUndoToast(t('words.deleted', { count }), undo);
+      showDeletedItemsToast(items, undo);
       onDone();
     }, showStorageError);
   }

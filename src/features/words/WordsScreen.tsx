@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { searchItems } from '../../core/words/searchItems';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
-import { CatPanel } from '../../ui/cat/CatPanel';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -18,23 +16,12 @@ import { AddItemIconButton, AddItemPrompt } from './addItemControls';
 import { FolderItems } from './FolderItems';
 import { FolderList } from './FolderList';
 import { FolderNameDialog } from './FolderNameDialog';
-import { ItemList } from './ItemList';
-
-const SearchResults = observer(function SearchResults({ query }: { query: string }) {
-  const { words } = useStores();
-  return (
-    <ItemList
-      items={searchItems(words.items, query)}
-      emptyState={<CatPanel fill mood="sleepy" title={t('words.noResults')} />}
-    />
-  );
-});
+import { SearchResults } from './SearchResults';
 
 export const WordsScreen = observer(function WordsScreen() {
   const { words } = useStores();
   const isWide = useIsWideScreen();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
   const [selectedFolderId, setSelectedFolderId] = useState(words.items[0]?.folderId);
   const folderId = words.resolveFolderId(isWide ? selectedFolderId : undefined);
@@ -86,7 +73,11 @@ export const WordsScreen = observer(function WordsScreen() {
           clearButtonMode="while-editing"
         />
       )}
-      {deferredQuery === '' ? folders : <SearchResults query={deferredQuery} />}
+      {query.trim() === '' ? (
+        folders
+      ) : (
+        <SearchResults query={query} onCancel={() => setQuery('')} />
+      )}
       {isCreatingFolder && <FolderNameDialog onClose={() => setIsCreatingFolder(false)} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 export const data = {
   title: 'Your data',
+  opening: 'Opening your words and records…',
   usageCounts: 'Anonymous usage counts',
   usageCountsDescription:
     'Share daily totals of which features are used. No ID and none of your text.',
@@ -7,10 +8,22 @@ export const data = {
     '{{count}} saved record couldn’t be read and was set aside. It is kept in your backups, and everything else is intact.',
   quarantined_other:
     '{{count}} saved records couldn’t be read and were set aside. They are kept in your backups, and everything else is intact.',
-  backup: 'Save a backup',
-  backupDescription: 'Progress, words and settings in one file.',
+  backup: {
+    title: 'Save a backup',
+    description: 'Progress, words and settings in one file.',
+    progress: 'Preparing your backup…',
+    tooLarge:
+      'Your data is larger than the 100 MB that a backup can hold. You can still export each folder from My Words.',
+  },
+  export: {
+    title: 'Your file is ready',
+    save: 'Save to a folder',
+    share: 'Share',
+    saved: 'Saved {{name}}.',
+  },
   restore: {
     title: 'Restore a backup',
+    checking: 'Checking the backup…',
     question: 'Restore this backup?',
     exportedAt: 'Saved on {{date, datetime(year: numeric; month: long; day: numeric)}}.',
     sessions_one: 'session',
@@ -21,7 +34,10 @@ export const data = {
     folders_other: 'folders',
     warning: 'It replaces all the progress, words and settings on this device.',
     confirm: 'Replace everything',
+    progress: 'Restoring…',
     done: 'Backup restored.',
+    refused: 'Can’t restore this file',
+    dismiss: 'OK',
     errors: {
       notBackup: 'This file isn’t a backup from this app. Nothing was changed.',
       newerFormat:

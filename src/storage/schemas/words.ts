@@ -7,6 +7,7 @@ import { instantSchema } from './primitives';
 
 export const FOLDER_TABLE: Table<Folder> = {
   prefix: 'folder:',
+  getId: (folder) => folder.id,
   schema: z.object({
     id: z.guid(),
     name: z.string().refine((name) => validateFolderName(name, []) === null),
@@ -27,4 +28,8 @@ const itemSchema = z
   })
   .refine((item) => validateItem(item) === null);
 
-export const ITEM_TABLE: Table<CustomItem> = { prefix: 'item:', schema: z.compile(itemSchema) };
+export const ITEM_TABLE: Table<CustomItem> = {
+  prefix: 'item:',
+  getId: (item) => item.id,
+  schema: z.compile(itemSchema),
+};

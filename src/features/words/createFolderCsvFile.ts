@@ -1,17 +1,16 @@
 import type { ItemContent } from '../../core/words/customItem';
-import type { Files } from '../../services/files';
+import type { TextFile } from '../../services/files';
 
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/gu;
 
-export async function exportFolder(
-  files: Files,
+export async function createFolderCsvFile(
   folderName: string,
   items: readonly ItemContent[],
-): Promise<void> {
+): Promise<TextFile> {
   const { exportCsv } = await import('../../core/importing/importer');
-  await files.exportFile({
+  return {
     name: `${folderName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}.csv`,
     mimeType: 'text/csv',
     text: exportCsv(items),
-  });
+  };
 }
