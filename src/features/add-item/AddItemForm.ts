@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 
 import type { ImportSource, LeftOutLine } from '../../core/importing/importRow';
+import type { Candidate, InputMethod } from '../../core/inputMethod/inputMethod';
 import type { LongTask } from '../../core/scheduling/LongTask';
 import type { ItemSource } from '../../core/words/customItem';
 import { readFirstPart, Review } from './review/Review';
@@ -14,6 +15,10 @@ export class AddItemForm {
   mode: ItemSource = 'typed';
   fields: Record<FieldName, string> = { chinese: '', meaning: '', sourceText: '', pastedText: '' };
   review: Review | null = null;
+  /** Set while the Chinese is being typed on the app's keyboard. */
+  activeInputMethod: InputMethod | null = null;
+  /** If this is all of the Chinese, its reading is the one that the learner means. */
+  lastPick: Candidate | null = null;
 
   constructor(
     readonly tools: ImportTools,
@@ -23,9 +28,11 @@ export class AddItemForm {
       mode: observable,
       fields: observable,
       review: observableRef,
+      activeInputMethod: observableRef,
       hasTypedText: computed,
       setMode: action,
       setField: action,
+      setActiveInputMethod: action,
       startReview: action,
       closeReview: action,
     });
@@ -41,6 +48,14 @@ export class AddItemForm {
 
   setField(name: FieldName, text: string): void {
     this.fields[name] = text;
+  }
+
+  setActiveInputMethod(inputMethod: InputMethod | null): void {
+    this.activeInputMethod = inputMethod;
+  }
+
+  recordPick(candidate: Candidate): void {
+    this.lastPick = candidate;
   }
 
   startReview(

@@ -11,19 +11,20 @@ import { DiscardDialog } from '../../ui/navigation/DiscardDialog';
 import { useFormExit } from '../../ui/navigation/useFormExit';
 import { useAsyncValue } from '../../ui/useAsyncValue';
 import { AddItemForm } from './AddItemForm';
+import { ComposeStep } from './ComposeStep';
 import { InputStep } from './InputStep';
 import { ReviewStep } from './review/ReviewStep';
 
 const AddItemSteps = observer(function AddItemSteps({ form }: { form: AddItemForm }) {
-  // `ReviewStep` intercepts navigation itself, and returns to the input.
-  const { leaveRequest, closeForm } = useFormExit(form.review === null && form.hasTypedText);
+  const { review, activeInputMethod } = form;
+  const isInputStep = review === null && activeInputMethod === null;
+  // The other steps intercept navigation themselves, and return to the input.
+  const { leaveRequest, closeForm } = useFormExit(isInputStep && form.hasTypedText);
   return (
     <>
-      {form.review ? (
-        <ReviewStep review={form.review} onBack={form.closeReview} onComplete={closeForm} />
-      ) : (
-        <InputStep form={form} />
-      )}
+      {isInputStep && <InputStep form={form} />}
+      {activeInputMethod && !review && <ComposeStep form={form} inputMethod={activeInputMethod} />}
+      {review && <ReviewStep review={review} onBack={form.closeReview} onComplete={closeForm} />}
       {leaveRequest && <DiscardDialog request={leaveRequest} />}
     </>
   );

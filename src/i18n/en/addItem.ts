@@ -11,7 +11,10 @@ export const addItem = {
   continue: 'Continue',
   reading: 'Reading your list…',
   typed: {
-    placeholder: 'A word or a sentence',
+    placeholder: 'Characters, or Pinyin such as xi2guan4',
+    pickWord: 'Tap the word you mean below.',
+    openKeyboard: 'Type it in Zhuyin',
+    composerPlaceholder: 'A word or a sentence',
     meaning: 'Meaning (optional)',
   },
   translate: {
