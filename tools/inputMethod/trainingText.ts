@@ -2,6 +2,8 @@ import fs from 'node:fs';
 
 import { uniqBy } from 'es-toolkit';
 
+import { listChatLines } from '../../src/core/chat/chat';
+import { CHATS } from '../../src/core/chat/chats';
 import { COURSE_ITEMS } from '../../src/core/course/course';
 import type { Dictionary } from '../../src/core/dictionary/dictionary';
 import { listAllPackItems } from '../../src/core/packs/packs';
@@ -27,12 +29,13 @@ export function splitIntoClauses(message: string, zhuyin: readonly string[]): Cl
   }));
 }
 
-/** Returns the distinct clauses of the course, the packs and the corpus of messages. */
+/** Returns the distinct clauses of the course, the packs, the chats and the corpus of messages. */
 export function listTrainingClauses(dictionary: Dictionary): Clause[] {
   const messages = listFiles('tools/inputMethod/corpus')
     .flatMap(readLines)
     .map((hanzi) => ({ hanzi, zhuyin: dictionary.getReadings(hanzi) }));
-  const items = [...COURSE_ITEMS, ...listAllPackItems(), ...messages];
+  const chatLines = Object.values(CHATS).flatMap(listChatLines);
+  const items = [...COURSE_ITEMS, ...listAllPackItems(), ...chatLines, ...messages];
   return uniqBy(items, ({ hanzi }) => hanzi).flatMap(({ hanzi, zhuyin }) =>
     splitIntoClauses(hanzi, zhuyin),
   );
