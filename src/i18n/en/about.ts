@@ -5,8 +5,8 @@ export const about = {
   credits: 'Credits',
   topics: {
     course: {
-      name: 'The course',
-      text: 'Its words, sentences, readings and English meanings were written with AI, and not checked by a native speaker. The readings were compared with the libchewing input method.',
+      name: 'The course and word packs',
+      text: 'Their words, sentences, readings and English meanings were written with AI, and not checked by a native speaker. The readings were compared with the libchewing input method.',
     },
     voices: {
       name: 'The voices: gcin-voice',
