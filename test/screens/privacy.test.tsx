@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
   renderAppForLearner,
+  setSwitch,
 } from '../support/renderApp';
 import { createFakeConnectivity } from '../support/testServices';
 
@@ -68,5 +69,12 @@ describe('consent to translation', () => {
   test('is not requested again', async () => {
     const { translate } = await submitText({ translationAllowed: true });
     expect(translate).toHaveBeenCalledTimes(1);
+  });
+
+  test('can be withdrawn in Settings', async () => {
+    const settings = { translationAllowed: true };
+    const { readStores } = await renderAppForLearner({ url: '/settings', settings });
+    await setSwitch('Send text to translate', false);
+    expect((await readStores()).settings.current.translationAllowed).toBe(false);
   });
 });

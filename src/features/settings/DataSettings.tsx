@@ -30,6 +30,12 @@ export const DataSettings = observer(function DataSettings() {
         value={current.analyticsOn}
         onChange={(analyticsOn) => updateSettings({ analyticsOn })}
       />
+      <SwitchRow
+        label={t('privacy.consent.setting')}
+        description={t('privacy.consent.settingDescription')}
+        value={current.translationAllowed}
+        onChange={(translationAllowed) => updateSettings({ translationAllowed })}
+      />
       <BackupRow />
       <RestoreRow />
       <ListRow
