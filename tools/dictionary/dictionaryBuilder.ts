@@ -14,8 +14,14 @@ const ZHUYIN_MODULES = [
   'toneSandhi',
 ];
 
-// The build runs the segmenter and the context rules to find the phrases that it can omit.
-const SOURCE_FILES = ['tools/dictionary', 'src/core/dictionary']
+// The build runs the segmenter and the context rules to find the phrases that it can omit, and
+// takes the meanings of the words that the course and the packs teach.
+const SOURCE_FILES = [
+  'tools/dictionary',
+  'src/core/dictionary',
+  'src/core/course',
+  'src/core/packs',
+]
   .flatMap(listFiles)
   .filter((file) => !file.endsWith('.test.ts'))
   .map((file) => path.relative(PROJECT_ROOT, file));

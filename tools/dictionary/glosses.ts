@@ -1,19 +1,33 @@
+import { dropWhile } from 'es-toolkit';
+
 export const MAX_GLOSS_LENGTH = 60;
-/** Further senses are added only while the gloss stays this short. */
+/** A second sense is added only if the gloss stays this short. */
 const PREFERRED_GLOSS_LENGTH = 32;
-const MAX_SENSE_COUNT = 3;
 
 /** Definitions that describe the headword instead of translating it. */
 const NOTE =
   /^(CL:|see (also )?\p{Script=Han}|used in |same as |also (pr\.|written|called)|\w+ pr\.|abbr\. (for|of|to)\b)|variant of/u;
 const UNCOMMON_LABEL =
   /\((literary|archaic|old|dialect|classical|Cantonese|slang|Internet slang|vulgar)\)|^surname /;
-const INFORMAL_LABEL = /\((coll\.|loanword|derog\.|[\w ]+ dialect)\)/;
+/** A label for a register, period or region other than everyday speech in Taiwan. */
+const RESTRICTED_LABEL =
+  /\([^()]*\b(literary|archaic|arch\.|classical|historical|former times|dialect\w*|Cantonese|slang|vulgar|derog\w*|pejorative\w*|offensive|insult\w*|euph\w*|jocular)(?!\w)[^()]*\)|\(old\)|^surname |\bradical (in|\d)/;
+/** CC-CEDICT leaves many such senses unlabelled, as in 烏龜 "tortoise / cuckold". */
+const COARSE_SENSE =
+  /\b(cuckold|prostitut|whore|brothel|pimp|penis|vagina|vulva|testicle|genital|semen|porn|lewd|obscene|erotic|sex(y|ual| appeal| up)|have sex|copulat|piss|boob|cock\b|make love|masturbat|ejaculat|orgasm|fuck|shit|damn|goddamn|bastard|bitch|slut|hickey|love bite|mistress|concubine)/;
+/**
+ * A note that limits a later sense to one field, construction or place: "(of food) soft". A later
+ * "(Tw)" sense is often slang, as in 泡麵 "pirated software"; the corrections hold the others.
+ */
+const QUALIFIER =
+  /^\((?!bound form)|^(fig\.|classifier) |\((used|esp\.|abbr\.|coll\.|loanword|Tw\b)/;
 const CROSS_REFERENCE =
   /(?:variant of|see|see also|same as|abbr\. (?:for|of)|erhua form of) (\p{Script=Han}+)/u;
 const PARENTHESIS = /\s*\([^()]*\)/g;
 /** The "6" of "six; 6", and the "... River" of 水. */
 const NUMERAL_OR_SUFFIX = /^(\d+$|\.\.\.)/;
+/** The Chinese that follows a name, as in "Shilin District of Taipei City 臺北市|台北市[Tai2 bei3 shi4]". */
+const CHINESE_AFTER_NAME = /(?<=[A-Z][a-z]+(?: county| city)?) [\p{Script=Han}|]+\[[^\]]*\]/gu;
 const CHINESE_OR_PINYIN = /[\p{Script=Han}[\]|]/u;
 
 export function isTaiwanSense(definition: string): boolean {
@@ -51,6 +65,7 @@ function expandAbbreviations(sense: string): string {
 
 function listSenses(definition: string): string[] {
   return removeParentheses(definition)
+    .replace(CHINESE_AFTER_NAME, '')
     .split(';')
     .map((sense) =>
       sense
@@ -70,20 +85,31 @@ function shortenSense(sense: string): string {
   return `${sense.slice(0, MAX_GLOSS_LENGTH - 1).replace(/ \S*$/, '')}…`;
 }
 
-/** Returns a short gloss from CC-CEDICT definitions, or "" if none of them translates the word. */
-export function createGloss(definitions: readonly string[]): string {
-  const current = definitions.filter((definition) => !UNCOMMON_LABEL.test(definition));
-  const standard = current.filter(
-    (definition, index) => index === 0 || !INFORMAL_LABEL.test(definition),
+function isPlainDefinition(definition: string): boolean {
+  return ![RESTRICTED_LABEL, COARSE_SENSE, QUALIFIER].some((pattern) => pattern.test(definition));
+}
+
+/**
+ * Returns the senses of the first everyday definition, then those of the later definitions that have
+ * no label. A word with no everyday definition, such as a slang word, gives its first.
+ */
+export function listEverydaySenses(definitions: readonly string[]): string[] {
+  const translations = definitions.filter((definition) => listSenses(definition).length > 0);
+  const [mainDefinition = translations[0] ?? '', ...laterDefinitions] = dropWhile(
+    translations,
+    (definition) => RESTRICTED_LABEL.test(definition),
   );
-  const standardSenses = standard.flatMap(listSenses);
-  const senses = standardSenses.length > 0 ? standardSenses : definitions.flatMap(listSenses);
-  const [firstSense = '', ...otherSenses] = [...new Set(senses)].slice(0, MAX_SENSE_COUNT);
-  let gloss = shortenSense(firstSense);
-  for (const sense of otherSenses) {
-    const extendedGloss = `${gloss}; ${sense}`;
-    const isShort = extendedGloss.length <= PREFERRED_GLOSS_LENGTH;
-    if (isShort && !NUMERAL_OR_SUFFIX.test(sense)) gloss = extendedGloss;
-  }
-  return gloss;
+  return [mainDefinition, ...laterDefinitions.filter(isPlainDefinition)]
+    .flatMap(listSenses)
+    .filter(
+      (sense, index) => index === 0 || !(COARSE_SENSE.test(sense) || NUMERAL_OR_SUFFIX.test(sense)),
+    );
+}
+
+/** Joins the first of `senses` into a short gloss, which is "" if there are none. */
+export function createGloss(senses: readonly string[]): string {
+  const [firstSense = '', secondSense] = new Set(senses);
+  const bothSenses = `${firstSense}; ${secondSense}`;
+  const hasRoom = secondSense !== undefined && bothSenses.length <= PREFERRED_GLOSS_LENGTH;
+  return hasRoom ? bothSenses : shortenSense(firstSense);
 }

@@ -152,10 +152,10 @@ describe('listReadingOptions', () => {
 
 describe('findMeaning', () => {
   test.each([
-    ['你好', 'hello; hi'],
+    ['你好', 'hello'],
     ['台灣', 'Taiwan'],
-    ['東西', 'thing'],
-    ['土豆', 'peanut; potato'],
+    ['東西', 'thing; stuff'],
+    ['土豆', 'peanut'],
     ['我得走了', undefined],
     ['', undefined],
   ])('gives "%s" the meaning %s', (word, expected) => {

@@ -1,41 +1,23 @@
-// This table is model-labelled.
+import fs from 'node:fs';
+import path from 'node:path';
 
-/** Meanings of default readings whose first CC-CEDICT senses would mislead a learner in Taiwan. */
-export const MEANING_CORRECTIONS: Readonly<Record<string, string>> = {
-  的: 'of; possessive particle',
-  呢: 'what about …?; question particle',
-  個: 'general measure word',
-  著: 'marks an ongoing action',
-  台: 'platform; measure word for machines; Taiwan',
-  本: 'measure word for books; root',
-  張: 'measure word for flat things; to open',
-  塊: 'piece; dollar',
-  在: 'at; in; to be at',
-  給: 'to give; to; for',
-  會: 'can; will; meeting',
-  還: 'still; also; yet',
-  這: 'this',
-  熱: 'hot; to heat',
-  王: 'king',
-  黃: 'yellow',
-  感冒: 'a cold; to catch a cold',
-  東西: 'thing',
-  先生: 'Mr.; husband',
-  同學: 'classmate',
-  不錯: 'not bad; pretty good',
-  不好意思: 'excuse me; sorry; embarrassed',
-  便當: 'boxed meal',
-  外帶: 'takeout',
-  雞排: 'fried chicken cutlet',
-  火鍋: 'hot pot',
-  機車: 'scooter; motorcycle',
-  包裹: 'parcel; to wrap up',
-  二手: 'second-hand',
-  品質: 'quality',
-  研究所: 'graduate school; research institute',
-  窩心: 'heartwarming',
-  滷肉飯: 'braised pork rice',
-  健保卡: 'national health insurance card',
-  半糖: 'half sugar',
-  沒問題: 'no problem',
-};
+interface MeaningCorrection {
+  readonly hanzi: string;
+  readonly meaning: string;
+  /** Set only for a character in another reading than its default. */
+  readonly reading: string | undefined;
+}
+
+function parseRow(row: string): MeaningCorrection {
+  const [hanzi, meaning, reading] = row.split('\t');
+  if (!hanzi || !meaning)
+    throw new Error(`Row "${row}" of meanings.tsv must have a word and a meaning`);
+  return { hanzi, meaning, reading };
+}
+
+/** Model-labelled meanings of words whose selected senses would mislead a learner in Taiwan. */
+export const MEANING_CORRECTIONS: readonly MeaningCorrection[] = fs
+  .readFileSync(path.join(__dirname, 'meanings.tsv'), 'utf8')
+  .trim()
+  .split(/\r?\n/)
+  .map(parseRow);

@@ -1,47 +1,70 @@
+import { COURSE_ITEMS } from '../../../src/core/course/course';
 import { createReadingKey } from '../../../src/core/dictionary/format/syllableCodes';
 import type { Word } from '../../../src/core/dictionary/word';
-import { sortByScore } from '../collections';
+import { listAllPackItems } from '../../../src/core/packs/packs';
+import { countCompoundKeywords, selectCharacterSenses } from '../characterSenses';
+import { groupBy, type PairCounter } from '../collections';
 import { MEANING_CORRECTIONS } from '../corrections/meanings';
-import { createGloss, findCrossReference, isTaiwanSense } from '../glosses';
+import { createGloss, findCrossReference, listEverydaySenses } from '../glosses';
 import type { Headword, SourceData } from '../sourceData';
 import { isRareName } from './words';
 
-function createOwnGloss({ definitions, zhuyin }: Headword): string {
-  // A word's Taiwan sense is usually its main one there (機車), but a character's is marginal.
-  if (zhuyin.length === 1) return createGloss(definitions);
-  return createGloss(sortByScore(definitions, (definition) => Number(isTaiwanSense(definition))));
+interface Meaning {
+  readonly hanzi: string;
+  readonly zhuyin: readonly string[];
+  readonly meaning: string;
 }
 
-function resolveGloss({ headwords }: SourceData, entry: Headword): string {
-  const gloss = createOwnGloss(entry);
-  if (gloss) return gloss;
-  const targets = headwords.get(findCrossReference(entry.definitions) ?? '') ?? [];
-  return targets.map(createOwnGloss).find(Boolean) ?? '';
+function createOwnGloss(entry: Headword, keywordCounts: PairCounter): string {
+  const senses = listEverydaySenses(entry.definitions);
+  if (entry.zhuyin.length > 1) return createGloss(senses);
+  return createGloss(selectCharacterSenses(entry.traditional, senses, keywordCounts));
+}
+
+/** Returns the gloss of each entry, or of the word that the entry refers to. Likeliest first. */
+function listCedictMeanings(data: SourceData): Meaning[] {
+  const keywordCounts = countCompoundKeywords(data);
+  return [...data.headwords.values()].flat().flatMap((entry) => {
+    if (isRareName(data, entry.traditional)) return [];
+    const targets = data.headwords.get(findCrossReference(entry.definitions) ?? '') ?? [];
+    const meaning = [entry, ...targets]
+      .map((source) => createOwnGloss(source, keywordCounts))
+      .find(Boolean);
+    return meaning ? { hanzi: entry.traditional, zhuyin: entry.zhuyin, meaning } : [];
+  });
 }
 
 /**
- * Returns the gloss of each word's default reading, keyed by the word, and the glosses of its other
- * readings, keyed by the word followed by the reading key.
+ * Returns the meaning of each word's default reading, keyed by the word, and the meanings of its
+ * other readings, keyed by the word followed by the reading key.
  */
 export function buildMeanings(
   data: SourceData,
   words: ReadonlyMap<string, Word>,
 ): Map<string, string> {
-  const meanings = new Map<string, string>();
-  for (const [text, entries] of data.headwords) {
-    if (isRareName(data, text)) continue;
-    const senses = entries
-      .map((entry) => ({
-        readingKey: createReadingKey(entry.zhuyin),
-        gloss: resolveGloss(data, entry),
-      }))
-      .filter(({ gloss }) => gloss !== '');
-    const defaultKey = createReadingKey(words.get(text)?.zhuyin ?? []);
-    const defaultSense = senses.find(({ readingKey }) => readingKey === defaultKey) ?? senses[0];
-    for (const { readingKey, gloss } of senses) {
-      const key = readingKey === defaultSense?.readingKey ? text : text + readingKey;
-      if (!meanings.has(key)) meanings.set(key, gloss);
+  const getDefaultReading = (text: string) =>
+    (words.get(text) ?? data.headwords.get(text)?.[0])?.zhuyin ?? [];
+  const taughtWords = [...listAllPackItems(), ...COURSE_ITEMS].filter(({ hanzi }) =>
+    words.has(hanzi),
+  );
+  const corrections = MEANING_CORRECTIONS.map(({ hanzi, reading, meaning }) => ({
+    hanzi,
+    zhuyin: reading ? [reading] : getDefaultReading(hanzi),
+    meaning,
+  }));
+  // An earlier meaning of the same word and reading wins.
+  const allMeanings = [...corrections, ...taughtWords, ...listCedictMeanings(data)];
+
+  const meaningsByKey = new Map<string, string>();
+  for (const [text, meanings] of groupBy(allMeanings, ({ hanzi }) => hanzi)) {
+    const readingKeys = meanings.map(({ zhuyin }) => createReadingKey(zhuyin));
+    const storedKey = createReadingKey(getDefaultReading(text));
+    const defaultKey = readingKeys.includes(storedKey) ? storedKey : readingKeys[0];
+    for (const { zhuyin, meaning } of meanings) {
+      const readingKey = createReadingKey(zhuyin);
+      const key = readingKey === defaultKey ? text : text + readingKey;
+      if (!meaningsByKey.has(key)) meaningsByKey.set(key, meaning);
     }
   }
-  return new Map([...meanings, ...Object.entries(MEANING_CORRECTIONS)]);
+  return meaningsByKey;
 }
