@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { COURSE_ITEMS, STAGES } from '../../src/core/course/course';
 import { findPack, listPackItems } from '../../src/core/packs/packs';
+import { seedLessonFolder } from '../support/items';
 import { pressButton, pressControl, renderAppForLearner, typeItems } from '../support/renderApp';
 import { createItemSession } from '../support/sessions';
 import { createFakeSpeech } from '../support/testServices';
@@ -90,5 +91,23 @@ describe('word packs', () => {
     });
     await pressControl('checkbox', 'First verbs');
     expect((await readStores()).settings.current.disabledSourceIds).toEqual(['first-verbs']);
+  });
+});
+
+describe("a folder's Practise button", () => {
+  async function practiseFolder(completedStageCount) {
+    await renderAppForLearner({ completedStageCount, seed: seedLessonFolder, url: '/words' });
+    await pressButton(/^Lesson 1/);
+    await pressButton('Practise');
+  }
+
+  test('says how many sessions are left before stage 7 is finished', async () => {
+    await practiseFolder(5);
+    expect(screen.getByText(/7 sessions are left/)).toBeOnTheScreen();
+  });
+
+  test('starts a session after the path', async () => {
+    await practiseFolder(7);
+    expect(screen.getByTestId('prompt')).toHaveAccessibleName('你好');
   });
 });

@@ -57,3 +57,8 @@ export function countUnfinishedRounds(stages: readonly StageProgress[]): number 
   return stages.flatMap((stage) => stage.roundAccuracies).filter((accuracy) => accuracy === null)
     .length;
 }
+
+/** Returns undefined once every stage is completed. */
+export function findCurrentStage(stages: readonly StageProgress[]): StageProgress | undefined {
+  return stages.find(({ state }) => state === 'available');
+}

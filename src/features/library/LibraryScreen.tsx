@@ -1,9 +1,15 @@
+import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
+import { useWindowDimensions } from 'react-native';
 
 import { isChatUnlocked } from '../../core/chat/chatProgress';
+import { createPracticeHref } from '../../core/practice/practiceRequest';
+import { findCurrentStage, type StageProgress } from '../../core/records/stageProgress';
+import { formatRoundTitle } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
@@ -22,7 +28,7 @@ import { TodayCard } from './TodayCard';
 
 const LibraryDuringPath = observer(function LibraryDuringPath() {
   const { stages, history } = useStores().sessions;
-  const currentStage = stages.find(({ state }) => state === 'available')?.stage;
+  const currentStage = findCurrentStage(stages)?.stage;
   return (
     <ResponsiveColumns
       first={
@@ -76,10 +82,31 @@ const LibraryAfterPath = observer(function LibraryAfterPath() {
   );
 });
 
+/** In a shorter window, the current stage's row can be below the visible area. */
+const MIN_HEIGHT_FOR_WHOLE_PATH = 780;
+
+function ContinueButton({ progress: { stage, nextRoundIndex } }: { progress: StageProgress }) {
+  const roundIndex = nextRoundIndex ?? 0;
+  return (
+    <Button
+      grow
+      label={t('common.next', { title: formatRoundTitle(stage, roundIndex) })}
+      onPress={() =>
+        router.navigate(createPracticeHref({ kind: 'stage', stageId: stage.id, roundIndex }))
+      }
+    />
+  );
+}
+
 export const LibraryScreen = observer(function LibraryScreen() {
   const stores = useStores();
+  const { height, fontScale } = useWindowDimensions();
+  const progress = findCurrentStage(stores.sessions.stages);
+  const needsFooter =
+    progress && progress.stage.id > 1 && height / fontScale < MIN_HEIGHT_FOR_WHOLE_PATH;
   return (
     <Screen
+      footer={needsFooter ? <ContinueButton progress={progress} /> : undefined}
       isTab
       width="wide"
       title={t('common.tabs.library')}

@@ -28,6 +28,11 @@ export const KnownItems = observer(function KnownItems() {
           { label: t('records.known.sentences', { count: sentence }), value: sentence },
         ]}
       />
+      {symbol + word + sentence === 0 && (
+        <Text preset="small" color="muted">
+          {t('records.known.help')}
+        </Text>
+      )}
     </Column>
   );
 });

@@ -14,6 +14,7 @@ import { createFolderCsvFile } from './createFolderCsvFile';
 import { DeleteFolderDialog } from './DeleteFolderDialog';
 import { FolderNameDialog } from './FolderNameDialog';
 import { ItemList } from './ItemList';
+import { PractiseFolderButton } from './PractiseFolderButton';
 
 interface FolderItemsProps {
   folderId: string;
@@ -60,6 +61,7 @@ export const FolderItems = observer(function FolderItems({
 
   return (
     <>
+      {items.length > 0 && <PractiseFolderButton items={items} />}
       <ItemList
         items={items}
         actions={actions}

@@ -1,13 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FolderIcon from 'lucide-react-native/icons/folder';
-import { memo } from 'react';
+import { observer } from 'mobx-react-lite';
 
+import { getStrength } from '../../core/review/strength';
 import type { CustomItem } from '../../core/words/customItem';
+import { useStores } from '../../storage/stores';
 import { getListCardStyle } from '../../ui/Card';
 import { CheckboxIcon } from '../../ui/CheckboxIcon';
 import { Icon } from '../../ui/Icon';
 import { AnnotatedText } from '../../ui/items/AnnotatedText';
 import { Column, Row } from '../../ui/layout';
+import { StrengthMeter } from '../../ui/StrengthMeter';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -21,7 +24,7 @@ interface ItemRowProps {
   onLongPress: (itemId: string) => void;
 }
 
-export const ItemRow = memo(function ItemRow({
+export const ItemRow = observer(function ItemRow({
   item,
   folderName,
   isSelected,
@@ -29,6 +32,7 @@ export const ItemRow = memo(function ItemRow({
   onLongPress,
 }: ItemRowProps) {
   const styles = useStyles();
+  const { history } = useStores().sessions;
   const isSelectable = isSelected !== undefined;
   return (
     <Touchable
@@ -52,6 +56,7 @@ export const ItemRow = memo(function ItemRow({
           </Row>
         )}
       </Column>
+      <StrengthMeter strength={getStrength(history, item.id)} />
       {!isSelectable && <Icon icon={ChevronRight} color="muted" size={18} />}
     </Touchable>
   );

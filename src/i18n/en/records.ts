@@ -9,6 +9,7 @@ export const records = {
   days_other: 'days practised',
   known: {
     title: 'Known from memory',
+    help: 'An item counts once you type it with its Zhuyin hidden, as in Today.',
     symbols: 'of {{total}} symbols',
     words_one: 'word',
     words_other: 'words',
@@ -38,5 +39,5 @@ export const records = {
   weakKey: 'Still weak',
   recoveredKey: 'Right lately',
   mapLabel: 'The keyboard, with your weak keys marked: {{keys}}',
-  drill: 'Drill my weak keys: {{keys}}',
+  drill: 'Drill my weak keys\n{{keys}}',
 } as const;

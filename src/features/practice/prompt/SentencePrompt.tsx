@@ -1,8 +1,10 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { PracticeView } from '../../../core/practice/practiceView';
 import type { TextCell } from '../../../core/zhuyin/han';
+import { Icon } from '../../../ui/Icon';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { Character } from './Character';
@@ -34,6 +36,7 @@ const SentenceLines = memo(function SentenceLines({
   const cursorIndex = cells.findIndex((cell) => cell.syllableIndex === syllableIndex);
   const typedCells = new Set(cursorIndex === -1 ? cells : cells.slice(0, cursorIndex));
   const startIndex = getFirstVisibleLine(layout, syllableIndex);
+  const endIndex = startIndex + layout.visibleLineCount;
 
   function renderCell(cell: TextCell, index: number) {
     return (
@@ -49,11 +52,20 @@ const SentenceLines = memo(function SentenceLines({
     );
   }
 
-  return layout.lines.slice(startIndex, startIndex + layout.visibleLineCount).map((line, index) => (
-    <View key={index} style={styles.line}>
-      {line.map(renderCell)}
+  return (
+    <View>
+      {layout.lines.slice(startIndex, endIndex).map((line, index) => (
+        <View key={index} style={styles.line}>
+          {line.map(renderCell)}
+        </View>
+      ))}
+      {endIndex < layout.lines.length && (
+        <View style={styles.continuation}>
+          <Icon icon={Ellipsis} color="muted" size={18} />
+        </View>
+      )}
     </View>
-  ));
+  );
 });
 
 /** The text in lines, above the current syllable and its two neighbours. */
@@ -97,6 +109,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.primary,
     backgroundColor: colors.card,
   },
+  continuation: { position: 'absolute', right: 0, bottom: -SPACING.md },
   syllables: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   previous: { flex: 1, alignItems: 'flex-end' },
   next: { flex: 1, alignItems: 'flex-start' },

@@ -34,7 +34,7 @@ const KeySlot = memo(function KeySlot({ glyph, state, keySize }: KeySlotProps) {
 
 const Pinyin = memo(function Pinyin({ text, keySize }: { text: string; keySize: number }) {
   const styles = useStyles();
-  const fontSize = Math.max(13, Math.round(keySize * 0.6));
+  const fontSize = Math.max(15, Math.round(keySize * 0.6));
   const lineHeight = Math.round(fontSize * 1.5);
   return (
     <Text

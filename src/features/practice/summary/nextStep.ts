@@ -5,7 +5,7 @@ import type { Stage } from '../../../core/course/course';
 import { PRACTICE_MODES, type PracticeMode } from '../../../core/practice/practiceModes';
 import { createPracticeHref } from '../../../core/practice/practiceRequest';
 import type { SessionOrigin } from '../../../core/records/createSession';
-import { isModeUnlocked } from '../../../core/records/stageProgress';
+import { findCurrentStage, isModeUnlocked } from '../../../core/records/stageProgress';
 import { formatRoundTitle } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { countMistakes } from '../../../storage/queries';
@@ -40,7 +40,7 @@ function findFollowingRound(origin: SessionOrigin, { sessions }: Stores): NextSt
 }
 
 function findPathRound({ sessions }: Stores): NextStep | undefined {
-  const progress = sessions.stages.find(({ state }) => state === 'available');
+  const progress = findCurrentStage(sessions.stages);
   return progress && createRoundStep(progress.stage, progress.nextRoundIndex ?? 0, 'typing');
 }
 
@@ -67,8 +67,8 @@ export function getNextStep(origin: SessionOrigin, stores: Stores): NextStep {
   return (
     findFollowingRound(origin, stores) ??
     findPathRound(stores) ??
-    findMistakeDrill(stores) ??
     findToday(stores) ??
+    findMistakeDrill(stores) ??
     findChat(stores) ??
     createStep(t('today.packs.title'), '/packs')
   );
