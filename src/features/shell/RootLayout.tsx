@@ -15,6 +15,7 @@ const PROTECTED_ROUTES = [
   '(tabs)',
   'about',
   'add-item',
+  'chats',
   'folder/[folderId]',
   'item/[itemId]',
   'keyboard-guide',
@@ -28,7 +29,7 @@ const PROTECTED_ROUTES = [
 ];
 
 /** These show the Zhuyin keyboard, where a thumb on a key would start iOS's back swipe. */
-const KEYBOARD_ROUTES = ['practice', 'write'];
+const KEYBOARD_ROUTES = ['chat/[chatId]', 'practice', 'write'];
 
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chat with Momo',
-  next: 'Next: {{title}}',
   locked: {
     title: 'Not just yet',
     message: 'Complete stage {{stageId}}, and Momo will start sending you messages.',
@@ -160,7 +159,7 @@ export const chat = {
     time: 'time',
     replies: 'Your replies',
     characters: 'Characters to watch',
-    graduated: 'And on a real keyboard. You’re ready to message anyone.',
+    graduated: 'And on a real keyboard! Try messaging a friend next.',
     saveAgain: 'Try saving again',
     outcomes: {
       unaided: 'Understood at once',

@@ -16,9 +16,9 @@ export const SKILL_CHATS: Record<ChatId<'skills'>, Chat> = {
         alternatives: ['(我)?(想|要|想要)?(吃)?麵(好了)?'],
       },
       {
-        message: defineLine('dinner-5', '要雞肉還是魚？', 'ㄧㄠˋ ㄐㄧ ㄖㄡˋ ㄏㄞˊ ㄕˋ ㄩˊ'),
-        reply: defineLine('dinner-6', '魚', 'ㄩˊ'),
-        alternatives: ['(我)?(想|要|想要)?(吃)?魚(肉)?(好了)?'],
+        message: defineLine('dinner-5', '要加肉還是蛋？', 'ㄧㄠˋ ㄐㄧㄚ ㄖㄡˋ ㄏㄞˊ ㄕˋ ㄉㄢˋ'),
+        reply: defineLine('dinner-6', '蛋', 'ㄉㄢˋ'),
+        alternatives: ['(我)?(想|要|想要)?(加|吃)?(雞)?蛋(好了)?'],
       },
       {
         message: defineLine('dinner-7', '湯有點淡，要加什麼？', 'ㄊㄤ ㄧㄡˇ ㄉㄧㄢˇ ㄉㄢˋ ㄧㄠˋ ㄐㄧㄚ ㄕㄣˊ ㄇㄜ˙'),
