@@ -93,12 +93,12 @@ describe("on the app's keyboard", () => {
 
 describe('the keyboard switch', () => {
   test("hands the draft to the device's keyboard", async () => {
-    await openChat('change-of-plan');
-    await pressButton('Start the chat');
+    await openChat('running-late');
+    await typeKeys('ㄒㄒ');
     await pressButton('Choose a keyboard');
     await setSwitch(KEYBOARD_SWITCH, true);
     await pressButton('Done');
-    expect(getField()).toHaveDisplayValue('那就星期二');
+    expect(getField()).toHaveDisplayValue('謝謝');
   });
 
   test('is stored', async () => {

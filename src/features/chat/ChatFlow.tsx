@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { t } from '../../i18n/i18n';
 import { Dialog } from '../../ui/Dialog';
 import { useLeaveGuard } from '../../ui/navigation/useLeaveGuard';
 import { hideToast } from '../../ui/toast';
+import { useSessionPause } from '../../ui/useSessionPause';
 import { ChatController } from './ChatController';
 import { ChatSummary } from './ChatSummary';
 import { ChatView } from './ChatView';
@@ -21,18 +21,17 @@ export function ChatFlow({ resources }: { resources: ChatResources }) {
   const result = useChatResult(controller);
   const leaveRequest = useLeaveGuard(!result || result.saveError !== null);
   const isActive = useIsFocused() && !leaveRequest && !isChoosingKeyboard;
+  useSessionPause(controller, !isActive);
   const closeKeyboardChoice = () => setIsChoosingKeyboard(false);
 
   // A toast from the previous screen would cover keys.
   useEffect(hideToast, []);
 
-  useEffect(() => {
-    controller.setPaused(!isActive);
-    const subscription = AppState.addEventListener('change', (appState) =>
-      controller.setPaused(!isActive || appState !== 'active'),
-    );
-    return () => subscription.remove();
-  }, [controller, isActive]);
+  function openKeyboardChoice(): void {
+    // The system keyboard cannot continue the composer's pending keys.
+    controller.composer.commit();
+    setIsChoosingKeyboard(true);
+  }
 
   return (
     <>
@@ -42,7 +41,7 @@ export function ChatFlow({ resources }: { resources: ChatResources }) {
         <ChatView
           controller={controller}
           isActive={isActive}
-          onChooseKeyboard={() => setIsChoosingKeyboard(true)}
+          onChooseKeyboard={openKeyboardChoice}
           onOpenSummary={() => setIsSummaryRequested(true)}
         />
       )}

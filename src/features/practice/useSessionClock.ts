@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { PRACTICE_MODES } from '../../core/practice/practiceModes';
+import { useSessionPause } from '../../ui/useSessionPause';
 import type { PracticeSession } from './PracticeSession';
 
 /**
@@ -9,20 +9,8 @@ import type { PracticeSession } from './PracticeSession';
  * `isInterrupted` is true or the app is in the background. The caller must be an observer.
  */
 export function useSessionClock(session: PracticeSession, isInterrupted: boolean): void {
-  const [isInBackground, setIsInBackground] = useState(false);
-  const isPaused = isInterrupted || isInBackground;
+  const isPaused = useSessionPause(session, isInterrupted);
   const { finishedItem } = session;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      // A phone can suspend the app before the next render.
-      if (appState !== 'active') session.setPaused(true);
-      setIsInBackground(appState !== 'active');
-    });
-    return () => subscription.remove();
-  }, [session]);
-
-  useEffect(() => session.setPaused(isPaused), [session, isPaused]);
 
   useEffect(() => {
     if (!finishedItem || isPaused) return;

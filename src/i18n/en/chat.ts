@@ -103,6 +103,7 @@ export const chat = {
     mend: 'Replace {{typed}}, then send again',
   },
   unknownReply: 'That may be fine! I was expecting:',
+  replyWithoutChinese: 'Try it in Chinese characters:',
   wrongPick: {
     question: 'Did you mean {{expected}}, not {{typed}}?',
     questionWithWord: 'Did you mean {{expected}} as in {{word}}, not {{typed}}?',

@@ -4,10 +4,11 @@ import { type Token, tokenizeText } from './tokenize';
 const COURTESIES = ['謝謝', '謝謝你', '不好意思', '對不起', '抱歉', '哈哈', '哈哈哈', 'momo'];
 // prettier-ignore
 const OPENERS = [
-  ...COURTESIES, '好', '好的', '好啊', '好喔', '好呀', '好吧', 'ok', '你好', '嗨', '請問', '嗯', '喔', '啊', '哇', '欸',
+  ...COURTESIES, '好', '好的', '好啊', '好喔', '好呀', '好吧', 'ok', '對', '那',
+  '你好', '嗨', '哈囉', '早安', '請問', '嗯', '喔', '啊', '哇', '欸',
 ];
-const CLOSERS = [...COURTESIES, '哈', 'xd', 'qq'];
-const FINAL_PARTICLES = Array.from('啊阿呀喔哦噢啦囉耶欸ㄟ唷喲嘛吧呢');
+const CLOSERS = [...COURTESIES, '感謝', '麻煩了', '麻煩你了', '哈', 'xd', 'qq'];
+const FINAL_PARTICLES = Array.from('啊阿呀喔哦噢啦囉耶欸ㄟ唷喲呦嘛吧呢');
 
 /** A reply may omit these from the end of a clause. It needs 嗎 and 呢, which form questions. */
 const OMISSIBLE_PARTICLES = Array.from('啊喔啦耶');

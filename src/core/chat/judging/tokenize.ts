@@ -9,6 +9,9 @@ const VARIANT_GROUPS = [
   '麵麪',
   '帳賬',
   '念唸',
+  '囉嘍',
+  '匯滙',
+  '雞鷄',
 ];
 
 const CANONICAL_FORMS = new Map(

@@ -143,7 +143,7 @@ export const FOOD_CHATS: Record<ChatId<'food'>, Chat> = {
       {
         message: defineLine('fruit-stall-5', '買兩斤算你一百五。', 'ㄇㄞˇ ㄌㄧㄤˇ ㄐㄧㄣ ㄙㄨㄢˋ ㄋㄧˇ ㄧ ㄅㄞˇ ㄨˇ'),
         reply: defineLine('fruit-stall-6', '那我買兩斤', 'ㄋㄚˋ ㄨㄛˇ ㄇㄞˇ ㄌㄧㄤˇ ㄐㄧㄣ'),
-        alternatives: ['(那)?(我)?(就)?(買|要|要買)(兩|2)斤', '(那)?(給我|就)?(兩|2)斤'],
+        alternatives: ['(那)?(我)?(就)?(買|要|要買|拿)(兩|2)斤', '(那)?(給我|就)?(兩|2)斤'],
       },
       {
         message: defineLine('fruit-stall-7', '好，我幫你留著。', 'ㄏㄠˇ ㄨㄛˇ ㄅㄤ ㄋㄧˇ ㄌㄧㄡˊ ㄓㄜ˙'),

@@ -83,7 +83,7 @@ export const FRIEND_CHATS: Record<ChatId<'friends'>, Chat> = {
       {
         message: defineLine('new-year-1', '你過年要回國嗎？', 'ㄋㄧˇ ㄍㄨㄛˋ ㄋㄧㄢˊ ㄧㄠˋ ㄏㄨㄟˊ ㄍㄨㄛˊ ㄇㄚ˙'),
         reply: defineLine('new-year-2', '我會留在台灣', 'ㄨㄛˇ ㄏㄨㄟˋ ㄌㄧㄡˊ ㄗㄞˋ ㄊㄞˊ ㄨㄢ'),
-        alternatives: ['(不會，|沒有，|不，|不回，)?(我)?(會|要)?(留在|待在|在|留)台灣(過年)?'],
+        alternatives: ['(不會，|沒有，|不，|不回，)?(我)?(會|要)?(留在|待在|呆在|在|留)台灣(過年)?'],
       },
       {
         message: defineLine('new-year-3', '那來我家吃年夜飯吧！', 'ㄋㄚˋ ㄌㄞˊ ㄨㄛˇ ㄐㄧㄚ ㄔ ㄋㄧㄢˊ ㄧㄝˋ ㄈㄢˋ ㄅㄚ˙'),

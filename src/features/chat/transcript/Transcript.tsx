@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ChatLine } from '../../../core/chat/chat';
 import type { Attempt, Conversation } from '../../../core/chat/conversation';
+import { containsHan } from '../../../core/zhuyin/han';
 import { t } from '../../../i18n/i18n';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -17,12 +18,17 @@ import { BUBBLE_PADDING, MomoBubble } from './MomoBubble';
 import { MomoMessage } from './MomoMessage';
 import { useScrollToEnd } from './useScrollToEnd';
 
+function formatUnknownReplyComment({ text }: Attempt): string {
+  return t(containsHan(text) ? 'chat.unknownReply' : 'chat.replyWithoutChinese');
+}
+
 function getLatestMomoText({ chat, currentExchange }: Conversation): string {
   if (!currentExchange) return chat.closingMessage.hanzi;
   const { turn, attempts } = currentExchange;
   const attempt = attempts.at(-1);
   if (!attempt) return turn.message.hanzi;
-  if (attempt.verdict === 'unknown') return `${t('chat.unknownReply')} ${turn.reply.hanzi}`;
+  if (attempt.verdict === 'unknown')
+    return `${formatUnknownReplyComment(attempt)} ${turn.reply.hanzi}`;
   return attempt.wrongPicks.map(formatWrongPickQuestion).join(' ');
 }
 
@@ -40,7 +46,7 @@ function AttemptMessages({ attempt, expectedReply, resources }: AttemptMessagesP
       <LearnerMessage attempt={attempt} />
       {attempt.verdict === 'unknown' && (
         <MomoMessage
-          introduction={t('chat.unknownReply')}
+          introduction={formatUnknownReplyComment(attempt)}
           line={expectedReply}
           meanings={meanings}
         />
