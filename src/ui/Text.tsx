@@ -1,8 +1,8 @@
-import { use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { ScalableText } from './ScalableText';
 import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from './theme/fontFamilies';
-import { FontScaleContext, useColors } from './theme/theme';
+import { useColors } from './theme/theme';
 import type { ColorName } from './theme/tokens';
 
 const presets = StyleSheet.create({
@@ -62,18 +62,15 @@ export function Text({
   ...nativeProps
 }: TextProps) {
   const colors = useColors();
-  const fontScale = use(FontScaleContext);
   const text = String(children);
   return (
-    <NativeText
-      // Mounted text keeps its old bounds when the system's font size changes.
-      key={fontScale}
+    <ScalableText
       accessibilityLanguage={isChineseText(text) ? CHINESE_LANGUAGE : undefined}
       {...nativeProps}
       style={[presets[preset], { color: colors[color] }, centered && styles.centered, style]}
     >
       {renderScriptRuns(text)}
-    </NativeText>
+    </ScalableText>
   );
 }
 

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { type LayoutChangeEvent, ScrollView, Text } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 
+import { ScalableText } from '../ScalableText';
 import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -31,13 +32,13 @@ const CandidateButton = memo(function CandidateButton({
       onPress={() => onPick(index)}
       style={[styles.candidate, isHighlighted && styles.highlighted]}
     >
-      <Text
+      <ScalableText
         {...CHINESE_TEXT_PROPS}
         maxFontSizeMultiplier={1.3}
         style={[styles.text, isHighlighted && styles.highlightedText]}
       >
         {text}
-      </Text>
+      </ScalableText>
     </Touchable>
   );
 });

@@ -1,6 +1,7 @@
 import { Fragment, memo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ScalableText } from '../ScalableText';
 import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 
@@ -31,7 +32,7 @@ export const CharacterRun = memo(function CharacterRun({
         <View style={styles.lineBreak} />
       </Fragment>
     ) : (
-      <Text
+      <ScalableText
         key={index}
         accessible={false}
         suppressHighlighting
@@ -40,7 +41,7 @@ export const CharacterRun = memo(function CharacterRun({
         style={[styles.character, isSelected && styles.selected]}
       >
         {character}
-      </Text>
+      </ScalableText>
     ),
   );
 });

@@ -1,8 +1,9 @@
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { groupCells, splitIntoCells, type TextCell } from '../../core/zhuyin/han';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { t } from '../../i18n/i18n';
+import { ScalableText } from '../ScalableText';
 import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -25,9 +26,12 @@ export function AnnotatedText({ hanzi, zhuyin, getMark, onPressCharacter }: Anno
   function renderCell({ text: character, syllableIndex }: TextCell, key: number) {
     if (syllableIndex === null) {
       return (
-        <Text key={key} style={[styles.character, isZhuyinSymbol(character) && styles.symbol]}>
+        <ScalableText
+          key={key}
+          style={[styles.character, isZhuyinSymbol(character) && styles.symbol]}
+        >
           {character}
-        </Text>
+        </ScalableText>
       );
     }
     const mark = getMark?.(syllableIndex, character);
@@ -36,12 +40,15 @@ export function AnnotatedText({ hanzi, zhuyin, getMark, onPressCharacter }: Anno
     const textStyle = mark === 'selected' && styles.selectedText;
     const content = (
       <>
-        <Text accessibilityLanguage={CHINESE_LANGUAGE} style={[styles.character, textStyle]}>
+        <ScalableText
+          accessibilityLanguage={CHINESE_LANGUAGE}
+          style={[styles.character, textStyle]}
+        >
           {character}
-        </Text>
-        <Text accessibilityLanguage={CHINESE_LANGUAGE} style={[styles.reading, textStyle]}>
+        </ScalableText>
+        <ScalableText accessibilityLanguage={CHINESE_LANGUAGE} style={[styles.reading, textStyle]}>
           {reading}
-        </Text>
+        </ScalableText>
       </>
     );
     return mark && onPressCharacter ? (
