@@ -54,6 +54,7 @@ const SCENARIOS = {
     { click: 'Daily reminder', expected: ['textbox', 'Reminder time'] },
     { click: 'Reset all progress', expected: ['dialog', 'Reset all progress?'] },
     { url: '/about', expected: ['heading', 'Credits'] },
+    { click: 'Privacy policy', expected: ['heading', 'Deleting your data'] },
   ],
   'My Words': [
     { url: '/words', expected: ['button', 'Lesson 4'] },
