@@ -1,7 +1,6 @@
 import { encodeText } from '../../src/core/dictionary/format/PackedTable';
 import {
   encodeCharacterForm,
-  encodeHomophones,
   encodeMeaning,
   encodeReadingOptions,
   encodeWord,
@@ -10,8 +9,8 @@ import {
 import { type DictionaryFiles, packTableFile } from '../../src/core/dictionary/format/tableFile';
 import { mapValues } from './collections';
 import { loadSourceData } from './sourceData';
-import { buildHomophones } from './tables/homophones';
 import { buildMeanings } from './tables/meanings';
+import { listOtherWordReadingKeys } from './tables/otherWordReadings';
 import { buildReadingOptions, countReadings } from './tables/readingOptions';
 import { buildCharacterForms, buildTraditionalForms, buildWordForms } from './tables/scriptForms';
 import { buildWords } from './tables/words';
@@ -31,9 +30,7 @@ export function buildDictionaryFiles(): DictionaryFiles {
       characterForms: mapValues(characterForms, encodeCharacterForm),
       wordForms: mapValues(buildWordForms(data, characterForms), encodeWordForm),
       traditionalForms: mapValues(buildTraditionalForms(data), encodeText),
-    }),
-    homophones: packTableFile('homophones', {
-      homophones: mapValues(buildHomophones(data, readingCounts, characterForms), encodeHomophones),
+      otherWordReadings: new Map(listOtherWordReadingKeys(data, words).map((key) => [key, []])),
     }),
     meanings: packTableFile('meanings', {
       meanings: mapValues(buildMeanings(data, words), encodeMeaning),

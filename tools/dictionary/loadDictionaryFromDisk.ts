@@ -15,7 +15,6 @@ export function readDictionaryFile(name: DictionaryFileName): Uint8Array {
 export function loadDictionaryFromDisk(): Dictionary {
   return createDictionary({
     readings: readDictionaryFile('readings'),
-    homophones: readDictionaryFile('homophones'),
     meanings: readDictionaryFile('meanings'),
   });
 }

@@ -1,9 +1,10 @@
 import { uniq } from 'es-toolkit';
 
+import { listAcceptedReadings } from '../zhuyin/acceptedReadings';
 import { containsHan } from '../zhuyin/han';
 import type { Dictionary } from './dictionary';
 import { decodeText } from './format/PackedTable';
-import { decodeHomophones, decodeMeaning, decodeReadingOptions } from './format/records';
+import { decodeMeaning, decodeReadingOptions } from './format/records';
 import { createReadingKey } from './format/syllableCodes';
 import { type DictionaryFiles, openTableFile } from './format/tableFile';
 import { Lexicon } from './Lexicon';
@@ -18,7 +19,6 @@ const COMPATIBILITY_CHARACTERS = /[\u2e80-\u2fd5\uf900-\ufaff\u{2f800}-\u{2fa1d}
 /** Opens the dictionary over `files` without copying or parsing them. Throws if one is invalid. */
 export function createDictionary(files: DictionaryFiles): Dictionary {
   const tables = openTableFile('readings', files.readings);
-  const { homophones } = openTableFile('homophones', files.homophones);
   const { meanings } = openTableFile('meanings', files.meanings);
   const lexicon = new Lexicon(tables.words);
   const converter = new ScriptConverter(lexicon, tables.characterForms, tables.wordForms);
@@ -81,9 +81,13 @@ export function createDictionary(files: DictionaryFiles): Dictionary {
       return value && decodeMeaning(value);
     },
 
-    listHomophones(zhuyin) {
-      const value = homophones.findValue(createReadingKey(zhuyin));
-      return value ? decodeHomophones(value) : [];
+    hasWordReading(word, zhuyin) {
+      const key = normalizeText(word);
+      const storedReadings = listAcceptedReadings(key, lexicon.findWord(key)?.zhuyin ?? []);
+      return (
+        zhuyin.every((syllable, index) => storedReadings[index]?.includes(syllable)) ||
+        tables.otherWordReadings.findValue(key + createReadingKey(zhuyin)) !== undefined
+      );
     },
   };
 }

@@ -30,6 +30,6 @@ export interface Dictionary {
   listTraditionalForms(character: string): string[];
   /** Returns a short English meaning. `zhuyin` selects among a word's readings. */
   findMeaning(word: string, zhuyin?: readonly string[]): string | undefined;
-  /** Returns the words that are typed as `zhuyin`, commonest first. */
-  listHomophones(zhuyin: readonly string[]): string[];
+  /** Whether `zhuyin` is a reading of `word` as a whole, which has several characters. */
+  hasWordReading(word: string, zhuyin: readonly string[]): boolean;
 }

@@ -81,14 +81,6 @@ export function decodeWordForm({ key, value }: PrefixMatch): WordForm {
   return { text: key, traditional: decodeText(value.subarray(1)), cost: value[0] ?? 0 };
 }
 
-export function encodeHomophones(words: readonly string[]): number[] {
-  return encodeText(words.join(' '));
-}
-
-export function decodeHomophones(value: Uint16Array): string[] {
-  return decodeText(value).split(' ');
-}
-
 /** UTF-8, two bytes to a unit, padded with a space. */
 export function encodeMeaning(meaning: string): number[] {
   const bytes = new TextEncoder().encode(`${meaning} `);

@@ -2,8 +2,14 @@ import { PackedTable, packTable, type TableContent } from './PackedTable';
 
 /** The tables of each dictionary file, in stored order. */
 const TABLE_NAMES = {
-  readings: ['words', 'readingOptions', 'characterForms', 'wordForms', 'traditionalForms'],
-  homophones: ['homophones'],
+  readings: [
+    'words',
+    'readingOptions',
+    'characterForms',
+    'wordForms',
+    'traditionalForms',
+    'otherWordReadings',
+  ],
   meanings: ['meanings'],
 } as const;
 

@@ -72,8 +72,7 @@ export function chooseReadings(hanzi: string, reading: string, dictionary: Dicti
     const start = end;
     end += extractHanCharacters(word).length;
     const wordReadings = chosenReadings.slice(start, end);
-    const isAttested =
-      wordReadings.length <= 1 || dictionary.listHomophones(wordReadings).includes(word);
+    const isAttested = wordReadings.length <= 1 || dictionary.hasWordReading(word, wordReadings);
     return isAttested ? wordReadings : defaultReadings.slice(start, end);
   });
 }
