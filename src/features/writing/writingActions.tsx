@@ -62,7 +62,7 @@ export const EditingActions = observer(function EditingActions({
   function saveText(): void {
     const text = commitText(composer);
     // The text goes in the fragment, which a browser never sends to the server.
-    if (containsHan(text)) router.push({ pathname: '/add-item', params: { '#': text } });
+    if (containsHan(text)) router.push(`/add-item#${encodeURIComponent(text)}`);
     else showToast(t('writing.nothingToSave'));
   }
 

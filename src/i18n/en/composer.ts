@@ -4,6 +4,7 @@ export const composer = {
   expand: 'More suggestions',
   collapse: 'Back to the keys',
   showMore: 'Show more',
+  shortSpaceBar: 'space',
   keyNames: {
     backspace: 'backspace',
     comma: 'comma',

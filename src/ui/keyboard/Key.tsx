@@ -38,6 +38,8 @@ interface KeyProps {
   frameStyle: ViewStyle;
   fontSize: number;
   showLatinLabel: boolean;
+  /** Shortens the label of the space bar. */
+  isNarrow: boolean;
   isExpected: boolean;
   flash: KeyFlash | undefined;
   onPress: (key: KeyboardKey) => void;
@@ -72,6 +74,7 @@ export const Key = memo(function Key({
   frameStyle,
   fontSize,
   showLatinLabel,
+  isNarrow,
   isExpected,
   flash,
   onPress,
@@ -111,7 +114,7 @@ export const Key = memo(function Key({
         )}
         {keyboardKey === FIRST_TONE_KEY && (
           <Text allowFontScaling={false} numberOfLines={1} style={[styles.spaceName, labelStyle]}>
-            {t('keys.spaceBar')}
+            {t(isNarrow ? 'composer.shortSpaceBar' : 'keys.spaceBar')}
           </Text>
         )}
         {latinLabel !== '' && (

@@ -41,6 +41,7 @@ export interface KeyboardProps {
 }
 
 const MAX_FONT_SIZE = 28;
+const MIN_FULL_LABEL_WIDTH = 150;
 
 /** The Dachen keyboard, docked at the bottom of the window under `children`. */
 export function Keyboard({
@@ -75,7 +76,7 @@ export function Keyboard({
   const keys = useMemo(
     () =>
       geometry.frames.map((frame) => ({
-        key: frame.key,
+        ...frame,
         frameStyle: getKeyFrameStyle(frame, geometry, height),
       })),
     [geometry, height],
@@ -96,13 +97,14 @@ export function Keyboard({
           testID="keyboard"
           style={[styles.keys, { height }, areKeysHidden && styles.hidden]}
         >
-          {keys.map(({ key, frameStyle }) => (
+          {keys.map(({ key, width, frameStyle }) => (
             <Key
               key={key}
               keyboardKey={key}
               frameStyle={frameStyle}
               fontSize={fontSize}
               showLatinLabel={arrangement === 'computer'}
+              isNarrow={width * keyWidth < MIN_FULL_LABEL_WIDTH}
               isExpected={key === expectedKey}
               flash={key === flash?.key ? flash : undefined}
               onPress={pressKey}
