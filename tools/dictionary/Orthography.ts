@@ -1,6 +1,6 @@
 import { Converter } from 'opencc-js/cn2t';
 
-import { EVERYDAY_FORMS } from './corrections/usage';
+import { EVERYDAY_FORMS, EVERYDAY_SPELLINGS } from './corrections/usage';
 import { readOpenCcTable, replaceCharacters } from './sources/openCc';
 
 /** Converts between scripts at build time. */
@@ -10,7 +10,11 @@ export class Orthography {
   private readonly simplifiedForms = new Map([...readOpenCcTable('TSCharacters'), ['著', '着']]);
 
   convertToTraditional(simplified: string): string {
-    return this.applyTaiwanForms(this.convertWithOpenCc(simplified)).replaceAll('瞭解', '了解');
+    let traditional = this.applyTaiwanForms(this.convertWithOpenCc(simplified));
+    for (const [spelling, everydaySpelling] of EVERYDAY_SPELLINGS) {
+      traditional = traditional.replaceAll(spelling, everydaySpelling);
+    }
+    return traditional;
   }
 
   convertToSimplified(traditional: string): string {

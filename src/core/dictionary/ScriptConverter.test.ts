@@ -12,6 +12,7 @@ test.each([
   ['by word', '发现头发很干净', '發現頭髮很乾淨'],
   ['across a word boundary', '这里面条件很好', '這裡面條件很好'],
   ["to Taiwan's forms", '为你看着', '為你看著'],
+  ["to Taiwan's spellings", '他们回娘家吃剉冰', '他們回娘家吃剉冰'],
   ['without changing vocabulary', '软件', '軟件'],
   ['around a shared character that stays', '皇后走了两公里', '皇后走了兩公里'],
   ['a surname character that is part of a word', '关于老师和其余同学', '關於老師和其餘同學'],
@@ -27,12 +28,17 @@ describe.each([...FORM_RULES])('%s', (character, rules) => {
   test.each(rules)('becomes $form in $example', ({ form, example }) => {
     expect(convertToTraditional(example)[example.indexOf(character)]).toBe(form);
   });
+
+  test.each(rules)('does not become $form in $counterExample', ({ form, counterExample }) => {
+    expect(counterExample).toContain(character);
+    expect(convertFromSimplified(counterExample)).not.toContain(form);
+  });
 });
 
 test.each([
   '',
   ...'天后宮 一代天后 歌壇第一天后 吃面前的菜 水煮豆干 古人有云 不准抽菸 這只是開始'.split(' '),
-  ...'皇后 皇后來了 公里 台北 臺灣 面對 只有 范先生 周末 那裏 拮据 這方面包括很多'.split(' '),
+  ...'皇后 皇后來了 公里 台北 臺灣 面對 只有 范先生 周末 那裏 拮据 剉冰 這方面包括很多'.split(' '),
 ])('leaves "%s" unchanged', (text) => {
   expect(convertToTraditional(text)).toBe(text);
 });

@@ -2,13 +2,20 @@
 
 /** Simplified forms that Traditional text also uses, in words of their own or in names. */
 export const SHARED_CHARACTERS: ReadonlySet<string> = new Set(
-  '丑丰么于云仆伙余佣准几凶划占吁后咨咸夸尸岳干征斗朴杠杰涌游筑肴腌苧范虱辟郁采里雇霉晒厘昵涂熏膻凄咤恒据庄',
+  '丑丰么于云仆伙余佣准几凶划占吁后咨咸夸尸岳干征斗朴杠杰涌游筑肴腌苧范虱辟郁采里雇霉晒厘昵涂熏膻凄咤恒据庄剉',
 );
 
 /** Forms that are usual in Taiwan, keyed by the forms that OpenCC or CC-CEDICT prefer. */
 // prettier-ignore
 export const EVERYDAY_FORMS: ReadonlyMap<string, string> = new Map(Object.entries({
-  臺: '台', 巖: '岩', 麽: '麼', 溼: '濕',
+  臺: '台', 巖: '岩', 麽: '麼', 溼: '濕', 孃: '娘',
+}));
+
+/** Spellings that are usual in Taiwan, keyed by OpenCC's. */
+// prettier-ignore
+export const EVERYDAY_SPELLINGS: ReadonlyMap<string, string> = new Map(Object.entries({
+  瞭解: '了解', 剋制: '克制', 銼冰: '剉冰', 摺合: '折合', 景緻: '景致', 泄氣: '洩氣',
+  發黴: '發霉',
 }));
 
 /** Traditional variants that are read as Taiwan's form but do not mark a text as Simplified. */

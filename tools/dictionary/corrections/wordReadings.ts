@@ -33,7 +33,6 @@ export const WORD_READINGS = parseTable(`
   數數看:ㄕㄨˇ,ㄕㄨˇ,ㄎㄢˋ 轉轉:ㄓㄨㄢˋ,ㄓㄨㄢˋ 下載:ㄒㄧㄚˋ,ㄗㄞˋ 連載:ㄌㄧㄢˊ,ㄗㄞˋ
   記載:ㄐㄧˋ,ㄗㄞˋ 轉載:ㄓㄨㄢˇ,ㄗㄞˋ 鬆散:ㄙㄨㄥ,ㄙㄢˇ 磨碎:ㄇㄛˊ,ㄙㄨㄟˋ 扣子:ㄎㄡˋ,ㄗ˙
   中杯:ㄓㄨㄥ,ㄅㄟ 假消息:ㄐㄧㄚˇ,ㄒㄧㄠ,ㄒㄧˊ 拍立得:ㄆㄞ,ㄌㄧˋ,ㄉㄜˊ 沈默:ㄔㄣˊ,ㄇㄛˋ
-  味噌:ㄨㄟˋ,ㄗㄥ 應屆:ㄧㄥˋ,ㄐㄧㄝˋ
 `);
 
 /** Entries of the sources that are nearly always two words in running text. */
