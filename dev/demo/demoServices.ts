@@ -4,7 +4,7 @@ import type { Services } from '../../src/services/services';
 import { openStores } from '../../src/storage/stores';
 import { discardingUsageSink } from '../fakes/discardingUsageSink';
 import { fixedTextRecognizer } from '../fakes/fixedTextRecognizer';
-import { fixedTranslator } from '../fakes/fixedTranslator';
+import { fetchFixedCapabilities, fixedTranslator } from '../fakes/fixedTranslator';
 import { seedSampleSessions } from '../sampleData/sampleSessions';
 import { seedSampleWords } from '../sampleData/sampleWords';
 
@@ -33,6 +33,7 @@ export function createDemoServices(): Services {
     ...services,
     keyValueStore: delayReads(services.keyValueStore, seedIfEmpty(services)),
     translator: fixedTranslator,
+    fetchTranslationCapabilities: fetchFixedCapabilities,
     textRecognizer: fixedTextRecognizer,
     usageSink: discardingUsageSink,
   };

@@ -1,3 +1,4 @@
+import type { TranslationCapabilities } from '../../src/core/api/translation';
 import { TranslationError, type Translator } from '../../src/services/translator';
 
 const TRANSLATIONS: ReadonlyMap<string, string> = new Map([
@@ -16,3 +17,7 @@ export const fixedTranslator: Translator = {
     return Promise.resolve({ translatedText });
   },
 };
+
+export function fetchFixedCapabilities(): Promise<TranslationCapabilities> {
+  return Promise.resolve({ dictionaryLanguages: ['en'], hasModel: false });
+}

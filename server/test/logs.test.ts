@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createModelProvider } from '../src/translation/model/modelProvider';
-import { replyWithJson, replyWithText, startFakeModel } from './support/fakeModel';
+import {
+  replyWithJson,
+  replyWithText,
+  replyWithTranslation,
+  startFakeModel,
+} from './support/fakeModel';
 import { startGlossaryServer } from './support/glossaryServer';
 import { postBody, postTranslation } from './support/requests';
 
@@ -54,8 +59,8 @@ for (const [name, path, body, expectedStatus] of INVALID_REQUESTS) {
 }
 
 const MODEL_HANDLERS = [
-  ['translates', replyWithText('機密'), /"status":200/],
-  ['echoes the text', replyWithText(LEARNER_TEXT), /not short Chinese text/],
+  ['translates', replyWithTranslation('機密'), /"status":200/],
+  ['echoes the text', replyWithText(LEARNER_TEXT), /no valid translation/],
   [
     'quotes the text in an error',
     replyWithJson(401, { error: { message: LEARNER_TEXT, code: LEARNER_TEXT } }),
@@ -81,7 +86,7 @@ for (const [name, handler, expectedEntry] of MODEL_HANDLERS) {
 
 test('an unexpected error is logged with its stack frames and without its message', async (context) => {
   const log = await getTranslationLog(context, {
-    supportsLanguage: () => true,
+    language: 'any',
     translate({ text }) {
       throw new RangeError(`Cannot read\n    at ${text}`, { cause: text });
     },

@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 
 import { TRANSLATION_TIMEOUT_MS } from '../../src/core/api/translation';
-import { replyWithText, startFakeModel } from './support/fakeModel';
+import { replyWithTranslation, startFakeModel } from './support/fakeModel';
 import { startGlossaryServer } from './support/glossaryServer';
 import { postTranslation, postUsage, readError } from './support/requests';
 import { startServerProcess } from './support/serverProcess';
@@ -33,7 +33,7 @@ test('the development entry point needs no settings', async (context) => {
 });
 
 test('SIGTERM lets a request in progress finish, then exits with code 0', async (context) => {
-  const replyLater = (response) => setTimeout(replyWithText('你好'), 500, response);
+  const replyLater = (response) => setTimeout(replyWithTranslation('你好'), 500, response);
   const { model, server } = await startWithModel(context, replyLater);
   const responsePromise = postTranslation(server, { source: 'ja' });
   await once(model.httpServer, 'request');

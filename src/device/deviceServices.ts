@@ -13,7 +13,7 @@ import { HardwareKeyListener } from './input/HardwareKeyListener';
 import { loadInputMethod } from './inputMethod/loadInputMethod';
 import { getApiUrl } from './network/apiUrl';
 import { connectivity } from './network/connectivity';
-import { createHttpTranslator } from './network/httpTranslator';
+import { createHttpTranslator, fetchTranslationCapabilities } from './network/httpTranslator';
 import { createHttpUsageSink } from './network/httpUsageSink';
 import { photoPicker } from './photos/photoPicker';
 import { createTextRecognizer } from './recognition/textRecognizer';
@@ -45,6 +45,7 @@ export function createDeviceServices({
     textRecognizer: createTextRecognizer(),
     connectivity,
     translator: createHttpTranslator(apiUrl),
+    fetchTranslationCapabilities: () => fetchTranslationCapabilities(apiUrl),
     usageSink: createHttpUsageSink(apiUrl),
     deviceArrangement: detectArrangement(),
     getDeviceLanguage,

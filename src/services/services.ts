@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { TranslationCapabilities } from '../core/api/translation';
 import type { Dictionary } from '../core/dictionary/dictionary';
 import type { InputMethod } from '../core/inputMethod/inputMethod';
 import type { KeyboardArrangement } from '../core/zhuyin/keyboardGeometry';
@@ -31,6 +32,7 @@ export interface Services {
   readonly textRecognizer: TextRecognizer;
   readonly connectivity: Connectivity;
   readonly translator: Translator;
+  readonly fetchTranslationCapabilities: () => Promise<TranslationCapabilities>;
   readonly usageSink: UsageSink;
   /** The arrangement of the device's own Zhuyin keyboard. */
   readonly deviceArrangement: KeyboardArrangement;

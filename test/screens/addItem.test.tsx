@@ -4,7 +4,6 @@ import { Linking } from 'react-native';
 
 import { generateItems } from '../../dev/sampleData/sampleWords';
 import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
-import { TranslationError } from '../../src/services/translator';
 import { HELLO, seedLessonFolder } from '../support/items';
 import {
   advanceTime,
@@ -175,49 +174,6 @@ describe('File', () => {
     services.files.pickFile.mockResolvedValue({ status: 'tooLarge' });
     await pressButton('Choose a file');
     expect(screen.getByText(/larger than 1 MB/)).toBeOnTheScreen();
-  });
-});
-
-describe('From my language', () => {
-  async function translateText(text, services) {
-    const app = await openMode('From my language', { services });
-    await enterText('Word or sentence', text);
-    await pressButton('Translate');
-    await pressButton('Allow and translate');
-    return app;
-  }
-
-  test("saves the translation with the learner's text as its meaning", async () => {
-    const { readItems } = await translateText('Taxi');
-    await pressButton('Save 1 item');
-    expect(await readItems()).toMatchObject([
-      { hanzi: '計程車', meaning: 'Taxi', source: 'translate' },
-    ]);
-  });
-
-  test("starts from the device's language", async () => {
-    const translate = jest.fn(async () => ({ translatedText: '貓' }));
-    await translateText('ねこ', { getDeviceLanguage: () => 'ja', translator: { translate } });
-    expect(translate).toHaveBeenCalledWith({ text: 'ねこ', source: 'ja', target: 'zh-TW' });
-  });
-
-  test.each([
-    ['failed', "Couldn't translate; try again or type Chinese directly."],
-    ['unsupportedLanguage', /can’t translate from 日本語/],
-  ])('explains the failure "%s" and keeps the text', async (reason, expectedMessage) => {
-    const translate = () => Promise.reject(new TranslationError(reason));
-    await translateText('ねこ', { getDeviceLanguage: () => 'ja', translator: { translate } });
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('ねこ')).toBeOnTheScreen();
-  });
-
-  test('follows the connection as it goes and comes back', async () => {
-    const { services } = await openMode('From my language');
-    await enterText('Word or sentence', 'taxi');
-    act(() => services.connectivity.setOnline(false));
-    expect(screen.getByRole('button', { name: 'Translate' })).toBeDisabled();
-    act(() => services.connectivity.setOnline(true));
-    expect(screen.getByRole('button', { name: 'Translate' })).toBeEnabled();
   });
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
 import { fixedTextRecognizer } from '../../dev/fakes/fixedTextRecognizer';
-import { fixedTranslator } from '../../dev/fakes/fixedTranslator';
+import { fetchFixedCapabilities, fixedTranslator } from '../../dev/fakes/fixedTranslator';
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { loadDictionaryFromDisk } from '../../tools/dictionary/loadDictionaryFromDisk';
 import { loadInputMethodFromDisk } from '../../tools/inputMethod/loadInputMethodFromDisk';
@@ -66,6 +66,7 @@ export function createTestServices(overrides = {}) {
     textRecognizer: fixedTextRecognizer,
     connectivity: createFakeConnectivity(true),
     translator: fixedTranslator,
+    fetchTranslationCapabilities: fetchFixedCapabilities,
     usageSink: { sendReport: jest.fn(async () => {}) },
     getDeviceLanguage: () => 'en',
     deviceArrangement: 'iphone',

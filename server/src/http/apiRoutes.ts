@@ -2,11 +2,15 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
-import { TRANSLATE_PATH, translationRequestSchema } from '../../../src/core/api/translation';
+import {
+  CAPABILITIES_PATH,
+  TRANSLATE_PATH,
+  translationRequestSchema,
+} from '../../../src/core/api/translation';
 import { USAGE_PATH, usageReportSchema } from '../../../src/core/api/usage';
 import { ApiError } from '../apiError';
 import type { Settings } from '../settings';
-import { translateText } from '../translation/translateText';
+import { getCapabilities, translateText } from '../translation/translateText';
 import type { TranslationProvider } from '../translation/translationProvider';
 import { recordUsage } from '../usage/recordUsage';
 import type { UsageRepository } from '../usage/usageRepository';
@@ -41,6 +45,8 @@ export async function registerApiRoutes(
 
   // Each route that has this configuration counts its requests separately.
   const config = { rateLimit: { max: settings.rateLimitPerMinute, timeWindow: '1 minute' } };
+
+  app.get(CAPABILITIES_PATH, { config }, () => getCapabilities(translationProviders));
 
   app.post(TRANSLATE_PATH, { config }, (request) =>
     translateText(translationProviders, parseBody(translationRequestSchema, request.body)),

@@ -35,10 +35,10 @@ function convertToApiError(error: unknown, request: FastifyRequest): ApiError {
 /** Creates a handler that sends any error as an `ErrorResponse` and logs server-side failures. */
 export function createErrorHandler(logger: Logger) {
   return (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
-    const { code, message, cause } = convertToApiError(error, request);
+    const { code, message, cause, suggestions } = convertToApiError(error, request);
     const status = STATUS_BY_CODE[code];
     if (status >= 500) logger.error({ requestId: request.id, code, err: cause }, message);
-    const body: ErrorResponse = { error: { code, message } };
+    const body: ErrorResponse = { error: { code, message }, suggestions };
     reply.code(status).send(body);
   };
 }

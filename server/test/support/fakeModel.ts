@@ -9,9 +9,25 @@ export function replyWithJson(status, body, headers = {}) {
       .end(JSON.stringify(body));
 }
 
-export function replyWithText(content, finishReason = 'stop') {
-  const choice = { index: 0, message: { role: 'assistant', content }, finish_reason: finishReason };
-  return replyWithJson(200, { object: 'chat.completion', choices: [choice] });
+export function formatReply(translation, status = 'translated') {
+  return JSON.stringify({ status, translation });
+}
+
+export function createCompletion(message, finishReason = 'stop') {
+  const choice = {
+    index: 0,
+    message: { role: 'assistant', ...message },
+    finish_reason: finishReason,
+  };
+  return { object: 'chat.completion', choices: [choice] };
+}
+
+export function replyWithText(content) {
+  return replyWithJson(200, createCompletion({ content }));
+}
+
+export function replyWithTranslation(translation) {
+  return replyWithText(formatReply(translation));
 }
 
 /** Starts a chat endpoint that uses one handler for each request, and then repeats the last. */

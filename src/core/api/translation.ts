@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countCodePoints, MAX_MEANING_LENGTH } from '../words/customItem';
 
 export const TRANSLATE_PATH = '/v1/translate';
+export const CAPABILITIES_PATH = '/v1/translate/capabilities';
 /** The app's timeout for a translation request. */
 export const TRANSLATION_TIMEOUT_MS = 10_000;
 /** The source text becomes the item's meaning, so it has the same limit. */
@@ -20,11 +21,30 @@ export const translationRequestSchema = z.strictObject({
   target: z.literal('zh-TW'),
 });
 
+const glossedTextSchema = z.object({ text: z.string().min(1), meaning: z.string() });
+
 export const translationSchema = z.object({
   translatedText: z.string().min(1),
   /** Other candidates, best first, without `translatedText`. */
-  alternatives: z.array(z.object({ text: z.string().min(1), meaning: z.string() })).optional(),
+  alternatives: z.array(glossedTextSchema).optional(),
 });
 
+/** Entries that are related to a text. None of them is its translation. */
+export const suggestionsSchema = z.object({
+  words: z.array(glossedTextSchema),
+  sentences: z.array(glossedTextSchema),
+});
+
+export const translationCapabilitiesSchema = z.object({
+  /** The ISO 639 codes of the languages in which the server looks up words and set phrases. */
+  dictionaryLanguages: z.array(z.string()),
+  /** Whether a model translates all other text, from any language. */
+  hasModel: z.boolean(),
+});
+
+/** Chinese text with its own meaning. */
+export type GlossedText = z.infer<typeof glossedTextSchema>;
+export type Suggestions = z.infer<typeof suggestionsSchema>;
+export type TranslationCapabilities = z.infer<typeof translationCapabilitiesSchema>;
 export type TranslationRequest = z.infer<typeof translationRequestSchema>;
 export type Translation = z.infer<typeof translationSchema>;

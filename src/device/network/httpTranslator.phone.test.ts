@@ -1,5 +1,5 @@
 import { TranslationError } from '../../services/translator';
-import { createHttpTranslator } from './httpTranslator';
+import { createHttpTranslator, fetchTranslationCapabilities } from './httpTranslator';
 
 const REQUEST = { text: 'taxi', source: 'en', target: 'zh-TW' };
 const translator = createHttpTranslator('https://api.example.com');
@@ -77,4 +77,18 @@ test.each([
 test('with no API URL it fails without a request', async () => {
   expect(await getFailureReason(createHttpTranslator(undefined).translate(REQUEST))).toBe('failed');
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('rejects with the suggestions of the response', async () => {
+  const suggestions = { words: [{ text: '貓', meaning: 'cat' }], sentences: [] };
+  const error = { code: 'unsupportedText', message: 'Refused' };
+  mockResponse(422, JSON.stringify({ error, suggestions }));
+  await expect(translator.translate(REQUEST)).rejects.toMatchObject({ suggestions });
+});
+
+test('requests the capabilities with no body', async () => {
+  const expected = { dictionaryLanguages: ['en'], hasModel: false };
+  mockResponse(200, JSON.stringify(expected));
+  expect(await fetchTranslationCapabilities('https://api.example.com')).toEqual(expected);
+  expect(fetch.mock.lastCall[1]).not.toHaveProperty('body');
 });

@@ -1,13 +1,13 @@
 import { USAGE_PATH } from '../../core/api/usage';
 import type { UsageSink } from '../../services/usageSink';
-import { postJson } from './postJson';
+import { sendApiRequest } from './sendApiRequest';
 
 const USAGE_TIMEOUT_MS = 10_000;
 
 export function createHttpUsageSink(apiUrl: string | undefined): UsageSink {
   return {
     async sendReport({ date, counts }) {
-      const { status } = await postJson({
+      const { status } = await sendApiRequest({
         apiUrl,
         path: USAGE_PATH,
         body: { date, counts },

@@ -12,7 +12,8 @@ import { AppVersion } from './AppVersion';
 
 // prettier-ignore
 const CREDITS = [
-  'course', 'voices', 'cedict', 'cns', 'jieba', 'opencc', 'pinyinPro', 'tesseract', 'font', 'icons',
+  'course', 'voices', 'cedict', 'cns', 'jieba', 'opencc', 'pinyinPro', 'translation',
+  'tesseract', 'font', 'icons',
 ] as const;
 
 export function AboutScreen() {

@@ -39,9 +39,7 @@ export const InputStep = observer(function InputStep({ form }: { form: AddItemFo
             label={t(`addItem.modes.${mode}`)}
             selected={mode === form.mode}
             disabledReason={
-              mode === 'translate' && isOnline === false
-                ? t('addItem.translate.offline')
-                : undefined
+              mode === 'translate' && isOnline === false ? t('translate.offline') : undefined
             }
             onPress={() => form.setMode(mode)}
           />

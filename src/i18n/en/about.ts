@@ -23,6 +23,10 @@ export const about = {
     jieba: { name: 'jieba', text: 'Word frequencies and parts of speech. MIT License.' },
     opencc: { name: 'OpenCC', text: 'Simplified to Traditional conversion. Apache License 2.0.' },
     pinyinPro: { name: 'pinyin-pro data', text: 'More word readings. ISC License.' },
+    translation: {
+      name: 'Words from other languages',
+      text: 'The server’s word lists adapt Wiktionary (CC BY-SA 3.0), the EDICT dictionary of the Electronic Dictionary Research and Development Group (CC BY-SA 3.0), Princeton WordNet and the Open Multilingual Wordnet (their own open licences), and Unicode CLDR (Unicode License).',
+    },
     tesseract: {
       name: 'Tesseract',
       text: 'Text recognition and its Traditional Chinese data. Apache License 2.0.',

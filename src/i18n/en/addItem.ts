@@ -17,25 +17,6 @@ export const addItem = {
     composerPlaceholder: 'A word or a sentence',
     meaning: 'Meaning (optional)',
   },
-  translate: {
-    language: 'Language',
-    chooseLanguage: 'Translate from',
-    deviceLanguage: 'Device language ({{languageCode}})',
-    text: 'Word or sentence',
-    privacy:
-      'This text leaves your device: it goes to the app’s server, and may go on to a translation provider.',
-    submit: 'Translate',
-    working: 'Translating…',
-    offline: 'Needs a connection.',
-    tooLong: 'This can be at most {{maxLength}} characters long.',
-    errors: {
-      failed: "Couldn't translate; try again or type Chinese directly.",
-      unsupportedLanguage:
-        'This server can’t translate from {{language}}. Choose English, or type Chinese directly.',
-      unsupportedText:
-        'This server only knows English words and set phrases, and this isn’t one of them. Try a single word, or type Chinese directly.',
-    },
-  },
   paste: {
     text: 'Text or word list',
     help: 'Each line or sentence becomes an item. A list can have Pinyin and meanings too.',

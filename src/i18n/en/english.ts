@@ -20,6 +20,7 @@ import { reference } from './reference';
 import { reminder } from './reminder';
 import { settings } from './settings';
 import { today } from './today';
+import { translate } from './translate';
 import { words } from './words';
 import { writing } from './writing';
 
@@ -46,6 +47,7 @@ export const english = {
   reminder,
   settings,
   today,
+  translate,
   words,
   writing,
 };

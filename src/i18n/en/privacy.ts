@@ -10,7 +10,7 @@ export const privacy = {
     },
     translation: {
       title: 'Text that you ask to translate',
-      text: 'Once you have allowed it, “From my language” sends the text and its language to the app’s server, which doesn’t store or log them.\n\nIf the server’s own dictionary can’t translate the text, it may pass the text and its language to a translation provider, which is another company’s AI service. The provider gets nothing else about you, but may keep the text under its own terms, so leave out anything private.',
+      text: 'When you open “From my language”, the app asks its server which languages it has. That request holds none of your text. Once you have allowed it, the app sends the text and its language to the server, which doesn’t store or log them.\n\nIf the server’s own dictionaries can’t translate the text, it may pass the text and its language to a translation provider, which is another company’s AI service. The provider gets nothing else about you, but may keep the text under its own terms, so leave out anything private.',
     },
     usage: {
       title: 'Anonymous usage counts',
@@ -35,6 +35,6 @@ export const privacy = {
       'Text that you translate goes to the app’s server, and may go on to a translation provider, which is another company’s AI service. You can turn this off in Settings.',
     allow: 'Allow and translate',
     setting: 'Send text to translate',
-    settingDescription: 'When this is off, “From my language” asks before it sends anything.',
+    settingDescription: 'When this is off, “From my language” asks before it sends any text.',
   },
 } as const;

@@ -4,10 +4,6 @@ import { listBaseForms } from './baseForms';
 import { type EnglishTerm, parseEnglishTerm } from './englishTerm';
 import { type Candidate, findCandidates, type Lexicon, MAX_CANDIDATE_COUNT } from './lexicon';
 
-export function isEnglish(languageTag: string): boolean {
-  return /^en(-|$)/i.test(languageTag);
-}
-
 /** Only one lexicon answers, so the dictionary adds no mainland words to a glossary entry. */
 function lookUpTerm(lexicons: readonly Lexicon[], term: EnglishTerm): Candidate[] {
   const results = lexicons.map((lexicon) => findCandidates(lexicon, term));
@@ -47,7 +43,7 @@ function createTranslation(candidates: readonly Candidate[]): Translation | null
  */
 export function createEnglishProvider(lexicons: readonly Lexicon[]): TranslationProvider {
   return {
-    supportsLanguage: isEnglish,
+    language: 'en',
     translate: ({ text }) => Promise.resolve(createTranslation(lookUpText(lexicons, text))),
   };
 }

@@ -1,5 +1,4 @@
 import type { Translation } from '../../../../src/core/api/translation';
-import { isEnglish } from '../english/englishProvider';
 import { parseEnglishTerm } from '../english/englishTerm';
 import type { TranslationProvider } from '../translationProvider';
 import { formatChineseNumber } from './chineseNumber';
@@ -24,6 +23,6 @@ function translateNumber(text: string): Translation | null {
 
 /** Translates English cardinal and ordinal numbers, in words or digits. */
 export const numberProvider: TranslationProvider = {
-  supportsLanguage: isEnglish,
+  language: 'en',
   translate: ({ text }) => Promise.resolve(translateNumber(text)),
 };

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { MAX_SOURCE_TEXT_LENGTH, type Translation } from '../../../core/api/translation';
+import { type GlossedText, MAX_SOURCE_TEXT_LENGTH } from '../../../core/api/translation';
 import { countCodePoints } from '../../../core/words/customItem';
 import { t } from '../../../i18n/i18n';
 import { useServices } from '../../../services/services';
-import { TranslationError } from '../../../services/translator';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
@@ -13,53 +13,33 @@ import { Notice } from '../../../ui/Notice';
 import { showStorageError } from '../../../ui/storageErrors';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
+import { useAsyncValue } from '../../../ui/useAsyncValue';
 import { useIsOnline } from '../../../ui/useIsOnline';
 import type { AddItemForm } from '../AddItemForm';
-import type { ReviewInput } from '../review/Review';
-import { getLanguageName } from './languages';
-import { LanguageSelect } from './LanguageSelect';
-
-function createReviewInputs(translation: Translation, sourceText: string): ReviewInput[] {
-  const alternatives = (translation.alternatives ?? []).map((alternative) => ({
-    hanzi: alternative.text,
-    meaning: sourceText,
-    alternativeMeaning: alternative.meaning,
-  }));
-  return [{ hanzi: translation.translatedText, meaning: sourceText }, ...alternatives];
-}
+import { CapabilitiesNote } from '../translate/CapabilitiesNote';
+import { getLanguageName, isLanguageSupported, listLanguageCodes } from '../translate/languages';
+import { LanguageSelect } from '../translate/LanguageSelect';
+import { SuggestionList } from '../translate/SuggestionList';
+import { useTranslationRequest } from '../translate/useTranslationRequest';
 
 export const TranslatePanel = observer(function TranslatePanel({ form }: { form: AddItemForm }) {
-  const { translator, getDeviceLanguage } = useServices();
+  const { fetchTranslationCapabilities, getDeviceLanguage } = useServices();
   const { settings } = useStores();
   const isOffline = useIsOnline() === false;
-  const [isTranslating, setIsTranslating] = useState(false);
+  const capabilities = useAsyncValue(fetchTranslationCapabilities);
   const [isAskingConsent, setIsAskingConsent] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const source = settings.current.translationLanguage ?? getDeviceLanguage();
   const text = form.fields.sourceText.trim();
+  const { isTranslating, error, translateText } = useTranslationRequest(form, text, source);
+  const failureReason = isLanguageSupported(capabilities, source)
+    ? error?.reason
+    : 'unsupportedLanguage';
   const isTooLong = countCodePoints(text) > MAX_SOURCE_TEXT_LENGTH;
   const canSubmit = text !== '' && !isTooLong && !isOffline && !isTranslating;
 
-  async function translateText(): Promise<void> {
-    setIsTranslating(true);
-    setErrorMessage(null);
-    try {
-      const translation = await translator.translate({ text, source, target: 'zh-TW' });
-      // The learner may have moved to another mode while waiting.
-      if (form.mode !== 'translate') return;
-      form.startReview(createReviewInputs(translation, text), 'translate');
-    } catch (error) {
-      const reason = error instanceof TranslationError ? error.reason : 'failed';
-      setErrorMessage(
-        t(`addItem.translate.errors.${reason}`, { language: getLanguageName(source) }),
-      );
-    } finally {
-      setIsTranslating(false);
-    }
-  }
-
   function submitText(): void {
     if (!canSubmit) return;
+    Keyboard.dismiss();
     if (settings.current.translationAllowed) void translateText();
     else setIsAskingConsent(true);
   }
@@ -71,33 +51,55 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
   }
 
   function selectLanguage(translationLanguage: string): void {
-    setErrorMessage(null);
     settings.updateSettings({ translationLanguage }).catch(showStorageError);
+  }
+
+  function reviewSuggestions(suggestions: readonly GlossedText[]): void {
+    const inputs = suggestions.map(({ text: hanzi, meaning }) => ({ hanzi, meaning }));
+    form.startReview(inputs, 'translate');
   }
 
   return (
     <>
-      <LanguageSelect value={source} onChange={selectLanguage} />
+      <LanguageSelect
+        languageCodes={listLanguageCodes(getDeviceLanguage()).filter((languageCode) =>
+          isLanguageSupported(capabilities, languageCode),
+        )}
+        value={source}
+        onChange={selectLanguage}
+      />
       <TextField
-        label={t('addItem.translate.text')}
+        label={t('translate.text')}
         value={form.fields.sourceText}
         onChangeText={(value) => form.setField('sourceText', value)}
         onSubmitEditing={submitText}
         autoCapitalize="none"
         returnKeyType="go"
-        error={
-          isTooLong ? t('addItem.translate.tooLong', { maxLength: MAX_SOURCE_TEXT_LENGTH }) : null
-        }
+        error={isTooLong ? t('translate.tooLong', { maxLength: MAX_SOURCE_TEXT_LENGTH }) : null}
       />
-      <Text preset="small" color="muted">
-        {t('addItem.translate.privacy')}
-      </Text>
-      {errorMessage !== null && <Notice isError message={errorMessage} />}
-      <Button
-        label={isTranslating ? t('addItem.translate.working') : t('addItem.translate.submit')}
-        disabled={!canSubmit}
-        onPress={submitText}
-      />
+      {error?.suggestions ? (
+        <SuggestionList suggestions={error.suggestions} onSubmit={reviewSuggestions} />
+      ) : (
+        <>
+          <Text preset="small" color="muted">
+            {t('translate.privacy')}
+          </Text>
+          {failureReason && (
+            <Notice
+              isError
+              message={t(`translate.errors.${failureReason}`, {
+                language: getLanguageName(source),
+              })}
+            />
+          )}
+          <Button
+            label={isTranslating ? t('translate.working') : t('translate.submit')}
+            disabled={!canSubmit}
+            onPress={submitText}
+          />
+          <CapabilitiesNote capabilities={capabilities} />
+        </>
+      )}
       {isAskingConsent && (
         <Dialog
           title={t('privacy.consent.title')}

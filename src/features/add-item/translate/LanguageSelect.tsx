@@ -2,22 +2,21 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 
 import { t } from '../../../i18n/i18n';
-import { useServices } from '../../../services/services';
 import { Chip } from '../../../ui/Chip';
 import { Dialog } from '../../../ui/Dialog';
 import { Row } from '../../../ui/layout';
 import { SelectButton } from '../../../ui/SelectButton';
-import { getLanguageName, listLanguageCodes } from './languages';
+import { getLanguageName } from './languages';
 
 interface LanguageSelectProps {
+  languageCodes: readonly string[];
   value: string;
   onChange: (languageCode: string) => void;
 }
 
-export function LanguageSelect({ value, onChange }: LanguageSelectProps) {
-  const { getDeviceLanguage } = useServices();
+export function LanguageSelect({ languageCodes, value, onChange }: LanguageSelectProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('addItem.translate.chooseLanguage');
+  const title = t('translate.chooseLanguage');
 
   function selectLanguage(languageCode: string): void {
     setIsOpen(false);
@@ -28,14 +27,14 @@ export function LanguageSelect({ value, onChange }: LanguageSelectProps) {
     <>
       <SelectButton
         icon={Globe}
-        label={t('addItem.translate.language')}
+        label={t('translate.language')}
         value={getLanguageName(value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Dialog title={title} onDismiss={() => setIsOpen(false)}>
           <Row wrap role="radiogroup" aria-label={title}>
-            {listLanguageCodes(getDeviceLanguage()).map((languageCode) => (
+            {languageCodes.map((languageCode) => (
               <Chip
                 key={languageCode}
                 label={getLanguageName(languageCode)}

@@ -1,7 +1,8 @@
-interface PostOptions {
+interface ApiRequest {
   readonly apiUrl: string | undefined;
   readonly path: string;
-  readonly body: unknown;
+  /** Posted as JSON. Without it, the method is GET. */
+  readonly body?: object;
   /** Covers connecting, sending and reading the whole response. */
   readonly timeoutMs: number;
 }
@@ -11,11 +12,18 @@ interface TextResponse {
   readonly text: string;
 }
 
-async function sendRequest(url: string, body: unknown, signal: AbortSignal): Promise<TextResponse> {
-  const response = await fetch(url, {
+async function fetchText(
+  url: string,
+  body: object | undefined,
+  signal: AbortSignal,
+): Promise<TextResponse> {
+  const postOptions = body && {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
+  };
+  const response = await fetch(url, {
+    ...postOptions,
     credentials: 'omit',
     referrerPolicy: 'no-referrer',
     signal,
@@ -23,26 +31,26 @@ async function sendRequest(url: string, body: unknown, signal: AbortSignal): Pro
   return { status: response.status, text: await response.text() };
 }
 
-/** Posts `body` to the backend with no cookies and no referrer. Resolves for any HTTP status. */
-export async function postJson({
+/** Calls the backend with no cookies and no referrer. Resolves for any HTTP status. */
+export async function sendApiRequest({
   apiUrl,
   path,
   body,
   timeoutMs,
-}: PostOptions): Promise<TextResponse> {
-  if (!apiUrl) throw new Error(`Cannot post to ${path}: EXPO_PUBLIC_API_URL is not set`);
+}: ApiRequest): Promise<TextResponse> {
+  if (!apiUrl) throw new Error(`Cannot request ${path}: EXPO_PUBLIC_API_URL is not set`);
 
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   // The timer rejects by itself, so the timeout does not depend on how native code handles an abort.
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => {
-      reject(new Error(`POST ${path} timed out after ${timeoutMs} ms`));
+      reject(new Error(`The request for ${path} timed out after ${timeoutMs} ms`));
       controller.abort();
     }, timeoutMs);
   });
   try {
-    return await Promise.race([sendRequest(apiUrl + path, body, controller.signal), timeout]);
+    return await Promise.race([fetchText(apiUrl + path, body, controller.signal), timeout]);
   } finally {
     clearTimeout(timer);
   }
