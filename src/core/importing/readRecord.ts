@@ -18,7 +18,7 @@ import { EXPLICIT_SEPARATOR } from './text/glossBoundary';
 import { BARE_NUMBER, isTitle, removeListMarker, splitGlossedWords } from './text/listStructure';
 import { splitTranslatedPairs } from './text/sentences';
 import { splitEntry } from './text/splitEntry';
-import { ATTACHMENT_PLACEHOLDER, TIMESTAMP_LINE } from './text/transcript';
+import { ATTACHMENT_PLACEHOLDER, DIALOGUE_PREFIX, TIMESTAMP_LINE } from './text/transcript';
 
 /** A row as the list has it, with its notes and variants and at any length. */
 export interface RawRow extends ListRow {
@@ -41,8 +41,9 @@ function readTextLine(line: string, lineIndex: number, list: ImportList): RawEnt
   const content = removePrefix(list.isNumbered ? line.replace(BARE_NUMBER, '') : line, list);
   if (TIMESTAMP_LINE.test(line)) return [leaveOut('timestamp')];
   if (list.speakerPrefix && ATTACHMENT_PLACEHOLDER.test(content)) return [leaveOut('attachment')];
-  if (!containsHan(content))
-    return [leaveOut('noChinese', (list.speakerPrefix && content) || line)];
+  // A translated turn of a dialogue may become a meaning, which should not name the speaker.
+  const foreignText = (list.speakerPrefix === DIALOGUE_PREFIX && content) || line;
+  if (!containsHan(content)) return [leaveOut('noChinese', foreignText)];
   if (isHeaderLine(line)) return [leaveOut('header')];
   if (list.records.length > 1 && isTitle(line)) return [leaveOut('title')];
 

@@ -13,12 +13,9 @@ const COLUMN_LABELS: readonly (readonly [ColumnRole, RegExp])[] = [
   ['meaning', /意[思味]|解[釋释]|翻[譯译]|[釋释定][義义]/],
   ['chinese', /\b(?:chinese|mandarin|hanzi|trad(?:itional)?|simplified|characters?)\b/i],
   ['chinese', /\b(?:words?|term|vocab(?:ulary)?|front)\b/i],
-  [
-    'chinese',
-    /生[詞词字]|[詞词][彙汇語语]|[單单単][字詞词語]|[漢汉]字|中文|中国語|華語|[繁正簡简][體体]/,
-  ],
+  ['chinese', /生[詞词字]|[詞词][彙汇語语]|[單单単][字詞词語]/],
+  ['chinese', /[漢汉]字|中文|中国語|華語|[繁正簡简][體体]/],
 ];
-export const TRADITIONAL_LABEL = /\btrad|[繁正][體体]/i;
 
 const LABEL_QUALIFIER = /[漢汉國][語语]|符號|名稱|[名字]/;
 const LABEL_WORD = new RegExp(
@@ -32,8 +29,8 @@ const MAX_HEADER_INDEX = 10;
 
 export function findLabelRole(label: string): ColumnRole | undefined {
   // 漢語拼音 and 中文意思 are labels, but 我學中文 is not.
-  if (label.length > MAX_LABEL_LENGTH || containsHan(label.replace(LABEL_WORD, '')))
-    return undefined;
+  const isLabel = label.length <= MAX_LABEL_LENGTH && !containsHan(label.replace(LABEL_WORD, ''));
+  if (!isLabel) return undefined;
   const words = label.replaceAll('_', ' ');
   return COLUMN_LABELS.find(([, pattern]) => pattern.test(words))?.[0];
 }
@@ -46,7 +43,7 @@ function countRoles(labels: readonly string[]): number {
  * Requires labels of two roles, because "拼音,pinyin" is an item. Beside Chinese, a label may have no
  * other word, because "拼音,Chinese romanization" is an item too.
  */
-export function hasColumnLabels(record: TextRecord): boolean {
+function hasColumnLabels(record: TextRecord): boolean {
   if (!record.some(containsHan)) return countRoles(record) >= 2;
   const labels = listFilledCells(record).filter(
     (cell) => findLabelRole(cell) && !/[\p{L}\d]/u.test(cell.replace(LABEL_WORD, '')),

@@ -1,114 +1,69 @@
-import type { Dictionary } from '../../dictionary/dictionary';
-import { extractReading } from '../reading/extractReading';
-import { trimSeparators } from './punctuation';
+import { isMajority } from '../sampling';
 import { endsWithSentenceEnd } from './sentences';
 
 // A gloss is the text beside the Chinese of a line: a meaning, a reading or both.
 
-export interface NoteStyle {
-  readonly dictionary: Dictionary;
-  /** True if a space alone separates a gloss, as in "貓 gato". Otherwise "下載 app" is one item. */
-  readonly isSpaceSeparated?: boolean;
-}
-
 const HAN_CHARACTER = /\p{Script=Han}/u;
-/** Chinese with its closing punctuation. Group 1 is the text up to the next Chinese. */
-const CHINESE_THEN_OTHER =
-  /[\p{Script=Han}。！？][\p{Script=Han}。！？!?.…」』”’"）)\]］】]*([^\p{Script=Han}。！？]*)/gu;
-/** Separates a gloss in any language: a tab, a dash, an arrow, or the start of Japanese. */
-export const EXPLICIT_SEPARATOR = /[\t\n=＝→]|\s[-–—|]\s|[\s:：，](?=\p{Script=Han}*[ぁ-ヺ])/u;
-const FOREIGN_AFTER_SEPARATOR = /[\t\nぁ-ヺ]|[-–—|=＝→] ?[(（]?(?!\p{Script=Han})\p{L}{2}/u;
-/** Punctuation before a word, but not inside one, as in Wi-Fi. */
-const PUNCTUATION_BEFORE_WORD = /(?:[,，:：;；(（[【]|(?<!\w)[/–—-])[^\p{L}\d]*[\p{L}˙]/u;
-const SPACE_BEFORE_WORD = /\s[^\p{L}\d]*\p{L}|^\p{Ll}{3}/u;
-/** A word of running text in any script but Han, unlike SIM, iPhone, Wi-Fi or C. */
-const PLAIN_WORD =
-  /(?<![A-Za-z])(?:(?<!-)\p{Lu})?\p{Ll}{2,}(?![A-Za-z]|-\p{Lu})|(?!\p{Script=Han})\p{Lo}/u;
-const LOWER_CASE_WORD = /(?<![A-Za-z-])\p{Ll}{2}|(?!\p{Script=Han})\p{Lo}/u;
-/** Chinese may embed two foreign words, as in 我在 Apple Store 工作, but a third makes a phrase. */
-const PHRASE = /\p{L}\s+\S+\s+\p{L}/u;
-
-/** True if the dictionary's meaning of `chinese` has a word of `text`. */
-function isDictionaryMeaning(text: string, chinese: string, { dictionary }: NoteStyle): boolean {
-  const listWords = (phrase = ''): string[] => phrase.toLowerCase().match(/[a-z]{3,}/g) ?? [];
-  if (!PLAIN_WORD.test(text)) return false;
-  const meaningWords = listWords(dictionary.findMeaning(chinese));
-  return listWords(text).some((word) => meaningWords.includes(word));
-}
-
-/** Returns the offset of a gloss in `run`, which lies between `chinese` and `rest`, or -1. */
-function findGlossOffset(chinese: string, run: string, rest: string, style: NoteStyle): number {
-  if (!/\p{L}/u.test(run)) return -1;
-  const gloss = trimSeparators(run);
-  const { reading, meaning } = extractReading(gloss, chinese, style.dictionary);
-  if (reading !== undefined && (rest === '' || meaning !== '')) return 0;
-  if (rest !== '' && (endsWithSentenceEnd(rest) || !LOWER_CASE_WORD.test(run))) return -1;
-  if (endsWithSentenceEnd(chinese) && PLAIN_WORD.test(run)) return 0;
-
-  const isSpaceEnough =
-    (rest === '' || PHRASE.test(run)) &&
-    (style.isSpaceSeparated || isDictionaryMeaning(run.replace(/[,，:：].*/, ''), chinese, style));
-  const patterns = [PUNCTUATION_BEFORE_WORD, ...(isSpaceEnough ? [SPACE_BEFORE_WORD] : [])];
-  const offsets = patterns.map((pattern) => run.search(pattern)).filter((offset) => offset >= 0);
-  return offsets.length === 0 ? -1 : Math.min(...offsets);
-}
+/** Separates a gloss in any language, Chinese included. */
+export const EXPLICIT_SEPARATOR = /[\t\n=＝→]|\s[-–—|]\s/;
+/** The start of a gloss even in a line that ends as a Chinese sentence does. */
+const CERTAIN_GLOSS_STARTS = [
+  /[\t\n]|(?:[=＝→]|\s[-–—|]\s) ?[(（]?(?!\p{Script=Han})\p{L}{2}/u,
+  // Pinyin with a tone mark, Zhuyin or Japanese.
+  /[\s(（[:：，]+(?:[a-z]*[āáǎàēěīíǐìōóǒòūúǔùǘǚǜㄅ-ㄩ˙]|\p{Script=Han}*[ぁ-ヺ])/iu,
+];
+const MARKED_GLOSS_STARTS = [
+  EXPLICIT_SEPARATOR,
+  // Punctuation before a foreign word, but not inside one, as in Wi-Fi.
+  /(?:[,，:：;；(（[【]|(?<!\w)[/–—-])[^\p{L}\d]*(?:\p{Ll}|(?=\P{Script=Han}+$)\p{L})/u,
+  // A translation after a sentence.
+  /(?<=(?:[。！？]|\p{Script=Han}[!?])[」』”]?)[\s(（"“¿¡]*(?=\P{Script=Han}+$)\p{L}/u,
+];
+/** A space before the last foreign words, or before three of them: "本 measure word for 書". */
+const BARE_GLOSS_START =
+  /(?:\s[^\p{L}\d]*|(?<=\p{Script=Han})(?=\p{Ll}{3}))(?=\P{Script=Han}+$|(?:[a-z]+ ){3})\p{L}/u;
 
 /** Returns the index at which the gloss after the Chinese of `line` starts, or the line's length. */
-export function findChineseEnd(line: string, style: NoteStyle): number {
-  const chineseStart = line.search(HAN_CHARACTER);
-  const separatorOffset = line.slice(chineseStart).search(EXPLICIT_SEPARATOR);
-  // The dash in "台北 - 高雄要兩小時。" is punctuation.
-  const isChineseSentence = endsWithSentenceEnd(line) && !FOREIGN_AFTER_SEPARATOR.test(line);
-  if (separatorOffset >= 0 && !isChineseSentence) {
-    const { dictionary } = style;
-    return findChineseEnd(line.slice(0, chineseStart + separatorOffset), { dictionary });
+export function findChineseEnd(line: string, isSpaceSeparated: boolean): number {
+  const patterns = [...CERTAIN_GLOSS_STARTS];
+  if (!endsWithSentenceEnd(line)) patterns.push(...MARKED_GLOSS_STARTS);
+  if (isSpaceSeparated && !EXPLICIT_SEPARATOR.test(line) && !/\w[。！？]$/.test(line)) {
+    patterns.push(BARE_GLOSS_START);
   }
-
-  for (const { 0: text, 1: run = '', index } of line.matchAll(CHINESE_THEN_OTHER)) {
-    const runEnd = index + text.length;
-    const runStart = runEnd - run.length;
-    if (runStart <= chineseStart) continue;
-    const offset = findGlossOffset(line.slice(0, runStart), run, line.slice(runEnd), style);
-    if (offset >= 0) return runStart + offset;
-  }
-  return line.length;
+  const start = line.search(HAN_CHARACTER);
+  const offsets = patterns.map((pattern) => line.slice(start).search(pattern));
+  return Math.min(line.length, ...offsets.flatMap((offset) => (offset < 0 ? [] : start + offset)));
 }
 
-/** Text up to its last separator or sentence end, or up to a bracket that holds the Chinese. */
-const SEPARATED_PREFIX = /^.*\p{L}.*(?:[\t\n=＝→:：,;；]|\s[-–—|]\s|\p{Ll}[.!?)]|(?=[(（]$))/su;
+/** Text up to its last separator, sentence end or Pinyin, or up to a bracket around the Chinese. */
+const MARKED_PREFIX =
+  /^(?=.*\p{L}).*(?:[\t\n=＝→:：,;；]|\s[-–—|]\s|\p{Ll}[.!?)]|[āáǎàēěīíǐìōóǒòūúǔùǘǚǜ]\w*\s|(?=[(（]$))/su;
+const BARE_PREFIX = /^(?=.*\p{L}).*(?:[\s，]|\p{Ll}{3}$)/u;
 
 /** Returns the index at which the Chinese of `text` starts: 0, unless a gloss precedes it. */
-export function findChineseStart(text: string, style: NoteStyle): number {
-  const prefix = text.slice(0, text.search(HAN_CHARACTER)).replace(/\d[\d,.:]*\s*$/, '');
-  const separatedLength = SEPARATED_PREFIX.exec(prefix)?.[0].length;
-  if (separatedLength) return separatedLength;
-
-  const chinese = text.slice(prefix.length);
-  if (extractReading(trimSeparators(prefix), chinese, style.dictionary).reading)
-    return prefix.length;
-  // A sentence may start with a name: "Tom 是我的朋友。" or "Tom，你好嗎？".
-  if (!(endsWithSentenceEnd(text) ? LOWER_CASE_WORD : /\p{L}/u).test(prefix)) return 0;
-  if (prefix.endsWith('，') && PLAIN_WORD.test(prefix)) return prefix.length;
-  if (!style.isSpaceSeparated && !isDictionaryMeaning(prefix, chinese, style)) return 0;
-  return /^.*(?:\s|\p{Ll}{3}$)/u.exec(prefix)?.[0].length ?? 0;
+export function findChineseStart(text: string, isSpaceSeparated: boolean): number {
+  const prefix = text.slice(0, text.search(HAN_CHARACTER)).replace(/\S*\d\s*$/, '');
+  // A sentence may start with a name: "Tom 是我的朋友。".
+  const canBeBare = isSpaceSeparated && !endsWithSentenceEnd(text);
+  const match = MARKED_PREFIX.exec(prefix) ?? (canBeBare ? BARE_PREFIX.exec(prefix) : null);
+  return match?.[0].length ?? 0;
 }
 
-/** The text between the last Chinese and the next punctuation, or before the first Chinese. */
-const BARE_GLOSS =
-  /^([^\p{Script=Han},，:：]*)\p{Script=Han}(?:[^,，:：(（]*?\p{Script=Han})??([^\p{Script=Han},，:：;(（。！？]*)(?:$|, |[，:：;(（])/u;
+/** Chinese with a word of running text, unlike SIM, iPhone or Wi-Fi, directly after or before it. */
+const BARE_GLOSSES = [
+  /^[^,]*\p{Script=Han}[A-Z\d」”)）]* ?(?:\p{Lu}[ -]?)?(?=\P{Script=Han}+$|(?:[a-z]+ ){3})[\p{Ll}\p{Lo}]{2}(?!-\p{Lu})[^,]*(?:$|, )/u,
+  /^\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}\p{M}]){2,}(?:[ ，]\P{Script=Han}*)?\p{Script=Han}+$/u,
+];
+const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})[\p{Ll}\p{Lo}]{2}|^\p{Ll}+[ ，]/u;
 
-const SPACED_WORD = /[\s-][\p{Ll}\p{Lo}]{2}|^[\p{Ll}\p{Lo}\p{M}]+\s/u;
-const MARKED_GLOSS = /\p{Script=Han} ?[，:：(（] ?(?!\p{Script=Han})\p{L}/u;
-
-/** True if most of the `chineseLines` that have no other separator start or end with plain words. */
+/** True for notes such as "貓 gato", in which a space alone separates the gloss. */
 export function hasSpaceSeparatedGlosses(chineseLines: readonly string[]): boolean {
-  const lines = chineseLines.filter(
-    (line) => !EXPLICIT_SEPARATOR.test(line) && !MARKED_GLOSS.test(line),
-  );
-  const glosses = lines
-    .map((line) => BARE_GLOSS.exec(line)?.slice(1).join('|') ?? '')
-    .filter((gloss) => PLAIN_WORD.test(gloss));
-  // One or two lines may have a name or a loanword: "Google 地圖", "下載app".
-  const isConvincing = glosses.length > 2 || glosses.some((gloss) => SPACED_WORD.test(gloss));
-  return glosses.length > lines.length / 2 && isConvincing;
+  const hasBareGloss = (line: string) => BARE_GLOSSES.some((pattern) => pattern.test(line));
+  const isOtherwiseMarked = (line: string) => !line.includes(',') && findChineseEnd(line, false) < line.length;
+  const lines = chineseLines.filter((line) => !EXPLICIT_SEPARATOR.test(line) && (hasBareGloss(line) || !isOtherwiseMarked(line)));
+  const glossedLines = lines.filter(hasBareGloss);
+  // A few lines may have a name or a loanword: "Google 地圖", "下載app".
+  if (glossedLines.length < 3 && !glossedLines.some((line) => LOWER_CASE_WORD.test(line))) return false;
+  // Notes may have an example sentence under each word.
+  return isMajority(lines, hasBareGloss) || (glossedLines.length > 1 && glossedLines.length * 2 === lines.length);
 }

@@ -4,8 +4,14 @@ import type { ImportRow } from '../importRow';
 import { extractReading } from '../reading/extractReading';
 import { isSameWord } from '../reading/isReadingOf';
 import { hasReadingMarks, parseReading } from '../reading/parseReading';
-import { findChineseEnd, findChineseStart, type NoteStyle } from './glossBoundary';
+import { findChineseEnd, findChineseStart } from './glossBoundary';
 import { trimSeparators, unwrapText } from './punctuation';
+
+interface NoteStyle {
+  readonly dictionary: Dictionary;
+  /** True if a space alone separates a gloss, as in "貓 gato". Otherwise "下載 app" is one item. */
+  readonly isSpaceSeparated?: boolean;
+}
 
 /** The brackets belong to the meaning in "嗎 - (particle)", but only separate it in "你好 (hello)". */
 const BRACKET_AFTER_SEPARATOR = /[-–—,，;:：=]\s?[(（[]/;
@@ -17,18 +23,15 @@ const INLINE_ANNOTATION =
   /(?<=\p{Script=Han})(?:[(（[][^()（）[\]\p{Script=Han}]+[)）\]]|[ㄅ-ㄩˊˇˋ˙]+)/gu;
 
 function splitAroundChinese(line: string, style: NoteStyle): ImportRow {
-  const end = findChineseEnd(line, style);
-  const glossAfter = trimSeparators(line.slice(end));
+  const { dictionary, isSpaceSeparated = false } = style;
+  const end = findChineseEnd(line, isSpaceSeparated);
   // With a gloss after the Chinese, a word before it is part of the item: "SIM 卡 SIM card".
-  const start = findChineseStart(line.slice(0, end), {
-    ...style,
-    isSpaceSeparated: style.isSpaceSeparated && (glossAfter === '' || hasReadingMarks(glossAfter)),
-  });
+  const start = findChineseStart(line.slice(0, end), isSpaceSeparated && end === line.length);
   const hanzi = line.slice(start, end).trim();
   if (hanzi === line) return { hanzi, meaning: '' };
 
-  const before = extractReading(trimSeparators(line.slice(0, start)), hanzi, style.dictionary);
-  const after = extractReading(glossAfter, hanzi, style.dictionary);
+  const before = extractReading(trimSeparators(line.slice(0, start)), hanzi, dictionary);
+  const after = extractReading(trimSeparators(line.slice(end)), hanzi, dictionary);
   const meaning = `${before.meaning} ${after.meaning}`.trim();
   return {
     hanzi: hanzi.replace(QUOTED_WORD, '$1'),
