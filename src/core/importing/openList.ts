@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import type { Dictionary } from '../dictionary/dictionary';
 import { LongTask } from '../scheduling/LongTask';
 import { containsHan } from '../zhuyin/han';
@@ -19,6 +21,8 @@ export interface ParsedText {
   readonly isExport: boolean;
   /** Every record of the input, blank ones included, before any cleaning. */
   readonly records: readonly TextRecord[];
+  /** The records that are not blank. A spreadsheet may end with a million that are. */
+  readonly filledIndexes: readonly number[];
   /** Records with Chinese from all over the input. */
   readonly sampleIndexes: readonly number[];
 }
@@ -26,16 +30,19 @@ export interface ParsedText {
 /** A text whose layout is decided, but none of whose rows has been read. */
 export type ImportList = ParsedText & Layout;
 
-/** Includes the widest record, so that a column that starts late in the list is found. */
-async function selectSampleIndexes(records: readonly TextRecord[], task: LongTask) {
+/** The sample includes the widest record, so that a column that starts late is found. */
+async function indexRecords(records: readonly TextRecord[], task: LongTask) {
+  const filledIndexes: number[] = [];
   const chineseIndexes: number[] = [];
   let widest = { index: 0, width: 0 };
   await task.forEach(records, (record, index) => {
-    if (!record.some(containsHan)) return;
+    const text = record.join('');
+    if (text.trim() !== '') filledIndexes.push(index);
+    if (!containsHan(text)) return;
     chineseIndexes.push(index);
     if (record.length > widest.width) widest = { index, width: record.length };
   });
-  return [...new Set([...selectSample(chineseIndexes), widest.index])];
+  return { filledIndexes, sampleIndexes: union(selectSample(chineseIndexes), [widest.index]) };
 }
 
 /** Splits `text` into records and decides their layout, or rejects with an `ImportError`. */
@@ -61,8 +68,8 @@ export async function openList(
   const delimiter = exportDelimiter ?? detectDelimiter(sampleLines);
   await task.yieldIfDue(0.2);
   const records = await parseRecords(body, delimiter, task.createSubtask(0.2, 0.6));
-  const sampleIndexes = await selectSampleIndexes(records, task.createSubtask(0.6, 0.9));
+  const indexes = await indexRecords(records, task.createSubtask(0.6, 0.9));
   await task.yieldIfDue(0.9);
-  const parsedText = { source, dictionary, delimiter, isExport, records, sampleIndexes };
+  const parsedText = { source, dictionary, delimiter, isExport, records, ...indexes };
   return { ...parsedText, ...detectLayout(parsedText) };
 }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import type { Script } from '../dictionary/dictionary';
 import type { LongTask } from '../scheduling/LongTask';
@@ -33,8 +33,9 @@ export async function detectListScript(list: ImportList, task: LongTask): Promis
 }
 
 function* generateRawEntries(list: ImportList) {
-  for (const [lineIndex, record] of list.records.entries())
-    yield* readRecord(record, lineIndex, list);
+  for (const lineIndex of list.filledIndexes) {
+ yield* readRecord(list.records[lineIndex] ?? [], lineIndex, list);
+}
 }
 
 function* generateEntries(list: ImportList, position: MeaningPosition): Generator<ListEntry, void> {
@@ -50,11 +51,7 @@ export async function readEntries(
 ): Promise<Generator<ListEntry, void>> {
   if (list.table?.header) return generateEntries(list, 'none');
   // Only the ends of a list in which words and meanings alternate show which comes first.
-  const { length } = list.records;
-  const headLength = Math.min(length, SAMPLE_SIZE);
-  const lineIndexes = [
-    ...range(headLength),
-    ...range(Math.max(headLength, length - SAMPLE_SIZE), length),
-  ];
+  const { filledIndexes } = list;
+  const lineIndexes = union(filledIndexes.slice(0, SAMPLE_SIZE), filledIndexes.slice(-SAMPLE_SIZE));
   return generateEntries(list, detectMeaningPosition(await sampleEntries(list, lineIndexes, task)));
 }

@@ -45,7 +45,7 @@ function readTextLine(line: string, lineIndex: number, list: ImportList): RawEnt
   const foreignText = (list.speakerPrefix === DIALOGUE_PREFIX && content) || line;
   if (!containsHan(content)) return [leaveOut('noChinese', foreignText)];
   if (isHeaderLine(line)) return [leaveOut('header')];
-  if (list.records.length > 1 && isTitle(line)) return [leaveOut('title')];
+  if (list.filledIndexes.length > 1 && isTitle(line)) return [leaveOut('title')];
 
   const isProse = list.source === 'paste' && !EXPLICIT_SEPARATOR.test(content);
   return content

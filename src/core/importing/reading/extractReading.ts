@@ -31,7 +31,10 @@ function takeSyllableWords(words: readonly RegExpExecArray[], headword: string) 
 function isReading(text: string, headword: string, dictionary: Dictionary): boolean {
   const syllables = parseSyllables(text) ?? [];
   // Zhuyin may annotate only part of a word, as in 名字(˙ㄗ), and Pinyin may be mainland: 垃圾 lājī.
-  if (containsZhuyin(text) || (syllables.length > 1 && DISTINCTIVE_READING_MARK.test(text))) return true;
+  const isCertain = containsZhuyin(text)
+    ? /[ㄚ-ㄩ˙]/.test(text)
+    : syllables.length > 1 && DISTINCTIVE_READING_MARK.test(text);
+  if (isCertain) return true;
   // Toneless text may be a meaning (Taiwan, mama), unless it is spaced out or reads a particle.
   const isPlausible =
     hasReadingMarks(text) ||

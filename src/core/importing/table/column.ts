@@ -25,7 +25,7 @@ export interface Column {
 const MAX_LOOKUP_COUNT = 15;
 
 /** Unquoted commas make some records wider than the table, so the median width counts. */
-function countColumns({ records, delimiter, header }: TableSample): number {
+export function countColumns({ records, delimiter, header }: TableSample): number {
   const widths = records.map(({ length }) => length).sort((left, right) => left - right);
   if (!isPunctuation(delimiter)) return Math.max(header?.length ?? 0, ...widths);
   return header?.length ?? widths[Math.floor((widths.length - 1) / 2)] ?? 0;

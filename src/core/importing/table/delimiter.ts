@@ -14,7 +14,7 @@ const DELIMITER_PATTERNS = [
   /([,;|])\S/,
 ];
 /** The Chinese has its gloss before any delimiter, as in "貓 - cat,kitten" or "貓 cat, 狗 dog". */
-const NOTE = /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] |\p{Ll}\)?[,;] \p{Script=Han})/u;
+const NOTE = /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] \P{Script=Han}|\p{Ll}\)?[,;] \p{Script=Han})/u;
 /** A delimiter with Chinese on both sides, or in the middle of a later sentence. */
 const CLAUSE_DELIMITER =
   /^[^,;]*(?:\p{Script=Han}[\w ]*[,;] ?\p{Script=Han}|[。！？][^,;]*[^,;。！？」][,;])/u;

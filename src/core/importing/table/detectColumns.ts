@@ -31,7 +31,7 @@ function isReadingColumn(column: Column, word: Column, dictionary: Dictionary): 
 function findWordColumn(columns: readonly Column[], dictionary: Dictionary): Column | undefined {
   const isChinese = (cell: string) => containsHan(cell) && !KANA.test(cell);
   const candidates = columns.filter((column) => !column.label && hasMostly(column, isChinese));
-  const minDistinctCount = columns.length > 2 ? Math.max(...candidates.map(countDistinct)) / 2 : 0;
+  const minDistinctCount = Math.max(...candidates.map(countDistinct)) / 2;
   const hasReading = (word: Column) =>
     columns.some(({ index, cells }) => isReadingColumn({ index, cells }, word, dictionary));
   return (

@@ -13,7 +13,7 @@ const COLUMN_LABELS: readonly (readonly [ColumnRole, RegExp])[] = [
   ['meaning', /意[思味]|解[釋释]|翻[譯译]|[釋释定][義义]/],
   ['chinese', /\b(?:chinese|mandarin|hanzi|trad(?:itional)?|simplified|characters?)\b/i],
   ['chinese', /\b(?:words?|term|vocab(?:ulary)?|front)\b/i],
-  ['chinese', /生[詞词字]|[詞词][彙汇語语]|[單单単][字詞词語]/],
+  ['chinese', /生[詞词字]|[詞词][彙汇語语]|[單单単][字詞词語]|句子/],
   ['chinese', /[漢汉]字|中文|中国語|華語|[繁正簡简][體体]/],
 ];
 

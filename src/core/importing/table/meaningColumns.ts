@@ -1,6 +1,6 @@
 import { startsWithHan } from '../../zhuyin/han';
 import { endsWithSentenceEnd } from '../text/sentences';
-import { type Column, countDistinct, hasMostly, type TableSample } from './column';
+import { type Column, countColumns, countDistinct, hasMostly, type TableSample } from './column';
 import { isPunctuation } from './table';
 
 /** With fewer words, repeated values do not show that a column holds categories. */
@@ -28,7 +28,7 @@ function canBeMeaning(column: Column, word: Column): boolean {
 export function findMeaningColumns(columns: Column[], word: Column, sample: TableSample): Column[] {
   const { records, delimiter, header } = sample;
   const following = columns.filter(({ index }) => index > word.index);
-  const width = records[0]?.length ?? 0;
+  const width = countColumns(sample);
   const isTyped = !header && isPunctuation(delimiter);
   // Programs write equal widths and, unlike "大,big, large", no space after a delimiter.
   const isAfterTypedComma = (cell = '') => isTyped && cell.startsWith(' ');
@@ -36,10 +36,11 @@ export function findMeaningColumns(columns: Column[], word: Column, sample: Tabl
     (cells) => cells.length === width && !isAfterTypedComma(cells.at(-1)),
   );
   const isOtherField = (column: Column) =>
-    hasMostly(column, endsWithSentenceEnd) ||
+    (column !== following[0] && hasMostly(column, endsWithSentenceEnd)) ||
     column.cells.some((cell) => cell.includes(delimiter)) ||
     !(canBeMeaning(column, word) || hasMostly(column, (cell) => /^\d+$/.test(cell)));
-  const isTable = isGrid && (following.length < width - 1 || following.some(isOtherField));
+  const tableSigns = [isGrid, following.length < width - 1, following.some(isOtherField)];
+  const isTable = tableSigns.filter(Boolean).length >= 2;
   // In the specified format, all that follows the word is its meaning.
   if (isTyped && !isTable && following.length > 0) return following;
 

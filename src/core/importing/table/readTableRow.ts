@@ -25,10 +25,11 @@ export function readTableRow(
   { delimiter, dictionary }: { delimiter: string; dictionary: Dictionary },
 ): ImportRow | null {
   const cellRoles = listCellRoles(record, table);
+  const isTypedText = isPunctuation(delimiter) && record.length !== table.header?.length;
   const joinCells = (...roles: ColumnRole[]) =>
     joinFilledCells(
       record.filter((_, index) => roles.includes(cellRoles[index] ?? 'skip')),
-      isPunctuation(delimiter) ? delimiter : '; ',
+      isTypedText ? delimiter : '; ',
     );
   const chinese = joinCells('chinese') || getCell(record, table.otherScriptIndex ?? -1);
   if (!containsHan(chinese)) return null;

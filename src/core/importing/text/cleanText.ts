@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-const NO_BREAK_SPACE = /[\u00a0\u2007\u202f]/g;
+const SPECIAL_SPACE = /[\u00a0\u2007\u202f\u3000]/g;
 /** Control, zero-width and direction characters, and the private-use codes of Pleco's formatting. */
 const INVISIBLE_CHARACTER =
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ue000-\uf8ff\ufeff]/g;
@@ -17,7 +17,7 @@ export function normalizeLineBreaks(text: string): string {
 /** Applies NFKC only to radicals, because it would decompose the neutral tone mark ˙. */
 function normalizeCharacters(text: string): string {
   return text
-    .replace(NO_BREAK_SPACE, ' ')
+    .replace(SPECIAL_SPACE, ' ')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(KANGXI_RADICAL, (radical) => radical.normalize('NFKC'))
     .replace(EXCESS_COMBINING_MARKS, '$1')
@@ -26,7 +26,7 @@ function normalizeCharacters(text: string): string {
 
 const MARKUP_START = /[<&[{*`♪]/;
 // Tags are listed by name because dictionaries write labels such as <formal> in angle brackets.
-const BLOCK_TAG = /<\/?(?:br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
+const BLOCK_TAG = /<\/?(?:html|body|br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
 const INLINE_TAG =
   /<\/?(?:a|b|i|u|s|em|strong|span|font|img|sub|sup|small|big|ruby|rb)(?:[\s/][^<>]*)?>/gi;
 /** Any other tag is told from such a label by an attribute or a closing tag. */
@@ -68,7 +68,8 @@ const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 
 /** Returns the visible text of a cell or a line. Block elements become line breaks. */
 export function cleanText(text: string): string {
-  return SPREADSHEET_ERROR.test(text) ? '' : stripMarkup(normalizeCharacters(text));
+  if (text === '' || SPREADSHEET_ERROR.test(text)) return '';
+  return stripMarkup(normalizeCharacters(text));
 }
 
 export function collapseWhitespace(text: string): string {

@@ -1,4 +1,5 @@
-import { isMajority } from '../sampling';
+import { partition } from 'es-toolkit';
+
 import { endsWithSentenceEnd } from './sentences';
 
 // A gloss is the text beside the Chinese of a line: a meaning, a reading or both.
@@ -14,6 +15,8 @@ const CERTAIN_GLOSS_STARTS = [
 ];
 const MARKED_GLOSS_STARTS = [
   EXPLICIT_SEPARATOR,
+  // Pinyin with tone numbers, or without tones before a dash.
+  / [a-z]*[aeiouvngr][1-5]| [a-z]+ [a-z ]+[-–—=] /,
   // Punctuation before a foreign word, but not inside one, as in Wi-Fi.
   /(?:[,，:：;；(（[【]|(?<!\w)[/–—-])[^\p{L}\d]*(?:\p{Ll}|(?=\P{Script=Han}+$)\p{L})/u,
   // A translation after a sentence.
@@ -24,7 +27,7 @@ const BARE_GLOSS_START =
   /(?:\s[^\p{L}\d]*|(?<=\p{Script=Han})(?=\p{Ll}{3}))(?=\P{Script=Han}+$|(?:[a-z]+ ){3})\p{L}/u;
 
 /** Returns the index at which the gloss after the Chinese of `line` starts, or the line's length. */
-export function findChineseEnd(line: string, isSpaceSeparated: boolean): number {
+function findChineseEnd(line: string, isSpaceSeparated: boolean): number {
   const patterns = [...CERTAIN_GLOSS_STARTS];
   if (!endsWithSentenceEnd(line)) patterns.push(...MARKED_GLOSS_STARTS);
   if (isSpaceSeparated && !EXPLICIT_SEPARATOR.test(line) && !/\w[。！？]$/.test(line)) {
@@ -37,33 +40,39 @@ export function findChineseEnd(line: string, isSpaceSeparated: boolean): number 
 
 /** Text up to its last separator, sentence end or Pinyin, or up to a bracket around the Chinese. */
 const MARKED_PREFIX =
-  /^(?=.*\p{L}).*(?:[\t\n=＝→:：,;；]|\s[-–—|]\s|\p{Ll}[.!?)]|[āáǎàēěīíǐìōóǒòūúǔùǘǚǜ]\w*\s|(?=[(（]$))/su;
+  /^(?=.*\p{L}).*(?:[\t\n=＝→:：,;；]|\s[-–—|]\s|\p{Ll}[.!?)]+|[à-ǜ]\w*\s|(?=[(（]$))/su;
 const BARE_PREFIX = /^(?=.*\p{L}).*(?:[\s，]|\p{Ll}{3}$)/u;
+/** A word of running text in any script but Han, unlike SIM, iPhone or Wi-Fi. */
+const PLAIN_WORD = /(?<![A-Za-z])\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}]){2,}(?![A-Za-z]|-\p{Lu})/u;
+/** Such a word that cannot be a name, with a space between it and the Chinese. */
+const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})[\p{Ll}\p{Lo}]{2}|^\p{Ll}+[ ，]/u;
 
-/** Returns the index at which the Chinese of `text` starts: 0, unless a gloss precedes it. */
-export function findChineseStart(text: string, isSpaceSeparated: boolean): number {
-  const prefix = text.slice(0, text.search(HAN_CHARACTER)).replace(/\S*\d\s*$/, '');
-  // A sentence may start with a name: "Tom 是我的朋友。".
-  const canBeBare = isSpaceSeparated && !endsWithSentenceEnd(text);
+/** Returns the range of the Chinese in `line`. Whatever lies outside it is the gloss. */
+export function findChineseRange(line: string, isSpaceSeparated: boolean): [number, number] {
+  const end = findChineseEnd(line, isSpaceSeparated);
+  const prefix = line.slice(0, line.search(HAN_CHARACTER)).replace(/\S*\d\s*$/, '');
+  // A name belongs to the Chinese in "Tom 是我的朋友。" and in "SIM 卡 SIM card".
+  const canBeName = end < line.length || endsWithSentenceEnd(line);
+  const canBeBare = isSpaceSeparated && (!canBeName || LOWER_CASE_WORD.test(prefix));
   const match = MARKED_PREFIX.exec(prefix) ?? (canBeBare ? BARE_PREFIX.exec(prefix) : null);
-  return match?.[0].length ?? 0;
+  return [match?.[0].length ?? 0, end];
 }
 
-/** Chinese with a word of running text, unlike SIM, iPhone or Wi-Fi, directly after or before it. */
-const BARE_GLOSSES = [
-  /^[^,]*\p{Script=Han}[A-Z\d」”)）]* ?(?:\p{Lu}[ -]?)?(?=\P{Script=Han}+$|(?:[a-z]+ ){3})[\p{Ll}\p{Lo}]{2}(?!-\p{Lu})[^,]*(?:$|, )/u,
-  /^\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}\p{M}]){2,}(?:[ ，]\P{Script=Han}*)?\p{Script=Han}+$/u,
-];
-const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})[\p{Ll}\p{Lo}]{2}|^\p{Ll}+[ ，]/u;
+/** Returns the text that would become a gloss if a space alone separated one. */
+function findBareGloss(line: string): string {
+  if (/,\S/.test(line)) return '';
+  const bareChinese = line.slice(...findChineseRange(line, true));
+  return line.slice(...findChineseRange(line, false)).replace(bareChinese, '');
+}
 
 /** True for notes such as "貓 gato", in which a space alone separates the gloss. */
 export function hasSpaceSeparatedGlosses(chineseLines: readonly string[]): boolean {
-  const hasBareGloss = (line: string) => BARE_GLOSSES.some((pattern) => pattern.test(line));
-  const isOtherwiseMarked = (line: string) => !line.includes(',') && findChineseEnd(line, false) < line.length;
-  const lines = chineseLines.filter((line) => !EXPLICIT_SEPARATOR.test(line) && (hasBareGloss(line) || !isOtherwiseMarked(line)));
-  const glossedLines = lines.filter(hasBareGloss);
+  const [glossedLines, otherLines] = partition(chineseLines, (line) => PLAIN_WORD.test(findBareGloss(line)));
+  // Notes with other separators and example sentences are no evidence either way.
+  const plainLines = otherLines.filter(
+    (line) => (line.includes(',') && !EXPLICIT_SEPARATOR.test(line)) || (findChineseEnd(line, false) === line.length && !endsWithSentenceEnd(line)),
+  );
   // A few lines may have a name or a loanword: "Google 地圖", "下載app".
-  if (glossedLines.length < 3 && !glossedLines.some((line) => LOWER_CASE_WORD.test(line))) return false;
-  // Notes may have an example sentence under each word.
-  return isMajority(lines, hasBareGloss) || (glossedLines.length > 1 && glossedLines.length * 2 === lines.length);
+  const isConvincing = glossedLines.length > 2 || glossedLines.some((line) => LOWER_CASE_WORD.test(findBareGloss(line)));
+  return isConvincing && glossedLines.length > plainLines.length;
 }

@@ -4,7 +4,7 @@ import type { ImportRow } from '../importRow';
 import { extractReading } from '../reading/extractReading';
 import { isSameWord } from '../reading/isReadingOf';
 import { hasReadingMarks, parseReading } from '../reading/parseReading';
-import { findChineseEnd, findChineseStart } from './glossBoundary';
+import { findChineseRange } from './glossBoundary';
 import { trimSeparators, unwrapText } from './punctuation';
 
 interface NoteStyle {
@@ -24,9 +24,7 @@ const INLINE_ANNOTATION =
 
 function splitAroundChinese(line: string, style: NoteStyle): ImportRow {
   const { dictionary, isSpaceSeparated = false } = style;
-  const end = findChineseEnd(line, isSpaceSeparated);
-  // With a gloss after the Chinese, a word before it is part of the item: "SIM 卡 SIM card".
-  const start = findChineseStart(line.slice(0, end), isSpaceSeparated && end === line.length);
+  const [start, end] = findChineseRange(line, isSpaceSeparated);
   const hanzi = line.slice(start, end).trim();
   if (hanzi === line) return { hanzi, meaning: '' };
 

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   assignColumnRole,
@@ -38,7 +38,7 @@ function ColumnButton({ table, columnIndex, onPress }: ColumnProps & { onPress: 
       style={styles.column}
     >
       <View style={[styles.role, role !== 'skip' && styles.usedRole]}>
-        <Text preset="small" color={color} style={styles.roleName}>
+        <Text preset="caption" color={color} style={styles.roleName}>
           {roleName}
         </Text>
         <Icon icon={ChevronDown} color={color} size={14} />
@@ -105,7 +105,7 @@ export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
       <Text preset="small" color="muted">
         {t('addItem.columns.help')}
       </Text>
-      <Row wrap>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.columns}>
         {table.exampleCells.map(
           (example, index) =>
             example !== '' && (
@@ -117,7 +117,7 @@ export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
               />
             ),
         )}
-      </Row>
+      </ScrollView>
       {!table.roles.includes('chinese') && (
         <Text preset="small" color="danger" role="alert">
           {t('addItem.columns.chineseRequired')}
@@ -145,6 +145,7 @@ export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: SPACING.sm, padding: SPACING.md },
+  columns: { gap: SPACING.sm },
   column: { alignItems: 'center', gap: SPACING.xs },
   role: {
     minHeight: 34,
