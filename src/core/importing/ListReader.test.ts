@@ -36,7 +36,10 @@ test('reads one pasted line of 600 sentences in parts', async () => {
 test('resumes a cancelled part without losing or repeating a row', async () => {
   const reader = await createReader('貓\n狗\n魚');
   const task = new LongTask();
-  jest.spyOn(task, 'yieldIfDue').mockResolvedValueOnce().mockRejectedValueOnce(new TaskCancelledError());
+  jest
+    .spyOn(task, 'yieldIfDue')
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new TaskCancelledError());
   await expect(reader.readNextPart(task)).rejects.toThrow(TaskCancelledError);
   expect((await reader.readNextPart()).rows.map(({ hanzi }) => hanzi)).toEqual(['貓', '狗', '魚']);
 });

@@ -9,7 +9,7 @@ export const EXPORT_HEADER = ['Chinese', 'Meaning', 'Zhuyin (exact)'];
 
 /** Returns the delimiter of an export, also one that a spreadsheet has saved, or else undefined. */
 export function findExportDelimiter(text: string): string | undefined {
-  const header = text.split(/[\r\n]/).find((line) => /zhuyin[ _(]*exact/i.test(line));
+  const header = text.split(/[\r\n]/).find((line) => /zhuyin[\s_(（]*exact/i.test(line));
   return header?.match(/[\t,;|]/)?.[0];
 }
 

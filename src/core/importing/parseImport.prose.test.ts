@@ -15,6 +15,7 @@ test.each([
   ['我學中文,他學英文\n我們是朋友', ['我學中文,他學英文', '我們是朋友']],
   ['我學中文，他學英文\n我們是朋友', ['我學中文，他學英文', '我們是朋友']],
   ['我每天背單字\n第一課很難。', ['我每天背單字', '第一課很難。']],
+  ['我叫 Tom,Tom Lee。你呢？', ['我叫 Tom,Tom Lee。', '你呢？']],
   ['蘋果、香蕉、西瓜', ['蘋果、香蕉、西瓜']],
 ])('splits the paste %j', async (text, expected) => {
   expect(await formatRows(text, 'paste')).toEqual(expected.map((hanzi) => `${hanzi}|`));

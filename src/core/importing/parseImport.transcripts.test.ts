@@ -31,3 +31,13 @@ test('does not read the words after a timestamp column as senders', async () => 
     '狗',
   ]);
 });
+
+test('removes the speakers from both languages of a dialogue', async () => {
+  const text = '小美：你好嗎？\nMei: How are you?\n大明：我很好。\nMing: Fine.';
+  expect(await formatRows(text)).toEqual(['你好嗎？|How are you?', '我很好。|Fine.']);
+});
+
+test('does not read the words of a Chinese glossary as speakers', async () => {
+  const lines = ['高興：心情好。', '難過：心情不好。'];
+  expect(await importHanzi(lines.join('\n'))).toEqual(lines);
+});

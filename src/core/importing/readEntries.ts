@@ -34,8 +34,8 @@ export async function detectListScript(list: ImportList, task: LongTask): Promis
 
 function* generateRawEntries(list: ImportList) {
   for (const lineIndex of list.filledIndexes) {
- yield* readRecord(list.records[lineIndex] ?? [], lineIndex, list);
-}
+    yield* readRecord(list.records[lineIndex] ?? [], lineIndex, list);
+  }
 }
 
 function* generateEntries(list: ImportList, position: MeaningPosition): Generator<ListEntry, void> {

@@ -74,9 +74,8 @@ function readFields(record: TextRecord, table: Table, list: ImportList) {
   const { header, roles, isConfirmed } = table;
   const cells = delimiter === ',' && roles[0] === 'chinese' ? joinLeadingNumber(record) : record;
   const hasFixedColumns = isConfirmed ?? header ?? (roles.length > 2 && delimiter === '\t');
-  if (cells.length === 1 || !(hasFixedColumns || hasFields(cells.join(delimiter), delimiter))) {
-    return null;
-  }
+  const isTabular = hasFixedColumns || hasFields(cells.join(delimiter), delimiter, list.source);
+  if (cells.length === 1 || !isTabular) return null;
 
   const fields = cells.map((cell, index) =>
     index === 0 || roles[index] === 'chinese' ? removePrefix(cell, list) : cell,

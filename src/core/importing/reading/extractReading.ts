@@ -3,7 +3,13 @@ import { containsHan, extractHanCharacters } from '../../zhuyin/han';
 import { extractHeadword } from '../text/headword';
 import { trimSeparators, unwrapText } from '../text/punctuation';
 import { DISTINCTIVE_READING_MARK, isReadingOf } from './isReadingOf';
-import { containsZhuyin, hasReadingMarks, MAX_READING_LENGTH, parseSyllables, READING_WORD } from './parseReading';
+import {
+  containsZhuyin,
+  hasReadingMarks,
+  MAX_READING_LENGTH,
+  parseSyllables,
+  READING_WORD,
+} from './parseReading';
 
 interface Gloss {
   readonly meaning: string;
@@ -51,7 +57,12 @@ export function extractReading(gloss: string, hanzi: string, dictionary: Diction
   const headword = extractHeadword(hanzi);
   const labelLength = LEADING_LABEL.exec(gloss)?.[0].length ?? 0;
   const words = [...gloss.slice(0, MAX_READING_LENGTH).matchAll(READING_WORD)];
-  const spans = [takeSyllableWords(words.filter(({ index }) => index >= labelLength), headword)];
+  const spans = [
+    takeSyllableWords(
+      words.filter(({ index }) => index >= labelLength),
+      headword,
+    ),
+  ];
   // After Chinese, trailing Pinyin belongs to a usage example.
   if (!containsHan(gloss)) spans.push(takeSyllableWords(words.reverse(), headword).reverse());
 

@@ -14,7 +14,9 @@ const DELIMITER_PATTERNS = [
   /([,;|])\S/,
 ];
 /** The Chinese has its gloss before any delimiter, as in "貓 - cat,kitten" or "貓 cat, 狗 dog". */
-const NOTE = /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] \P{Script=Han}|\p{Ll}\)?[,;] \p{Script=Han})/u;
+const NOTE =
+  /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] \P{Script=Han}|\p{Ll}\)?[,;] \p{Script=Han})/u;
+const SENTENCE_WITH_COMMA = /^[^,]*[^,。！？.!?],[^,]*[。！？]$/;
 /** A delimiter with Chinese on both sides, or in the middle of a later sentence. */
 const CLAUSE_DELIMITER =
   /^[^,;]*(?:\p{Script=Han}[\w ]*[,;] ?\p{Script=Han}|[。！？][^,;]*[^,;。！？」][,;])/u;
@@ -32,8 +34,10 @@ export function detectDelimiter(lines: readonly string[]): string {
 }
 
 /** False if `delimiter` is only punctuation in `line`, as in "你好 hello, hi". */
-export function hasFields(line: string, delimiter: string): boolean {
-  return !isPunctuation(delimiter) || (findDelimiter(line) !== undefined && !NOTE.test(line));
+export function hasFields(line: string, delimiter: string, source: ImportSource): boolean {
+  if (!isPunctuation(delimiter)) return true;
+  const isPastedSentence = source === 'paste' && SENTENCE_WITH_COMMA.test(line) && !KANA.test(line);
+  return findDelimiter(line) !== undefined && !NOTE.test(line) && !isPastedSentence;
 }
 
 /** True if the commas of `lines` are those of Chinese sentences, as in "你好,我是學生。". */

@@ -11,6 +11,8 @@ const PART_OF_SPEECH =
 /** An identifier (BR13), a numbered tag, a file name, a URL or JSON. */
 const CODE =
   /^(?:[!-~]*(?:[\d_]|[.:][\w/])[!-~]*|(?:lesson|unit|chapter|level|book|hsk) \d+)$|^[[{]+"/i;
+/** May continue a meaning, as in "一千,1,000". A date does not match. */
+const NUMBER_OR_SYMBOL = /^[^\p{L}/-]+$/u;
 
 function isDescriptive(cell: string): boolean {
   const words = cell.match(/\p{L}+/gu) ?? [];
@@ -38,7 +40,7 @@ export function findMeaningColumns(columns: Column[], word: Column, sample: Tabl
   const isOtherField = (column: Column) =>
     (column !== following[0] && hasMostly(column, endsWithSentenceEnd)) ||
     column.cells.some((cell) => cell.includes(delimiter)) ||
-    !(canBeMeaning(column, word) || hasMostly(column, (cell) => /^\d+$/.test(cell)));
+    !(canBeMeaning(column, word) || hasMostly(column, (cell) => NUMBER_OR_SYMBOL.test(cell)));
   const tableSigns = [isGrid, following.length < width - 1, following.some(isOtherField)];
   const isTable = tableSigns.filter(Boolean).length >= 2;
   // In the specified format, all that follows the word is its meaning.

@@ -26,7 +26,8 @@ function normalizeCharacters(text: string): string {
 
 const MARKUP_START = /[<&[{*`♪]/;
 // Tags are listed by name because dictionaries write labels such as <formal> in angle brackets.
-const BLOCK_TAG = /<\/?(?:html|body|br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
+const BLOCK_TAG =
+  /<\/?(?:html|body|br|div|p|li|ul|ol|hr|h[1-6]|table|tbody|tr|td|th)(?:[\s/][^<>]*)?>/gi;
 const INLINE_TAG =
   /<\/?(?:a|b|i|u|s|em|strong|span|font|img|sub|sup|small|big|ruby|rb)(?:[\s/][^<>]*)?>/gi;
 /** Any other tag is told from such a label by an attribute or a closing tag. */

@@ -11,7 +11,7 @@ export const EXPLICIT_SEPARATOR = /[\t\n=＝→]|\s[-–—|]\s/;
 const CERTAIN_GLOSS_STARTS = [
   /[\t\n]|(?:[=＝→]|\s[-–—|]\s) ?[(（]?(?!\p{Script=Han})\p{L}{2}/u,
   // Pinyin with a tone mark, Zhuyin or Japanese.
-  /[\s(（[:：，]+(?:[a-z]*[āáǎàēěīíǐìōóǒòūúǔùǘǚǜㄅ-ㄩ˙]|\p{Script=Han}*[ぁ-ヺ])/iu,
+  /[\s(（[:：,，]+(?:[a-z]*[āáǎàēěīíǐìōóǒòūúǔùǘǚǜㄅ-ㄩ˙]|\p{Script=Han}*[ぁ-ヺ])/iu,
 ];
 const MARKED_GLOSS_STARTS = [
   EXPLICIT_SEPARATOR,
@@ -22,9 +22,9 @@ const MARKED_GLOSS_STARTS = [
   // A translation after a sentence.
   /(?<=(?:[。！？]|\p{Script=Han}[!?])[」』”]?)[\s(（"“¿¡]*(?=\P{Script=Han}+$)\p{L}/u,
 ];
-/** A space before the last foreign words, or before three of them: "本 measure word for 書". */
+/** A space before the last foreign words, or before a phrase: "本 measure word for 書". */
 const BARE_GLOSS_START =
-  /(?:\s[^\p{L}\d]*|(?<=\p{Script=Han})(?=\p{Ll}{3}))(?=\P{Script=Han}+$|(?:[a-z]+ ){3})\p{L}/u;
+  /(?:\s[^\p{L}\d]*|(?<=\p{Script=Han})(?=\p{Ll}{3}))(?=\P{Script=Han}+$|(?:[a-z]+ ){3}|[a-z ]+[,;(])\p{L}/u;
 
 /** Returns the index at which the gloss after the Chinese of `line` starts, or the line's length. */
 function findChineseEnd(line: string, isSpaceSeparated: boolean): number {
@@ -43,7 +43,8 @@ const MARKED_PREFIX =
   /^(?=.*\p{L}).*(?:[\t\n=＝→:：,;；]|\s[-–—|]\s|\p{Ll}[.!?)]+|[à-ǜ]\w*\s|(?=[(（]$))/su;
 const BARE_PREFIX = /^(?=.*\p{L}).*(?:[\s，]|\p{Ll}{3}$)/u;
 /** A word of running text in any script but Han, unlike SIM, iPhone or Wi-Fi. */
-const PLAIN_WORD = /(?<![A-Za-z])\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}]){2,}(?![A-Za-z]|-\p{Lu})/u;
+const PLAIN_WORD =
+  /(?<![A-Za-z])\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}]){2,}(?![A-Za-z]|-\p{Lu})/u;
 /** Such a word that cannot be a name, with a space between it and the Chinese. */
 const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})[\p{Ll}\p{Lo}]{2}|^\p{Ll}+[ ，]/u;
 
@@ -67,12 +68,18 @@ function findBareGloss(line: string): string {
 
 /** True for notes such as "貓 gato", in which a space alone separates the gloss. */
 export function hasSpaceSeparatedGlosses(chineseLines: readonly string[]): boolean {
-  const [glossedLines, otherLines] = partition(chineseLines, (line) => PLAIN_WORD.test(findBareGloss(line)));
+  const [glossedLines, otherLines] = partition(chineseLines, (line) =>
+    PLAIN_WORD.test(findBareGloss(line)),
+  );
   // Notes with other separators and example sentences are no evidence either way.
   const plainLines = otherLines.filter(
-    (line) => (line.includes(',') && !EXPLICIT_SEPARATOR.test(line)) || (findChineseEnd(line, false) === line.length && !endsWithSentenceEnd(line)),
+    (line) =>
+      (line.includes(',') && !EXPLICIT_SEPARATOR.test(line)) ||
+      (findChineseEnd(line, false) === line.length && !endsWithSentenceEnd(line)),
   );
   // A few lines may have a name or a loanword: "Google 地圖", "下載app".
-  const isConvincing = glossedLines.length > 2 || glossedLines.some((line) => LOWER_CASE_WORD.test(findBareGloss(line)));
+  const isConvincing =
+    glossedLines.length > 2 ||
+    glossedLines.some((line) => LOWER_CASE_WORD.test(findBareGloss(line)));
   return isConvincing && glossedLines.length > plainLines.length;
 }

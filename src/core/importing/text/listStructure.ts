@@ -65,5 +65,7 @@ export function splitGlossedWords(line: string): string[] {
   const parts = line.split(PAIR_SEPARATOR);
   const isSeries =
     parts.length >= MIN_SERIES_LENGTH && parts.every((part) => GLOSSED_WORD.test(part));
-  return isSeries ? parts.map((part) => part.replace(/(?<=\p{Script=Han}) (?=\p{L})/u, '\t')) : [line];
+  return isSeries
+    ? parts.map((part) => part.replace(/(?<=\p{Script=Han}) (?=\p{L})/u, '\t'))
+    : [line];
 }

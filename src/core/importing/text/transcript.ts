@@ -7,7 +7,8 @@ const SENDER = /([^\t]{1,30}\t|[^:]{1,30}: |\S{1,30} )/.source;
 
 /** Matches "下午08:01 小美 ", "3/4/24, 20:01 - Tom: " and "[3/4/24, 8:01:22 PM] Tom: ". */
 export const CHAT_PREFIX = new RegExp(`^\\[?(?:${DATE},? )?${TIME}\\]?(?: -)?[ \\t]${SENDER}`, 'i');
-export const DIALOGUE_PREFIX = /^(\p{Script=Han} ?\p{Script=Han}{0,4}[A-Z]?|\p{Lu}[\p{L}. ]{0,15}) ?[:：] ?/u;
+export const DIALOGUE_PREFIX =
+  /^(\p{Script=Han} ?\p{Script=Han}{0,4}[A-Z]?|\p{Lu}[\p{L}. ]{0,15}) ?[:：] ?/u;
 
 export const SUBTITLE_TIMING = /^[\d:.,]+ --> \d/;
 /** A subtitle's timing, or a date with an optional weekday. */

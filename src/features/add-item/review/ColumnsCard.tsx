@@ -105,7 +105,11 @@ export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
       <Text preset="small" color="muted">
         {t('addItem.columns.help')}
       </Text>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.columns}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.columns}
+      >
         {table.exampleCells.map(
           (example, index) =>
             example !== '' && (
