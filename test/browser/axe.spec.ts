@@ -37,6 +37,10 @@ const SCENARIOS = {
     { click: 'First verbs', expected: ['button', 'Practise'] },
     { url: '/today-sources', expected: ['checkbox', 'My folders'] },
   ],
+  'the chats': [
+    { url: '/chats', expected: ['button', /^Running late/] },
+    { click: /^Running late/, expected: ['button', 'Show me'] },
+  ],
   'the picker': [
     { url: '/listening', expected: ['heading', 'Listening'] },
     { click: 'Practise my items', expected: ['checkbox', 'Lesson 4'] },

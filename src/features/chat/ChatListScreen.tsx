@@ -82,6 +82,7 @@ export const ChatListScreen = observer(function ChatListScreen() {
       footer={
         nextChatId && (
           <Button
+            grow
             label={t('common.next', { title: t(`chat.scripts.${nextChatId}.title`) })}
             onPress={() => router.navigate(createChatHref(nextChatId))}
           />

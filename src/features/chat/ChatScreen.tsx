@@ -33,7 +33,7 @@ function ChatLoader({ chatId }: { chatId: ChatId }) {
       isScrollViewFocusable
       title={title}
       onBack={navigateBack}
-      footer={<Button label={t('chat.start')} onPress={() => setIsLessonRead(true)} />}
+      footer={<Button grow label={t('chat.start')} onPress={() => setIsLessonRead(true)} />}
     >
       <CatPanel
         fill

@@ -35,7 +35,7 @@ const SystemField = observer(function SystemField({ controller, isActive }: Fiel
       value={text}
       onChangeText={controller.setDraft}
       // A controlled selection would pin the caret and disturb composition, so it is set only
-      // until the native field reports it.
+      // until the native field reports a selection.
       selection={hasSelection ? selection : undefined}
       onSelectionChange={hasSelection ? () => composer.setText(composer.text) : undefined}
       autoComplete="off"
