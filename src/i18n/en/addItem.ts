@@ -98,6 +98,9 @@ export const addItem = {
     help: 'Columns. Tap one to change it.',
     button: 'Column {{number}}, {{example}}: {{role}}',
     question: 'What is in column {{number}}?',
+    discardsEdits:
+      'The list will be read again, and the changes you made to its items will be lost.',
+    confirm: 'Change the column',
     chineseRequired: 'Choose the column that has the Chinese.',
     roles: { chinese: 'Chinese', reading: 'Reading', meaning: 'Meaning', skip: 'Skip' },
   },

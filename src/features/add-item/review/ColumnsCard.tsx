@@ -9,12 +9,13 @@ import {
   type Table,
 } from '../../../core/importing/table/table';
 import { t } from '../../../i18n/i18n';
+import type { ButtonProps } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { Dialog } from '../../../ui/Dialog';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
-import { DiscardDialog } from '../../../ui/navigation/DiscardDialog';
+import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
@@ -50,30 +51,6 @@ function ColumnButton({ table, columnIndex, onPress }: ColumnProps & { onPress: 
   );
 }
 
-interface RoleDialogProps extends ColumnProps {
-  onSelect: (role: ColumnRole) => void;
-  onDismiss: () => void;
-}
-
-function RoleDialog({ table, columnIndex, onSelect, onDismiss }: RoleDialogProps) {
-  const title = t('addItem.columns.question', { number: columnIndex + 1 });
-  const cells = [table.header?.[columnIndex], table.exampleCells[columnIndex]];
-  return (
-    <Dialog title={title} message={cells.filter(Boolean).join('\n')} onDismiss={onDismiss}>
-      <Row wrap role="radiogroup" aria-label={title}>
-        {COLUMN_ROLES.map((role) => (
-          <Chip
-            key={role}
-            label={t(`addItem.columns.roles.${role}`)}
-            selected={role === table.roles[columnIndex]}
-            onPress={() => onSelect(role)}
-          />
-        ))}
-      </Row>
-    </Dialog>
-  );
-}
-
 interface ColumnsCardProps {
   table: Table;
   /** True if a change would discard edits, so that it must be confirmed. */
@@ -81,25 +58,53 @@ interface ColumnsCardProps {
   onChange: (roles: readonly ColumnRole[]) => void;
 }
 
+type RoleDialogProps = ColumnProps & ColumnsCardProps & { onDismiss: () => void };
+
+/** Asks for the confirmation itself, because iOS cannot present a dialog while another closes. */
+function RoleDialog({ table, columnIndex, hasEdits, onChange, onDismiss }: RoleDialogProps) {
+  const currentRole = table.roles[columnIndex] ?? 'skip';
+  const [selectedRole, setSelectedRole] = useState(currentRole);
+  const isConfirming = selectedRole !== currentRole;
+  const title = t('addItem.columns.question', { number: columnIndex + 1 });
+  const cells = [table.header?.[columnIndex], table.exampleCells[columnIndex]];
+
+  function applyRole(role: ColumnRole): void {
+    onDismiss();
+    if (role !== currentRole) onChange(assignColumnRole(table.roles, columnIndex, role));
+  }
+
+  const confirmAction: ButtonProps = {
+    variant: 'danger',
+    label: t('addItem.columns.confirm'),
+    onPress: () => applyRole(selectedRole),
+  };
+  return (
+    <Dialog
+      title={title}
+      message={cells.filter(Boolean).join('\n')}
+      onDismiss={onDismiss}
+      action={isConfirming ? confirmAction : undefined}
+    >
+      <Row wrap role="radiogroup" aria-label={title}>
+        {COLUMN_ROLES.map((role) => (
+          <Chip
+            key={role}
+            label={t(`addItem.columns.roles.${role}`)}
+            selected={role === selectedRole}
+            onPress={() => (hasEdits ? setSelectedRole(role) : applyRole(role))}
+          />
+        ))}
+      </Row>
+      {isConfirming && <Notice isError message={t('addItem.columns.discardsEdits')} />}
+    </Dialog>
+  );
+}
+
 /** Shows what each column of a table was taken for, and lets the learner change it. */
-export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
+export function ColumnsCard(props: ColumnsCardProps) {
+  const { table } = props;
   const styles = useStyles();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const [unconfirmedRoles, setUnconfirmedRoles] = useState<ColumnRole[] | null>(null);
-
-  function applyRoles(roles: readonly ColumnRole[]): void {
-    setUnconfirmedRoles(null);
-    onChange(roles);
-  }
-
-  function selectRole(columnIndex: number, role: ColumnRole): void {
-    setOpenIndex(null);
-    if (role === table.roles[columnIndex]) return;
-    const roles = assignColumnRole(table.roles, columnIndex, role);
-    if (hasEdits) setUnconfirmedRoles(roles);
-    else applyRoles(roles);
-  }
-
   return (
     <Card style={styles.card}>
       <Text preset="small" color="muted">
@@ -128,20 +133,7 @@ export function ColumnsCard({ table, hasEdits, onChange }: ColumnsCardProps) {
         </Text>
       )}
       {openIndex !== null && (
-        <RoleDialog
-          table={table}
-          columnIndex={openIndex}
-          onSelect={(role) => selectRole(openIndex, role)}
-          onDismiss={() => setOpenIndex(null)}
-        />
-      )}
-      {unconfirmedRoles && (
-        <DiscardDialog
-          request={{
-            confirm: () => applyRoles(unconfirmedRoles),
-            cancel: () => setUnconfirmedRoles(null),
-          }}
-        />
+        <RoleDialog {...props} columnIndex={openIndex} onDismiss={() => setOpenIndex(null)} />
       )}
     </Card>
   );

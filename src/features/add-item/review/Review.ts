@@ -8,8 +8,6 @@ import { type ItemSource, validateItem } from '../../../core/words/customItem';
 import { type ImportTools, ReviewPart } from './ReviewPart';
 import { createReviewRow, isDuplicateError, type ReviewRow, type RowError } from './reviewRow';
 
-export type { ReviewInput } from './reviewRow';
-
 interface ReviewContent {
   readonly firstPart: ReviewPart;
   /** The source of the later parts, if the rows come from a list. */
