@@ -1,6 +1,7 @@
 import { v4 as createUuidV4 } from 'uuid';
 
 import { STAGES } from '../../src/core/course/course';
+import { ENGLISH_MEANINGS } from '../../src/core/meanings/en/meanings';
 import { listRecalls } from '../../src/core/practice/grading';
 import { PRACTICE_MODES } from '../../src/core/practice/practiceModes';
 import { showNextItem, startPractice, typeKey } from '../../src/core/practice/practiceState';
@@ -50,7 +51,7 @@ export function simulateSession(
   const { getCues } = PRACTICE_MODES[origin.mode];
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
-    cues: getCues(item, { settings: DEFAULT_SETTINGS, strength: getStrength(item.id) }),
+    cues: getCues(item, { settings: DEFAULT_SETTINGS, meanings: ENGLISH_MEANINGS, strength: getStrength(item.id) }),
   }));
   let nowMs = 0;
   let state = startPractice(origin.mode, exercises, nowMs);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { getPackTitle, listPackItems, type Pack } from '../core/packs/packs';
+import { listPackItems, type Pack } from '../core/packs/packs';
 import type { PracticeHistory } from '../core/records/practiceHistory';
 import { countSeenItems } from '../core/review/strength';
 import { t } from '../i18n/i18n';
@@ -43,12 +43,12 @@ export function PackTiles({
                 .join(' ')}
             </Text>
             <Text preset="small" maxFontSizeMultiplier={1.4} style={styles.title}>
-              {getPackTitle(pack.id)}
+              {t(`packs.packTitles.${pack.id}`)}
             </Text>
           </Column>
           <Row>
             <ProgressBar
-              label={t('today.packs.progress', { seenCount, count: items.length })}
+              label={t('packs.progress', { seenCount, count: items.length })}
               ratio={seenCount / items.length}
             />
           </Row>

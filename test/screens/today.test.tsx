@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { COURSE_ITEMS, STAGES } from '../../src/core/course/course';
 import { findPack, listPackItems } from '../../src/core/packs/packs';
+import { getMeaning } from '../../src/i18n/meanings';
 import { seedLessonFolder } from '../support/items';
 import { pressButton, pressControl, renderAppForLearner, typeItems } from '../support/renderApp';
 import { createItemSession } from '../support/sessions';
@@ -13,7 +14,7 @@ const FIRST_LESSON = STAGES[0].rounds[0].items;
 async function typeUntilSummary() {
   while (screen.queryByTestId('prompt')) {
     const caption = within(screen.getByTestId('caption'));
-    await typeItems([FIRST_LESSON.find(({ meaning }) => caption.queryByText(meaning))]);
+    await typeItems([FIRST_LESSON.find((item) => caption.queryByText(getMeaning(item)))]);
   }
 }
 

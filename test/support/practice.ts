@@ -1,3 +1,4 @@
+import { ENGLISH_MEANINGS } from '../../src/core/meanings/en/meanings';
 import { PRACTICE_MODES } from '../../src/core/practice/practiceModes';
 import { startPractice, typeKey } from '../../src/core/practice/practiceState';
 import { createTypingTarget } from '../../src/core/typing/typingTarget';
@@ -8,7 +9,7 @@ export const HARDWARE_KEYBOARD = { arrangement: 'computer', isHardware: true };
 
 /** Takes a `mode`, a patch of the default `settings`, and the other fields of a `CueContext`. */
 export function startItems(items, { mode = 'typing', settings, ...context } = {}) {
-  const cueContext = { ...context, settings: { ...DEFAULT_SETTINGS, ...settings } };
+  const cueContext = { ...context, meanings: ENGLISH_MEANINGS, settings: { ...DEFAULT_SETTINGS, ...settings } };
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
     cues: PRACTICE_MODES[mode].getCues(item, cueContext),

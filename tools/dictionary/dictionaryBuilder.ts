@@ -20,6 +20,7 @@ const SOURCE_FILES = [
   'tools/dictionary',
   'src/core/dictionary',
   'src/core/course',
+  'src/core/meanings/en',
   'src/core/packs',
 ]
   .flatMap(listFiles)

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { listStageItems, STAGES } from '../../src/core/course/course';
+import { getMeaning } from '../../src/i18n/meanings';
 import { getClipPath } from '../audio/clipPaths';
 import { printJsonLine } from './printJsonLine';
 
@@ -8,9 +9,9 @@ export const courseCommand = new Command('course')
   .description('print every course item in teaching order')
   .action(() => {
     for (const stage of STAGES) {
-      for (const { id, hanzi, zhuyin, meaning } of listStageItems(stage)) {
+      for (const { id, hanzi, zhuyin } of listStageItems(stage)) {
         const audio = { female: getClipPath(id, 'female'), male: getClipPath(id, 'male') };
-        printJsonLine({ id, stage: stage.id, hanzi, zhuyin, meaning, audio });
+        printJsonLine({ id, stage: stage.id, hanzi, zhuyin, meaning: getMeaning({ id }), audio });
       }
     }
   });

@@ -21,9 +21,6 @@ export interface Chat {
   readonly closingMessage: ChatLine;
 }
 
-/** The meaning of every line in one language, indexed by `ChatLine.id`. */
-export type ChatMeanings = Readonly<Record<string, string>>;
-
 /** `zhuyin` holds the syllables separated by spaces. */
 export function defineLine(id: string, hanzi: string, zhuyin: string): ChatLine {
   return { id, hanzi, zhuyin: zhuyin.split(' ') };

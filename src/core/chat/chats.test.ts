@@ -4,7 +4,7 @@ import { extractHanCharacters } from '../zhuyin/han';
 import { listChatLines } from './chat';
 import { CHATS } from './chats';
 import { listWordings } from './judging/wordings';
-import { ENGLISH_CHAT_MEANINGS } from './meanings/en';
+import { CHAT_MEANINGS } from '../meanings/en/chats';
 
 const dictionary = loadDictionaryFromDisk();
 const chats = Object.values(CHATS);
@@ -16,7 +16,7 @@ test('there are at least 24 chats', () => {
 });
 
 test('each line has its own id, with an English meaning', () => {
-  expect(lines.map((line) => line.id)).toEqual(Object.keys(ENGLISH_CHAT_MEANINGS));
+  expect(lines.map((line) => line.id)).toEqual(Object.keys(CHAT_MEANINGS));
 });
 
 test('each line has one syllable for each Han character', () => {

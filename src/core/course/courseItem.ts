@@ -12,15 +12,15 @@ export interface CourseItem extends PracticeItem {
 }
 
 /** `zhuyin` holds the syllables separated by spaces. */
-export function defineItem(id: string, hanzi: string, zhuyin: string, meaning: string): CourseItem {
-  return { id, hanzi, zhuyin: zhuyin.split(' '), meaning };
+export function defineItem(id: string, hanzi: string, zhuyin: string): CourseItem {
+  return { id, hanzi, zhuyin: zhuyin.split(' ') };
 }
 
-export function defineSymbol(id: string, symbol: ZhuyinSymbol, sound: string): CourseItem {
-  return { ...defineItem(id, symbol, symbol, sound), introducedKey: symbol };
+export function defineSymbol(id: string, symbol: ZhuyinSymbol): CourseItem {
+  return { ...defineItem(id, symbol, symbol), introducedKey: symbol };
 }
 
 /** A tone cannot be typed or heard alone, so a character introduces it. */
-export function defineTone(id: string, hanzi: string, zhuyin: string, meaning: string): CourseItem {
-  return { ...defineItem(id, hanzi, zhuyin, meaning), introducedKey: getToneKey(getTone(zhuyin)) };
+export function defineTone(id: string, hanzi: string, zhuyin: string): CourseItem {
+  return { ...defineItem(id, hanzi, zhuyin), introducedKey: getToneKey(getTone(zhuyin)) };
 }

@@ -3,8 +3,6 @@ import { memoize, once } from 'es-toolkit';
 import { findCourseItem } from '../course/course';
 import type { PracticeItem } from '../typing/typingTarget';
 import { TOPICS } from './chinese/topics';
-import { MEANINGS } from './en/meanings';
-import { PACK_TITLES, TOPIC_TITLES } from './en/titles';
 
 // The content modules are referenced only inside functions, so that inline requires evaluate them
 // on first use.
@@ -46,18 +44,10 @@ export function findPack(packId: string): Pack | undefined {
   return listPacks().find((pack) => pack.id === packId);
 }
 
-export function getTopicTitle(topicId: TopicId): string {
-  return TOPIC_TITLES[topicId];
-}
-
-export function getPackTitle(packId: PackId): string {
-  return PACK_TITLES[packId];
-}
-
 function parseItem(line: string, packId: PackId): PackItem {
   const [id = '', hanzi = '', ...zhuyin] = line.trim().split(' ');
   const kind = id.startsWith('sentence-') ? 'sentence' : 'word';
-  return { id, packId, kind, hanzi, zhuyin, meaning: MEANINGS[id] ?? '' };
+  return { id, packId, kind, hanzi, zhuyin };
 }
 
 /** Returns the words of `pack`, then its sentences. */

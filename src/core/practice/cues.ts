@@ -1,6 +1,7 @@
 import { type Tip, TIPS } from '../coach/tips';
 import { findCourseItem } from '../course/course';
-import { isIdentifiedByMeaning } from '../packs/meaningCues';
+import { isIdentifiedByMeaning } from '../meanings/meaningCues';
+import type { Meanings } from '../meanings/meanings';
 import type { Strength } from '../review/strength';
 import type { PracticeItem } from '../typing/typingTarget';
 import { isZhuyinSymbol, type ZhuyinKey } from '../zhuyin/keys';
@@ -34,6 +35,8 @@ export interface HelpSettings {
 export interface CueContext {
   readonly settings: HelpSettings;
   readonly strength: Strength;
+  /** In the learner's language. */
+  readonly meanings: Meanings;
   /** Absent unless the session is a round of the path. */
   readonly pathRun?: 'first' | 'replay';
 }
@@ -74,7 +77,7 @@ export function getListeningCues(_item: PracticeItem, { settings }: CueContext):
 }
 
 /** Shows a new item in full. Otherwise hides the Zhuyin, and gives fewer cues as strength grows. */
-export function getRecallCues(item: PracticeItem, { settings, strength }: CueContext): Cues {
+export function getRecallCues(item: PracticeItem, { settings, strength, meanings }: CueContext): Cues {
   const pinyin = settings.pinyin === 'never' ? 'never' : 'always';
   const cues: Cues = {
     ...getSettingsCues(settings),
@@ -100,6 +103,6 @@ export function getRecallCues(item: PracticeItem, { settings, strength }: CueCon
     case 'familiar':
       return charactersOnly;
     case 'strong':
-      return isIdentifiedByMeaning(item) ? meaningOnly : charactersOnly;
+      return isIdentifiedByMeaning(item, meanings) ? meaningOnly : charactersOnly;
   }
 }

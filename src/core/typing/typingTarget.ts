@@ -11,7 +11,8 @@ export interface PracticeItem {
   readonly hanzi: string;
   /** One syllable for each Han character, or the symbol itself. */
   readonly zhuyin: readonly string[];
-  readonly meaning: string;
+  /** Only the learner's own items carry one. The others' are in `core/meanings`. */
+  readonly meaning?: string;
 }
 
 export type KeySequence = readonly ZhuyinKey[];

@@ -1,4 +1,4 @@
-import type { Chat, ChatMeanings } from '../../core/chat/chat';
+import type { Chat } from '../../core/chat/chat';
 import type { ChatId } from '../../core/chat/chatIds';
 import type { Dictionary } from '../../core/dictionary/dictionary';
 import type { InputMethod } from '../../core/inputMethod/inputMethod';
@@ -7,7 +7,6 @@ import type { Services } from '../../services/services';
 export interface ChatResources {
   readonly chatId: ChatId;
   readonly chat: Chat;
-  readonly meanings: ChatMeanings;
   readonly dictionary: Dictionary;
   readonly inputMethod: InputMethod;
 }
@@ -17,11 +16,10 @@ export async function loadChatResources(
   chatId: ChatId,
   services: Services,
 ): Promise<ChatResources> {
-  const [{ CHATS }, { ENGLISH_CHAT_MEANINGS }, dictionary, inputMethod] = await Promise.all([
+  const [{ CHATS }, dictionary, inputMethod] = await Promise.all([
     import('../../core/chat/chats'),
-    import('../../core/chat/meanings/en'),
     services.loadDictionary(),
     services.loadInputMethod(),
   ]);
-  return { chatId, chat: CHATS[chatId], meanings: ENGLISH_CHAT_MEANINGS, dictionary, inputMethod };
+  return { chatId, chat: CHATS[chatId], dictionary, inputMethod };
 }

@@ -19,11 +19,11 @@ export const NextPacks = observer(function NextPacks() {
     <Column>
       <Row>
         <Text preset="strong" role="heading" aria-level={2} style={styles.title}>
-          {t('today.packs.title')}
+          {t('packs.title')}
         </Text>
         <Touchable onPress={() => router.navigate('/packs')} style={styles.link}>
           <Text preset="strong" color="primary">
-            {t('today.packs.seeAll')}
+            {t('packs.seeAll')}
           </Text>
         </Touchable>
       </Row>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createTypingTarget } from '../../core/typing/typingTarget';
 import { getKeyGlyph } from '../../core/zhuyin/keys';
+import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
 import type { MistakeEntry } from '../../storage/queries';
 import { getListCardStyle } from '../../ui/Card';
@@ -25,6 +26,7 @@ export const MistakeRow = memo(function MistakeRow(entry: MistakeEntry) {
   const styles = useStyles();
   const { item, mistake } = entry;
   const missedIndexes = listMissedSyllableIndexes(entry);
+  const meaning = getMeaning(item);
   const substitutions = mistake.latestMisses.map((miss) =>
     t('mistakes.substitution', {
       pressed: getKeyGlyph(miss.pressedKey),
@@ -40,7 +42,7 @@ export const MistakeRow = memo(function MistakeRow(entry: MistakeEntry) {
           zhuyin={item.zhuyin}
           getMark={(index) => (missedIndexes.includes(index) ? 'error' : undefined)}
         />
-        {item.meaning !== '' && <Text color="muted">{item.meaning}</Text>}
+        {meaning !== '' && <Text color="muted">{meaning}</Text>}
         <Text preset="small" color="danger">
           {[...new Set(substitutions)].slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
         </Text>

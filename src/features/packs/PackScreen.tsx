@@ -2,9 +2,10 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
-import { findPack, getPackTitle, listPackItems } from '../../core/packs/packs';
+import { findPack, listPackItems } from '../../core/packs/packs';
 import { createPracticeHref } from '../../core/practice/practiceRequest';
 import { getStrength } from '../../core/review/strength';
+import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
@@ -26,12 +27,12 @@ export const PackScreen = observer(function PackScreen() {
   return (
     <Screen
       scrollable={false}
-      title={getPackTitle(pack.id)}
+      title={t(`packs.packTitles.${pack.id}`)}
       onBack={navigateBack}
       footer={
         <Button
           grow
-          label={t('today.packs.practise')}
+          label={t('packs.practise')}
           onPress={() => router.replace(createPracticeHref({ kind: 'pack', packId: pack.id }))}
         />
       }
@@ -44,7 +45,7 @@ export const PackScreen = observer(function PackScreen() {
           <View accessible style={styles.row}>
             <Column fill gap="xs">
               <AnnotatedText hanzi={item.hanzi} zhuyin={item.zhuyin} />
-              <Text color="muted">{item.meaning}</Text>
+              <Text color="muted">{getMeaning(item)}</Text>
             </Column>
             <StrengthMeter strength={getStrength(history, item.id)} />
           </View>

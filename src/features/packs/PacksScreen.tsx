@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
-import { getTopicTitle, listTopics } from '../../core/packs/packs';
+import { listTopics } from '../../core/packs/packs';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
@@ -20,7 +20,7 @@ export const PacksScreen = observer(function PacksScreen() {
   const { history, isPathCompleted } = useStores().sessions;
   if (!isPathCompleted) return <Redirect href="/" />;
   return (
-    <Screen scrollable={false} title={t('today.packs.title')} onBack={navigateBack}>
+    <Screen scrollable={false} title={t('packs.title')} onBack={navigateBack}>
       <List
         data={listTopics()}
         extraData={history}
@@ -38,7 +38,7 @@ export const PacksScreen = observer(function PacksScreen() {
         renderItem={({ item: topic }) => (
           <Column gap="sm" style={styles.topic}>
             <Text preset="strong" role="heading" aria-level={2}>
-              {getTopicTitle(topic.id)}
+              {t(`packs.topicTitles.${topic.id}`)}
             </Text>
             <PackTiles packs={topic.packs} history={history} />
           </Column>

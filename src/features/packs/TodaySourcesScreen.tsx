@@ -2,7 +2,7 @@ import { difference, union } from 'es-toolkit';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
-import { getPackTitle, getTopicTitle, listTopics } from '../../core/packs/packs';
+import { listTopics } from '../../core/packs/packs';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { isSourceEnabled } from '../../storage/todayQueries';
@@ -61,8 +61,8 @@ export const TodaySourcesScreen = observer(function TodaySourcesScreen() {
     { id: 'folders', name: t('today.sources.folders'), sources: prependUnsorted(words.folders) },
     ...listTopics().map(({ id, packs }) => ({
       id,
-      name: getTopicTitle(id),
-      sources: packs.map((pack) => ({ id: pack.id, name: getPackTitle(pack.id) })),
+      name: t(`packs.topicTitles.${id}`),
+      sources: packs.map((pack) => ({ id: pack.id, name: t(`packs.packTitles.${pack.id}`) })),
     })),
   ];
   return (

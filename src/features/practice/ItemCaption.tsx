@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../core/practice/practiceState';
+import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -28,7 +29,7 @@ export const ItemCaption = memo(function ItemCaption({
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
       >
-        {showsMeaning ? item.meaning : t(instruction)}
+        {showsMeaning ? getMeaning(item) : t(instruction)}
       </Text>
       {isVoiceMissing && (
         <Text preset="caption" color="muted" centered allowFontScaling={false}>

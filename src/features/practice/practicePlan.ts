@@ -15,6 +15,7 @@ import { isModeUnlocked } from '../../core/records/stageProgress';
 import { getStrength } from '../../core/review/strength';
 import { createTypingTarget, type PracticeItem } from '../../core/typing/typingTarget';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
+import { getMeanings } from '../../i18n/meanings';
 import { listMistakes } from '../../storage/queries';
 import type { Stores } from '../../storage/stores';
 import { getTodayPlan } from '../../storage/todayQueries';
@@ -93,7 +94,7 @@ export function createPracticePlan(request: PracticeRequest, stores: Stores): Pr
   const pathRun = getPathRun(request, history);
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
-    cues: getCues(item, { settings, pathRun, strength: getStrength(history, item.id) }),
+    cues: getCues(item, { settings, pathRun, meanings: getMeanings(), strength: getStrength(history, item.id) }),
   }));
   return { origin: getOrigin(request), exercises: isShuffled ? shuffle(exercises) : exercises };
 }

@@ -4,6 +4,7 @@ import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { convertSyllableToPinyin, convertSymbolToPinyin } from '../../core/zhuyin/pinyin';
 import { NEUTRAL_TONE, replaceTone } from '../../core/zhuyin/syllable';
 import { formatMemoryAid } from '../../i18n/format';
+import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
 import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Card } from '../../ui/Card';
@@ -15,7 +16,7 @@ function describeEntry({ keys, introduction }: ChartEntry): { title: string; not
   if (introduction?.introducedKey) {
     const memoryAid = formatMemoryAid(introduction.introducedKey);
     return isZhuyinSymbol(keys)
-      ? { title: introduction.meaning, note: memoryAid }
+      ? { title: getMeaning(introduction), note: memoryAid }
       : { title: memoryAid };
   }
   const [first = '', second = ''] = keys;
@@ -28,7 +29,8 @@ function describeEntry({ keys, introduction }: ChartEntry): { title: string; not
 
 export function ChartDetails({ entry }: { entry: ChartEntry }) {
   const { title, note } = describeEntry(entry);
-  const { hanzi, zhuyin, meaning } = entry.example;
+  const { hanzi, zhuyin } = entry.example;
+  const meaning = getMeaning(entry.example);
   return (
     <Card testID="chart-details" style={styles.card}>
       <Column gap="xs">

@@ -6,7 +6,11 @@ export const about = {
   topics: {
     course: {
       name: 'The course and word packs',
-      text: 'Their words, sentences, readings and English meanings were written with AI, and not checked by a native speaker. The readings were compared with the libchewing input method.',
+      text: 'Their words, sentences, readings and meanings were written with AI, and not checked by a native speaker. The readings were compared with the libchewing input method.',
+    },
+    languages: {
+      name: 'Japanese, Vietnamese and Indonesian',
+      text: 'The app’s text in these languages was written with AI, and not checked by a native speaker.',
     },
     voices: {
       name: 'The voices: gcin-voice',
@@ -32,8 +36,8 @@ export const about = {
       text: 'Text recognition and its Traditional Chinese data. Apache License 2.0.',
     },
     font: {
-      name: 'Noto Sans TC',
-      text: 'Chinese characters and Zhuyin symbols. SIL Open Font License 1.1.',
+      name: 'Noto Sans TC and Noto Sans JP',
+      text: 'Chinese characters, Zhuyin symbols and Japanese text. SIL Open Font License 1.1.',
     },
     icons: { name: 'Lucide', text: 'Icons. ISC License.' },
   },

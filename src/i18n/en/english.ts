@@ -12,6 +12,7 @@ import { items } from './items';
 import { keys } from './keys';
 import { library } from './library';
 import { mistakes } from './mistakes';
+import { packs } from './packs';
 import { picker } from './picker';
 import { practice } from './practice';
 import { privacy } from './privacy';
@@ -39,6 +40,7 @@ export const english = {
   keys,
   library,
   mistakes,
+  packs,
   picker,
   practice,
   privacy,

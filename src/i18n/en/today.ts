@@ -29,12 +29,6 @@ export const today = {
     familiar: 'Familiar',
     strong: 'Strong',
   },
-  packs: {
-    title: 'Word packs',
-    seeAll: 'See all',
-    progress: '{{seenCount}} of {{count}} seen',
-    practise: 'Practise',
-  },
   folder: {
     practise: 'Practise',
     lockedTitle: 'Finish the path first',

@@ -1,6 +1,7 @@
 import { COURSE_ITEMS } from '../../../src/core/course/course';
 import { createReadingKey } from '../../../src/core/dictionary/format/syllableCodes';
 import type { Word } from '../../../src/core/dictionary/word';
+import { ENGLISH_MEANINGS } from '../../../src/core/meanings/en/meanings';
 import { listAllPackItems } from '../../../src/core/packs/packs';
 import { countCompoundKeywords, selectCharacterSenses } from '../characterSenses';
 import { groupBy, type PairCounter } from '../collections';
@@ -46,7 +47,7 @@ export function buildMeanings(
     (words.get(text) ?? data.headwords.get(text)?.[0])?.zhuyin ?? [];
   const taughtWords = [...listAllPackItems(), ...COURSE_ITEMS].filter(({ hanzi }) =>
     words.has(hanzi),
-  );
+  ).map((item) => ({ ...item, meaning: ENGLISH_MEANINGS[item.id] ?? '' }));
   const corrections = MEANING_CORRECTIONS.map(({ hanzi, reading, meaning }) => ({
     hanzi,
     zhuyin: reading ? [reading] : getDefaultReading(hanzi),

@@ -2,6 +2,7 @@ import { SKILLS_BY_CHAT_ID } from '../../../core/chat/chatIds';
 import type { Exchange } from '../../../core/chat/conversation';
 import { getCorrection } from '../../../core/chat/judging/correction';
 import { getInitialHelpLevel, listSyllablesToType } from '../../../core/chat/replyHelp';
+import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
 import type { ChatResources } from '../loadChatResources';
 
@@ -15,7 +16,7 @@ export interface ReplyPrompt {
 
 export function getReplyPrompt(
   { turn: { reply }, attempts, isRevealed }: Exchange,
-  { chatId, meanings }: ChatResources,
+  { chatId }: ChatResources,
 ): ReplyPrompt {
   const lastAttempt = attempts.at(-1);
   const correction = lastAttempt && getCorrection(lastAttempt);
@@ -32,7 +33,7 @@ export function getReplyPrompt(
   const zhuyin = listSyllablesToType(reply, skill);
   if (lastAttempt) return { label: t('chat.reply.retry'), hanzi, zhuyin };
 
-  const meaning = meanings[reply.id] ?? '';
+  const meaning = getMeaning(reply);
   const label = t(skill ? `chat.skills.${skill}.prompt` : 'chat.reply.prompt', { meaning });
   switch (isRevealed ? 'zhuyin' : getInitialHelpLevel(chatId)) {
     case 'meaning':

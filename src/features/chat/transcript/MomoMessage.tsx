@@ -1,7 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 
-import type { ChatLine, ChatMeanings } from '../../../core/chat/chat';
+import type { ChatLine } from '../../../core/chat/chat';
+import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
@@ -14,13 +15,12 @@ import { BUBBLE_PADDING, MomoBubble } from './MomoBubble';
 
 interface MomoMessageProps {
   line: ChatLine;
-  meanings: ChatMeanings;
   /** Shown above the line, in the learner's language. */
   introduction?: string;
 }
 
 /** A scripted line from Momo. A tap shows its Zhuyin and meaning. */
-export function MomoMessage({ line, meanings, introduction }: MomoMessageProps) {
+export function MomoMessage({ line, introduction }: MomoMessageProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <MomoBubble>
@@ -40,7 +40,7 @@ export function MomoMessage({ line, meanings, introduction }: MomoMessageProps) 
           <>
             <ZhuyinLine syllables={line.zhuyin} />
             <Text preset="small" color="muted">
-              {meanings[line.id] ?? ''}
+              {getMeaning(line)}
             </Text>
           </>
         )}

@@ -40,7 +40,7 @@ interface AttemptMessagesProps {
 
 /** The learner's message, and Momo's comment on it unless it was accepted. */
 function AttemptMessages({ attempt, expectedReply, resources }: AttemptMessagesProps) {
-  const { meanings, dictionary } = resources;
+  const { dictionary } = resources;
   return (
     <>
       <LearnerMessage attempt={attempt} />
@@ -48,7 +48,6 @@ function AttemptMessages({ attempt, expectedReply, resources }: AttemptMessagesP
         <MomoMessage
           introduction={formatUnknownReplyComment(attempt)}
           line={expectedReply}
-          meanings={meanings}
         />
       )}
       {attempt.verdict === 'wrongPicks' && (
@@ -70,7 +69,7 @@ interface TranscriptProps {
 }
 
 export function Transcript({ conversation, resources }: TranscriptProps) {
-  const { chatId, meanings } = resources;
+  const { chatId } = resources;
   const { chat, finishedExchanges, currentExchange } = conversation;
   const scrollViewProps = useScrollToEnd(conversation);
   useAnnouncement(t('chat.message.fromMomo', { text: getLatestMomoText(conversation) }));
@@ -88,7 +87,7 @@ export function Transcript({ conversation, resources }: TranscriptProps) {
       </Text>
       {compact([...finishedExchanges, currentExchange]).map(({ turn, attempts }) => (
         <Fragment key={turn.message.id}>
-          <MomoMessage line={turn.message} meanings={meanings} />
+          <MomoMessage line={turn.message} />
           {attempts.map((attempt, index) => (
             <AttemptMessages
               key={index}
@@ -99,7 +98,7 @@ export function Transcript({ conversation, resources }: TranscriptProps) {
           ))}
         </Fragment>
       ))}
-      {!currentExchange && <MomoMessage line={chat.closingMessage} meanings={meanings} />}
+      {!currentExchange && <MomoMessage line={chat.closingMessage} />}
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import type { KeyMiss } from '../../../core/records/session';
 import type { PracticeItem } from '../../../core/typing/typingTarget';
+import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
 import { Card } from '../../../ui/Card';
 import { AnnotatedText } from '../../../ui/items/AnnotatedText';
@@ -12,7 +13,8 @@ interface MissedItemsCardProps {
 }
 
 export function MissedItemsCard({ items, misses }: MissedItemsCardProps) {
-  function renderItem({ id, hanzi, zhuyin, meaning }: PracticeItem) {
+  function renderItem(item: PracticeItem) {
+ const { id, hanzi, zhuyin } = item;
     const missedIndexes = misses
       .filter(({ itemId }) => itemId === id)
       .map((miss) => miss.syllableIndex);
@@ -25,7 +27,7 @@ export function MissedItemsCard({ items, misses }: MissedItemsCardProps) {
           getMark={(index) => (missedIndexes.includes(index) ? 'error' : undefined)}
         />
         <Text preset="small" color="muted">
-          {meaning}
+          {getMeaning(item)}
         </Text>
       </Column>
     );

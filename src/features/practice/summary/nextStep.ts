@@ -70,6 +70,6 @@ export function getNextStep(origin: SessionOrigin, stores: Stores): NextStep {
     findToday(stores) ??
     findMistakeDrill(stores) ??
     findChat(stores) ??
-    createStep(t('today.packs.title'), '/packs')
+    createStep(t('packs.title'), '/packs')
   );
 }

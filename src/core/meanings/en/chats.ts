@@ -1,6 +1,4 @@
-import type { ChatMeanings } from '../chat';
-
-export const ENGLISH_CHAT_MEANINGS: ChatMeanings = {
+export const CHAT_MEANINGS = {
   'dinner-1': 'Hello! I’m making dinner today.',
   'dinner-2': 'Hello.',
   'dinner-3': 'Would you like rice or noodles?',

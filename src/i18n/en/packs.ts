@@ -1,4 +1,9 @@
-export const TOPIC_TITLES = {
+export const packs = {
+  title: 'Word packs',
+  seeAll: 'See all',
+  progress: '{{seenCount}} of {{count}} seen',
+  practise: 'Practise',
+  topicTitles: {
   basics: 'The commonest words',
   messages: 'Chatting on LINE',
   numbers: 'Numbers, times and prices',
@@ -13,9 +18,8 @@ export const TOPIC_TITLES = {
   errands: 'Shops and errands',
   leisure: 'Free time and the outdoors',
   'sound-pairs': 'Sounds that are easy to mix up',
-};
-
-export const PACK_TITLES = {
+},
+  packTitles: {
   pronouns: 'You, me, this and that',
   'first-verbs': 'First verbs',
   questions: 'Asking questions',
@@ -91,4 +95,5 @@ export const PACK_TITLES = {
   'n-l-r': 'ㄋ, ㄌ or ㄖ; ㄈ or ㄏ',
   'i-u-yu': 'ㄧ, ㄨ or ㄩ',
   tones: 'Same sounds, different tones',
-};
+},
+} as const;

@@ -1,6 +1,7 @@
 import { findCourseItem } from '../course/course';
 import { isIdentifiedByMeaning } from './meaningCues';
-import { findPackItem } from './packs';
+import { findPackItem } from '../packs/packs';
+import { ENGLISH_MEANINGS } from './en/meanings';
 
 function findBundledItem(itemId) {
   return findCourseItem(itemId) ?? findPackItem(itemId);
@@ -11,7 +12,7 @@ test.each([
   ['a course word', 'word-teacher'],
   ['a pack word', 'word-pineapple'],
 ])('a unique meaning identifies %s', (_, itemId) => {
-  expect(isIdentifiedByMeaning(findBundledItem(itemId))).toBe(true);
+  expect(isIdentifiedByMeaning(findBundledItem(itemId), ENGLISH_MEANINGS)).toBe(true);
 });
 
 test.each([
@@ -23,10 +24,10 @@ test.each([
   ['a sentence', 'sentence-what-is-this'],
   ['a symbol', 'symbol-b'],
 ])('the meaning does not identify %s', (_, itemId) => {
-  expect(isIdentifiedByMeaning(findBundledItem(itemId))).toBe(false);
+  expect(isIdentifiedByMeaning(findBundledItem(itemId), ENGLISH_MEANINGS)).toBe(false);
 });
 
 test("the meaning does not identify a learner's own item", () => {
   const item = { id: 'own', hanzi: '菠蘿', zhuyin: ['ㄅㄛ', 'ㄌㄨㄛˊ'], meaning: 'pineapple' };
-  expect(isIdentifiedByMeaning(item)).toBe(false);
+  expect(isIdentifiedByMeaning(item, ENGLISH_MEANINGS)).toBe(false);
 });

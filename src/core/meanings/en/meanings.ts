@@ -1,4 +1,7 @@
+import type { Meanings } from '../meanings';
 import { BASICS_MEANINGS } from './basics';
+import { CHAT_MEANINGS } from './chats';
+import { COURSE_MEANINGS } from './course';
 import { ERRANDS_MEANINGS } from './errands';
 import { FOOD_MEANINGS } from './food';
 import { HEALTH_MEANINGS } from './health';
@@ -13,8 +16,9 @@ import { SOUND_PAIRS_MEANINGS } from './soundPairs';
 import { TRANSPORT_MEANINGS } from './transport';
 import { WORK_MEANINGS } from './work';
 
-/** Keyed by item id. Semicolons separate the senses of a word. */
-export const MEANINGS: Readonly<Record<string, string>> = {
+export const ENGLISH_MEANINGS: Meanings = {
+  ...COURSE_MEANINGS,
+  ...CHAT_MEANINGS,
   ...BASICS_MEANINGS,
   ...MESSAGES_MEANINGS,
   ...NUMBERS_MEANINGS,
