@@ -51,7 +51,11 @@ export function simulateSession(
   const { getCues } = PRACTICE_MODES[origin.mode];
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
-    cues: getCues(item, { settings: DEFAULT_SETTINGS, meanings: ENGLISH_MEANINGS, strength: getStrength(item.id) }),
+    cues: getCues(item, {
+      settings: DEFAULT_SETTINGS,
+      meanings: ENGLISH_MEANINGS,
+      strength: getStrength(item.id),
+    }),
   }));
   let nowMs = 0;
   let state = startPractice(origin.mode, exercises, nowMs);

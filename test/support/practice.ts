@@ -9,7 +9,11 @@ export const HARDWARE_KEYBOARD = { arrangement: 'computer', isHardware: true };
 
 /** Takes a `mode`, a patch of the default `settings`, and the other fields of a `CueContext`. */
 export function startItems(items, { mode = 'typing', settings, ...context } = {}) {
-  const cueContext = { ...context, meanings: ENGLISH_MEANINGS, settings: { ...DEFAULT_SETTINGS, ...settings } };
+  const cueContext = {
+    ...context,
+    meanings: ENGLISH_MEANINGS,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  };
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
     cues: PRACTICE_MODES[mode].getCues(item, cueContext),

@@ -1,10 +1,10 @@
 import { loadDictionaryFromDisk } from '../../../tools/dictionary/loadDictionaryFromDisk';
+import { CHAT_MEANINGS } from '../meanings/en/chats';
 import { listAcceptedReadings } from '../zhuyin/acceptedReadings';
 import { extractHanCharacters } from '../zhuyin/han';
 import { listChatLines } from './chat';
 import { CHATS } from './chats';
 import { listWordings } from './judging/wordings';
-import { CHAT_MEANINGS } from '../meanings/en/chats';
 
 const dictionary = loadDictionaryFromDisk();
 const chats = Object.values(CHATS);

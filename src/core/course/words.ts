@@ -88,8 +88,7 @@ const SHOPPING = [
   defineItem('word-cash-machine', '提款機', 'ㄊㄧˊ ㄎㄨㄢˇ ㄐㄧ'),
   defineItem('word-how-much', '多少錢', 'ㄉㄨㄛ ㄕㄠˇ ㄑㄧㄢˊ'),
   defineItem('word-food-market', '菜市場', 'ㄘㄞˋ ㄕˋ ㄔㄤˇ'),
-  defineItem('word-convenience-store', '便利商店',
-    'ㄅㄧㄢˋ ㄌㄧˋ ㄕㄤ ㄉㄧㄢˋ'),
+  defineItem('word-convenience-store', '便利商店', 'ㄅㄧㄢˋ ㄌㄧˋ ㄕㄤ ㄉㄧㄢˋ'),
   defineItem('word-two-for-one', '買一送一', 'ㄇㄞˇ ㄧ ㄙㄨㄥˋ ㄧ'),
 ];
 

@@ -1,7 +1,7 @@
 import { findCourseItem } from '../course/course';
-import { isIdentifiedByMeaning } from './meaningCues';
 import { findPackItem } from '../packs/packs';
 import { ENGLISH_MEANINGS } from './en/meanings';
+import { isIdentifiedByMeaning } from './meaningCues';
 
 function findBundledItem(itemId) {
   return findCourseItem(itemId) ?? findPackItem(itemId);

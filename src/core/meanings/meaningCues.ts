@@ -1,8 +1,8 @@
 import { countBy, memoize, uniq } from 'es-toolkit';
 
 import { COURSE_ITEMS } from '../course/course';
-import type { PracticeItem } from '../typing/typingTarget';
 import { listAllPackItems } from '../packs/packs';
+import type { PracticeItem } from '../typing/typingTarget';
 import type { Meanings } from './meanings';
 
 /** Excludes symbols, the learner's own items, and sentences, which have many natural wordings. */
@@ -31,5 +31,7 @@ const getItemCountsBySense = memoize((meanings: Meanings) =>
 /** True if `item` is a bundled word that shares no sense with another bundled item. */
 export function isIdentifiedByMeaning(item: PracticeItem, meanings: Meanings): boolean {
   if (!BUNDLED_WORD_ID_PREFIX.test(item.id) || PARTICLES.has(item.hanzi)) return false;
-  return listSenses(meanings[item.id]).every((sense) => getItemCountsBySense(meanings)[sense] === 1);
+  return listSenses(meanings[item.id]).every(
+    (sense) => getItemCountsBySense(meanings)[sense] === 1,
+  );
 }

@@ -77,7 +77,10 @@ export function getListeningCues(_item: PracticeItem, { settings }: CueContext):
 }
 
 /** Shows a new item in full. Otherwise hides the Zhuyin, and gives fewer cues as strength grows. */
-export function getRecallCues(item: PracticeItem, { settings, strength, meanings }: CueContext): Cues {
+export function getRecallCues(
+  item: PracticeItem,
+  { settings, strength, meanings }: CueContext,
+): Cues {
   const pinyin = settings.pinyin === 'never' ? 'never' : 'always';
   const cues: Cues = {
     ...getSettingsCues(settings),

@@ -10,9 +10,10 @@ export const ITEM_SOURCES = ['translate', 'typed', 'paste', 'file', 'photo'] as 
 export type ItemSource = (typeof ITEM_SOURCES)[number];
 
 /** The part of an item that the learner writes. An unknown reading in `zhuyin` is "". */
-export type ItemContent = Omit<PracticeItem, 'id'>;
+export type ItemContent = Required<Omit<PracticeItem, 'id'>>;
 
 export interface CustomItem extends PracticeItem {
+  readonly meaning: string;
   readonly folderId: string;
   readonly source: ItemSource;
   /** ISO 8601 instants. */

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { createTypingTarget } from '../../core/typing/typingTarget';
 import { getKeyGlyph } from '../../core/zhuyin/keys';
-import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
+import { getMeaning } from '../../i18n/meanings';
 import type { MistakeEntry } from '../../storage/queries';
 import { getListCardStyle } from '../../ui/Card';
 import { AnnotatedText } from '../../ui/items/AnnotatedText';

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../core/practice/practiceState';
-import { getMeaning } from '../../i18n/meanings';
 import { t } from '../../i18n/i18n';
+import { getMeaning } from '../../i18n/meanings';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 

@@ -94,7 +94,12 @@ export function createPracticePlan(request: PracticeRequest, stores: Stores): Pr
   const pathRun = getPathRun(request, history);
   const exercises = items.map((item) => ({
     ...createTypingTarget(item),
-    cues: getCues(item, { settings, pathRun, meanings: getMeanings(), strength: getStrength(history, item.id) }),
+    cues: getCues(item, {
+      settings,
+      pathRun,
+      meanings: getMeanings(),
+      strength: getStrength(history, item.id),
+    }),
   }));
   return { origin: getOrigin(request), exercises: isShuffled ? shuffle(exercises) : exercises };
 }

@@ -45,9 +45,9 @@ export function buildMeanings(
 ): Map<string, string> {
   const getDefaultReading = (text: string) =>
     (words.get(text) ?? data.headwords.get(text)?.[0])?.zhuyin ?? [];
-  const taughtWords = [...listAllPackItems(), ...COURSE_ITEMS].filter(({ hanzi }) =>
-    words.has(hanzi),
-  ).map((item) => ({ ...item, meaning: ENGLISH_MEANINGS[item.id] ?? '' }));
+  const taughtWords = [...listAllPackItems(), ...COURSE_ITEMS]
+    .filter(({ hanzi }) => words.has(hanzi))
+    .map((item) => ({ ...item, meaning: ENGLISH_MEANINGS[item.id] ?? '' }));
   const corrections = MEANING_CORRECTIONS.map(({ hanzi, reading, meaning }) => ({
     hanzi,
     zhuyin: reading ? [reading] : getDefaultReading(hanzi),

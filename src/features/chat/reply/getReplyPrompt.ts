@@ -2,8 +2,8 @@ import { SKILLS_BY_CHAT_ID } from '../../../core/chat/chatIds';
 import type { Exchange } from '../../../core/chat/conversation';
 import { getCorrection } from '../../../core/chat/judging/correction';
 import { getInitialHelpLevel, listSyllablesToType } from '../../../core/chat/replyHelp';
-import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
+import { getMeaning } from '../../../i18n/meanings';
 import type { ChatResources } from '../loadChatResources';
 
 /** What the learner is asked to type next. An absent field is not shown. */

@@ -2,8 +2,8 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 
 import type { ChatLine } from '../../../core/chat/chat';
-import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
+import { getMeaning } from '../../../i18n/meanings';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

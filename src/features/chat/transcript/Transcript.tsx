@@ -45,10 +45,7 @@ function AttemptMessages({ attempt, expectedReply, resources }: AttemptMessagesP
     <>
       <LearnerMessage attempt={attempt} />
       {attempt.verdict === 'unknown' && (
-        <MomoMessage
-          introduction={formatUnknownReplyComment(attempt)}
-          line={expectedReply}
-        />
+        <MomoMessage introduction={formatUnknownReplyComment(attempt)} line={expectedReply} />
       )}
       {attempt.verdict === 'wrongPicks' && (
         <MomoBubble>

@@ -1,7 +1,7 @@
 import type { KeyMiss } from '../../../core/records/session';
 import type { PracticeItem } from '../../../core/typing/typingTarget';
-import { getMeaning } from '../../../i18n/meanings';
 import { t } from '../../../i18n/i18n';
+import { getMeaning } from '../../../i18n/meanings';
 import { Card } from '../../../ui/Card';
 import { AnnotatedText } from '../../../ui/items/AnnotatedText';
 import { Column } from '../../../ui/layout';
@@ -14,7 +14,7 @@ interface MissedItemsCardProps {
 
 export function MissedItemsCard({ items, misses }: MissedItemsCardProps) {
   function renderItem(item: PracticeItem) {
- const { id, hanzi, zhuyin } = item;
+    const { id, hanzi, zhuyin } = item;
     const missedIndexes = misses
       .filter(({ itemId }) => itemId === id)
       .map((miss) => miss.syllableIndex);
