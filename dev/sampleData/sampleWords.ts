@@ -1,5 +1,6 @@
 import { WORD_ROUNDS } from '../../src/core/course/words';
 import type { ItemContent } from '../../src/core/words/customItem';
+import { getMeaning } from '../../src/i18n/meanings';
 import type { Stores } from '../../src/storage/stores';
 
 type SampleWord = readonly [hanzi: string, zhuyin: string, meaning: string];
@@ -52,7 +53,10 @@ export async function seedSampleWords({ words }: Stores): Promise<void> {
   }
 }
 
-const COURSE_WORDS = WORD_ROUNDS.flatMap(({ items }) => items);
+const COURSE_WORDS = WORD_ROUNDS.flatMap(({ items }) => items).map((item) => ({
+  ...item,
+  meaning: getMeaning(item),
+}));
 
 export function joinItems(items: readonly ItemContent[]): ItemContent {
   return {
