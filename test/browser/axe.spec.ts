@@ -41,6 +41,11 @@ const SCENARIOS = {
     { url: '/chats', expected: ['button', /^Running late/] },
     { click: /^Running late/, expected: ['button', 'Show me'] },
   ],
+  'free writing': [
+    { url: '/write', expected: ['textbox', 'Your text'] },
+    { click: /^ㄕ/, expected: ['button', 'More suggestions'] },
+    { click: 'More suggestions', expected: ['button', 'Back to the keys'] },
+  ],
   'the picker': [
     { url: '/listening', expected: ['heading', 'Listening'] },
     { click: 'Practise my items', expected: ['checkbox', 'Lesson 4'] },

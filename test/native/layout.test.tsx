@@ -59,6 +59,7 @@ describe.each(WINDOW_SIZES)('at $width×$height', (windowSize) => {
     { name: 'Add Item', url: '/add-item' },
     { name: 'the review list', url: '/add-item', openState: openReviewList },
     { name: 'a session', url: FIRST_STAGE_URL },
+    { name: 'free writing', url: '/write' },
     { name: 'the chat list', url: '/chats' },
     { name: 'a chat', url: '/chat/running-late', openState: () => pressButton('Show me') },
     {

@@ -54,6 +54,16 @@ describe('free writing', () => {
     expectComposerText('謝謝\n');
   });
 
+  test('a held Backspace repeats until the finger lifts', async () => {
+    await openWriting();
+    await typeKeys('ㄅㄆㄇㄈ');
+    fireEvent(screen.getByTestId('key-Backspace'), 'touchStart');
+    await advanceTime(650);
+    fireEvent(screen.getByTestId('key-Backspace'), 'touchEnd');
+    await advanceTime(1000);
+    expectComposerText('ㄅㄆ');
+  });
+
   test('a tap on a character moves the caret after it', async () => {
     await openWriting();
     await typeKeys('ㄋㄧˇㄏㄠˇ。');

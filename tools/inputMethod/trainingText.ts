@@ -35,7 +35,10 @@ export function listTrainingClauses(dictionary: Dictionary): Clause[] {
     .flatMap(readLines)
     .map((hanzi) => ({ hanzi, zhuyin: dictionary.getReadings(hanzi) }));
   const chatLines = Object.values(CHATS).flatMap(listChatLines);
-  const items = [...COURSE_ITEMS, ...listAllPackItems(), ...chatLines, ...messages];
+  // A character that a lesson asks for alone is no evidence of how often people type it.
+  const items = [...COURSE_ITEMS, ...listAllPackItems(), ...chatLines, ...messages].filter(
+    ({ zhuyin }) => zhuyin.length > 1,
+  );
   return uniqBy(items, ({ hanzi }) => hanzi).flatMap(({ hanzi, zhuyin }) =>
     splitIntoClauses(hanzi, zhuyin),
   );

@@ -6,6 +6,10 @@ import type { LexiconSources } from './lexiconSources';
 import type { ArpaWord } from './sources/arpa';
 import { WEIGHTS } from './weights';
 
+/** Initials would offer these unasked. They can still be typed character by character. */
+const OFFENSIVE_WORD =
+  /[做作]愛|性[交愛]|[口肛]交|[強輪]姦|陰[莖道]|自慰|射精|妓女|傻[逼]|他媽的|[幹操]你|賤人|[淫屄屌肏婊]/;
+
 export interface VocabularyWord {
   readonly text: string;
   /** The word's relative frequency over the public sources. */
@@ -22,15 +26,20 @@ export function buildVocabulary(sources: LexiconSources): Map<string, Vocabulary
   const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
   const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
   const isStorable = (text: string) =>
-    text.length <= MAX_WORD_LENGTH && text.split('').every((unit) => characters.has(unit));
+    text.length <= MAX_WORD_LENGTH &&
+    !(text.length > 1 && OFFENSIVE_WORD.test(text)) &&
+    text.split('').every((unit) => characters.has(unit));
 
   const chewingCounts = new Counter<string>();
   // tsi.src repeats a phrase's count for each of its readings.
   for (const { text, count } of chewingEntries) {
     chewingCounts.add(text, Math.max(0, count - chewingCounts.getCount(text)));
   }
+  // tsi.src inflates the counts of some characters, such as 嗜, to order its own candidates.
+  const getChewingShare = (text: string) =>
+    Math.min(chewingCounts.getShare(text), text.length === 1 ? 2 * essayCounts.getShare(text) : 1);
   const getTraditionalProbability = (text: string) =>
-    WEIGHTS.chewing * chewingCounts.getShare(text) +
+    WEIGHTS.chewing * getChewingShare(text) +
     WEIGHTS.essay * essayCounts.getShare(text) +
     (chewingCounts.has(text) ? WEIGHTS.chewingWordProbability : WEIGHTS.minProbability) +
     (everydayWords.has(text) ? WEIGHTS.everydayWordProbability : 0);
@@ -57,7 +66,10 @@ export function buildVocabulary(sources: LexiconSources): Map<string, Vocabulary
       const traditionalProbability = getTraditionalProbability(text);
       const formShare = traditionalProbability / formTotals.getCount(simplified);
       const arpaProbability = (arpaWord?.probability ?? 0) * formShare;
-      const probability = traditionalProbability + WEIGHTS.arpa * arpaProbability;
+      const isUsedInTaiwan = chewingCounts.has(text) || everydayWords.has(text);
+      const probability =
+        (traditionalProbability + WEIGHTS.arpa * arpaProbability) *
+        (isUsedInTaiwan ? 1 : WEIGHTS.foreignWord);
       return [text, { text, probability, arpaWord, arpaProbability }];
     }),
   );

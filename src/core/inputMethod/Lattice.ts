@@ -1,21 +1,16 @@
 import { partition } from 'es-toolkit';
 
 import { CheapestList } from './CheapestList';
+import { compareCosts, getBaseCost, isSingleWord, type Path } from './path';
 import { BOUNDARY_TOKEN, type ScoredLexicon } from './ScoredLexicon';
 import type { SyllableMatch, SyllableMatcher } from './syllableMatch';
 import { createEmptyPrefix, extendPrefixes, type WordPrefix } from './wordPrefix';
 
-export const T = { words: 24, beam: 8, abbr: 30, end: 1 };
-
-/** A conversion of the input up to `prefix.end`, as a linked list from its last word. */
-export interface Path {
-  readonly word: number;
-  readonly prefix: WordPrefix;
-  readonly previous: Path | null;
-  readonly lastToken: number;
-  readonly isAbbreviated: boolean;
-  readonly cost: number;
-}
+/** How many words end in a column, and how many of their paths the next word can continue. */
+const COLUMN_WORD_COUNT = 64;
+const BEAM_WIDTH = 16;
+/** Someone who types one word is often in the middle of a clause, so its boundaries count less. */
+const SINGLE_WORD_BOUNDARY_WEIGHT = 0.25;
 
 /** A word that matches the input. `cost` estimates its best path, without the transition to it. */
 interface WordMatch {
@@ -41,10 +36,6 @@ const FIRST_COLUMN: Column = {
   paths: [],
   beam: [],
 };
-
-function compareCosts(left: Path, right: Path): number {
-  return left.cost - right.cost;
-}
 
 /** A Viterbi beam search with a column for each input index. A new key computes one column. */
 export class Lattice {
@@ -72,22 +63,30 @@ export class Lattice {
   /** Returns the conversions of the whole input as a complete clause, cheapest first. */
   listCompletePaths(): Path[] {
     return this.getColumn(this.input.length)
-      .paths.map((path) => ({
-        ...path,
-        cost: path.cost + T.end * this.lexicon.getTransitionCost(path.lastToken, BOUNDARY_TOKEN),
-      }))
+      .paths.map((path) => ({ ...path, cost: this.getCompleteCost(path) }))
       .sort(compareCosts);
   }
 
   /** Returns the likeliest single words for the input up to `end`, which are already scored. */
   listLikelyFirstWords(end: number): Path[] {
-    return this.getColumn(end).paths.filter((path) => path.previous === null);
+    return this.getColumn(end).paths.filter(isSingleWord);
   }
 
   /** Searches for up to `maxCount` single words for the input up to `end`, cheapest first. */
   searchFirstWords(end: number, maxCount: number): Path[] {
     const prefixes = this.getColumn(end).prefixes.filter(({ start }) => start === 0);
     return this.createPaths(prefixes, maxCount).sort(compareCosts);
+  }
+
+  private getCompleteCost(path: Path): number {
+    const { lexicon } = this;
+    const endCost = lexicon.getTransitionCost(path.lastToken, BOUNDARY_TOKEN);
+    if (!isSingleWord(path)) return path.cost + endCost;
+    const startCost =
+      this.contextToken === BOUNDARY_TOKEN
+        ? lexicon.getTransitionCost(BOUNDARY_TOKEN, path.firstToken)
+        : 0;
+    return path.cost - startCost + SINGLE_WORD_BOUNDARY_WEIGHT * (startCost + endCost);
   }
 
   private getColumn(index: number): Column {
@@ -111,14 +110,14 @@ export class Lattice {
     // First words are selected separately, because they are also the candidates for a partial pick.
     const [firstPrefixes, laterPrefixes] = partition(prefixes, ({ start }) => start === 0);
     const paths = [
-      ...this.createPaths(firstPrefixes, T.words),
-      ...this.createPaths(laterPrefixes, T.words),
+      ...this.createPaths(firstPrefixes, COLUMN_WORD_COUNT),
+      ...this.createPaths(laterPrefixes, COLUMN_WORD_COUNT),
     ].sort(compareCosts);
     const openPrefixes = prefixes.filter(
       ({ node }) => lexicon.getChildOffset(node) < lexicon.getChildOffset(node + 1),
     );
     if (paths.length > 0) openPrefixes.unshift(createEmptyPrefix(end));
-    return { prefixes, openPrefixes, paths, beam: paths.slice(0, T.beam) };
+    return { prefixes, openPrefixes, paths, beam: paths.slice(0, BEAM_WIDTH) };
   }
 
   /** Returns the best path to each of the `maxCount` likeliest words of `prefixes`. */
@@ -158,15 +157,10 @@ export class Lattice {
       word,
       prefix,
       previous,
+      firstToken,
       lastToken: lexicon.getLastToken(word),
       isAbbreviated: prefix.isAbbreviated || (previous?.isAbbreviated ?? false),
       cost: bestCost + lexicon.getCost(word),
     };
   }
-}
-
-/** Returns the cost of `previous` plus the penalties for continuing it with `prefix`. */
-function getBaseCost(previous: Path | null, prefix: WordPrefix): number {
-  const isFirstAbbreviation = prefix.isAbbreviated && !previous?.isAbbreviated;
-  return (previous?.cost ?? 0) + prefix.penalty + (isFirstAbbreviation ? T.abbr : 0);
 }

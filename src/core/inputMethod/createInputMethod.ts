@@ -1,9 +1,10 @@
 import { generateCandidatePaths, listWholeConversions } from './candidateOrder';
 import type { Candidate, InputMethod } from './inputMethod';
-import { Lattice, type Path } from './Lattice';
+import { Lattice } from './Lattice';
 import { openLexiconFile } from './lexiconFile';
 import { matchPinyin, normalizePinyin } from './matchPinyin';
 import { matchZhuyin } from './matchZhuyin';
+import type { Path } from './path';
 import { BOUNDARY_TOKEN, ScoredLexicon } from './ScoredLexicon';
 import { decodeSyllable } from './syllableCodes';
 import type { WordPrefix } from './wordPrefix';

@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, useEffect, useState } from 'react';
-import { Text, View, type ViewStyle } from 'react-native';
+import { Text, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { isEditingKey, type KeyboardKey } from '../../core/inputMethod/editingKeys';
 import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
@@ -43,6 +43,8 @@ interface KeyProps {
   isExpected: boolean;
   flash: KeyFlash | undefined;
   onPress: (key: KeyboardKey) => void;
+  /** The touch handlers of a key that repeats. */
+  repeatProps?: ViewProps;
 }
 
 /** Returns the kind of `flash` until its duration has elapsed. */
@@ -78,6 +80,7 @@ export const Key = memo(function Key({
   isExpected,
   flash,
   onPress,
+  repeatProps,
 }: KeyProps) {
   const styles = useStyles();
   const activeFlash = useActiveFlash(flash);
@@ -91,6 +94,7 @@ export const Key = memo(function Key({
   return (
     <View
       {...getKeyProps(() => onPress(keyboardKey))}
+      {...repeatProps}
       accessible
       testID={getKeyTestId(keyboardKey)}
       aria-label={isExpected ? t('keys.expectedKey', { name }) : name}

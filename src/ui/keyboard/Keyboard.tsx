@@ -22,6 +22,7 @@ import { Key, type KeyFlash } from './Key';
 import { MAX_KEYS_WIDTH, useKeysHeight } from './keyboardSize';
 import { getKeyFrameStyle } from './keyFrameStyle';
 import { useRootProps } from './keyInput';
+import { useRepeatWhileTouched } from './useRepeatWhileTouched';
 
 export interface KeyboardProps {
   arrangement: KeyboardArrangement;
@@ -63,6 +64,7 @@ export function Keyboard({
     (key: KeyboardKey) => (isEditingKey(key) ? onEditingKeyPress?.(key) : onKeyPress(key)),
     [onEditingKeyPress, onKeyPress],
   );
+  const repeatProps = useRepeatWhileTouched(useCallback(() => pressKey('Backspace'), [pressKey]));
   const rootProps = useRootProps(keysRef, (xRatio, yRatio) => {
     const key = findKeyAtPoint(geometry, xRatio, yRatio);
     if (key && !areKeysHidden) pressKey(key);
@@ -108,6 +110,7 @@ export function Keyboard({
               isExpected={key === expectedKey}
               flash={key === flash?.key ? flash : undefined}
               onPress={pressKey}
+              repeatProps={key === 'Backspace' ? repeatProps : undefined}
             />
           ))}
         </View>
