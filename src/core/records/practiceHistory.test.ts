@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { createItemSession } from '../../../test/support/sessions';
-import { addSessions, EMPTY_HISTORY } from './practiceHistory';
+import { addSessions, EMPTY_HISTORY, MAX_DAILY_TOTALS_COUNT } from './practiceHistory';
 
 const missed = createItemSession(['word-hello', 'word-bus'], { substitutions: { ˇ: 'ˊ' } });
 const clean = createItemSession(['word-hello']);
@@ -35,4 +36,20 @@ test('adding sessions in two batches equals adding them in one', () => {
       );
     }),
   );
+});
+
+describe('after 100 days of practice', () => {
+  const createSessionOnDay = (day) =>
+    createItemSession(['symbol-b'], { endedAt: new Date(2027, 0, day, 12) });
+  const history = addSessions(EMPTY_HISTORY, range(100).map(createSessionOnDay));
+
+  test('only the latest days keep their totals', () => {
+    expect(Object.keys(history.totalsByDate)).toEqual(
+      history.practiceDates.slice(-MAX_DAILY_TOTALS_COUNT),
+    );
+  });
+
+  test('a clock that is set back does not count the first day twice', () => {
+    expect(addSessions(history, [createSessionOnDay(0)]).practiceDates).toHaveLength(100);
+  });
 });

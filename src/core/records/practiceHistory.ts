@@ -14,6 +14,9 @@ import {
 } from './session';
 import { addTotals, EMPTY_TOTALS, getAccuracy, getSessionTotals, type Totals } from './totals';
 
+/** Records shows two weeks. The rest allows for days practised while the clock was wrong. */
+export const MAX_DAILY_TOTALS_COUNT = 60;
+
 export interface RoundHistory {
   readonly attemptCount: number;
   /** The run with the highest accuracy. */
@@ -34,6 +37,9 @@ export type ChatResult = Pick<ChatSession, 'replyCount' | 'firstTryCount'>;
 /** Everything that the screens derive from the session log. */
 export interface PracticeHistory {
   totals: Totals;
+  /** Every local date with a session, in the order of the log. */
+  practiceDates: string[];
+  /** Only for the last `MAX_DAILY_TOTALS_COUNT` of `practiceDates`. */
   totalsByDate: Record<string, Totals>;
   /** Indexed by `getRoundId`. */
   rounds: Record<string, RoundHistory>;
@@ -52,6 +58,7 @@ export interface PracticeHistory {
 
 export const EMPTY_HISTORY: PracticeHistory = {
   totals: EMPTY_TOTALS,
+  practiceDates: [],
   totalsByDate: {},
   rounds: {},
   keys: {},
@@ -73,7 +80,15 @@ export function findPathRoundId({ stageId, roundIndex, mode }: Session): string 
   return PRACTICE_MODES[mode].advancesPath ? getRoundId(stageId, roundIndex) : undefined;
 }
 
+function addPracticeDate({ practiceDates, totalsByDate }: PracticeHistory, date: string): void {
+  if (date in totalsByDate || practiceDates.includes(date)) return;
+  const expiredDate = practiceDates.at(-MAX_DAILY_TOTALS_COUNT);
+  if (expiredDate !== undefined) delete totalsByDate[expiredDate];
+  practiceDates.push(date);
+}
+
 function updateTotals(history: PracticeHistory, session: LoggedSession): void {
+  addPracticeDate(history, session.localDate);
   const totals = getSessionTotals(session);
   const dayTotals = history.totalsByDate[session.localDate] ?? EMPTY_TOTALS;
   history.totals = addTotals(history.totals, totals);
@@ -141,6 +156,7 @@ function updateChat(history: PracticeHistory, session: ChatSession): void {
 export function copyHistory(previous: PracticeHistory): PracticeHistory {
   return {
     ...previous,
+    practiceDates: [...previous.practiceDates],
     totalsByDate: { ...previous.totalsByDate },
     rounds: { ...previous.rounds },
     keys: { ...previous.keys },

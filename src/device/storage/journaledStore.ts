@@ -1,3 +1,5 @@
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 import { z } from 'zod';
 
 import { LongTask, TaskCancelledError } from '../../core/scheduling/LongTask';
@@ -46,26 +48,22 @@ class JournaledStore {
    * instead of rolling back, because a full store refuses the rollback's writes.
    */
   private undoValues: UndoValues | undefined;
+  /** Cached until the next write, because `getAllKeys` copies every key from native code. */
+  private sortedKeys: readonly string[] | undefined;
 
   constructor(private readonly store: SyncStore) {
     const journal = store.getString(JOURNAL_KEY);
     if (journal !== undefined) this.undoValues = parseJournal(journal);
   }
 
-  listKeys(prefix: string): string[] {
-    const { store, undoValues } = this;
-    const keys = undoValues
-      ? [...new Set([...store.getAllKeys(), ...undoValues.keys()])]
-      : store.getAllKeys();
-    return keys
-      .filter((key) => key.startsWith(prefix))
-      .filter((key) => key !== JOURNAL_KEY && undoValues?.get(key) !== null)
-      .sort();
+  listKeys(prefix: string, afterKey = ''): string[] {
+    const keys = (this.sortedKeys ??= this.readSortedKeys());
+    const startIndex = Math.max(sortedIndex(keys, prefix), sortedLastIndex(keys, afterKey));
+    return keys.slice(startIndex, sortedIndex(keys, `${prefix}\uffff`));
   }
 
   readEntries(prefix: string, afterKey: string, task: LongTask): Promise<StorageEntry[]> {
-    const keys = this.listKeys(prefix).filter((key) => key > afterKey);
-    return task.map(keys, (key) => [
+    return task.map(this.listKeys(prefix, afterKey), (key) => [
       key,
       this.undoValues?.get(key) ?? this.store.getString(key) ?? '',
     ]);
@@ -79,6 +77,14 @@ class JournaledStore {
       this.writeValue(key, value);
     });
     if (needsJournal) this.removeJournal();
+  }
+
+  private readSortedKeys(): string[] {
+    const keys = this.store.getAllKeys().filter((key) => key !== JOURNAL_KEY);
+    const { undoValues } = this;
+    if (!undoValues) return keys.sort();
+    const allKeys = new Set([...keys, ...undoValues.keys()]);
+    return [...allKeys].filter((key) => undoValues.get(key) !== null).sort();
   }
 
   private async rollBackIncompleteCommit(task: LongTask): Promise<void> {
@@ -110,6 +116,7 @@ class JournaledStore {
   }
 
   private writeValue(key: string, value: string | null): void {
+    this.sortedKeys = undefined;
     if (value !== null) return this.store.set(key, value);
     if (!this.store.remove(key) && this.store.getString(key) !== undefined) {
       throw new Error(`Failed to remove key "${key}"`);

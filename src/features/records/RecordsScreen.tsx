@@ -21,7 +21,7 @@ export const RecordsScreen = observer(function RecordsScreen() {
   const { history, stages } = stores.sessions;
   const { totals } = history;
   const minuteCount = Math.max(1, Math.round(getMinutes(totals)));
-  const dayCount = Object.keys(history.totalsByDate).length;
+  const dayCount = history.practiceDates.length;
   const title = t('common.tabs.records');
 
   if (totals.sessionCount === 0) {

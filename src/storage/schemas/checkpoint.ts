@@ -45,6 +45,7 @@ const checkpointSchema = z.object({
   lastRecordId: z.string(),
   history: z.object({
     totals: totalsSchema,
+    practiceDates: z.array(z.string()),
     totalsByDate: z.record(z.string(), totalsSchema),
     rounds: z.record(z.string(), z.object({ attemptCount: countSchema, best: totalsSchema })),
     keys: z.partialRecord(zhuyinKeySchema, keyHistorySchema),
