@@ -5,6 +5,7 @@ import { v4 as createUuidV4 } from 'uuid';
 import type { Services } from '../services/services';
 import { createClipPlayer } from './audio/clipPlayer';
 import { loadDictionary } from './dictionary/loadDictionary';
+import { computeSha256 } from './files/computeSha256';
 import { files } from './files/files';
 import { loadFonts } from './fonts/loadFonts';
 import { detectArrangement } from './input/deviceArrangement';
@@ -52,6 +53,7 @@ export function createDeviceServices({
     loadFonts,
     loadDictionary,
     loadInputMethod,
+    computeSha256,
     // `randomUUID` is missing in a browser page that is served over plain HTTP.
     createUuid: () => createUuidV4({ random: getRandomValues(new Uint8Array(16)) }),
   };

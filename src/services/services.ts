@@ -12,6 +12,7 @@ import type { HardwareKeyListener } from './hardwareKeyboard';
 import type { KeyValueStore } from './keyValueStore';
 import type { PhotoPicker } from './photoPicker';
 import type { Reminders } from './reminders';
+import type { ComputeSha256 } from './sha256';
 import type { Speech } from './speech';
 import type { TextRecognizer } from './textRecognizer';
 import type { TextSharing } from './textSharing';
@@ -43,6 +44,7 @@ export interface Services {
   readonly loadDictionary: () => Promise<Dictionary>;
   /** Loads the input method on the first call, and returns the same one afterwards. */
   readonly loadInputMethod: () => Promise<InputMethod>;
+  readonly computeSha256: ComputeSha256;
   readonly createUuid: () => string;
 }
 

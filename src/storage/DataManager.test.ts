@@ -4,6 +4,7 @@ import { seedSampleWords } from '../../dev/sampleData/sampleWords';
 import { seedLessonFolder } from '../../test/support/items';
 import { mockSlowClock } from '../../test/support/slowClock';
 import { createLearnerEntries, openLearnerStores, openTestStores } from '../../test/support/stores';
+import { computeSha256 } from '../../tools/computeSha256';
 import { EMPTY_HISTORY } from '../core/records/practiceHistory';
 import { LongTask, TaskCancelledError } from '../core/scheduling/LongTask';
 import { parseBackupFile } from './backup/parseBackupFile';
@@ -23,7 +24,10 @@ function getContent({ settings, words, sessions }) {
 }
 
 async function exportAndParse({ data }) {
-  return parseBackupFile(new TextEncoder().encode(await data.createBackupText()));
+  return parseBackupFile(
+    new TextEncoder().encode(await data.createBackupText(computeSha256)),
+    computeSha256,
+  );
 }
 
 function createTaskCancelledAtYield(yieldIndex) {
@@ -80,15 +84,16 @@ describe('restore', () => {
   });
 
   test.each([
-    [true, false],
-    [false, true],
+    ['analyticsOn', true, false],
+    ['analyticsOn', false, true],
+    ['translationAllowed', true, false],
   ])(
-    'with analyticsOn %s in the backup and %s on the device leaves it off',
-    async (inBackup, onDevice) => {
-      const source = await openLearnerStores({ settings: { analyticsOn: inBackup } });
-      const target = await openLearnerStores({ settings: { analyticsOn: onDevice } });
+    'with %s %s in the backup and %s on the device leaves it off',
+    async (field, inBackup, onDevice) => {
+      const source = await openLearnerStores({ settings: { [field]: inBackup } });
+      const target = await openLearnerStores({ settings: { [field]: onDevice } });
       await target.data.restoreBackup(await source.data.createBackup());
-      expect(target.settings.current.analyticsOn).toBe(false);
+      expect(target.settings.current[field]).toBe(false);
     },
   );
 });
@@ -96,7 +101,7 @@ describe('restore', () => {
 test('a backup holds no usage counts', async () => {
   const stores = await openLearnerStores();
   await stores.usage.recordEvent('app_opened');
-  expect(await stores.data.createBackupText()).not.toContain('app_opened');
+  expect(await stores.data.createBackupText(computeSha256)).not.toContain('app_opened');
 });
 
 test('reset clears the history and keeps the items and settings', async () => {

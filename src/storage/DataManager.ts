@@ -1,6 +1,7 @@
 import type { LoggedSession } from '../core/records/session';
 import { LongTask } from '../core/scheduling/LongTask';
 import type { StorageChange } from '../services/keyValueStore';
+import type { ComputeSha256 } from '../services/sha256';
 import { advanceCheckpoint, EMPTY_CHECKPOINT } from './advanceCheckpoint';
 import type { Backup } from './backup/backup';
 import { serializeBackup } from './backup/serializeBackup';
@@ -89,21 +90,26 @@ export class DataManager {
   }
 
   /** Returns the text of a backup file. */
-  async createBackupText(task = new LongTask()): Promise<string> {
+  async createBackupText(computeSha256: ComputeSha256, task = new LongTask()): Promise<string> {
     const backup = await this.createBackup(task.createSubtask(0, 0.35));
-    return serializeBackup(backup, task.createSubtask(0.35, 1));
+    return serializeBackup(backup, computeSha256, task.createSubtask(0.35, 1));
   }
 
-  /** Replaces the learner's data in one commit. Usage counts stay off if either side has them off. */
+  /** Replaces the learner's data in one commit. A consent holds only if both sides have it. */
   async restoreBackup(backup: Backup, task = new LongTask()): Promise<void> {
     const wordPuts = await createWordPuts(backup, task.createSubtask(0, 0.05));
     const progressPuts = await createProgressPuts(backup.sessions, task.createSubtask(0.05, 0.8));
     const deletes = await this.createDeletes([...PROGRESS_TABLES, FOLDER_TABLE, ITEM_TABLE]);
-    const analyticsOn = backup.settings.analyticsOn && this.settings.current.analyticsOn;
+    const { analyticsOn, translationAllowed } = this.settings.current;
+    const settings = {
+      ...backup.settings,
+      analyticsOn: backup.settings.analyticsOn && analyticsOn,
+      translationAllowed: backup.settings.translationAllowed && translationAllowed,
+    };
     const changes = [
       ...deletes,
       ...this.quarantinedRecords.map(createQuarantineDelete),
-      createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, { ...backup.settings, analyticsOn }),
+      createPut(SETTINGS_TABLE, SETTINGS_RECORD_ID, settings),
       ...wordPuts,
       ...progressPuts,
       ...backup.quarantinedRecords.map(createQuarantinePut),

@@ -1,5 +1,6 @@
 import { createFinishedChat, createItemSession } from '../../test/support/sessions';
 import { openLearnerStores } from '../../test/support/stores';
+import { computeSha256 } from '../../tools/computeSha256';
 import { EMPTY_HISTORY } from '../core/records/practiceHistory';
 import { parseBackupFile } from './backup/parseBackupFile';
 
@@ -10,8 +11,8 @@ function openStoresWithSession(session) {
 test('a backup restores a finished chat', async () => {
   const source = await openStoresWithSession(createFinishedChat('dinner'));
   const target = await openLearnerStores();
-  const backupBytes = new TextEncoder().encode(await source.data.createBackupText());
-  await target.data.restoreBackup(await parseBackupFile(backupBytes));
+  const backupBytes = new TextEncoder().encode(await source.data.createBackupText(computeSha256));
+  await target.data.restoreBackup(await parseBackupFile(backupBytes, computeSha256));
   expect(target.sessions.history.bestResultsByChatId).toEqual({
     dinner: { replyCount: 1, firstTryCount: 1 },
   });

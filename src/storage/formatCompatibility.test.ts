@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { openTestStores } from '../../test/support/stores';
+import { computeSha256 } from '../../tools/computeSha256';
 import { resolveProjectPath } from '../../tools/paths';
 import { StorageError } from '../services/keyValueStore';
 import { parseBackupFile } from './backup/parseBackupFile';
@@ -24,7 +25,9 @@ function openFixtureStore(namePrefix) {
 
 async function restoreFixtureBackup(namePrefix) {
   const stores = await openTestStores();
-  await stores.data.restoreBackup(await parseBackupFile(readFixture(`${namePrefix}backup.json`)));
+  await stores.data.restoreBackup(
+    await parseBackupFile(readFixture(`${namePrefix}backup.json`), computeSha256),
+  );
   return stores;
 }
 

@@ -6,6 +6,7 @@ import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { seedLessonFolder } from '../../test/support/items';
 import { createRecallSession, getTestDate } from '../../test/support/sessions';
 import { openLearnerStores, openTestStores } from '../../test/support/stores';
+import { computeSha256 } from '../../tools/computeSha256';
 import { resolveProjectPath } from '../../tools/paths';
 import { getItemKind } from '../core/typing/typingTarget';
 import { parseBackupFile } from './backup/parseBackupFile';
@@ -58,8 +59,8 @@ describe('an own item that was missed yesterday', () => {
 
   test('has the same schedule after a restore on another device', async () => {
     const otherStores = await openTestStores();
-    const bytes = Buffer.from(await stores.data.createBackupText());
-    await otherStores.data.restoreBackup(await parseBackupFile(bytes));
+    const bytes = Buffer.from(await stores.data.createBackupText(computeSha256));
+    await otherStores.data.restoreBackup(await parseBackupFile(bytes, computeSha256));
     expect(getTodayPlan(otherStores, NEXT_DAY)).toEqual(getTodayPlan(stores, NEXT_DAY));
   });
 });

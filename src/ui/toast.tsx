@@ -74,6 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.md,
     backgroundColor: colors.text,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, marginEnd: 'auto', paddingVertical: SPACING.md },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

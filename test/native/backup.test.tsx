@@ -6,6 +6,7 @@ import { Modal, Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createMemorySyncStore } from '../../dev/fakes/memoryStore';
+import { computeSha256 } from '../../src/device/files/computeSha256';
 import { files } from '../../src/device/files/files';
 import { createKeyValueStore } from '../../src/device/storage/keyValueStore';
 import { describeOnAndroid, pressAndroidBack } from '../support/androidBack';
@@ -17,6 +18,11 @@ import { createFakeReminders } from '../support/testServices';
 // The adapters are real. expo-file-system runs on its own in-memory mock of its native module.
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: async (algorithm, bytes) =>
+    jest.requireActual('node:crypto').hash(algorithm, bytes, 'buffer'),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const SOURCE_LEARNER = { completedStageCount: 2, seed: seedLessonFolder };
@@ -39,7 +45,12 @@ async function openSettings(learner, overrides) {
   const entries = await createLearnerEntries(learner);
   const mmkv = createMemorySyncStore(entries);
   createMMKV.mockReturnValue(mmkv);
-  const services = { keyValueStore: createKeyValueStore('test'), files, ...overrides };
+  const services = {
+    keyValueStore: createKeyValueStore('test'),
+    files,
+    computeSha256,
+    ...overrides,
+  };
   const { readStores } = await renderApp({ entries, url: '/settings', services });
 
   async function readCountsAfterRestart() {
@@ -63,11 +74,12 @@ async function pickBackup(text) {
   file.write(text);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: file.name }] });
   await pressButton('Restore a backup');
+  await advanceTime();
 }
 
 async function pickSourceBackup(settings) {
   const { data } = await openLearnerStores({ ...SOURCE_LEARNER, settings });
-  await pickBackup(await data.createBackupText());
+  await pickBackup(await data.createBackupText(computeSha256));
 }
 
 /** Leaves the task that the button starts waiting for its first time slice. */

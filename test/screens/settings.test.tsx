@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
+import { createMemoryStore } from '../../dev/fakes/memoryStore';
 import { STAGES } from '../../src/core/course/course';
 import { formatLocalDate } from '../../src/core/records/localDate';
+import { seedLessonFolder } from '../support/items';
 import {
+  advanceTime,
   emitAppState,
   enterText,
   mockFullStorage,
@@ -45,6 +49,18 @@ test('the intro can be replayed, and ends in the Library', async () => {
   await pressButton('Next');
   await pressButton('Start learning');
   expect(screen.getByTestId('stage-1')).toBeOnTheScreen();
+});
+
+test('a store that is slow to open shows its progress', async () => {
+  jest.useFakeTimers();
+  const store = createMemoryStore(await createLearnerEntries({ seed: seedLessonFolder }));
+  async function readEntries(prefix, ...parameters) {
+    if (['item:', 'session:'].includes(prefix)) await delay(1000);
+    return store.readEntries(prefix, ...parameters);
+  }
+  await renderApp({ services: { keyValueStore: { ...store, readEntries } } });
+  await advanceTime(1500);
+  expect(screen.getByRole('progressbar', { name: /^Opening your words/ })).toBeOnTheScreen();
 });
 
 describe('storage faults', () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { fixedTextRecognizer } from '../../dev/fakes/fixedTextRecognizer';
 import { fetchFixedCapabilities, fixedTranslator } from '../../dev/fakes/fixedTranslator';
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
+import { computeSha256 } from '../../tools/computeSha256';
 import { loadDictionaryFromDisk } from '../../tools/dictionary/loadDictionaryFromDisk';
 import { loadInputMethodFromDisk } from '../../tools/inputMethod/loadInputMethodFromDisk';
 
@@ -73,6 +74,7 @@ export function createTestServices(overrides = {}) {
     loadFonts: async () => {},
     loadDictionary: async () => loadDictionaryFromDisk(),
     loadInputMethod: async () => loadInputMethodFromDisk(),
+    computeSha256,
     createUuid: randomUUID,
     ...overrides,
   };

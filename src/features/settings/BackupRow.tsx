@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { formatLocalDate } from '../../core/records/localDate';
 import type { LongTask } from '../../core/scheduling/LongTask';
 import { t } from '../../i18n/i18n';
+import { useServices } from '../../services/services';
 import { BackupError } from '../../storage/backup/backup';
 import { useStores } from '../../storage/stores';
 import { ListRow } from '../../ui/ListRow';
@@ -17,6 +18,7 @@ function showBackupError(error: unknown): void {
 }
 
 export function BackupRow() {
+  const { computeSha256 } = useServices();
   const { data } = useStores();
   const { progressRatio, runTask, cancelTask } = useLongTask();
   const { exportFile, exportDialog } = useFileExport();
@@ -25,7 +27,7 @@ export function BackupRow() {
     exportFile({
       name: `zhuyin-backup-${formatLocalDate(new Date())}.json`,
       mimeType: 'application/json',
-      text: await data.createBackupText(task),
+      text: await data.createBackupText(computeSha256, task),
     });
   }
 

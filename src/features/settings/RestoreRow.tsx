@@ -3,58 +3,30 @@ import { useState } from 'react';
 
 import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
-import { type Backup, BackupError, MAX_BACKUP_BYTES } from '../../storage/backup/backup';
-import { parseBackupFile } from '../../storage/backup/parseBackupFile';
-import { Dialog } from '../../ui/Dialog';
+import { MAX_BACKUP_BYTES } from '../../storage/backup/backup';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
-import { TaskProgress } from '../../ui/TaskProgress';
-import { useLongTask } from '../../ui/useLongTask';
-import { RestoreDialog } from './RestoreDialog';
-
-function describeRefusal(error: unknown): string {
-  const isRefused = error instanceof BackupError;
-  return isRefused ? t(`data.restore.errors.${error.reason}`) : t('common.readFailed');
-}
+import { RestoreDialog, type RestoreStep } from './RestoreDialog';
 
 export function RestoreRow() {
   const { files } = useServices();
-  const { progressRatio, runTask, cancelTask } = useLongTask();
-  const [backup, setBackup] = useState<Backup | null>(null);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [step, setStep] = useState<RestoreStep | null>(null);
 
   async function pickBackup(): Promise<void> {
     try {
       const result = await files.pickFile(MAX_BACKUP_BYTES);
-      if (result.status === 'tooLarge') setRefusal(t('data.restore.errors.tooLarge'));
-      if (result.status !== 'picked') return;
-      await runTask(async (task) => setBackup(await parseBackupFile(result.bytes, task)));
-    } catch (error) {
-      setRefusal(describeRefusal(error));
+      if (result.status === 'picked') setStep({ status: 'checking', bytes: result.bytes });
+      if (result.status === 'tooLarge') {
+        setStep({ status: 'refused', message: t('data.restore.errors.tooLarge') });
+      }
+    } catch {
+      setStep({ status: 'refused', message: t('common.readFailed') });
     }
   }
 
   return (
     <>
-      {progressRatio === null ? (
-        <ListRow icon={Upload} title={t('data.restore.title')} onPress={() => void pickBackup()} />
-      ) : (
-        <TaskProgress
-          label={t('data.restore.checking')}
-          ratio={progressRatio}
-          onCancel={cancelTask}
-        />
-      )}
-      {refusal !== null && (
-        <Dialog
-          title={t('data.restore.refused')}
-          dismissLabel={t('data.restore.dismiss')}
-          onDismiss={() => setRefusal(null)}
-        >
-          <Notice isError message={refusal} />
-        </Dialog>
-      )}
-      {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
+      <ListRow icon={Upload} title={t('data.restore.title')} onPress={() => void pickBackup()} />
+      {step && <RestoreDialog step={step} onStepChange={setStep} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { crc32 } from 'node:zlib';
+import { hash } from 'node:crypto';
 
 import { range } from 'es-toolkit';
 
@@ -11,12 +11,13 @@ import {
   openLearnerStores,
   openTestStores,
 } from '../../../test/support/stores';
+import { computeSha256 } from '../../../tools/computeSha256';
 import { UNSORTED_FOLDER_ID } from '../../core/words/folder';
 import { parseBackupFile } from './parseBackupFile';
 
 jest.mock('./backup', () => ({ ...jest.requireActual('./backup'), MAX_BACKUP_BYTES: 200_000 }));
 
-const parseText = (text) => parseBackupFile(new TextEncoder().encode(text));
+const parseText = (text) => parseBackupFile(new TextEncoder().encode(text), computeSha256);
 
 async function seedPractisedFolder(stores) {
   await seedLessonFolder(stores);
@@ -35,12 +36,14 @@ describe('a backup file', () => {
   let text;
 
   beforeAll(async () => {
-    text = await (await openLearnerStores({ seed: seedPractisedFolder })).data.createBackupText();
+    text = await (
+      await openLearnerStores({ seed: seedPractisedFolder })
+    ).data.createBackupText(computeSha256);
   });
 
-  test('has the CRC-32 of its other fields as its checksum', () => {
+  test('has the SHA-256 of its other fields as its checksum', () => {
     const { checksum, ...fields } = JSON.parse(text);
-    expect(parseInt(checksum, 16)).toBe(crc32(JSON.stringify(fields)));
+    expect(checksum).toBe(hash('sha256', JSON.stringify(fields)));
   });
 
   test('is refused after a flip of any one bit', async () => {
@@ -49,7 +52,7 @@ describe('a backup file', () => {
       for (const bitIndex of range(8)) {
         const bytes = Buffer.from(text);
         bytes[byteIndex] ^= 1 << bitIndex;
-        const [{ status }] = await Promise.allSettled([parseBackupFile(bytes)]);
+        const [{ status }] = await Promise.allSettled([parseBackupFile(bytes, computeSha256)]);
         if (status === 'fulfilled') acceptedFlips.push({ byteIndex, bitIndex });
       }
     }
@@ -87,12 +90,12 @@ describe('a backup file', () => {
 
 test('a file of many decoding chunks is read back unchanged', async () => {
   const { data, words } = await openStoresWithItems(500);
-  expect((await parseText(await data.createBackupText())).items).toEqual(words.items);
+  expect((await parseText(await data.createBackupText(computeSha256))).items).toEqual(words.items);
 });
 
 test('a backup that is too large to restore is not written', async () => {
   const { data } = await openStoresWithItems(1000);
-  await expect(data.createBackupText()).rejects.toMatchObject({ reason: 'tooLarge' });
+  await expect(data.createBackupText(computeSha256)).rejects.toMatchObject({ reason: 'tooLarge' });
 });
 
 test.each(['session:', 'item:', 'folder:'])(
@@ -101,6 +104,6 @@ test.each(['session:', 'item:', 'folder:'])(
     const entries = await createLearnerEntries({ seed: seedPractisedFolder });
     const [key, value] = [...entries].find(([candidate]) => candidate.startsWith(prefix));
     const { data } = await openTestStores(createMemoryStore(entries.set(`${key}0`, value)));
-    expect((await parseText(await data.createBackupText())).items).toHaveLength(2);
+    expect((await parseText(await data.createBackupText(computeSha256))).items).toHaveLength(2);
   },
 );

@@ -1,13 +1,12 @@
-import CRC32 from 'crc-32';
-
 import type { LongTask } from '../../core/scheduling/LongTask';
+import type { ComputeSha256 } from '../../services/sha256';
 
 interface ChecksummedJson {
-  /** Their concatenation equals the result of `JSON.stringify`. */
-  readonly fragments: readonly string[];
-  /** The size of the JSON in UTF-8. */
+  /** Equal to the result of `JSON.stringify`. */
+  readonly json: string;
+  /** The size of `json` in UTF-8. */
   readonly byteCount: number;
-  /** The CRC-32 of the JSON in UTF-8, as eight hexadecimal digits. */
+  /** The SHA-256 digest of `json` in UTF-8, in lower-case hexadecimal. */
   readonly checksum: string;
 }
 
@@ -27,21 +26,20 @@ function listFragmentWriters(fields: Readonly<Record<string, unknown>>): Fragmen
   return [() => '{', ...fieldWriters, () => '}'];
 }
 
-/** Serialises `fields` and computes their checksum, in time slices. */
+function formatHex(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** Serialises `fields` in time slices, and computes their checksum. */
 export async function stringifyWithChecksum(
   fields: Readonly<Record<string, unknown>>,
+  computeSha256: ComputeSha256,
   task: LongTask,
 ): Promise<ChecksummedJson> {
-  const encoder = new TextEncoder();
-  let byteCount = 0;
-  let crc = 0;
-  const fragments = await task.map(listFragmentWriters(fields), (writeFragment) => {
-    const fragment = writeFragment();
-    const bytes = encoder.encode(fragment);
-    byteCount += bytes.length;
-    crc = CRC32.buf(bytes, crc);
-    return fragment;
-  });
-  const unsignedCrc = crc >>> 0;
-  return { fragments, byteCount, checksum: unsignedCrc.toString(16).padStart(8, '0') };
+  const fragments = await task.map(listFragmentWriters(fields), (writeFragment) => writeFragment());
+  const json = fragments.join('');
+  await task.yieldIfDue(1);
+  const bytes = new TextEncoder().encode(json);
+  await task.yieldIfDue(1);
+  return { json, byteCount: bytes.length, checksum: formatHex(await computeSha256(bytes)) };
 }

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 import { LongTask } from '../../core/scheduling/LongTask';
+import type { ComputeSha256 } from '../../services/sha256';
 import { detachEditedItems } from '../migrations/detachEditedItems';
 import { FORMAT_VERSION, QUARANTINE_TABLE } from '../schemas/metadata';
 import { instantSchema } from '../schemas/primitives';
@@ -58,10 +59,14 @@ function validateValue<T>(schema: z.ZodType<T>, value: unknown): T {
 }
 
 /** The checksum covers the parsed values, so an editor's indentation does not invalidate it. */
-async function verifyChecksum(json: Record<string, unknown>, task: LongTask): Promise<void> {
+async function verifyChecksum(
+  json: Record<string, unknown>,
+  computeSha256: ComputeSha256,
+  task: LongTask,
+): Promise<void> {
   const { checksum: expectedChecksum, ...fields } = json;
   if (fields.formatVersion === 1 && expectedChecksum === undefined) return;
-  const { checksum } = await stringifyWithChecksum(fields, task);
+  const { checksum } = await stringifyWithChecksum(fields, computeSha256, task);
   if (checksum !== expectedChecksum) throw new BackupError('damaged');
 }
 
@@ -96,9 +101,16 @@ async function validateContent(json: unknown, task: LongTask): Promise<Backup> {
  * Returns the file's content, migrated to the current format. Rejects with a `BackupError` unless
  * the checksum matches and every record is valid.
  */
-export async function parseBackupFile(bytes: Uint8Array, task = new LongTask()): Promise<Backup> {
-  const json = parseJson(await decodeText(bytes, task.createSubtask(0, 0.4)));
+export async function parseBackupFile(
+  bytes: Uint8Array,
+  computeSha256: ComputeSha256,
+  task = new LongTask(),
+): Promise<Backup> {
+  const text = await decodeText(bytes, task.createSubtask(0, 0.4));
+  await task.yieldIfDue(0.4);
+  const json = parseJson(text);
+  await task.yieldIfDue(0.5);
   assertSupportedHeader(json);
-  await verifyChecksum(json, task.createSubtask(0.5, 0.85));
+  await verifyChecksum(json, computeSha256, task.createSubtask(0.5, 0.85));
   return validateContent(json, task.createSubtask(0.85, 1));
 }
