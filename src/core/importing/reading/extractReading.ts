@@ -45,7 +45,7 @@ function isReading(text: string, headword: string, dictionary: Dictionary): bool
   const isPlausible =
     hasReadingMarks(text) ||
     /^[a-zü]+ [a-zü ]+$/.test(text) ||
-    dictionary.getReadings(headword).join() === syllables[0];
+    dictionary.listReadingOptions(headword).some(({ reading }) => reading === syllables[0]);
   return isPlausible && isReadingOf(text, headword, dictionary);
 }
 

@@ -29,7 +29,9 @@ export function isReadingOf(text: string, hanzi: string, dictionary: Dictionary)
   if (!hasReadingMarks(text)) return matchCount === syllables.length;
 
   const hasMatchingTone = syllables.some(
-    (syllable, index) => getTone(syllable) !== NEUTRAL_TONE && readings[index]?.includes(syllable),
+    (syllable, index) =>
+      (getTone(syllable) !== NEUTRAL_TONE || syllables.length === 1) &&
+      readings[index]?.includes(syllable),
   );
   return (
     matchCount >= syllables.length / 2 && (hasMatchingTone || DISTINCTIVE_READING_MARK.test(text))

@@ -30,7 +30,9 @@ function findDelimiter(line: string): string | undefined {
 export function detectDelimiter(lines: readonly string[]): string {
   const votes = lines.map(findDelimiter);
   const countVotes = (delimiter: string) => votes.filter((vote) => vote === delimiter).length;
-  return maxBy([',', '\t', ';', '|'], countVotes);
+  const delimiter = maxBy([',', '\t', ';', '|'], countVotes);
+  // Meanings are full of semicolons.
+  return delimiter === ';' && countVotes(';') < lines.length / 2 ? ',' : delimiter;
 }
 
 /** False if `delimiter` is only punctuation in `line`, as in "你好 hello, hi". */

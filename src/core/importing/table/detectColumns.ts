@@ -44,21 +44,21 @@ function findWordColumn(columns: readonly Column[], dictionary: Dictionary): Col
 
 /** If a column has the words in the other script, returns the Traditional one as `word`. */
 function findScriptColumns(columns: readonly Column[], word: Column, dictionary: Dictionary) {
-  const isTwin = (cell: string, headword: string) =>
+  const isAlternate = (cell: string, headword: string) =>
     containsHan(cell) && isSameWord(extractHeadword(cell), headword, dictionary);
-  const twin = columns.find(
+  const alternate = columns.find(
     (column) =>
       column !== word &&
       (column.label ?? 'chinese') === 'chinese' &&
-      getMatchRatio(column, word, isTwin) > 0.85,
+      getMatchRatio(column, word, isAlternate) > 0.85,
   );
-  if (!twin) return { word };
+  if (!alternate) return { word };
   const countSimplified = ({ cells }: Column) =>
     cells.filter((cell) => dictionary.detectScript(cell) === 'simplified').length;
-  // By convention Simplified comes first, so the twin wins a tie.
-  return minBy([twin, word], countSimplified) === twin
-    ? { word: twin, twin: word }
-    : { word, twin };
+  // By convention Simplified comes first, so the later column wins a tie.
+  return minBy([alternate, word], countSimplified) === alternate
+    ? { word: alternate, alternate: word }
+    : { word, alternate };
 }
 
 /** Infers the role of each column from its label, its content and the dictionary. */
@@ -71,12 +71,12 @@ export function detectColumns(sample: TableSample, dictionary: Dictionary): Tabl
 
   // In a pair, the other script and toneless Pinyin are meanings: 學校,学校 and 媽媽,mama.
   const isPair = !header && columns.length === 2;
-  const { word, twin } = findScriptColumns(isPair ? [] : columns, firstWord, dictionary);
+  const { word, alternate } = findScriptColumns(isPair ? [] : columns, firstWord, dictionary);
   const readings = columns
     .filter((column) => !isPair || hasMostly(column, hasReadingMarks))
     .filter((column) => isReadingColumn(column, word, dictionary));
   const reading = readings.find(({ cells }) => cells.some(containsZhuyin)) ?? readings[0];
-  const others = columns.filter((column) => ![word, twin, ...readings].includes(column));
+  const others = columns.filter((column) => ![word, alternate, ...readings].includes(column));
   const meanings =
     isPair && word === columns[0] ? others : findMeaningColumns(others, word, sample);
 
@@ -91,7 +91,7 @@ export function detectColumns(sample: TableSample, dictionary: Dictionary): Tabl
     header,
     roles: allColumns.map(getRole),
     exampleCells: allColumns.map(({ cells }) => cells.find(Boolean) ?? ''),
-    otherScriptIndex: twin?.index,
+    otherScriptIndex: alternate?.index,
     hasInlineReadings: meanings.some((column) => getMatchRatio(column, word, holdsReading) > 0.5),
   };
 }

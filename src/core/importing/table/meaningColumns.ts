@@ -41,8 +41,9 @@ export function findMeaningColumns(columns: Column[], word: Column, sample: Tabl
     (column !== following[0] && hasMostly(column, endsWithSentenceEnd)) ||
     column.cells.some((cell) => cell.includes(delimiter)) ||
     !(canBeMeaning(column, word) || hasMostly(column, (cell) => NUMBER_OR_SYMBOL.test(cell)));
-  const tableSigns = [isGrid, following.length < width - 1, following.some(isOtherField)];
-  const isTable = tableSigns.filter(Boolean).length >= 2;
+  const hasReadingOrLeadingColumn = following.length < width - 1;
+  const tableIndicators = [isGrid, hasReadingOrLeadingColumn, following.some(isOtherField)];
+  const isTable = tableIndicators.filter(Boolean).length >= 2;
   // In the specified format, all that follows the word is its meaning.
   if (isTyped && !isTable && following.length > 0) return following;
 

@@ -37,8 +37,9 @@ export function readTableRow(
   // A typed row may omit its reading, so that its meaning starts in the reading's column.
   const readingCell = joinCells('reading');
   const isFullRow = record.length === table.roles.length && !record.at(-1)?.startsWith(' ');
+  const isDeclared = table.isConfirmed === true || table.header !== undefined;
   const hasReading =
-    (isFullRow && !!(table.isConfirmed ?? table.header ?? joinCells('meaning'))) ||
+    (isFullRow && (isDeclared || joinCells('meaning') !== '')) ||
     DISTINCTIVE_READING_MARK.test(readingCell) ||
     isReadingOf(readingCell, extractHeadword(chinese), dictionary);
   const meaningCells = hasReading ? joinCells('meaning') : joinCells('reading', 'meaning');
@@ -48,7 +49,8 @@ export function readTableRow(
 
   const entry = splitEntry(chinese, { dictionary });
   // Beside a meaning, foreign words in the cell belong to the Chinese: 你好，Tom.
-  const word = (entry.reading ?? meaning === '') ? entry : { hanzi: chinese, meaning: '' };
+  const word =
+    entry.reading !== undefined || meaning === '' ? entry : { hanzi: chinese, meaning: '' };
   const gloss = table.hasInlineReadings
     ? extractReading(meaning, word.hanzi, dictionary)
     : { meaning };

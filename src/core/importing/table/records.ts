@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import type { LongTask } from '../../scheduling/LongTask';
@@ -10,6 +11,7 @@ export type TextRecord = readonly string[];
 const MAX_SAMPLE_CELL_LENGTH = 200;
 const MAX_SAMPLE_MARKUP_LENGTH = 1000;
 const MAX_COLUMN_COUNT = 40;
+const BATCH_LINE_COUNT = 200;
 /** A lone # is a column label, and #1 is an item number. */
 const COMMENT = /^(?:\/\/|#\D)/;
 
@@ -18,19 +20,27 @@ function parseQuotedText(text: string, delimiter: string): string[][] | null {
   return errors.length === 0 ? data : null;
 }
 
-/** Parses CSV. Text with invalid quoting is parsed by line, so a stray quote affects only one. */
+function parseLine(line: string, delimiter: string): TextRecord {
+  const records = line.includes('"') ? parseQuotedText(line.trimEnd(), delimiter) : null;
+  return records?.[0] ?? line.split(delimiter);
+}
+
+/** Parses CSV. A batch with invalid quoting is parsed by line, so a stray quote affects only one. */
 export async function parseRecords(
   text: string,
   delimiter: string,
   task: LongTask,
 ): Promise<TextRecord[]> {
-  return (
-    parseQuotedText(text.replace(/\n$/, ''), delimiter) ??
-    task.map(text.split('\n'), (line) => {
-      const records = line.includes('"') ? parseQuotedText(line.trimEnd(), delimiter) : null;
-      return records?.[0] ?? line.split(delimiter);
-    })
+  const body = text.replace(/\n$/, '');
+  const records = parseQuotedText(body, delimiter);
+  if (records) return records;
+  const batches = await task.map(
+    chunk(body.split('\n'), BATCH_LINE_COUNT),
+    (lines) =>
+      parseQuotedText(lines.join('\n'), delimiter) ??
+      lines.map((line) => parseLine(line, delimiter)),
   );
+  return batches.flat();
 }
 
 export function listFilledCells(record: TextRecord): string[] {

@@ -41,7 +41,8 @@ export function* attachGlossLines<Row extends ListRow>(
   /** Returns null unless `line` holds only what `row` lacks. */
   function mergeLine(row: Row, line: LeftOutLine, side: MeaningPosition): Row | null {
     const { meaning, reading } = extractReading(line.text, row.hanzi, dictionary);
-    const canTakeMeaning = row.meaning === '' && side === position && isMeaningLine(line);
+    const canTakeMeaning =
+      row.meaning === '' && side === position && isMeaningLine({ ...line, text: meaning });
     if (!isGlossLine(line) || (reading && row.reading) || (meaning && !canTakeMeaning)) return null;
     return { ...row, meaning: meaning || row.meaning, reading: reading ?? row.reading };
   }

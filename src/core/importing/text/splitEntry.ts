@@ -49,7 +49,7 @@ function splitAnnotatedEntry(line: string, style: NoteStyle): ImportRow | null {
 }
 
 /** Reduces a word in both scripts to its Traditional form: "学习 學習 xuéxí to study". */
-function removeSimplifiedTwin(line: string, dictionary: Dictionary): string {
+function removeSimplifiedForm(line: string, dictionary: Dictionary): string {
   return line.replace(TWO_WORDS, (bothWords, first: string, second: string) => {
     if (!isSameWord(first, second, dictionary)) return bothWords;
     return dictionary.detectScript(first) === 'simplified' ? second : first;
@@ -58,6 +58,6 @@ function removeSimplifiedTwin(line: string, dictionary: Dictionary): string {
 
 /** Splits a line with Chinese, such as "你好 (nǐ hǎo) - hello" or "hello 你好". Prose stays whole. */
 export function splitEntry(text: string, style: NoteStyle): ImportRow {
-  const line = removeSimplifiedTwin(text.trim().replace(ASCII_ARROW, ' → '), style.dictionary);
+  const line = removeSimplifiedForm(text.trim().replace(ASCII_ARROW, ' → '), style.dictionary);
   return splitAnnotatedEntry(line, style) ?? splitAroundChinese(line, style);
 }
