@@ -49,7 +49,7 @@ const REFUSAL = '很抱歉，我無法協助處理這個內容。';
 const REJECTED_COMPLETIONS = {
   'a refusal in plain text': createCompletion({ content: REFUSAL }),
   'the status "refused"': createCompletion({ content: formatReply(REFUSAL, 'refused') }),
-  "OpenAI's refusal field": createCompletion({ content: null, refusal: REFUSAL }),
+  "OpenAI's refusal field": createCompletion({ refusal: REFUSAL }),
   'filtered content': createCompletion({ content: null }, 'content_filter'),
   'truncated JSON': createCompletion({ content: REPLY.slice(0, -4) }, 'length'),
   'a reply without a status': createCompletion({ content: `{"translation":"${REFUSAL}"}` }),

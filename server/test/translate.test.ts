@@ -13,7 +13,7 @@ test('translates a word from any variety of English', async (context) => {
 });
 
 const REFUSED_REQUESTS = [
-  ['another language', { text: 'タクシー', source: 'ja' }, '422 unsupportedLanguage'],
+  ['another language', { text: 'taksówka', source: 'pl' }, '422 unsupportedLanguage'],
   ['a language whose tag starts with "en"', { source: 'enm' }, '422 unsupportedLanguage'],
   ['an English sentence', { text: 'My cat eats potatoes.' }, '422 unsupportedText'],
   ['120 emoji', { text: '🐈'.repeat(120) }, '422 unsupportedText'],
@@ -51,4 +51,12 @@ test('a validation error names the field and its limit', async (context) => {
     text: 'a'.repeat(121),
   });
   assert.equal((await response.json()).error.message, 'text: Must contain at most 120 characters');
+});
+
+test('suggestions come in an error response, with no translation', async (context) => {
+  const response = await postTranslation(await startGlossaryServer(context), {
+    text: 'My cat eats potatoes.',
+  });
+  assert.equal(response.status, 422);
+  assert.deepEqual(Object.keys(await response.json()), ['error', 'suggestions']);
 });

@@ -1,12 +1,19 @@
 import type { TestContext } from 'node:test';
 
 import type { Environment } from '../../src/settings';
-import { createEnglishProvider } from '../../src/translation/english/englishProvider';
-import { loadGlossary } from '../../src/translation/english/glossary';
+import {
+  createEnglishVocabulary,
+  loadEnglishLexicons,
+} from '../../src/translation/english/englishVocabulary';
+import { createLocalProvider } from '../../src/translation/localProvider';
 import type { TranslationProvider } from '../../src/translation/translationProvider';
 import { startTestServer, type TestServer } from './testServer';
 
-const glossaryProvider = createEnglishProvider([loadGlossary()]);
+const EMPTY_DICTIONARY = { getCandidates: () => [] };
+
+const glossaryProvider = createLocalProvider('en', (phrasebook) =>
+  createEnglishVocabulary(loadEnglishLexicons(phrasebook, EMPTY_DICTIONARY)),
+);
 
 /** Starts a server for one test. It omits the dictionary, which is slow to load. */
 export async function startGlossaryServer(

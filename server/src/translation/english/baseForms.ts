@@ -13,15 +13,21 @@ function convertToAmericanSpelling(headword: string): string {
 
 /**
  * Returns the terms to look up when `term` itself has no good entry: its American spelling, its
- * singular, and for a single word its infinitive. Chinese nouns and verbs do not inflect.
+ * singular, and its infinitive. Chinese nouns and verbs do not inflect.
  */
 export function listBaseForms(term: EnglishTerm): EnglishTerm[] {
   const headword = convertToAmericanSpelling(term.headword);
   const singular = headword.replace(/[a-z]+$/, (word) => lemmatizer.noun(word));
+  const infinitive = headword.replace(/^[a-z]+/, (word) => lemmatizer.verb(word));
   const forms: EnglishTerm[] = [
     { ...term, headword },
     { ...term, headword: singular },
-    { ...term, headword: lemmatizer.verb(headword), marker: 'infinitive' },
+    { ...term, headword: infinitive, marker: 'infinitive' },
   ];
   return forms.filter((form) => form.headword !== term.headword);
+}
+
+/** Returns "big" for "bigger" and "quick" for "quickly", which are suggestions but not translations. */
+export function listRelatedWords(word: string): string[] {
+  return [lemmatizer.adjective(word.toLowerCase()), word.replace(/ily$/, 'y').replace(/ly$/, '')];
 }

@@ -48,14 +48,17 @@ function getMarker(firstWord: string | undefined): TermMarker {
   return firstWord === 'to' ? 'infinitive' : 'article';
 }
 
-/** Normalizes a query, a glossary term or a dictionary gloss, so that they can be compared. */
-export function parseEnglishTerm(text: string): EnglishTerm {
+export function normalizeEnglishText(text: string): string {
   let phrase = text.normalize('NFKD').toLowerCase();
   for (const [pattern, replacement] of NORMALIZATION_RULES) {
     phrase = phrase.replace(pattern, replacement);
   }
-  phrase = phrase.trim();
+  return phrase.trim();
+}
 
+/** Normalizes a query, a glossary term or a dictionary gloss, so that they can be compared. */
+export function parseEnglishTerm(text: string): EnglishTerm {
+  const phrase = normalizeEnglishText(text);
   const [, firstWord, headword = phrase] = /^(to|an?|the) (.+)$/.exec(phrase) ?? [];
   const marker = getMarker(firstWord);
   return { headword, marker, letterCase: getLetterCase(text, marker) };

@@ -15,7 +15,7 @@ const contentChunksSchema = z
   .transform((chunks) => chunks.map(({ text }) => text).join(''));
 
 const choiceSchema = z.object({
-  // With OpenAI's `refusal` field, `content` is null.
+  // With OpenAI's `refusal` field, `content` is null or absent.
   message: z.object({ content: z.union([z.string(), contentChunksSchema]) }),
 });
 
