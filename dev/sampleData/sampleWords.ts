@@ -1,6 +1,6 @@
 import { WORD_ROUNDS } from '../../src/core/course/words';
+import { ENGLISH_MEANINGS } from '../../src/core/meanings/en/meanings';
 import type { ItemContent } from '../../src/core/words/customItem';
-import { getMeaning } from '../../src/i18n/meanings';
 import type { Stores } from '../../src/storage/stores';
 
 type SampleWord = readonly [hanzi: string, zhuyin: string, meaning: string];
@@ -55,7 +55,7 @@ export async function seedSampleWords({ words }: Stores): Promise<void> {
 
 const COURSE_WORDS = WORD_ROUNDS.flatMap(({ items }) => items).map((item) => ({
   ...item,
-  meaning: getMeaning(item),
+  meaning: ENGLISH_MEANINGS[item.id] ?? '',
 }));
 
 export function joinItems(items: readonly ItemContent[]): ItemContent {

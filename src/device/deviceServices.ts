@@ -26,7 +26,9 @@ import { STORE_NAME } from './storage/storeName';
 
 /** A learner may have set the device to Chinese, which is not a language to translate from. */
 function getDeviceLanguage(): string {
-  return getLocales().find(({ languageCode }) => languageCode !== 'zh')?.languageCode ?? 'en';
+  // On Android, `languageCode` can be an obsolete code, such as "in" for Indonesian. The tag cannot.
+  const languageCodes = getLocales().map(({ languageTag }) => languageTag.split('-')[0]);
+  return languageCodes.find((languageCode) => languageCode !== 'zh') ?? 'en';
 }
 
 export function createDeviceServices({

@@ -11,7 +11,8 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+/** English is built in, so that a failure to load a language can be reported. */
+export const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: english } },

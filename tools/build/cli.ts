@@ -2,6 +2,7 @@ import { Option, program } from 'commander';
 
 import { buildWeb } from './buildWeb';
 import { checkExports } from './checkExports';
+import { checkLanguages } from './checkLanguages';
 import { exportPhones } from './exportPhones';
 import { PHONES_DIRECTORY, WEB_DIRECTORY } from './outputDirectories';
 import { buildRelease } from './release';
@@ -9,6 +10,7 @@ import { assertEasBuildInputs } from './releaseInputs';
 
 const clearCacheOption = new Option('--clear-cache', "clear Metro's cache first");
 
+program.hook('preAction', checkLanguages);
 program
   .command('web')
   .description(`build the web app into ${WEB_DIRECTORY}/`)

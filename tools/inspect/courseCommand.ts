@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import { listStageItems, STAGES } from '../../src/core/course/course';
-import { getMeaning } from '../../src/i18n/meanings';
+import { ENGLISH_MEANINGS } from '../../src/core/meanings/en/meanings';
 import { getClipPath } from '../audio/clipPaths';
 import { printJsonLine } from './printJsonLine';
 
@@ -11,7 +11,7 @@ export const courseCommand = new Command('course')
     for (const stage of STAGES) {
       for (const { id, hanzi, zhuyin } of listStageItems(stage)) {
         const audio = { female: getClipPath(id, 'female'), male: getClipPath(id, 'male') };
-        printJsonLine({ id, stage: stage.id, hanzi, zhuyin, meaning: getMeaning({ id }), audio });
+        printJsonLine({ id, stage: stage.id, hanzi, zhuyin, meaning: ENGLISH_MEANINGS[id], audio });
       }
     }
   });

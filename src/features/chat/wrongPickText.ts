@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { SpokenCharacter, WrongPick } from '../../core/chat/judging/judgeReply';
 import type { Dictionary } from '../../core/dictionary/dictionary';
 import { t } from '../../i18n/i18n';
+import { findWordMeaning } from '../../i18n/meanings';
 
 export function formatWrongPickQuestion({ typed, expected, expectedWord }: WrongPick): string {
   const characters = { typed: typed.character, expected: expected.character };
@@ -17,7 +18,7 @@ function describeCharacter(
   dictionary: Dictionary,
 ): string | undefined {
   const notes: Readonly<Record<string, string>> = t('chat.characterNotes', { returnObjects: true });
-  const meaning = dictionary.findMeaning(character, [reading]);
+  const meaning = findWordMeaning(dictionary, character, [reading]);
   return notes[character] ?? (meaning && t('chat.wrongPick.meaning', { character, meaning }));
 }
 

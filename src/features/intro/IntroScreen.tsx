@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
+import { AppLanguageSelect } from '../../ui/AppLanguageSelect';
 import { Button } from '../../ui/Button';
 import { CatPanel } from '../../ui/cat/CatPanel';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { useAndroidBack } from '../../ui/navigation/useAndroidBack';
 import { Screen } from '../../ui/Screen';
 import { showStorageError } from '../../ui/storageErrors';
+import { SPACING } from '../../ui/theme/tokens';
 import { KeyboardExample, SyllableExample } from './examples';
 import { PageDots } from './PageDots';
 import { VoicePicker } from './VoicePicker';
@@ -53,7 +56,18 @@ export function IntroScreen() {
 
   return (
     <Screen footer={footer}>
-      {isReplay && <IconButton icon={X} label={t('intro.close')} onPress={navigateBack} />}
+      <Row style={styles.header}>
+        <Column fill>
+          {isReplay && <IconButton icon={X} label={t('intro.close')} onPress={navigateBack} />}
+        </Column>
+        {panelIndex === 0 && (
+          <AppLanguageSelect
+            onChange={(language) =>
+              void settings.updateSettings({ language }).catch(showStorageError)
+            }
+          />
+        )}
+      </Row>
       <CatPanel
         fill
         mood={panel === 'zhuyin' ? 'happy' : 'calm'}
@@ -67,3 +81,5 @@ export function IntroScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm } });

@@ -15,7 +15,7 @@ import { isModeUnlocked } from '../../core/records/stageProgress';
 import { getStrength } from '../../core/review/strength';
 import { createTypingTarget, type PracticeItem } from '../../core/typing/typingTarget';
 import { isZhuyinSymbol } from '../../core/zhuyin/keys';
-import { getMeanings } from '../../i18n/meanings';
+import { getMeanings } from '../../i18n/language';
 import { listMistakes } from '../../storage/queries';
 import type { Stores } from '../../storage/stores';
 import { getTodayPlan } from '../../storage/todayQueries';

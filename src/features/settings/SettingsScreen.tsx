@@ -3,6 +3,7 @@ import CatIcon from 'lucide-react-native/icons/cat';
 import Info from 'lucide-react-native/icons/info';
 
 import { t } from '../../i18n/i18n';
+import { AppLanguageSelect } from '../../ui/AppLanguageSelect';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { ResponsiveColumns } from '../../ui/ResponsiveColumns';
@@ -10,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { DataSettings } from './DataSettings';
 import { PracticeSettings } from './PracticeSettings';
 import { ReminderSettings } from './ReminderSettings';
+import { useSettings } from './useSettings';
 
 function AppLinks() {
   return (
@@ -25,10 +27,16 @@ function AppLinks() {
 }
 
 export function SettingsScreen() {
+  const [, updateSettings] = useSettings();
   return (
     <Screen isTab width="wide" title={t('common.tabs.settings')}>
       <ResponsiveColumns
-        first={<PracticeSettings />}
+        first={
+          <>
+            <AppLanguageSelect onChange={(language) => void updateSettings({ language })} />
+            <PracticeSettings />
+          </>
+        }
         second={
           <>
             <ReminderSettings />

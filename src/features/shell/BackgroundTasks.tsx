@@ -8,6 +8,7 @@ import { useStores } from '../../storage/stores';
 import { showToast } from '../../ui/toast';
 import { useIsOnline } from '../../ui/useIsOnline';
 import { useToday } from '../../ui/useToday';
+import { startLanguageSync } from './languageSync';
 import { startReminderSync } from './startReminderSync';
 
 /** Calls `listener` on each return from the background, but not from iOS's "inactive" state. */
@@ -22,11 +23,13 @@ function subscribeToResume(listener: () => void): () => void {
 
 /** The work that belongs to no screen. Renders nothing. */
 export function BackgroundTasks() {
-  const { reminders, usageSink } = useServices();
+  const services = useServices();
+  const { reminders, usageSink } = services;
   const { settings, usage, data } = useStores();
   const isOnline = useIsOnline();
   const today = useToday();
 
+  useEffect(() => startLanguageSync(settings, services), [settings, services]);
   useEffect(() => startReminderSync(settings, reminders), [settings, reminders]);
 
   useEffect(() => {

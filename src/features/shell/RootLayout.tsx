@@ -1,8 +1,9 @@
 import { DefaultTheme, Stack, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { Fragment, type ReactNode, useMemo } from 'react';
 
+import { getLanguage } from '../../i18n/language';
 import { useStores } from '../../storage/stores';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { useColors } from '../../ui/theme/theme';
@@ -42,6 +43,11 @@ function createNavigationTheme(colors: Colors): Theme {
   };
 }
 
+/** Mounts a screen again when the language changes, because memoised components hold its text. */
+const LanguageBoundary = observer(function LanguageBoundary({ children }: { children: ReactNode }) {
+  return <Fragment key={getLanguage()}>{children}</Fragment>;
+});
+
 export const RootLayout = observer(function RootLayout() {
   const { settings } = useStores();
   const colors = useColors();
@@ -49,7 +55,11 @@ export const RootLayout = observer(function RootLayout() {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ScreenErrorBoundary}>
+      <Stack
+        screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+        screenOptions={SCREEN_OPTIONS}
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
+      >
         {/* While these routes are unavailable, the router opens the next one, the intro. */}
         <Stack.Protected guard={settings.isIntroDone}>
           {PROTECTED_ROUTES.map((name) => (

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { parseTimeOfDay } from '../../core/records/localDate';
 import { TaskQueue } from '../../core/scheduling/TaskQueue';
 import { t } from '../../i18n/i18n';
+import { getLanguage } from '../../i18n/language';
 import type { DailyReminder, Reminders } from '../../services/reminders';
 import type { SettingsStore } from '../../storage/SettingsStore';
 import { showStorageError } from '../../ui/storageErrors';
@@ -23,7 +24,7 @@ function createReminder(time: string): DailyReminder {
  * another tab or through a restore. Returns a function that stops it.
  */
 export function startReminderSync(settings: SettingsStore, reminders: Reminders): () => void {
-  /** The time, UTC offset and exactness of the alarm that was last scheduled. */
+  /** The time, UTC offset, exactness and language of the alarm that was last scheduled. */
   let scheduledAlarm: string | null = null;
 
   async function disableReminder(message: string): Promise<void> {
@@ -44,7 +45,7 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
     if (!isPermitted) return disableReminder(t('reminder.denied'));
 
     const isExact = (await reminders.exactAlarmPermission?.isGranted()) ?? true;
-    const requestedAlarm = `${reminderTime} ${new Date().getTimezoneOffset()} ${isExact}`;
+    const requestedAlarm = `${reminderTime} ${new Date().getTimezoneOffset()} ${isExact} ${getLanguage()}`;
     // Rescheduling would cancel an inexact alarm that is due but undelivered.
     if (requestedAlarm === scheduledAlarm) return;
     await reminders.scheduleReminder(reminder);
@@ -66,12 +67,14 @@ export function startReminderSync(settings: SettingsStore, reminders: Reminders)
     () => (settings.current.reminderOn ? settings.current.reminderTime : null),
     () => syncReminder({ canPrompt: true }),
   );
+  const disposeLanguageReaction = reaction(getLanguage, () => syncReminder({ canPrompt: false }));
   // Permissions can change in the system settings while the app is in the background.
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') syncReminder({ canPrompt: false });
   });
   return () => {
     dispose();
+    disposeLanguageReaction();
     subscription.remove();
   };
 }

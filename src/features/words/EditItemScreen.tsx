@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { t } from '../../i18n/i18n';
+import { localizeDictionary } from '../../i18n/meanings';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { DictionaryLoadingScreen } from '../../ui/DictionaryLoadingScreen';
@@ -19,5 +20,5 @@ export function EditItemScreen() {
   if (dictionary.status !== 'loaded') {
     return <DictionaryLoadingScreen title={t('words.editTitle')} result={dictionary} />;
   }
-  return <EditItemForm item={item} dictionary={dictionary.value} />;
+  return <EditItemForm item={item} dictionary={localizeDictionary(dictionary.value)} />;
 }

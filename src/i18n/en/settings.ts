@@ -1,6 +1,5 @@
 export const settings = {
   language: 'Language',
-  deviceLanguage: 'Same as the device',
   languageFailed: 'Couldn’t load that language. Check your connection and try again.',
   sound: 'Sound',
   voice: 'Voice',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { VOICES } from '../../core/course/courseItem';
+import { LANGUAGES } from '../../core/meanings/meanings';
 import { HINT_LEVELS } from '../../core/practice/cues';
 import { KEYBOARD_ARRANGEMENTS } from '../../core/zhuyin/keyboardGeometry';
 import type { Table } from '../table';
@@ -8,6 +9,8 @@ import type { Table } from '../table';
 /** A missing or invalid field takes the value in its `catch`, and the other fields are kept. */
 const settingsSchema = z.object({
   introDone: z.boolean().catch(false),
+  /** Null follows the device. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
   voice: z.enum(VOICES).catch('female'),
   hints: z.enum(HINT_LEVELS).catch('always'),
   pinyin: z.enum(HINT_LEVELS).catch('always'),

@@ -5,10 +5,12 @@ import { Keyboard } from 'react-native';
 import { type GlossedText, MAX_SOURCE_TEXT_LENGTH } from '../../../core/api/translation';
 import { countCodePoints } from '../../../core/words/customItem';
 import { t } from '../../../i18n/i18n';
+import { getLanguageName, listLanguageCodes } from '../../../i18n/languageNames';
 import { useServices } from '../../../services/services';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
+import { LanguageSelect } from '../../../ui/LanguageSelect';
 import { Notice } from '../../../ui/Notice';
 import { showStorageError } from '../../../ui/storageErrors';
 import { Text } from '../../../ui/Text';
@@ -17,8 +19,7 @@ import { useAsyncValue } from '../../../ui/useAsyncValue';
 import { useIsOnline } from '../../../ui/useIsOnline';
 import type { AddItemForm } from '../AddItemForm';
 import { CapabilitiesNote } from '../translate/CapabilitiesNote';
-import { getLanguageName, isLanguageSupported, listLanguageCodes } from '../translate/languages';
-import { LanguageSelect } from '../translate/LanguageSelect';
+import { isLanguageSupported } from '../translate/isLanguageSupported';
 import { SuggestionList } from '../translate/SuggestionList';
 import { useTranslationRequest } from '../translate/useTranslationRequest';
 
@@ -28,7 +29,8 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
   const isOffline = useIsOnline() === false;
   const capabilities = useAsyncValue(fetchTranslationCapabilities);
   const [isAskingConsent, setIsAskingConsent] = useState(false);
-  const source = settings.current.translationLanguage ?? getDeviceLanguage();
+  const source =
+    settings.current.translationLanguage ?? settings.current.language ?? getDeviceLanguage();
   const text = form.fields.sourceText.trim();
   const { isTranslating, error, translateText } = useTranslationRequest(form, text, source);
   const failureReason = isLanguageSupported(capabilities, source)
@@ -62,6 +64,7 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
   return (
     <>
       <LanguageSelect
+        label={t('translate.language')}
         languageCodes={listLanguageCodes(getDeviceLanguage()).filter((languageCode) =>
           isLanguageSupported(capabilities, languageCode),
         )}

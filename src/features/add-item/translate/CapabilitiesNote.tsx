@@ -1,9 +1,9 @@
 import type { TranslationCapabilities } from '../../../core/api/translation';
 import { t } from '../../../i18n/i18n';
+import { getLanguageName } from '../../../i18n/languageNames';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { AsyncValue } from '../../../ui/useAsyncValue';
-import { getLanguageName } from './languages';
 
 function listLines(capabilities: AsyncValue<TranslationCapabilities>): string[] {
   if (capabilities.status !== 'loaded') return [t(`translate.capabilities.${capabilities.status}`)];

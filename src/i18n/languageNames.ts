@@ -1,6 +1,4 @@
-import type { TranslationCapabilities } from '../../../core/api/translation';
-import { t } from '../../../i18n/i18n';
-import type { AsyncValue } from '../../../ui/useAsyncValue';
+import { t } from './i18n';
 
 /** Each language's name in that language, by ISO 639 code. These names are never translated. */
 const LANGUAGE_NAMES: Readonly<Record<string, string>> = {
@@ -36,14 +34,4 @@ export function listLanguageCodes(deviceLanguage: string): string[] {
 
 export function getLanguageName(languageCode: string): string {
   return LANGUAGE_NAMES[languageCode] ?? t('translate.deviceLanguage', { languageCode });
-}
-
-/** Every language counts as supported until `capabilities` has loaded. */
-export function isLanguageSupported(
-  capabilities: AsyncValue<TranslationCapabilities>,
-  languageCode: string,
-): boolean {
-  if (capabilities.status !== 'loaded') return true;
-  const { dictionaryLanguages, hasModel } = capabilities.value;
-  return hasModel || dictionaryLanguages.includes(languageCode);
 }

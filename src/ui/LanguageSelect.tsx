@@ -1,20 +1,21 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 
-import { t } from '../../../i18n/i18n';
-import { Chip } from '../../../ui/Chip';
-import { Dialog } from '../../../ui/Dialog';
-import { Row } from '../../../ui/layout';
-import { SelectButton } from '../../../ui/SelectButton';
-import { getLanguageName } from './languages';
+import { t } from '../i18n/i18n';
+import { getLanguageName } from '../i18n/languageNames';
+import { Chip } from './Chip';
+import { Dialog } from './Dialog';
+import { Row } from './layout';
+import { SelectButton } from './SelectButton';
 
 interface LanguageSelectProps {
+  label: string;
   languageCodes: readonly string[];
   value: string;
   onChange: (languageCode: string) => void;
 }
 
-export function LanguageSelect({ languageCodes, value, onChange }: LanguageSelectProps) {
+export function LanguageSelect({ label, languageCodes, value, onChange }: LanguageSelectProps) {
   const [isOpen, setIsOpen] = useState(false);
   const title = t('translate.chooseLanguage');
 
@@ -27,7 +28,7 @@ export function LanguageSelect({ languageCodes, value, onChange }: LanguageSelec
     <>
       <SelectButton
         icon={Globe}
-        label={t('translate.language')}
+        label={label}
         value={getLanguageName(value)}
         onPress={() => setIsOpen(true)}
       />

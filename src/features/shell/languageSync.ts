@@ -1,0 +1,35 @@
+import { reaction } from 'mobx';
+import { AppState, Platform } from 'react-native';
+
+import type { Language } from '../../core/meanings/meanings';
+import { t } from '../../i18n/i18n';
+import { getLanguage, resolveLanguage, setLanguage } from '../../i18n/language';
+import type { Services } from '../../services/services';
+import type { SettingsStore } from '../../storage/SettingsStore';
+import { showToast } from '../../ui/toast';
+
+/** A `chosenLanguage` of null follows the device. */
+export async function applyLanguage(
+  chosenLanguage: Language | null,
+  services: Services,
+): Promise<void> {
+  await setLanguage(chosenLanguage ?? resolveLanguage(services.getDeviceLanguage()));
+  if (Platform.OS === 'web') document.documentElement.lang = getLanguage();
+}
+
+/** Follows later changes of the setting and of the device. Returns a function that stops it. */
+export function startLanguageSync(settings: SettingsStore, services: Services): () => void {
+  function syncLanguage(): void {
+    applyLanguage(settings.current.language, services).catch(() =>
+      showToast(t('settings.languageFailed')),
+    );
+  }
+  const dispose = reaction(() => settings.current.language, syncLanguage);
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') syncLanguage();
+  });
+  return () => {
+    dispose();
+    subscription.remove();
+  };
+}
