@@ -6,9 +6,9 @@ import type { LexiconSources } from './lexiconSources';
 import type { ArpaWord } from './sources/arpa';
 import { WEIGHTS } from './weights';
 
-/** Initials would offer these unasked. They can still be typed character by character. */
+/** Excluded so that initials do not suggest them. They can be typed character by character. */
 const OFFENSIVE_WORD =
-  /[做作]愛|性[交愛]|[口肛]交|[強輪]姦|陰[莖道]|自慰|射精|妓女|傻[逼]|他媽的|[幹操]你|賤人|[淫屄屌肏婊]/;
+  /[做作]愛|性[交愛]|[口肛]交|[強輪]姦|陰[莖道]|自慰|射精|妓女|傻逼|他媽的|[幹操]你|賤人|[淫屄屌肏婊]/;
 
 export interface VocabularyWord {
   readonly text: string;

@@ -31,6 +31,10 @@ export const about = {
       name: 'Words from other languages',
       text: 'The server’s word lists adapt Wiktionary (CC BY-SA 3.0), the EDICT dictionary of the Electronic Dictionary Research and Development Group (CC BY-SA 3.0), Princeton WordNet and the Open Multilingual Wordnet (their own open licences), and Unicode CLDR (Unicode License).',
     },
+    inputMethod: {
+      name: 'libchewing, Rime and libime',
+      text: 'The keyboard’s suggestions adapt words and frequencies from libchewing (© the Chewing development team, LGPL-2.1), Rime’s essay (© GONG Chen and Kunki Chiu, LGPL-3) and libime (© CSSlayer, LGPL-2.1 or later), with everyday messages written with AI.',
+    },
     tesseract: {
       name: 'Tesseract',
       text: 'Text recognition and its Traditional Chinese data. Apache License 2.0.',
