@@ -1,8 +1,8 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
 import { computed, makeObservable } from 'mobx';
 
 import type { LongTask } from '../core/scheduling/LongTask';
 import type { CustomItem, ItemContent, ItemSource } from '../core/words/customItem';
+import { listMovableItems, listRestorableItems } from '../core/words/duplicates';
 import { createUniqueFolderName, type Folder, UNSORTED_FOLDER_ID } from '../core/words/folder';
 import type { StorageChange } from '../services/keyValueStore';
 import { Collection } from './Collection';
@@ -31,15 +31,6 @@ export interface MoveResult {
 
 function sortByCreation<T extends { createdAt: string }>(records: Iterable<T>): T[] {
   return [...records].sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1));
-}
-
-function getHanzi({ hanzi }: CustomItem): string {
-  return hanzi;
-}
-
-/** Two items are duplicates if they have the same Chinese in the same folder. */
-function getDuplicateKey({ folderId, hanzi }: CustomItem): string {
-  return `${folderId}:${hanzi}`;
 }
 
 function createItemPut(item: CustomItem): StorageChange {
@@ -184,8 +175,7 @@ export class WordStore {
   }
 
   async moveItems(items: readonly CustomItem[], folderId: string): Promise<MoveResult> {
-    const newItems = differenceBy(items, this.listFolderItems(folderId), getHanzi);
-    const movedItems = uniqBy(newItems, getHanzi);
+    const movedItems = listMovableItems(items, this.listFolderItems(folderId));
     await this.database.commit(this.createMoves(movedItems, folderId));
     return { movedCount: movedItems.length, duplicateCount: items.length - movedItems.length };
   }
@@ -194,9 +184,7 @@ export class WordStore {
     await this.database.commit(items.map(createItemDelete));
     const remainingItems = this.items;
     return async () => {
-      // Duplicates that existed before the deletion are restored as they were.
-      const addedItems = differenceBy(this.items, remainingItems, getDuplicateKey);
-      const restoredItems = differenceBy(items, addedItems, getDuplicateKey);
+      const restoredItems = listRestorableItems(items, remainingItems, this.items);
       await this.database.commit(restoredItems.map(createItemPut));
       return { duplicateCount: items.length - restoredItems.length };
     };

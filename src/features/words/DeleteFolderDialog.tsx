@@ -1,5 +1,4 @@
-import { intersectionBy } from 'es-toolkit';
-
+import { countDuplicates } from '../../core/words/duplicates';
 import { type Folder, UNSORTED_FOLDER_ID } from '../../core/words/folder';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
@@ -20,8 +19,7 @@ export function DeleteFolderDialog({ folder, onClose, onDeleted }: DeleteFolderD
   const { words } = useStores();
   const items = words.listFolderItems(folder.id);
   const count = items.length;
-  const unsortedItems = words.listFolderItems(UNSORTED_FOLDER_ID);
-  const duplicateCount = intersectionBy(items, unsortedItems, ({ hanzi }) => hanzi).length;
+  const duplicateCount = countDuplicates(items, words.listFolderItems(UNSORTED_FOLDER_ID));
   const title = t('words.deleteFolder.title', { name: folder.name });
 
   function deleteFolder(itemAction: FolderItemAction): void {
