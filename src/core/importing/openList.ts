@@ -40,7 +40,8 @@ async function indexRecords(records: readonly TextRecord[], task: LongTask) {
     if (text.trim() !== '') filledIndexes.push(index);
     if (!containsHan(text)) return;
     chineseIndexes.push(index);
-    if (record.length > widest.width) widest = { index, width: record.length };
+    const width = record.filter(Boolean).length;
+    if (width > widest.width) widest = { index, width };
   });
   return { filledIndexes, sampleIndexes: union(selectSample(chineseIndexes), [widest.index]) };
 }

@@ -217,7 +217,7 @@ describe('lists', () => {
   });
 
   test('finds a meaning column that starts late in the file', async () => {
-    const text = `${'貓\tmāo\n'.repeat(300)}狗\tgǒu\tdog`;
+    const text = `${'貓\tmāo\t\n'.repeat(300)}狗\tgǒu\tdog`;
     expect((await formatRows(text)).at(-1)).toBe('狗|dog|gǒu');
   });
 

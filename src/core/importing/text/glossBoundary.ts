@@ -80,7 +80,7 @@ export function findChineseRange(line: string, isSpaceSeparated: boolean): [numb
 
 /** Returns the text that would become a gloss if a space alone separated one. */
 function findBareGloss(line: string): string {
-  if (/,\S/.test(line)) return '';
+  if (/,\S|[:：]/.test(line)) return '';
   const bareChinese = line.slice(...findChineseRange(line, true));
   return line.slice(...findChineseRange(line, false)).replace(bareChinese, '');
 }
