@@ -90,7 +90,9 @@ export function detectColumns(sample: TableSample, dictionary: Dictionary): Tabl
   return {
     header,
     roles: allColumns.map(getRole),
-    exampleCells: allColumns.map(({ index, cells }) => cells.find(Boolean) ?? header?.[index] ?? ''),
+    exampleCells: allColumns.map(
+      ({ index, cells }) => cells.find(Boolean) ?? header?.[index] ?? '',
+    ),
     otherScriptIndex: alternate?.index,
     hasInlineReadings: meanings.some((column) => getMatchRatio(column, word, holdsReading) > 0.5),
   };
