@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
-import type { Photo } from './photoPicker';
+import type { RecognizedLine, WritingDirection } from '../core/recognition/text/textLine';
+import type { PhotoImage } from './photoPicker';
 
 export interface RecognitionOptions {
+  /** If absent, the recogniser chooses. */
+  readonly direction?: WritingDirection;
   /** Receives the completed fraction, from 0 to 1. */
   readonly onProgress: (ratio: number) => void;
   readonly signal: AbortSignal;
@@ -11,10 +14,10 @@ export interface RecognitionOptions {
 /** Reads Traditional Chinese from a photo on the device. */
 export interface TextRecognizer {
   /**
-   * Returns the Chinese passages in reading order, with wrapped lines joined. Always settles: it
-   * rejects on abort, on a damaged image, on an engine failure and on a timeout.
+   * Returns the lines of `image` as they were read, in any order. Always settles: it rejects on
+   * abort, on an engine failure and on a timeout.
    */
-  recognizeText(photo: Photo, options: RecognitionOptions): Promise<string[]>;
+  recognizeText(image: PhotoImage, options: RecognitionOptions): Promise<RecognizedLine[]>;
   /** If present, this invisible component must be mounted while `recognizeText` runs. */
   readonly Host?: ComponentType;
 }

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { dictionaryBuilder } from '../dictionary/dictionaryBuilder';
 import { courseFontsBuilder, fallbackFontsBuilder } from '../fonts/fontBuilders';
 import { listFiles, resolveProjectPath } from '../paths';
-import { recognitionBuilder } from '../recognition/recognitionBuilder';
+import { characterModelBuilder } from '../recognition/characters/characterModelBuilder';
+import { recognitionWorkerBuilder } from '../recognition/recognitionWorkerBuilder';
 import { englishDictionaryBuilder } from '../translation/englishDictionaryBuilder';
 import type { AssetBuilder } from './assetBuilder';
 
@@ -14,7 +15,8 @@ const BUILDERS: readonly AssetBuilder[] = [
   fallbackFontsBuilder,
   dictionaryBuilder,
   englishDictionaryBuilder,
-  recognitionBuilder,
+  characterModelBuilder,
+  recognitionWorkerBuilder,
 ];
 
 function hashInputs(inputPaths: readonly string[]): string {

@@ -24,7 +24,7 @@ export function assertRecognitionModels(directory: string): void {
 /** Throws unless the build will have a backend address and its recognition models. */
 export function assertReleaseInputs(): void {
   assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
-  assertRecognitionModels(resolveProjectPath('generated/recognition'));
+  assertRecognitionModels(resolveProjectPath('generated/recognition/model'));
 }
 
 /** A development client loads its JavaScript from the dev server, so it needs no release inputs. */

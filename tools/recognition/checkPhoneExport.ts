@@ -6,12 +6,13 @@ import { pathToFileURL } from 'node:url';
 
 import { program } from 'commander';
 
+import { arrangeLines } from '../../src/core/recognition/text/arrangeLines';
 import { resolveProjectPath } from '../paths';
 import { readExpectedLines } from './photoLabels';
 import { runExportedPage } from './runExportedPage';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const ENGINE_FILE_NAMES = ['worker.bin', 'wasm.bin', 'model.bin'];
+const ENGINE_FILE_NAMES = ['worker/worker.bin', 'model/model.bin'];
 const PHOTO_FILE = resolveProjectPath('test/fixtures/photos/lines-kai-photo.jpg');
 
 /** One platform's entry in an export's `metadata.json`. */
@@ -67,13 +68,16 @@ async function checkPlatform(
   );
   assert(pageFile, `The ${platform} bundle refers to no exported DOM page`);
 
-  const { passages, requestUrls } = await runExportedPage(pageFile, platform, PHOTO_FILE);
+  const { lines, requestUrls } = await runExportedPage(pageFile, platform, PHOTO_FILE);
   const fileUrls = files.map((file) => pathToFileURL(file).href);
   const externalUrls = requestUrls.filter((url) => !fileUrls.includes(url));
   assert.deepEqual(externalUrls, []);
-  assert.deepEqual(passages, readExpectedLines(PHOTO_FILE));
+  assert.deepEqual(
+    arrangeLines(lines).map(({ text }) => text),
+    readExpectedLines(PHOTO_FILE),
+  );
   console.log(
-    `${platform}: read ${passages.length} lines with ${requestUrls.length} file:// requests`,
+    `${platform}: read ${lines.length} lines with ${requestUrls.length} file:// requests`,
   );
 }
 

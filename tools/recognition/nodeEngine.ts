@@ -2,33 +2,53 @@ import fs from 'node:fs';
 
 import sharp from 'sharp';
 
-import { convertToGray, type GrayImage } from '../../src/core/recognition/image/grayImage';
-import type { LineReader } from '../../src/core/recognition/lineReader';
-import { MAX_PHOTO_SIZE } from '../../src/core/recognition/photoSize';
-import { createTesseractLineReader } from '../../src/device/recognition/engine/tesseractLineReader';
+import { getHeight, getWidth } from '../../src/core/recognition/box';
+import type { ColorImage } from '../../src/core/recognition/image/views';
+import { type Area, getCrop, WHOLE_AREA } from '../../src/core/recognition/photoArea';
+import { recognizeLines } from '../../src/core/recognition/recognizeLines';
+import type { ShapeClassifier } from '../../src/core/recognition/shapes/ShapeClassifier';
+import { arrangeLines } from '../../src/core/recognition/text/arrangeLines';
+import type { TextLine, WritingDirection } from '../../src/core/recognition/text/textLine';
+import { loadClassifier } from '../../src/device/recognition/engine/loadClassifier';
 import { resolveProjectPath } from '../paths';
 
-function readEngineFile(fileName: string): ArrayBuffer {
-  return new Uint8Array(fs.readFileSync(resolveProjectPath('generated/recognition', fileName)))
-    .buffer;
+export interface ReadOptions {
+  readonly area?: Area;
+  readonly direction?: WritingDirection;
 }
 
-/** Starts the engine from the same files that the app ships. */
-export function loadLineReader(): Promise<LineReader> {
-  return createTesseractLineReader({
-    wasm: readEngineFile('wasm.bin'),
-    model: readEngineFile('model.bin'),
-  });
+/** Loads the same model that the app ships. */
+export function loadClassifierFromDisk(): Promise<ShapeClassifier> {
+  return loadClassifier(
+    fs.readFileSync(resolveProjectPath('generated/recognition/model/model.bin')),
+  );
 }
 
-/** Node's counterpart of the worker's `decodePhoto`. `input` is a path or a file's contents. */
-export async function decodePhotoFile(input: string | Buffer): Promise<GrayImage> {
-  const { data, info } = await sharp(input, { autoOrient: true })
-    .resize(MAX_PHOTO_SIZE, MAX_PHOTO_SIZE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
+/** Node's counterpart of `Photo.transformPhoto` and the worker's `decodePhoto`. */
+export async function cropPhotoFile(file: string, area = WHOLE_AREA): Promise<sharp.Sharp> {
+  const image = sharp(file, { autoOrient: true });
+  const { box, size } = getCrop((await image.metadata()).autoOrient, area);
+  return image
+    .extract({ left: box.left, top: box.top, width: getWidth(box), height: getHeight(box) })
+    .resize({ ...size, fit: 'fill' })
+    .flatten({ background: 'white' });
+}
+
+async function decodePixels(image: sharp.Sharp): Promise<ColorImage> {
+  const { data, info } = await image
     .toColorspace('srgb')
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return convertToGray(info.width, info.height, data);
+  return { width: info.width, height: info.height, rgba: data };
+}
+
+/** Returns the Chinese lines of an image file in reading order, before wrapped lines are joined. */
+export async function readPhotoFile(
+  file: string,
+  classifier: ShapeClassifier,
+  { area, direction }: ReadOptions = {},
+): Promise<TextLine[]> {
+  const photo = await decodePixels(await cropPhotoFile(file, area));
+  return arrangeLines(recognizeLines(photo, classifier, { direction }));
 }

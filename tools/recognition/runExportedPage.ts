@@ -76,18 +76,18 @@ export async function runExportedPage(pageFile: string, platform: string, photoF
       if (!/^(blob|data):/.test(request.url())) requestUrls.push(request.url());
     });
     const photoUri = `data:image/jpeg;base64,${fs.readFileSync(photoFile, 'base64')}`;
-    const passages = await superviseRecognition(
+    const lines = await superviseRecognition(
       async (onEvent) => {
         page.on('pageerror', ({ message }) => onEvent({ type: 'error', message }));
         await installBridge(page, platform, {
-          getPhotoUri: () => Promise.resolve(photoUri),
+          getInput: () => Promise.resolve({ photoUri }),
           onEvent,
         });
         await page.goto(pathToFileURL(pageFile).href);
       },
       { onProgress: () => undefined, signal: new AbortController().signal },
     );
-    return { passages, requestUrls };
+    return { lines, requestUrls };
   } finally {
     await browser.close();
   }

@@ -69,3 +69,14 @@ export function splitAtGaps<T extends Box>(boxes: readonly T[], maximumGap = 0):
   }
   return groups;
 }
+
+export const getDistance = (first: Point, second: Point): number =>
+  Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
+
+export function getPointBounds(points: readonly Point[]): Box {
+  return getBounds(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
+}
+
+export function expandBox({ left, top, right, bottom }: Box, margin: number): Box {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}

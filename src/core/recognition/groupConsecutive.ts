@@ -1,3 +1,5 @@
+import { zip } from 'es-toolkit';
+
 /** Splits `items` between each two consecutive items for which `areLinked` returns false. */
 export function groupConsecutive<T>(
   items: readonly T[],
@@ -10,4 +12,8 @@ export function groupConsecutive<T>(
     groups.at(-1)?.push(item);
   });
   return groups;
+}
+
+export function listAdjacentPairs<T>(items: readonly T[]): [T, T][] {
+  return zip(items.slice(0, -1), items.slice(1));
 }

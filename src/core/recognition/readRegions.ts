@@ -1,108 +1,58 @@
-import { containsHan } from '../zhuyin/han';
-import { getArea, getOverlapArea, getShortSide } from './box';
-import { getCharacterSize, getPageBox, type LineRegion } from './layout/lineRegions';
-import { extractLineParts } from './line/phrases';
-import { readPhrase } from './line/readPhrase';
-import { getMeanConfidence, type LineReader, type RecognizedCharacter } from './lineReader';
-import { sumBy } from './statistics';
-import { rateEvidence, type TextEvidence } from './text/textFilter';
+import { sumBy } from 'es-toolkit';
 
-interface RegionReading {
-  readonly region: LineRegion;
-  readonly characters: readonly RecognizedCharacter[];
-  readonly evidence: TextEvidence;
-  readonly hasLatinText: boolean;
-}
-
-const MIN_CERTAIN_LINE_LENGTH = 4;
-// These are relative to the character size of a line that is already read.
-const MIN_PART_SIZE = 0.45;
-const MAX_ANNOTATION_SIZE = 0.6;
-const MAX_ANNOTATION_DISTANCE = 0.75;
-
-const getGlyphArea = (region: LineRegion) => sumBy(region.glyphs, getArea) * region.scale ** 2;
-
-/** Whether most of `region` is inside `line`, extended up and right by `margin` pixels. */
-function isInside(region: LineRegion, line: LineRegion, margin = 0): boolean {
-  const box = getPageBox(region, line.skew);
-  const lineBox = getPageBox(line, line.skew);
-  const extendedBox = { ...lineBox, top: lineBox.top - margin, right: lineBox.right + margin };
-  return getOverlapArea(box, extendedBox) > getArea(box) / 2;
-}
-
-/** Whether `region` is a part of `line`, or the Zhuyin or Pinyin above it or to its right. */
-function belongsToLine(region: LineRegion, line: LineRegion): boolean {
-  const size = getCharacterSize(line);
-  const isSmall = getShortSide(getPageBox(region, line.skew)) <= MAX_ANNOTATION_SIZE * size;
-  return isInside(region, line, isSmall ? MAX_ANNOTATION_DISTANCE * size : 0);
-}
-
-const MIN_LATIN_CONFIDENCE = 0.4;
-
-function containsLatinText(characters: readonly RecognizedCharacter[]): boolean {
-  const letters = characters.filter(({ text }) => /[a-z\d]/i.test(text));
-  return letters.length > 1 && getMeanConfidence(letters) >= MIN_LATIN_CONFIDENCE;
-}
-
-function readRegion(region: LineRegion, readLine: LineReader): RegionReading {
-  const parts = extractLineParts(region);
-  if (parts === 'latin') return { region, characters: [], evidence: 'none', hasLatinText: true };
-  const characters = parts.flatMap((part) =>
-    part.kind === 'phrase' ? readPhrase(part.strip, readLine) : { text: part.text, confidence: 1 },
-  );
-  return {
-    region,
-    characters,
-    evidence: rateEvidence(characters),
-    hasLatinText: containsLatinText(characters),
-  };
-}
-
-/** A whole paragraph can be misread as one 三, so a short reading excludes no much smaller region. */
-function excludesRegion(reading: RegionReading, region: LineRegion): boolean {
-  const isMuchSmaller = getCharacterSize(region) < MIN_PART_SIZE * getCharacterSize(reading.region);
-  if (isMuchSmaller && reading.characters.length < MIN_CERTAIN_LINE_LENGTH) return false;
-  return belongsToLine(region, reading.region);
-}
-
-/** Of each two readings that overlap, keeps the one with more recognised text. */
-function removeOverlaps(readings: readonly RegionReading[]): RegionReading[] {
-  const getScore = ({ characters }: RegionReading) =>
-    sumBy(characters, ({ text, confidence }) => (containsHan(text) ? confidence : 0));
-  const isReplacedBy = (reading: RegionReading, other: RegionReading) =>
-    getScore(other) > getScore(reading) &&
-    (belongsToLine(reading.region, other.region) || isInside(other.region, reading.region));
-  return readings.filter((reading) => !readings.some((other) => isReplacedBy(reading, other)));
-}
+import { getArea, getBounds, getCenterX, getCenterY, getWidth } from './box';
+import { createLineMapping, type LineRegion } from './layout/lineRegions';
+import { type LineReading, readRegion } from './line/readRegion';
+import { coversPoint } from './selectReadings';
+import type { ShapeClassifier } from './shapes/ShapeClassifier';
+import { isCertain, isStrong } from './textFilter';
 
 /** Limits the time spent on photos of foliage, crowds and other textures. */
-const MAX_CONSECUTIVE_FAILURE_COUNT = 60;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 80;
+/** Less unread ink than this is not another character. In square characters. */
+const MAX_UNREAD_AREA = 0.3;
 
-/**
- * Reads `regions` from the largest, skipping those that belong to a line that is already read.
- * Returns the readings that can be Chinese text.
- */
+/** Large, closely set lines come first: they are the likeliest to be text in its own direction. */
+function getPriority({ glyphs }: LineRegion): number {
+  const density = Math.min(1, sumBy(glyphs, getWidth) / getWidth(getBounds(glyphs)));
+  return sumBy(glyphs, getArea) * density ** 4;
+}
+
+function isAlreadyRead(region: LineRegion, certainReadings: readonly LineReading[]): boolean {
+  const { glyphs, scale, centerLine } = region;
+  const mapToInkMap = createLineMapping(region);
+  const unreadGlyphs = glyphs.filter((glyph) => {
+    const { x, y } = mapToInkMap(getCenterX(glyph), getCenterY(glyph));
+    const center = { x: scale * x, y: scale * y };
+    return !certainReadings.some((reading) => coversPoint(reading, center));
+  });
+  return (
+    unreadGlyphs.length < glyphs.length &&
+    sumBy(unreadGlyphs, getArea) < MAX_UNREAD_AREA * centerLine.characterSize ** 2
+  );
+}
+
+/** Reads each of `regions` that neither `earlierReadings` nor another region has read for certain. */
 export function readRegions(
   regions: readonly LineRegion[],
-  readLine: LineReader,
+  earlierReadings: readonly LineReading[],
+  classifier: ShapeClassifier,
   onProgress: (ratio: number) => void,
-): RegionReading[] {
-  let pendingRegions = [...regions].sort(
-    (first, second) => getGlyphArea(second) - getGlyphArea(first),
+): LineReading[] {
+  const sortedRegions = [...regions].sort(
+    (first, second) => getPriority(second) - getPriority(first),
   );
-  const readings: RegionReading[] = [];
+  const certainReadings = earlierReadings.filter(isCertain);
+  const readings: LineReading[] = [];
   let failureCount = 0;
-  while (pendingRegions[0] && failureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
-    const reading = readRegion(pendingRegions[0], readLine);
-    readings.push(reading);
-    pendingRegions.shift();
-    if (reading.evidence !== 'none' || reading.hasLatinText) {
-      failureCount = 0;
-      pendingRegions = pendingRegions.filter((region) => !excludesRegion(reading, region));
-    } else {
-      failureCount++;
-    }
-    onProgress(1 - pendingRegions.length / regions.length);
+  for (const [index, region] of sortedRegions.entries()) {
+    if (isAlreadyRead(region, certainReadings)) continue;
+    const regionReadings = readRegion(region, classifier);
+    readings.push(...regionReadings);
+    certainReadings.push(...regionReadings.filter(isCertain));
+    onProgress((index + 1) / regions.length);
+    failureCount = regionReadings.some(isStrong) ? 0 : failureCount + 1;
+    if (failureCount === MAX_CONSECUTIVE_FAILURE_COUNT) break;
   }
-  return removeOverlaps(readings.filter(({ evidence }) => evidence !== 'none'));
+  return readings;
 }

@@ -1,47 +1,37 @@
-import type { GrayImage } from './image/grayImage';
-import { findLineRegions, getCharacterSize, getPageBox } from './layout/lineRegions';
-import { joinCharacters, type LineReader } from './lineReader';
+import { type ColorImage, createView, listViewOptions } from './image/views';
+import { findLineRegions } from './layout/lineRegions';
+import type { LineReading } from './line/readRegion';
 import { readRegions } from './readRegions';
-import { getQuantile } from './statistics';
-import { cleanText } from './text/cleanText';
-import { sortIntoReadingOrder } from './text/readingOrder';
-import type { TextLine } from './text/textLine';
+import { selectReadings } from './selectReadings';
+import type { ShapeClassifier } from './shapes/ShapeClassifier';
+import { type RecognizedLine, WRITING_DIRECTIONS, type WritingDirection } from './text/textLine';
+import { isPlausible, keepTextReadings } from './textFilter';
 
-/** The fraction of the time that finding the lines typically takes. */
-const LAYOUT_PROGRESS = 0.35;
-/** Relative to the median character size of the lines with strong evidence. */
-const MIN_WEAK_LINE_SIZE = 0.45;
+interface RecognizeOptions {
+  /** If absent, each block of text is read in the direction that suits it. */
+  readonly direction?: WritingDirection;
+  /** Receives the completed fraction. */
+  readonly onProgress?: (ratio: number) => void;
+}
 
-/**
- * Returns the Chinese lines of `photo` in reading order. `onProgress` receives the completed
- * fraction. docs/photo-recognition.md describes the steps.
- */
+/** Returns the lines of `photo`, for `arrangeLines`. docs/photo-recognition.md describes the steps. */
 export function recognizeLines(
-  photo: GrayImage,
-  readLine: LineReader,
-  onProgress?: (ratio: number) => void,
-): TextLine[] {
-  const regions = findLineRegions(photo);
-  onProgress?.(LAYOUT_PROGRESS);
-  const readings = readRegions(regions, readLine, (ratio) =>
-    onProgress?.(LAYOUT_PROGRESS + (1 - LAYOUT_PROGRESS) * ratio),
+  photo: ColorImage,
+  classifier: ShapeClassifier,
+  options: RecognizeOptions = {},
+): RecognizedLine[] {
+  const directions = options.direction ? [options.direction] : WRITING_DIRECTIONS;
+  const viewOptions = listViewOptions(photo);
+  const readings: LineReading[] = [];
+  viewOptions.forEach((view, viewIndex) => {
+    // The first view takes about half of the time.
+    const reportProgress = (ratio: number) =>
+      options.onProgress?.(Math.sqrt((viewIndex + ratio) / viewOptions.length));
+    const regions = findLineRegions(createView(photo, view), directions);
+    readings.push(...readRegions(regions, readings, classifier, reportProgress));
+    reportProgress(1);
+  });
+  return keepTextReadings(selectReadings(readings.filter(isPlausible))).map(
+    ({ text, direction, outline, isDoubtful }) => ({ text, direction, outline, isDoubtful }),
   );
-  onProgress?.(1);
-
-  // Weak readings count only in a photo that certainly has text.
-  const strongReadings = readings.filter(({ evidence }) => evidence === 'strong');
-  const [mainReading] = strongReadings;
-  if (!mainReading) return [];
-  const sizes = strongReadings.map(({ region }) => getCharacterSize(region));
-  const minimumSize = MIN_WEAK_LINE_SIZE * getQuantile(sizes, 0.5);
-  const lines = readings
-    .filter(
-      ({ evidence, region }) => evidence === 'strong' || getCharacterSize(region) >= minimumSize,
-    )
-    .map(({ region, characters }) => ({
-      text: cleanText(joinCharacters(characters)),
-      direction: region.direction,
-      box: getPageBox(region, mainReading.region.skew),
-    }));
-  return sortIntoReadingOrder(lines.filter(({ text }) => text !== ''));
 }

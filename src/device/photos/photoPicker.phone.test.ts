@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
+import { openPhoto } from './openPhoto';
 import { photoPicker } from './photoPicker';
 
+jest.mock('./openPhoto', () => ({ openPhoto: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: { list: jest.fn() } } }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -16,8 +18,8 @@ const ASSET = {
   uri: 'file:///tmp/copy.jpg',
   originalPath: '/DCIM/original.jpg',
   type: 'image/png',
-  base64: 'AAAA',
 };
+const PHOTO = { width: 4032, height: 3024 };
 const ANDROID_COPIES = ['rn_image_picker_lib_temp_1.jpg', 'rn_image_picker_lib_temp_2.jpg'];
 
 let deletedFiles;
@@ -28,21 +30,25 @@ beforeEach(() => {
   const createFile = (name) => ({ name, delete: () => deletedFiles.push(name) });
   File.mockImplementation(createFile);
   Paths.cache.list.mockReturnValue([...ANDROID_COPIES, 'backup.json'].map(createFile));
+  openPhoto.mockResolvedValue(PHOTO);
   request.mockResolvedValue('granted');
   launchCamera.mockResolvedValue({ assets: [ASSET] });
   launchImageLibrary.mockResolvedValue({ assets: [ASSET] });
 });
 
-test.each(['camera', 'library'])('returns a photo from the %s as a data URI', async (source) => {
-  expect(await photoPicker.pickPhoto(source)).toEqual({
-    status: 'picked',
-    photo: { uri: 'data:image/png;base64,AAAA' },
-  });
+test.each(['camera', 'library'])('opens a photo from the %s', async (source) => {
+  expect(await photoPicker.pickPhoto(source)).toEqual({ status: 'picked', photo: PHOTO });
+  expect(openPhoto).toHaveBeenCalledWith(ASSET.uri, ASSET.type);
 });
 
-test('has the picker reduce the photo', async () => {
+test('does not have the picker reduce the photo', async () => {
   await photoPicker.pickPhoto('library');
-  expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({ maxWidth: 2048, maxHeight: 2048 });
+  expect(launchImageLibrary.mock.lastCall[0]).not.toHaveProperty('maxWidth');
+});
+
+test('reports a file that cannot be decoded', async () => {
+  openPhoto.mockRejectedValue(new Error('Loading bitmap failed'));
+  expect(await photoPicker.pickPhoto('library')).toEqual({ status: 'undecodable' });
 });
 
 test("deletes the picker's copies and no other file", async () => {

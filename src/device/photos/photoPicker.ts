@@ -7,17 +7,13 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
-import { MAX_PHOTO_SIZE } from '../../core/recognition/photoSize';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../../services/photoPicker';
-import { deletePickerFiles } from './deletePickerFiles';
+import { openPhoto } from './openPhoto';
+import { deletePickerFiles } from './temporaryFiles';
 
-/** Reducing the photo natively keeps its full-size pixels out of JavaScript and the web view. */
+/** Sets no maximum size, because a box is cut from the full-resolution photo. */
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: MAX_PHOTO_SIZE,
-  maxHeight: MAX_PHOTO_SIZE,
-  quality: 0.9,
-  includeBase64: true,
   // Converts HEIC to JPEG.
   assetRepresentationMode: 'compatible',
 };
@@ -42,12 +38,16 @@ async function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
   return launchCamera(PICKER_OPTIONS);
 }
 
-function convertResponse({ didCancel, errorCode, assets }: ImagePickerResponse): PhotoPickResult {
+async function openPickedPhoto(response: ImagePickerResponse): Promise<PhotoPickResult> {
+  const { didCancel, errorCode, assets } = response;
   if (didCancel) return { status: 'cancelled' };
   if (errorCode) return { status: STATUS_BY_ERROR_CODE[errorCode] };
-  const { base64, type = 'image/jpeg' } = assets?.[0] ?? {};
-  if (!base64) return { status: 'failed' };
-  return { status: 'picked', photo: { uri: `data:${type};base64,${base64}` } };
+  const { uri, type } = assets?.[0] ?? {};
+  if (!uri) return { status: 'failed' };
+  return openPhoto(uri, type).then(
+    (photo) => ({ status: 'picked', photo }),
+    () => ({ status: 'undecodable' }),
+  );
 }
 
 export const photoPicker: PhotoPicker = {
@@ -55,8 +55,7 @@ export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
     try {
       const response = await launchPicker(source);
-      deletePickerFiles(response);
-      return convertResponse(response);
+      return await openPickedPhoto(response).finally(() => deletePickerFiles(response));
     } catch (error) {
       console.warn(`The photo picker failed for source "${source}":`, error);
       return { status: 'failed' };

@@ -1,6 +1,5 @@
 import type { PhotoPicker, PhotoSource } from '../../services/photoPicker';
-
-let currentPhotoUri: string | undefined;
+import { openBrowserPhoto } from './openBrowserPhoto';
 
 /** Resolves with undefined if the user cancels. */
 function chooseImageFile(source: PhotoSource): Promise<File | undefined> {
@@ -29,8 +28,9 @@ export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
     const file = await chooseImageFile(source);
     if (!file) return { status: 'cancelled' };
-    if (currentPhotoUri) URL.revokeObjectURL(currentPhotoUri);
-    currentPhotoUri = URL.createObjectURL(file);
-    return { status: 'picked', photo: { uri: currentPhotoUri } };
+    return openBrowserPhoto(file).then(
+      (photo) => ({ status: 'picked', photo }),
+      () => ({ status: 'undecodable' }),
+    );
   },
 };

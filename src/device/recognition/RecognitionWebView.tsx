@@ -1,22 +1,22 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
-import type { RecognitionListener } from './engine/messages';
+import type { RecognitionInput, RecognitionListener } from './engine/messages';
 import RecognitionPage from './RecognitionPage';
 import { getWebViewLibrary } from './webViewLibrary';
 
 interface RecognitionWebViewProps {
-  readonly photoUri: string;
+  readonly input: RecognitionInput;
   readonly onEvent: RecognitionListener;
 }
 
 /** An invisible web view that recognises one photo. Unmounting it stops the work. */
-export function RecognitionWebView({ photoUri, onEvent }: RecognitionWebViewProps) {
+export function RecognitionWebView({ input, onEvent }: RecognitionWebViewProps) {
   const reportError = (message: string) => onEvent({ type: 'error', message });
   const reportTermination = () => reportError('The web view process terminated');
   return (
     <View aria-hidden style={styles.container}>
       <RecognitionPage
-        getPhotoUri={() => Promise.resolve(photoUri)}
+        getInput={() => Promise.resolve(input)}
         onEvent={onEvent}
         dom={{
           useExpoDOMWebView: getWebViewLibrary(Platform.OS) === '@expo/dom-webview',

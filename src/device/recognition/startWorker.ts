@@ -1,9 +1,13 @@
 import { Asset } from 'expo-asset';
 
-import modelAsset from '../../../generated/recognition/model.bin';
-import wasmAsset from '../../../generated/recognition/wasm.bin';
-import workerAsset from '../../../generated/recognition/worker.bin';
-import type { RecognitionEvent, RecognitionListener, RecognitionRequest } from './engine/messages';
+import modelAsset from '../../../generated/recognition/model/model.bin';
+import workerAsset from '../../../generated/recognition/worker/worker.bin';
+import type {
+  RecognitionEvent,
+  RecognitionInput,
+  RecognitionListener,
+  RecognitionRequest,
+} from './engine/messages';
 
 /** Uses XMLHttpRequest because Android's web view refuses `fetch` for `file://` URLs. */
 function loadAsset(
@@ -30,10 +34,10 @@ function loadAsset(
 
 /**
  * Recognises one photo in a new worker, from a browser tab or a web view. Aborting `signal`
- * terminates the worker, which is also the only way to release WebAssembly memory.
+ * terminates the worker.
  */
 export async function startWorker(
-  photoUri: string,
+  input: RecognitionInput,
   onEvent: RecognitionListener,
   signal: AbortSignal,
 ): Promise<void> {
@@ -41,9 +45,8 @@ export async function startWorker(
   if (signal.aborted) return;
   // Each event restarts the timeout, so that a slow first download can complete.
   const reportActivity = () => onEvent({ type: 'progress', ratio: 0 });
-  const [script, wasm, model] = await Promise.all([
+  const [script, model] = await Promise.all([
     loadAsset(workerAsset, reportActivity, signal),
-    loadAsset(wasmAsset, reportActivity, signal),
     loadAsset(modelAsset, reportActivity, signal),
   ]);
   if (signal.aborted) return;
@@ -56,6 +59,6 @@ export async function startWorker(
   });
   worker.addEventListener('message', ({ data }: MessageEvent<RecognitionEvent>) => onEvent(data));
   worker.addEventListener('error', ({ message }) => onEvent({ type: 'error', message }));
-  const request: RecognitionRequest = { photoUri, wasm, model };
-  worker.postMessage(request, [wasm, model]);
+  const request: RecognitionRequest = { ...input, model };
+  worker.postMessage(request, [model]);
 }

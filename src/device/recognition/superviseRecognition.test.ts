@@ -27,22 +27,22 @@ test('does not time out while progress continues', async () => {
   jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS - 1);
   emitEvent({ type: 'progress', ratio: 0.5 });
   jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS - 1);
-  emitEvent({ type: 'result', passages: ['你好'] });
-  await expect(result).resolves.toEqual(['你好']);
+  emitEvent({ type: 'result', lines: [{ text: '你好' }] });
+  await expect(result).resolves.toEqual([{ text: '你好' }]);
 });
 
 test('does not time out when a suspended app resumes', async () => {
   const { result, emitEvent } = startRecognition();
   // On resumption, each overdue timer fires once.
   jest.runOnlyPendingTimers();
-  emitEvent({ type: 'result', passages: ['你好'] });
-  await expect(result).resolves.toEqual(['你好']);
+  emitEvent({ type: 'result', lines: [{ text: '你好' }] });
+  await expect(result).resolves.toEqual([{ text: '你好' }]);
 });
 
 test('reports progress only until it settles', async () => {
   const { result, emitEvent, onProgress } = startRecognition();
   emitEvent({ type: 'progress', ratio: 0.5 });
-  emitEvent({ type: 'result', passages: [] });
+  emitEvent({ type: 'result', lines: [] });
   await result;
   emitEvent({ type: 'progress', ratio: 0.9 });
   expect(onProgress.mock.calls).toEqual([[0.5]]);

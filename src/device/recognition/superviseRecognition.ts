@@ -1,3 +1,4 @@
+import type { RecognizedLine } from '../../core/recognition/text/textLine';
 import type { RecognitionOptions } from '../../services/textRecognizer';
 import type { RecognitionEvent, RecognitionListener } from './engine/messages';
 
@@ -16,11 +17,11 @@ const TICK_INTERVAL_MS = 1000;
 export async function superviseRecognition(
   startRecognition: RecognitionStarter,
   { onProgress, signal }: RecognitionOptions,
-): Promise<string[]> {
+): Promise<RecognizedLine[]> {
   const workController = new AbortController();
   let timer: ReturnType<typeof setInterval> | undefined;
 
-  const result = new Promise<string[]>((resolve, reject) => {
+  const result = new Promise<RecognizedLine[]>((resolve, reject) => {
     function rejectAsAborted(): void {
       reject(new Error('Text recognition was aborted'));
     }
@@ -42,7 +43,7 @@ export async function superviseRecognition(
           restartTimer();
           return onProgress(event.ratio);
         case 'result':
-          return resolve(event.passages);
+          return resolve(event.lines);
         case 'error':
           return reject(new Error(`Text recognition failed: ${event.message}`));
       }

@@ -3,10 +3,10 @@ import { superviseRecognition } from './superviseRecognition';
 
 export function createTextRecognizer(): TextRecognizer {
   return {
-    recognizeText: (photo, options) =>
+    recognizeText: (image, options) =>
       superviseRecognition(async (onEvent, signal) => {
         const { startWorker } = await import('./startWorker');
-        await startWorker(photo.uri, onEvent, signal);
+        await startWorker({ photoUri: image.uri, direction: options.direction }, onEvent, signal);
       }, options),
   };
 }

@@ -4,6 +4,7 @@ import type { ImportSource, LeftOutLine } from '../../core/importing/importRow';
 import type { Candidate, InputMethod } from '../../core/inputMethod/inputMethod';
 import type { LongTask } from '../../core/scheduling/LongTask';
 import type { ItemSource } from '../../core/words/customItem';
+import type { PhotoImport } from './photo/PhotoImport';
 import { readFirstPart, Review } from './review/Review';
 import { type ImportTools, ReviewPart } from './review/ReviewPart';
 import { createReviewRow, type ReviewInput } from './review/reviewRow';
@@ -15,6 +16,8 @@ export class AddItemForm {
   mode: ItemSource = 'typed';
   fields: Record<FieldName, string> = { chinese: '', meaning: '', sourceText: '', pastedText: '' };
   review: Review | null = null;
+  /** Set while a photo is shown, and during its review. */
+  photoImport: PhotoImport | null = null;
   /** Set while the Chinese is being typed on the app's keyboard. */
   activeInputMethod: InputMethod | null = null;
   /** If this is all of the Chinese, its reading is the one that the learner means. */
@@ -28,11 +31,14 @@ export class AddItemForm {
       mode: observable,
       fields: observable,
       review: observableRef,
+      photoImport: observableRef,
       activeInputMethod: observableRef,
       hasTypedText: computed,
       setMode: action,
       setField: action,
       setActiveInputMethod: action,
+      openPhoto: action,
+      closePhoto: action,
       startReview: action,
       closeReview: action,
     });
@@ -57,6 +63,16 @@ export class AddItemForm {
   recordPick(candidate: Candidate): void {
     this.lastPick = candidate;
   }
+
+  openPhoto(photoImport: PhotoImport): void {
+    this.closePhoto();
+    this.photoImport = photoImport;
+  }
+
+  readonly closePhoto = (): void => {
+    this.photoImport?.releasePhoto();
+    this.photoImport = null;
+  };
 
   startReview(
     inputs: readonly ReviewInput[],

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { validateItemText } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
@@ -13,18 +13,28 @@ import { useAsyncValue } from '../../ui/useAsyncValue';
 import { AddItemForm } from './AddItemForm';
 import { ComposeStep } from './ComposeStep';
 import { InputStep } from './InputStep';
+import { PhotoStep } from './photo/PhotoStep';
 import { ReviewStep } from './review/ReviewStep';
 
 const AddItemSteps = observer(function AddItemSteps({ form }: { form: AddItemForm }) {
-  const { review, activeInputMethod } = form;
-  const isInputStep = review === null && activeInputMethod === null;
+  const { review, activeInputMethod, photoImport } = form;
+  const isInputStep = review === null && activeInputMethod === null && photoImport === null;
   // The other steps intercept navigation themselves, and return to the input.
   const { leaveRequest, closeForm } = useFormExit(isInputStep && form.hasTypedText);
+  useEffect(() => () => form.closePhoto(), [form]);
   return (
     <>
       {isInputStep && <InputStep form={form} />}
       {activeInputMethod && !review && <ComposeStep form={form} inputMethod={activeInputMethod} />}
-      {review && <ReviewStep review={review} onBack={form.closeReview} onComplete={closeForm} />}
+      {photoImport && !review && <PhotoStep form={form} photoImport={photoImport} />}
+      {review && (
+        <ReviewStep
+          review={review}
+          photoImport={photoImport}
+          onBack={form.closeReview}
+          onComplete={closeForm}
+        />
+      )}
       {leaveRequest && <DiscardDialog request={leaveRequest} />}
     </>
   );

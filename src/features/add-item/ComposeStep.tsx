@@ -1,6 +1,5 @@
-import { useNavigation } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { InputMethod } from '../../core/inputMethod/inputMethod';
@@ -11,6 +10,7 @@ import { Composer } from '../../ui/composer/Composer';
 import { ComposerField } from '../../ui/composer/ComposerField';
 import { ComposerKeyboard } from '../../ui/composer/ComposerKeyboard';
 import { Row } from '../../ui/layout';
+import { useDisabledBackSwipe } from '../../ui/navigation/useDisabledBackSwipe';
 import { useLeaveInterceptor } from '../../ui/navigation/useLeaveInterceptor';
 import { Screen } from '../../ui/Screen';
 import type { AddItemForm } from './AddItemForm';
@@ -33,7 +33,6 @@ function createComposer({ form, inputMethod }: ComposeStepProps): Composer {
 /** Edits the form's Chinese on the app's keyboard. Every way of leaving keeps the text. */
 export const ComposeStep = observer(function ComposeStep({ form, inputMethod }: ComposeStepProps) {
   const { settings } = useStores();
-  const navigation = useNavigation();
   const [composer] = useState(() => createComposer({ form, inputMethod }));
 
   function finishComposing(): void {
@@ -44,10 +43,7 @@ export const ComposeStep = observer(function ComposeStep({ form, inputMethod }: 
 
   useLeaveInterceptor(true, finishComposing);
   // A thumb on a key would start iOS's back swipe.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
+  useDisabledBackSwipe();
 
   return (
     <ComposerKeyboard

@@ -30,19 +30,6 @@ export const addItem = {
       shift_jis: 'Open as Shift JIS (Japan)',
     },
   },
-  photo: {
-    help: 'Photograph a textbook page, a menu or a chat. The photo is read on this device and never leaves it.',
-    sources: { camera: 'Take a photo', library: 'Choose a photo' },
-    preview: 'The chosen photo',
-    reading: 'Reading the photo…',
-    openSettings: 'Open system settings',
-    errors: {
-      noText: 'No text found.',
-      permissionDenied:
-        'The app needs access to the camera or your photos to read text from a picture. You can allow it in system settings.',
-      cameraUnavailable: 'No camera is available. Choose a photo instead.',
-    },
-  },
   importErrors: {
     empty: 'There is no text to import: it is empty.',
     tooLarge: 'This is larger than 1 MB, the most that one import takes. Split it and try again.',

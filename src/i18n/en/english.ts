@@ -13,6 +13,7 @@ import { keys } from './keys';
 import { library } from './library';
 import { mistakes } from './mistakes';
 import { packs } from './packs';
+import { photo } from './photo';
 import { picker } from './picker';
 import { practice } from './practice';
 import { privacy } from './privacy';
@@ -41,6 +42,7 @@ export const english = {
   library,
   mistakes,
   packs,
+  photo,
   picker,
   practice,
   privacy,

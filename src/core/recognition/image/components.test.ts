@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { getGapX, getGapY } from '../box';
-import { sumBy } from '../statistics';
 import { createBox, drawBoxes } from '../test/syntheticImages';
 import { findComponents } from './components';
 

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import { type Box, getBounds, getWidth } from '../box';
 import { DisjointSets } from '../DisjointSets';
-import { sumBy } from '../statistics';
 import type { GrayImage } from './grayImage';
 
 /** Consecutive foreground pixels of one row. */

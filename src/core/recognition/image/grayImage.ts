@@ -49,18 +49,6 @@ export function getLevelQuantile({ pixels }: GrayImage, fraction: number): numbe
   return LEVEL_COUNT - 1;
 }
 
-/** Converts opaque RGBA pixels to their Rec. 709 luma. */
-export function convertToGray(width: number, height: number, rgba: ArrayLike<number>): GrayImage {
-  const pixels = new Uint8ClampedArray(width * height);
-  for (let index = 0; index < pixels.length; index++) {
-    const red = rgba[4 * index] ?? 0;
-    const green = rgba[4 * index + 1] ?? 0;
-    const blue = rgba[4 * index + 2] ?? 0;
-    pixels[index] = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-  }
-  return { width, height, pixels: new Uint8Array(pixels.buffer) };
-}
-
 /** Returns 0 outside the image. */
 export function getPixel({ width, height, pixels }: GrayImage, x: number, y: number): number {
   return x < 0 || y < 0 || x >= width || y >= height ? 0 : (pixels[y * width + x] ?? 0);

@@ -20,3 +20,13 @@ test.each(['dark', 'light'])('finds no %s ink at the edge of a page', (polarity)
   const photo = renderImage(150, 50, (x) => (x < 73 ? 40 : 240));
   expect(getInkMask(photo, polarity)).not.toContain('1');
 });
+
+test('finds a stroke on a background whose texture has over 40% of its contrast', () => {
+  const isStroke = (x) => x >= 20 && x < 26;
+  const photo = renderImage(48, 48, (x, y) => {
+    if (isStroke(x)) return 0;
+    return x % 4 === 0 && y % 4 === 0 ? 255 : 130;
+  });
+  const strokeMask = renderImage(48, 48, (x) => Number(isStroke(x))).pixels.join('');
+  expect(getInkMask(photo, 'dark')).toBe(strokeMask);
+});

@@ -15,10 +15,9 @@ export interface InkMap {
 
 /** Backgrounds and thresholds vary slowly, so they are computed per block of this many pixels. */
 const BLOCK_SIZE = 4;
+/** A shape that is wider than twice this counts as background. */
 const BACKGROUND_RADIUS_BLOCKS = 5;
 const THRESHOLD_RADIUS_BLOCKS = 3;
-/** A wider shape counts as background. In pixels. */
-export const MAX_STROKE_WIDTH = 2 * BACKGROUND_RADIUS_BLOCKS * BLOCK_SIZE;
 
 /** Added to the divisor of the contrast, so that sensor noise in dark areas is not amplified. */
 const BRIGHTNESS_OFFSET = 32;
@@ -27,10 +26,11 @@ const THRESHOLD_TO_PEAK_RATIO = 0.4;
 const THRESHOLD_TO_NOISE_RATIO = 2.5;
 const NOISE_SAMPLE_COUNT = 5000;
 
-/** Returns the relative difference of two brightnesses, which is positive if `ink` has `polarity`. */
+/** Returns the contrast of two brightnesses, which is positive if `ink` has `polarity`. */
 export function getContrast(ink: number, background: number, polarity: Polarity): number {
-  const difference = polarity === 'dark' ? background - ink : ink - background;
-  return difference / (Math.max(ink, background) + BRIGHTNESS_OFFSET);
+  // Light text is often lit itself, and dividing by its dark background would amplify the noise.
+  if (polarity === 'light') return (ink - background) / 255;
+  return (background - ink) / (background + BRIGHTNESS_OFFSET);
 }
 
 /** `background` and `ink` hold one brightness per block. */
@@ -79,20 +79,25 @@ export function createInkMaps(photo: GrayImage): Record<Polarity, InkMap> {
   };
 }
 
-/** Most of a photo is background, so the median of its ink map measures the noise. */
-function estimateNoiseLevel({ pixels }: GrayImage): number {
+/**
+ * Most of a photo is background, so the median of its ink map measures the noise. A multiple of it
+ * can exceed the ink of a textured sign, so the threshold is at most halfway up to that ink.
+ */
+function estimateNoiseThreshold({ pixels }: GrayImage): number {
   const samples = Array.from(
     { length: NOISE_SAMPLE_COUNT },
     (_, index) => pixels[Math.floor((index * pixels.length) / (NOISE_SAMPLE_COUNT + 3))] ?? 0,
   );
-  return getQuantile(samples, 0.5);
+  const noiseLevel = getQuantile(samples, 0.5);
+  const inkLevel = getQuantile(samples, 0.995);
+  return Math.min(THRESHOLD_TO_NOISE_RATIO * noiseLevel, (noiseLevel + inkLevel) / 2);
 }
 
 /** Sets to 0 each pixel that is weak relative to the noise or to the strongest ink near it. */
 export function thresholdInkMap({ image, blockMaxima }: InkMap): GrayImage {
   const { width, height, pixels } = image;
   const peaks = dilateImage(blockMaxima, THRESHOLD_RADIUS_BLOCKS);
-  const minimum = Math.max(MIN_INK_LEVEL, THRESHOLD_TO_NOISE_RATIO * estimateNoiseLevel(image));
+  const minimum = Math.max(MIN_INK_LEVEL, estimateNoiseThreshold(image));
   const result = createImage(width, height);
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * peaks.width;

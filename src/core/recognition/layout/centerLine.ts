@@ -38,7 +38,7 @@ export function fitCenterLine(glyphs: readonly Box[]): CenterLine {
   const maximumHeight = Math.max(...heights);
   const characterSize = getQuantile(
     heights.filter((height) => height >= maximumHeight / 2),
-    0.75,
+    0.85,
   );
   const centers = characters
     .filter((glyph) => getHeight(glyph) >= MIN_FULL_HEIGHT * characterSize)

@@ -1,76 +1,119 @@
-import { type Box, getBounds, getCenterX, getWidth, transposeBox } from '../box';
-import { downsampleImage, type GrayImage } from '../image/grayImage';
-import { createInkMaps, MAX_STROKE_WIDTH } from '../image/inkMap';
+import { partition } from 'es-toolkit';
+
+import { type Box, getCenterY, getHeight, getLongSide, type Point, transposeBox } from '../box';
+import { groupConsecutive } from '../groupConsecutive';
+import type { Component } from '../image/components';
+import { getPixel, type GrayImage } from '../image/grayImage';
+import type { PhotoView } from '../image/views';
+import { createRotation } from '../rotation';
+import type { WritingDirection } from '../text/textLine';
 import { type CenterLine, fitCenterLine } from './centerLine';
-import { splitIntoEntries } from './entries';
 import { mergeIntoGlyphs } from './glyphs';
-import { createRotation, estimateSkew, getDeskewedBox } from './skew';
-import { findStrokes } from './strokes';
-import { type GlyphLine, groupIntoLines } from './writingDirection';
+import { type InkLayer, listInkLayers } from './inkLayers';
+import { groupIntoRows } from './rows';
+import { estimateSkew, getDeskewedBox } from './skew';
+
+/** Defines line coordinates, where x runs along the line: transposed if the line is vertical. */
+interface LineAxes {
+  readonly direction: WritingDirection;
+  /** The clockwise rotation of the line in the photo, in radians. */
+  readonly skew: number;
+}
 
 /** A part of a photo that has the shape of a line of text. */
-export interface LineRegion extends GlyphLine {
+export interface LineRegion extends LineAxes {
+  /** In line coordinates. */
+  readonly glyphs: readonly Box[];
   readonly centerLine: CenterLine;
   readonly inkMap: GrayImage;
   /** Photo pixels per `inkMap` pixel. */
   readonly scale: number;
-  /** The clockwise rotation of the page in the photo, in radians. */
-  readonly skew: number;
 }
 
-/** In pixels. Smaller characters are not legible. */
-const MIN_CHARACTER_SIZE = 10;
-/** A second search at this reduction finds characters with strokes over `MAX_STROKE_WIDTH`. */
-const COARSE_SCALE = 4;
-const MIN_COARSE_CHARACTER_SIZE = MAX_STROKE_WIDTH;
+/** A long stroke with this many runs for each pixel of its length is a chain of touching characters. */
+const MIN_CHAIN_CROSSING_COUNT = 1.5;
 
-function findRegionsAtScale(image: GrayImage, scale: number, minimumSize: number): LineRegion[] {
-  return Object.values(createInkMaps(image)).flatMap((inkMap) => {
-    const strokes = findStrokes(image, inkMap);
-    const skew = estimateSkew(strokes);
-    const glyphs = mergeIntoGlyphs(strokes.map((stroke) => getDeskewedBox(stroke, skew)));
-    return groupIntoLines(glyphs, minimumSize).flatMap((line) =>
-      splitIntoEntries(line.glyphs).map((entry) => ({
-        direction: line.direction,
-        glyphs: entry,
-        centerLine: fitCenterLine(entry),
-        inkMap: inkMap.image,
-        scale,
-        skew,
-      })),
-    );
+/** Returns a function that maps line coordinates to the ink map's. */
+export function createLineMapping({ direction, skew }: LineAxes) {
+  const rotatePoint = createRotation(skew);
+  return (along: number, across: number): Point =>
+    direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
+}
+
+/** Splits a row of a table into its cells. */
+function splitAtRules(glyphs: readonly Box[], axes: LineAxes, rules: GrayImage): Box[][] {
+  const mapToInkMap = createLineMapping(axes);
+  return groupConsecutive(glyphs, (glyph, nextGlyph) => {
+    const across = (getCenterY(glyph) + getCenterY(nextGlyph)) / 2;
+    for (let along = glyph.right; along <= nextGlyph.left; along++) {
+      const { x, y } = mapToInkMap(along, across);
+      if (getPixel(rules, Math.floor(x), Math.floor(y)) > 0) return false;
+    }
+    return true;
   });
 }
 
-/** Finds the lines of dark and of light text. Regions can overlap, and some hold no text. */
-export function findLineRegions(photo: GrayImage): LineRegion[] {
-  const coarsePhoto = downsampleImage(photo, COARSE_SCALE);
-  const regions = [
-    ...findRegionsAtScale(photo, 1, MIN_CHARACTER_SIZE),
-    ...findRegionsAtScale(coarsePhoto, COARSE_SCALE, MIN_COARSE_CHARACTER_SIZE),
-  ];
-  // An entry can be much thinner than its line. The strip of a dashed rule would be enlarged to
+function listGlyphs(strokes: readonly Component[], { direction, skew }: LineAxes): Box[] {
+  const glyphs = mergeIntoGlyphs(strokes.map((stroke) => getDeskewedBox(stroke, skew)));
+  return direction === 'vertical' ? glyphs.map(transposeBox) : glyphs;
+}
+
+function groupIntoRegions(glyphs: readonly Box[], axes: LineAxes, layer: InkLayer): LineRegion[] {
+  const { view, inkMap, rules } = layer;
+  return groupIntoRows(glyphs, view.minimumSize)
+    .flatMap((row) => splitAtRules(row, axes, rules))
+    .map((row) => ({
+      ...axes,
+      glyphs: row,
+      centerLine: fitCenterLine(row),
+      inkMap,
+      scale: view.scale,
+    }));
+}
+
+/** Leaves out the larger strokes: the edge of a sign would absorb the characters beside it. */
+function findTypicalRegions(layer: InkLayer, direction: WritingDirection): LineRegion[] {
+  const { maximumTypicalSize } = layer;
+  const [strokes, largeStrokes] = partition(
+    layer.strokes,
+    (stroke) => getLongSide(stroke) <= maximumTypicalSize,
+  );
+  const chains = largeStrokes.filter(
+    (stroke) => stroke.runs.length > MIN_CHAIN_CROSSING_COUNT * getLongSide(stroke),
+  );
+  const axes = { direction, skew: estimateSkew([...strokes, ...chains], direction) };
+  const chainGlyphs = chains
+    .flatMap((chain) => listGlyphs([chain], axes))
+    .filter((glyph) => getHeight(glyph) <= maximumTypicalSize);
+  return groupIntoRegions([...listGlyphs(strokes, axes), ...chainGlyphs], axes, layer);
+}
+
+function findLargeRegions(layer: InkLayer, direction: WritingDirection): LineRegion[] {
+  const isLarge = (box: Box) => getLongSide(box) > layer.maximumTypicalSize;
+  if (!layer.strokes.some(isLarge)) return [];
+  const axes = { direction, skew: estimateSkew(layer.strokes, direction) };
+  return groupIntoRegions(listGlyphs(layer.strokes, axes), axes, layer).filter(({ glyphs }) =>
+    glyphs.some(isLarge),
+  );
+}
+
+/** Finds the lines of dark and of light text. Regions overlap, and most hold no text. */
+export function findLineRegions(
+  view: PhotoView,
+  directions: readonly WritingDirection[],
+): LineRegion[] {
+  const regions = listInkLayers(view).flatMap((layer) =>
+    directions.flatMap((direction) => [
+      ...findTypicalRegions(layer, direction),
+      ...findLargeRegions(layer, direction),
+    ]),
+  );
+  // A table cell can be much thinner than its row. The strip of a dashed rule would be enlarged to
   // tens of thousands of pixels.
-  return regions.filter((region) => getCharacterSize(region) >= MIN_CHARACTER_SIZE);
+  return regions.filter(({ centerLine }) => centerLine.characterSize >= view.minimumSize);
 }
 
 /** In photo pixels. */
 export function getCharacterSize(region: LineRegion): number {
   return region.centerLine.characterSize * region.scale;
-}
-
-/** Returns the box of `region`, in photo pixels, on a page that is rotated by `pageSkew`. */
-export function getPageBox(region: LineRegion, pageSkew: number): Box {
-  const { centerLine, direction, scale } = region;
-  const bounds = getBounds(region.glyphs);
-  // Transposition reverses the direction of a rotation.
-  const angle = (region.skew - pageSkew) * (direction === 'vertical' ? -1 : 1);
-  const { x, y } = createRotation(angle)(getCenterX(bounds), centerLine.getY(getCenterX(bounds)));
-  const box = {
-    left: scale * (x - getWidth(bounds) / 2),
-    top: scale * (y - centerLine.characterSize / 2),
-    right: scale * (x + getWidth(bounds) / 2),
-    bottom: scale * (y + centerLine.characterSize / 2),
-  };
-  return direction === 'vertical' ? transposeBox(box) : box;
 }

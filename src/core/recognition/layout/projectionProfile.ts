@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import { type Box, getBounds, getHeight, getWidth, type Point } from '../box';
 import type { Component } from '../image/components';
-import { sumBy } from '../statistics';
 
 /** Evenly spaced ink pixels. */
 interface InkSample {

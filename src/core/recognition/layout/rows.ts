@@ -17,15 +17,6 @@ const CENTER_UPDATE_WEIGHT = 0.8;
 /** The fraction of a glyph's own height that must be inside the row. */
 const MIN_OVERLAP_FRACTION = 0.4;
 
-interface Row<T extends Box> {
-  /** The tallest glyph. */
-  readonly seed: T;
-  /** From left to right. */
-  readonly glyphs: readonly T[];
-  /** The glyphs that are about as large as `seed`, including it. */
-  readonly exclusiveGlyphs: readonly T[];
-}
-
 /** Returns the `candidates`, which are ordered outwards from `seed`, that continue its row. */
 function extendRow<T extends Box>(seed: T, candidates: readonly T[]): T[] {
   const height = getHeight(seed);
@@ -47,16 +38,13 @@ function extendRow<T extends Box>(seed: T, candidates: readonly T[]): T[] {
   return members;
 }
 
-/** Chains glyphs into rows, starting from the tallest. */
-export function groupIntoRows<T extends Box>(
-  glyphs: readonly T[],
-  minimumHeight: number,
-): Row<T>[] {
+/** Chains glyphs into rows, starting from the tallest. Each row is ordered from left to right. */
+export function groupIntoRows<T extends Box>(glyphs: readonly T[], minimumHeight: number): T[][] {
   const seeds = glyphs
     .filter((glyph) => getHeight(glyph) >= minimumHeight)
     .sort((first, second) => getHeight(second) - getHeight(first));
   let available = [...glyphs].sort((first, second) => getCenterX(first) - getCenterX(second));
-  const rows: Row<T>[] = [];
+  const rows: T[][] = [];
   for (const seed of seeds) {
     const seedIndex = available.indexOf(seed);
     if (seedIndex < 0) continue;
@@ -69,7 +57,7 @@ export function groupIntoRows<T extends Box>(
       (glyph) => getLongSide(glyph) >= MIN_EXCLUSIVE_SIZE * getHeight(seed),
     );
     available = available.filter((glyph) => !exclusiveGlyphs.includes(glyph));
-    rows.push({ seed, glyphs: members, exclusiveGlyphs });
+    rows.push(members);
   }
   return rows;
 }

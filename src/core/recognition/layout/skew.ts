@@ -1,6 +1,10 @@
+import { maxBy } from 'es-toolkit';
+
 import type { Box, Point } from '../box';
 import type { Component } from '../image/components';
-import { findMaximum, listSymmetricSteps } from '../statistics';
+import { createRotation } from '../rotation';
+import { listSymmetricSteps } from '../statistics';
+import type { WritingDirection } from '../text/textLine';
 import { getProfileEnergy, projectInk, sampleInk } from './projectionProfile';
 
 /** Every degree up to 30 in each direction, in radians. */
@@ -8,8 +12,11 @@ const CANDIDATE_ANGLES = listSymmetricSteps(Math.PI / 180, 30);
 const FINE_WINDOW_SIZE = 3;
 const COARSE_WINDOW_SIZE = 25;
 
-/** Returns the clockwise rotation of the rows or columns of text, in radians. */
-export function estimateSkew(strokes: readonly Component[]): number {
+/**
+ * Returns the clockwise rotation of the lines that run in `direction`, in radians. Perspective tilts
+ * the rows of a sign and leaves its columns upright, so each direction has its own.
+ */
+export function estimateSkew(strokes: readonly Component[], direction: WritingDirection): number {
   if (strokes.length === 0) return 0;
   const sample = sampleInk(strokes);
   // Subtracting the coarse score cancels the overall shape of the text and of pictures.
@@ -20,18 +27,10 @@ export function estimateSkew(strokes: readonly Component[]): number {
     );
   };
   const scoreAngle = (angle: number) =>
-    Math.max(
-      scoreAxis({ x: -Math.sin(angle), y: Math.cos(angle) }),
-      scoreAxis({ x: Math.cos(angle), y: Math.sin(angle) }),
-    );
-  return findMaximum(CANDIDATE_ANGLES, scoreAngle) ?? 0;
-}
-
-/** Returns a function that rotates a point clockwise around the origin by `angle` radians. */
-export function createRotation(angle: number): (x: number, y: number) => Point {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  return (x, y) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine });
+    direction === 'horizontal'
+      ? scoreAxis({ x: -Math.sin(angle), y: Math.cos(angle) })
+      : scoreAxis({ x: Math.cos(angle), y: Math.sin(angle) });
+  return maxBy(CANDIDATE_ANGLES, scoreAngle) ?? 0;
 }
 
 /** Returns the bounding box of `stroke` in page coordinates: the photo's, with `skew` undone. */

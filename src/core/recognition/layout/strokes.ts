@@ -1,8 +1,10 @@
+import { meanBy } from 'es-toolkit';
+
 import { containsBox, getArea, getCenterX, getLongSide, getShortSide } from '../box';
 import { type Component, findComponents } from '../image/components';
 import { getPixel, type GrayImage } from '../image/grayImage';
 import { getContrast, type InkMap, type Polarity, thresholdInkMap } from '../image/inkMap';
-import { averageBy, getQuantile } from '../statistics';
+import { getQuantile } from '../statistics';
 
 const MIN_PIXEL_COUNT = 4;
 const MIN_PEAK_INK_LEVEL = 48;
@@ -25,6 +27,7 @@ const EDGE_WIDTH = 3;
 const MIN_EDGE_CONTRAST = 0.1;
 
 const SURROUNDING_GRID_SIZE = 9;
+const MAX_INK_FRACTION = 0.62;
 const MIN_SURROUNDING_MARGIN = 12;
 const MIN_SURROUNDING_CONTRAST = 0.1;
 
@@ -51,7 +54,7 @@ function isFrame(component: Component, components: readonly Component[]): boolea
 
 /** Print has sharp edges on both sides, unlike wood grain, folds and shadows. */
 function hasSharpEdges(component: Component, photo: GrayImage, polarity: Polarity): boolean {
-  const meanContrast = averageBy(component.runs, ({ left, right, top }) => {
+  const meanContrast = meanBy(component.runs, ({ left, right, top }) => {
     const depth = Math.min(EDGE_WIDTH, Math.floor((right - left) / 2));
     const getEdgeContrast = (insideX: number, outsideX: number) =>
       getContrast(getPixel(photo, insideX, top), getPixel(photo, outsideX, top), polarity);
@@ -63,7 +66,11 @@ function hasSharpEdges(component: Component, photo: GrayImage, polarity: Polarit
   return meanContrast >= MIN_EDGE_CONTRAST;
 }
 
-function getSurroundingBrightness(component: Component, photo: GrayImage): number {
+function getSurroundingBrightness(
+  component: Component,
+  photo: GrayImage,
+  polarity: Polarity,
+): number {
   const margin = Math.max(MIN_SURROUNDING_MARGIN, getShortSide(component) / 4);
   const left = Math.max(0, component.left - margin);
   const top = Math.max(0, component.top - margin);
@@ -77,15 +84,16 @@ function getSurroundingBrightness(component: Component, photo: GrayImage): numbe
       );
     }
   }
-  return getQuantile(samples, 0.5);
+  // Bold type covers over half of its surroundings, so the median could be ink.
+  return getQuantile(samples, polarity === 'dark' ? MAX_INK_FRACTION : 1 - MAX_INK_FRACTION);
 }
 
 /** The paper between two dark strokes resembles a light stroke, but matches its surroundings. */
 function hasPolarity(component: Component, photo: GrayImage, polarity: Polarity): boolean {
-  const brightness = averageBy(component.runs, (run) =>
+  const brightness = meanBy(component.runs, (run) =>
     getPixel(photo, Math.floor(getCenterX(run)), run.top),
   );
-  const surrounding = getSurroundingBrightness(component, photo);
+  const surrounding = getSurroundingBrightness(component, photo, polarity);
   return getContrast(brightness, surrounding, polarity) > MIN_SURROUNDING_CONTRAST;
 }
 

@@ -1,17 +1,19 @@
+import { maxBy } from 'es-toolkit';
+
 import { type GrayImage, resampleImage } from '../image/grayImage';
 import { getProfileEnergy, projectInk, sampleInk } from '../layout/projectionProfile';
-import { findMaximum, listSymmetricSteps } from '../statistics';
+import { listSymmetricSteps } from '../statistics';
 import { findStripStrokes } from './strip';
 
-/** Horizontal displacement per pixel of height, up to about 15 degrees. */
-const CANDIDATE_SHEARS = listSymmetricSteps(0.03, 9);
+/** Horizontal displacement per pixel of height, up to about 23 degrees. */
+const CANDIDATE_SHEARS = listSymmetricSteps(0.035, 12);
 
 /** Shears `strip` so that the vertical strokes, which perspective has slanted, are upright. */
 export function removeSlant(strip: GrayImage): GrayImage {
   const strokes = findStripStrokes(strip);
   if (strokes.length === 0) return strip;
   const sample = sampleInk(strokes);
-  const shear = findMaximum(CANDIDATE_SHEARS, (value) =>
+  const shear = maxBy(CANDIDATE_SHEARS, (value) =>
     getProfileEnergy(projectInk(sample, { x: 1, y: -value }), 1),
   );
   if (!shear) return strip;

@@ -1,4 +1,4 @@
-import { getBounds, getCenterY, getWidth, splitAtGaps } from '../box';
+import { getBounds, getCenterY, getWidth, type Point, splitAtGaps } from '../box';
 import { type Component, findComponents } from '../image/components';
 import {
   createImage,
@@ -8,8 +8,7 @@ import {
   mapLevels,
   resampleImage,
 } from '../image/grayImage';
-import type { LineRegion } from '../layout/lineRegions';
-import { createRotation } from '../layout/skew';
+import { createLineMapping, type LineRegion } from '../layout/lineRegions';
 
 // A strip is the ink map of one straightened line, scaled to a fixed character size.
 
@@ -37,7 +36,7 @@ function stretchContrast(image: GrayImage): GrayImage {
 
 /** Resamples `region` along its centre line. The strip of a vertical line is transposed. */
 export function extractStrip(region: LineRegion): GrayImage {
-  const { centerLine, direction, inkMap } = region;
+  const { centerLine, inkMap } = region;
   const bounds = getBounds(region.glyphs);
   const reduction = centerLine.characterSize / CHARACTER_SIZE;
   // Supersampling keeps the thin strokes of large characters.
@@ -47,9 +46,7 @@ export function extractStrip(region: LineRegion): GrayImage {
   const height = STRIP_HEIGHT * sampleCount;
 
   const start = bounds.left - STRIP_MARGIN * reduction;
-  const rotatePoint = createRotation(region.skew);
-  const mapToInkMap = (along: number, across: number) =>
-    direction === 'vertical' ? rotatePoint(across, along) : rotatePoint(along, across);
+  const mapToInkMap = createLineMapping(region);
   const samples = resampleImage(inkMap, {
     width,
     height,
@@ -61,6 +58,21 @@ export function extractStrip(region: LineRegion): GrayImage {
     rowStep: mapToInkMap(0, step),
   });
   return stretchContrast(sampleCount === 1 ? samples : downsampleImage(samples, sampleCount));
+}
+
+/**
+ * Returns a function that maps a column of the strip of `region` to the photo. `offset` is the
+ * distance from the centre line, in characters.
+ */
+export function createStripMapping(region: LineRegion): (x: number, offset: number) => Point {
+  const { centerLine, scale } = region;
+  const mapToInkMap = createLineMapping(region);
+  const { left } = getBounds(region.glyphs);
+  return (x, offset) => {
+    const along = left + ((x - STRIP_MARGIN) * centerLine.characterSize) / CHARACTER_SIZE;
+    const point = mapToInkMap(along, centerLine.getY(along) + offset * centerLine.characterSize);
+    return { x: scale * point.x, y: scale * point.y };
+  };
 }
 
 /** Returns the strokes of `strip`, without noise, table borders and parts of adjacent lines. */

@@ -1,10 +1,11 @@
+import { mean } from 'es-toolkit';
+
 import type { GrayImage } from '../image/grayImage';
-import { averageBy } from '../statistics';
 import { INK_THRESHOLD, STRIP_MARGIN } from './strip';
 
-const MAX_INK_FRACTION = 0.6;
+const MAX_INK_FRACTION = 0.65;
 /** The ink in the emptiest row of the margins, relative to the mean of all rows. */
-const MAX_MARGIN_INK_RATIO = 0.25;
+const MAX_MARGIN_INK_RATIO = 0.6;
 
 /** Returns the fraction of each row's pixels that exceed `threshold`. */
 function listInkFractions({ width, height, pixels }: GrayImage, threshold: number): number[] {
@@ -23,7 +24,7 @@ function listInkFractions({ width, height, pixels }: GrayImage, threshold: numbe
  */
 export function canContainText(strip: GrayImage): boolean {
   const fractions = listInkFractions(strip, INK_THRESHOLD);
-  const meanFraction = averageBy(fractions, (fraction) => fraction);
+  const meanFraction = mean(fractions);
   const marginFractions = [...fractions.slice(0, STRIP_MARGIN), ...fractions.slice(-STRIP_MARGIN)];
   const hasBlankRow = Math.min(...marginFractions) <= MAX_MARGIN_INK_RATIO * meanFraction;
   return meanFraction <= MAX_INK_FRACTION && hasBlankRow;

@@ -1,8 +1,7 @@
 import type { Box } from '../box';
 import { type GrayImage, renderImage } from '../image/grayImage';
-import { createRotation } from '../layout/skew';
-import type { WritingDirection } from '../layout/writingDirection';
-import type { TextLine } from '../text/textLine';
+import { createRotation } from '../rotation';
+import type { TextLine, WritingDirection } from '../text/textLine';
 
 export function createBox(left: number, top: number, width: number, height: number): Box {
   return { left, top, right: left + width, bottom: top + height };
@@ -25,7 +24,7 @@ export function createLine(
   left: number,
   top: number,
   direction: WritingDirection = 'horizontal',
-): TextLine {
+): Pick<TextLine, 'text' | 'direction' | 'box'> {
   const length = 10 * text.length;
   const box =
     direction === 'horizontal'

@@ -26,14 +26,31 @@ test.each([
   ['9:41 Amy', ''],
 ])('removes the Latin text from %j', expectCleanedText);
 
+test.each([
+  ['這杯咖啡只要 50 元', '這杯咖啡只要50元'],
+  ['3 天後見', '3天後見'],
+  ['我想去唱 KTV', '我想去唱KTV'],
+  ['LINE 給我', 'LINE給我'],
+  ['我每天都用Google Maps', '我每天都用Google Maps'],
+])('keeps the spaced letters and digits of %j', expectCleanedText);
+
 test('removes a list number', () => expectCleanedText('12. 請把門關起來。', '請把門關起來。'));
 
 test('removes stray symbols', () => expectCleanedText('|雨_傘~', '雨傘'));
 
-test.each(['這本書350元。', '7點在MRT站見', '我們9:30見面', '我想去KTV。'])(
-  'keeps the letters and digits of %j',
-  (text) => expectCleanedText(text, text),
-);
+test.each([
+  '這本書350元。',
+  '7點在MRT站見',
+  '我們9:30見面',
+  '我想去KTV。',
+  '3天後見',
+  '這杯咖啡只要50元',
+  '我想去唱KTV',
+  'T恤',
+  '我的房間是305',
+  '降雨機率：20%',
+  '我買了一支iPhone',
+])('keeps the letters and digits of %j', (text) => expectCleanedText(text, text));
 
 test.each(['老闆說：「歡迎光臨。」', '「你好」'])('keeps the brackets of %j', (text) =>
   expectCleanedText(text, text),

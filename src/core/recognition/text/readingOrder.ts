@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
 import { type Box, splitAtGaps, transposeBox } from '../box';
-import { sumBy } from '../statistics';
 import { getFlowBox, type TextLine } from './textLine';
 
 const hasColumns = (boxes: readonly Box[]) => splitAtGaps(boxes).length > 1;

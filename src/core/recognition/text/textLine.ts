@@ -1,11 +1,21 @@
 import type { Box } from '../box';
-import type { WritingDirection } from '../layout/writingDirection';
+import type { Outline } from './outline';
 
-/** One printed line of Chinese. */
-export interface TextLine {
+export const WRITING_DIRECTIONS = ['horizontal', 'vertical'] as const;
+export type WritingDirection = (typeof WRITING_DIRECTIONS)[number];
+
+/** One printed line, as a recognition engine reports it. */
+export interface RecognizedLine {
   readonly text: string;
   readonly direction: WritingDirection;
-  /** In page coordinates. */
+  readonly outline: Outline;
+  /** Whether a character is likely to be wrong or missing. */
+  readonly isDoubtful: boolean;
+}
+
+/** One cleaned line of Chinese. */
+export interface TextLine extends RecognizedLine {
+  /** In page coordinates: the photo's, with the page's rotation undone. */
   readonly box: Box;
 }
 

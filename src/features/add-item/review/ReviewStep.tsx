@@ -21,6 +21,8 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { showToast } from '../../../ui/toast';
 import { useLongTask } from '../../../ui/useLongTask';
 import { useSaveAction } from '../../../ui/useSaveAction';
+import type { PhotoImport } from '../photo/PhotoImport';
+import { ReviewPhoto } from '../photo/ReviewPhoto';
 import { CandidateRow } from './CandidateRow';
 import { ColumnsCard } from './ColumnsCard';
 import { PartAdditions } from './PartAdditions';
@@ -37,6 +39,8 @@ const USAGE_EVENTS_BY_SOURCE: Readonly<Record<ItemSource, UsageEvent>> = {
 
 interface ReviewStepProps {
   review: Review;
+  /** The photo that the rows were read from, if any. */
+  photoImport: PhotoImport | null;
   /** Returns to the input, discarding the review. */
   onBack: () => void;
   onComplete: () => void;
@@ -45,6 +49,7 @@ interface ReviewStepProps {
 /** The list in which every mode of Add Item ends. */
 export const ReviewStep = observer(function ReviewStep({
   review,
+  photoImport,
   onBack,
   onComplete,
 }: ReviewStepProps) {
@@ -82,6 +87,7 @@ export const ReviewStep = observer(function ReviewStep({
 
   const header = (
     <Column gap="sm" style={styles.header}>
+      {photoImport && <ReviewPhoto photoImport={photoImport} part={part} onAdjust={handleBack} />}
       {review.hasSeveralParts && (
         <PartSelector
           review={review}

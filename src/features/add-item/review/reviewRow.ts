@@ -12,6 +12,8 @@ export interface ReviewInput extends ImportRow {
   readonly isIncluded?: boolean;
   /** Drawn at the top of the row. */
   readonly illustration?: ReactNode;
+  /** The passage of a photo that the row was read from. */
+  readonly passageIndex?: number;
 }
 
 export interface ReviewRow {

@@ -1,0 +1,69 @@
+import { extractHanCharacters } from '../zhuyin/han';
+import type { LineReading } from './line/readRegion';
+import { getQuantile } from './statistics';
+
+// Any shape resembles some character, so these tests decide which readings are text.
+
+const MIN_EVIDENCE = 2;
+const MIN_SIMILARITY = 0.5;
+const MIN_STRONG_EVIDENCE = 12;
+const MIN_STRONG_SIMILARITY = 0.55;
+const MIN_GOOD_SIMILARITY = 0.75;
+const MIN_CLEAN_SIMILARITY = 0.85;
+const MIN_CERTAIN_LENGTH = 3;
+const MIN_CERTAIN_WORD_SCORE_PER_CHARACTER = 1.1;
+const MAX_SIZE_RATIO = 1.3;
+/** Excludes Zhuyin. Relative to the size of the photo's text. */
+const MIN_WEAK_LINE_SIZE = 0.5;
+
+/** The characters that windows, fences, tiles and ladders are. */
+const GEOMETRIC_CHARACTERS = '一二三十卅廿丁工土士王干井口回日曰目田皿冊川卜';
+
+export function isPlausible({ evidence, meanSimilarity }: LineReading): boolean {
+  return evidence >= MIN_EVIDENCE && meanSimilarity >= MIN_SIMILARITY;
+}
+
+export function isStrong({ evidence, meanSimilarity }: LineReading): boolean {
+  return evidence >= MIN_STRONG_EVIDENCE && meanSimilarity >= MIN_STRONG_SIMILARITY;
+}
+
+/** Whether `reading` is so good that its ink needs no other reading. */
+export function isCertain({ text, isDoubtful, lowestSimilarity, wordScore }: LineReading): boolean {
+  const { length } = extractHanCharacters(text);
+  return (
+    !isDoubtful &&
+    length >= MIN_CERTAIN_LENGTH &&
+    lowestSimilarity >= MIN_GOOD_SIMILARITY &&
+    wordScore >= MIN_CERTAIN_WORD_SCORE_PER_CHARACTER * length
+  );
+}
+
+function isGeometric({ text, direction, wordScore }: LineReading): boolean {
+  const characters = extractHanCharacters(text);
+  const isWord = direction === 'horizontal' && wordScore > 0 && new Set(characters).size > 1;
+  return !isWord && characters.every((character) => GEOMETRIC_CHARACTERS.includes(character));
+}
+
+function haveSimilarSize(first: LineReading, second: LineReading): boolean {
+  const sizes = [first.characterSize, second.characterSize];
+  return Math.max(...sizes) <= MAX_SIZE_RATIO * Math.min(...sizes);
+}
+
+/**
+ * Keeps the readings that are text. A short word of simple characters gives little evidence, so it
+ * needs two of: a clean match, a shape that buildings lack, and other text of its size.
+ */
+export function keepTextReadings(readings: readonly LineReading[]): LineReading[] {
+  const strongReadings = readings.filter(isStrong);
+  const strongSizes = strongReadings.map(({ characterSize }) => characterSize);
+  const minimumSize = MIN_WEAK_LINE_SIZE * getQuantile(strongSizes, 0.5);
+  return readings.flatMap((reading) => {
+    if (isStrong(reading)) return reading;
+    if (reading.lowestSimilarity < MIN_GOOD_SIMILARITY || reading.characterSize < minimumSize)
+      return [];
+    const isClean = reading.meanSimilarity >= MIN_CLEAN_SIMILARITY;
+    const hasPeer = strongReadings.some((other) => haveSimilarSize(reading, other));
+    const signCount = [isClean, !isGeometric(reading), hasPeer].filter(Boolean).length;
+    return signCount >= 2 ? { ...reading, isDoubtful: reading.isDoubtful || !isClean } : [];
+  });
+}
