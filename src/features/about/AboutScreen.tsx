@@ -13,7 +13,7 @@ import { AppVersion } from './AppVersion';
 // prettier-ignore
 const CREDITS = [
   'course', 'voices', 'cedict', 'cns', 'jieba', 'opencc', 'pinyinPro', 'translation',
-  'inputMethod', 'tesseract', 'font', 'icons',
+  'inputMethod', 'characterShapes', 'font', 'icons',
 ] as const;
 
 export function AboutScreen() {

@@ -35,9 +35,9 @@ export const about = {
       name: 'libchewing, Rime and libime',
       text: 'The keyboard’s suggestions adapt words and frequencies from libchewing (© the Chewing development team, LGPL-2.1), Rime’s essay (© GONG Chen and Kunki Chiu, LGPL-3) and libime (© CSSlayer, LGPL-2.1 or later), with everyday messages written with AI.',
     },
-    tesseract: {
-      name: 'Tesseract',
-      text: 'Text recognition and its Traditional Chinese data. Apache License 2.0.',
+    characterShapes: {
+      name: 'Character shapes for reading photos',
+      text: 'Measured from Noto Sans TC, Cactus Classical Serif, LXGW WenKai, Roboto and Tinos (SIL Open Font License 1.1), and from Make Me a Hanzi’s outlines of Arphic Technology’s fonts (Arphic Public License).',
     },
     font: {
       name: 'Noto Sans TC and Noto Sans JP',
