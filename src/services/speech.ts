@@ -1,4 +1,4 @@
-/** Speaks the learner's own items with a Taiwan Mandarin voice that runs on the device. */
+/** Speaks text with a Taiwan Mandarin voice that runs on the device. */
 export interface Speech {
   /**
    * Calls `listener` with whether such a voice is installed, once it is known and whenever it may

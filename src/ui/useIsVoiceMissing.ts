@@ -2,13 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../services/services';
 
-/** True once it is known that no voice can speak the learner's own items. */
-export function useIsVoiceMissing(isVoiceNeeded = true): boolean {
+/** Whether the device has a Taiwan Mandarin voice, which is looked up only if `isVoiceNeeded`. */
+export function useVoiceStatus(isVoiceNeeded = true): 'unknown' | 'available' | 'missing' {
   const { speech } = useServices();
-  const [isAvailable, setIsAvailable] = useState(true);
+  const [isAvailable, setIsAvailable] = useState<boolean>();
   useEffect(
     () => (isVoiceNeeded ? speech.subscribeToAvailability(setIsAvailable) : undefined),
     [isVoiceNeeded, speech],
   );
-  return !isAvailable;
+  if (isAvailable === undefined) return 'unknown';
+  return isAvailable ? 'available' : 'missing';
+}
+
+export function useIsVoiceMissing(isVoiceNeeded = true): boolean {
+  return useVoiceStatus(isVoiceNeeded) === 'missing';
 }

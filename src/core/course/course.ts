@@ -60,3 +60,14 @@ export function findCourseItem(itemId: string): CourseItem | undefined {
 export function isCourseItem(item: { readonly id: string }): boolean {
   return ITEMS_BY_ID.has(item.id);
 }
+
+const WORD_AND_SENTENCE_IDS = new Set(
+  STAGES.filter((stage) => stage.kind !== 'symbol')
+    .flatMap(listStageItems)
+    .map((item) => item.id),
+);
+
+/** False for the lessons' symbols and characters, and for items outside the course. */
+export function isCourseWordOrSentence(item: { readonly id: string }): boolean {
+  return WORD_AND_SENTENCE_IDS.has(item.id);
+}

@@ -1,29 +1,34 @@
 import { useCallback, useEffect } from 'react';
 
-import { isCourseItem } from '../../core/course/course';
+import { isCourseItem, isCourseWordOrSentence } from '../../core/course/course';
 import type { Exercise } from '../../core/practice/practiceState';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { useIsVoiceMissing } from '../../ui/useIsVoiceMissing';
 
-/** Autoplays `exercise` if its cues say so. Items outside the course use the device's voice. */
+/**
+ * Autoplays `exercise` if its cues say so. Items outside the course use the device's voice. With
+ * `deviceVoiceOn`, so do the course's words and sentences, which fall back to their clips.
+ */
 export function useItemAudio(exercise: Exercise, nextExercise: Exercise | undefined) {
   const { clipPlayer, speech } = useServices();
-  const { voice } = useStores().settings.current;
+  const { voice, deviceVoiceOn } = useStores().settings.current;
   const hasClip = isCourseItem(exercise.item);
-  const isVoiceMissing = useIsVoiceMissing(!hasClip) && !hasClip;
+  const prefersDeviceVoice = !hasClip || (deviceVoiceOn && isCourseWordOrSentence(exercise.item));
+  const isDeviceVoiceMissing = useIsVoiceMissing(prefersDeviceVoice);
+  const usesClip = hasClip && (!prefersDeviceVoice || isDeviceVoiceMissing);
   const isAutoplayed = exercise.cues.sound === 'autoplay';
   const preloadedItem = (isAutoplayed ? nextExercise : exercise)?.item;
 
   const playItem = useCallback(() => {
-    if (hasClip) {
+    if (usesClip) {
       speech.stopSpeaking();
       clipPlayer.playClip(exercise.item.id, voice);
     } else {
       clipPlayer.stopClip();
       speech.speakText(exercise.item.hanzi);
     }
-  }, [clipPlayer, speech, voice, exercise, hasClip]);
+  }, [clipPlayer, speech, voice, exercise, usesClip]);
 
   useEffect(() => {
     if (isAutoplayed) playItem();
@@ -42,5 +47,5 @@ export function useItemAudio(exercise: Exercise, nextExercise: Exercise | undefi
     [clipPlayer, speech],
   );
 
-  return { playItem, isVoiceMissing };
+  return { playItem, isVoiceMissing: isDeviceVoiceMissing && !hasClip };
 }

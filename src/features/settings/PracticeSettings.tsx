@@ -10,6 +10,7 @@ import { useStores } from '../../storage/stores';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { DeviceVoiceSwitch } from './DeviceVoiceSwitch';
 import { useSettings } from './useSettings';
 
 export const PracticeSettings = observer(function PracticeSettings() {
@@ -32,6 +33,7 @@ export const PracticeSettings = observer(function PracticeSettings() {
           value={current.voice}
           onChange={selectVoice}
         />
+        <DeviceVoiceSwitch />
         <SwitchRow
           label={t('settings.autoplay')}
           description={t('settings.autoplayDescription')}

@@ -3,6 +3,8 @@ export const settings = {
   languageFailed: 'Couldn’t load that language. Check your connection and try again.',
   sound: 'Sound',
   voice: 'Voice',
+  deviceVoice: 'Use this device’s voice',
+  deviceVoiceDescription: 'For the course’s words and sentences. Symbols keep the voice above.',
   autoplay: 'Autoplay audio',
   autoplayDescription: 'Play each item as it appears.',
   help: 'Help while typing',

@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   /** Null follows the device. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   voice: z.enum(VOICES).catch('female'),
+  /** The device's voice speaks the course's words and sentences instead of their clips. */
+  deviceVoiceOn: z.boolean().catch(false),
   hints: z.enum(HINT_LEVELS).catch('always'),
   pinyin: z.enum(HINT_LEVELS).catch('always'),
   keyGuidance: z.boolean().catch(true),
