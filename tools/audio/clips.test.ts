@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import { sumBy } from 'es-toolkit';
+
 import { COURSE_ITEMS } from '../../src/core/course/course';
 import { VOICES } from '../../src/core/course/courseItem';
 import { CLIP_ASSETS } from '../../src/device/audio/clipAssets.generated';
@@ -34,6 +36,6 @@ test('the generated module lists exactly the course items', () => {
 });
 
 test('all audio is within 6 MB', () => {
-  const totalBytes = listFiles('assets/audio').reduce((sum, file) => sum + getFileSize(file), 0);
+  const totalBytes = sumBy(listFiles('assets/audio'), getFileSize);
   expect(totalBytes).toBeLessThanOrEqual(MAXIMUM_TOTAL_BYTES);
 });

@@ -17,11 +17,9 @@ import {
   meetsTarget,
   type Score,
   scoreAcoustics,
-  scoreRecognition,
 } from './score/scorecard';
 
 interface Options {
-  readonly whisper?: string;
   readonly controls: boolean;
   readonly verbose?: boolean;
 }
@@ -31,7 +29,7 @@ interface Result {
   readonly scores: readonly Score[];
 }
 
-function scoreCorpora({ whisper, controls }: Options, scratch: ScratchDirectory) {
+function scoreCorpora({ controls }: Options, scratch: ScratchDirectory) {
   console.error('Analyzing the untouched recordings');
   const recordings = {
     female: analyzeCorpus(createUntouchedCorpus('female'), scratch),
@@ -41,8 +39,7 @@ function scoreCorpora({ whisper, controls }: Options, scratch: ScratchDirectory)
 
   function scoreClips(corpusName: string, clips: readonly AnalyzedClip[]): Result {
     console.error(`Scoring ${corpusName}`);
-    const recognitionScores = whisper ? scoreRecognition(clips, whisper, scratch) : [];
-    return { corpusName, scores: [...scoreAcoustics(clips, reference), ...recognitionScores] };
+    return { corpusName, scores: scoreAcoustics(clips, reference) };
   }
 
   function scoreCorpus(corpus: Corpus): Result {
@@ -62,11 +59,11 @@ function scoreCorpora({ whisper, controls }: Options, scratch: ScratchDirectory)
   return { shippedResults, controlResults };
 }
 
-/** Keeps the failed checks of the scores that have a target. */
 function selectFailures({ corpusName, scores }: Result): Result {
-  const failures = scores
-    .filter(({ target }) => target !== undefined)
-    .map((score) => ({ ...score, checks: score.checks.filter(({ passed }) => !passed) }));
+  const failures = scores.map((score) => ({
+    ...score,
+    checks: score.checks.filter(({ passed }) => !passed),
+  }));
   return { corpusName, scores: failures };
 }
 
@@ -94,13 +91,11 @@ function scoreAudio(options: Options): void {
   const listedResults = options.verbose ? results : shippedResults.map(selectFailures);
   listedResults.forEach(printChecks);
   printTable(results);
-  if (!options.whisper) console.log('Speech recognition was not measured: pass --whisper <model>.');
   if (!shippedResults.flatMap(({ scores }) => scores).every(meetsTarget)) process.exitCode = 1;
 }
 
 program
   .description('Scores the course clips. Exits with status 1 if a voice misses a target.')
-  .option('--whisper <model>', "also transcribe with OpenAI's whisper program (small or better)")
   .option('--no-controls', 'skip the controls and the espeak-ng baseline')
   .option('--verbose', 'list every check of every corpus')
   .action(scoreAudio)

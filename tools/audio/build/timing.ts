@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { NEUTRAL_TONE } from '../../../src/core/zhuyin/syllable';
 import { getManner, type Manner, startsWithClosure } from '../initials';
 import type { SpokenSyllable } from '../spokenSyllables';
@@ -45,7 +47,7 @@ function getGap(syllable: SpokenSyllable, previous: SpokenSyllable | undefined):
 function getConsonantDuration(toneless: string, recorded: number, isIsolated: boolean): number {
   if (recorded === 0) return 0;
   const [minimum, maximum] = CONSONANT_SECONDS[getManner(toneless)];
-  const duration = Math.min(Math.max(recorded, minimum), maximum);
+  const duration = clamp(recorded, minimum, maximum);
   return isIsolated ? duration : Math.min(duration, MAXIMUM_CONNECTED_CONSONANT_SECONDS);
 }
 

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import { SAMPLE_RATE, type Samples } from '../signal/samples';
 import { runProgram } from './runProgram';
 import type { ScratchDirectory } from './ScratchDirectory';
@@ -14,8 +16,7 @@ const WAV_OPTIONS = `-ac 1 -ar ${SAMPLE_RATE} -c:a pcm_s16le`;
 const MP3_OPTIONS = '-c:a libmp3lame -b:a 48k -id3v2_version 0';
 
 function convertFiles(conversions: readonly Conversion[], outputOptions: string): void {
-  for (let offset = 0; offset < conversions.length; offset += BATCH_SIZE) {
-    const batch = conversions.slice(offset, offset + BATCH_SIZE);
+  for (const batch of chunk(conversions, BATCH_SIZE)) {
     const inputs = batch.flatMap(({ inputPath }) => ['-i', inputPath]);
     const outputs = batch.flatMap(({ outputPath }, index) => [
       ...`-map ${index}:a:0 -map_metadata -1 -bitexact ${outputOptions}`.split(' '),

@@ -14,11 +14,10 @@ export interface Segment {
 
 /** Averages the syllable's recordings in all tones, so that the template favours none of them. */
 function createTemplate(toneless: string, inventory: Inventory, length: number): Vector[] {
-  const pinyin = spellInPinyin(toneless);
-  const recordings = inventory
-    .filter((entry) => entry.pinyin === pinyin)
-    .map(({ features }) => resampleVectors(features, length));
-  if (recordings.length === 0) throw new Error(`inventory has no recording of "${toneless}"`);
+  const recordings = inventory[spellInPinyin(toneless)]?.map(({ frames }) =>
+    resampleVectors(listFeatures(frames), length),
+  );
+  if (!recordings) throw new Error(`inventory has no recording of "${toneless}"`);
   return Array.from({ length }, (_, index) =>
     averageVectors(recordings.map((features) => features[index] ?? [])),
   );

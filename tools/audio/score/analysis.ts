@@ -21,7 +21,6 @@ export interface Frame {
 }
 
 export interface AnalyzedClip extends Clip {
-  readonly wavPath: string;
   /** The decoded file, untrimmed. */
   readonly samples: Samples;
   /** The frames from the start of the speech to its end. */
@@ -45,8 +44,8 @@ export function isAudible({ level }: Frame): boolean {
   return level > SILENCE_LEVEL;
 }
 
-function readClip({ tracksPath, mfccPath, ...clip }: AnalysisJob): AnalyzedClip {
-  const samples = readWavFile(clip.wavPath);
+function readClip({ wavPath, tracksPath, mfccPath, ...clip }: AnalysisJob): AnalyzedClip {
+  const samples = readWavFile(wavPath);
   const envelope = measureEnvelope(samples);
   const [pitch, firstFormant, secondFormant] = readPraatMatrix(tracksPath);
   const frames = readPraatMatrix(mfccPath).map((coefficients, index): Frame => {

@@ -1,4 +1,5 @@
-import { getMedian } from '../../bench/statistics';
+import { median } from 'es-toolkit';
+
 import { countFrames, FRAME_STEP } from '../signal/samples';
 import type { AnalyzedClip, Frame } from './analysis';
 import type { Check } from './corpus';
@@ -37,7 +38,7 @@ function measureVowelEdges(
   const values = frames
     .filter(({ pitch, level }) => pitch > 0 && level > minimumLevel)
     .map(getValue);
-  const medians = values.length > 0 ? splitEvenly(values, 4).map(getMedian) : [];
+  const medians = values.length > 0 ? splitEvenly(values, 4).map(median) : [];
   return { first: medians[0] ?? NaN, last: medians.at(-1) ?? NaN };
 }
 

@@ -20,7 +20,6 @@ export function createShippedCorpus(voice: Voice): Corpus {
     listStageItems(stage).map((item) => ({
       id: item.id,
       stageKind: stage.kind,
-      hanzi: item.hanzi,
       syllables: listSpokenSyllables(item),
       filePath: resolveProjectPath(getClipPath(item.id, voice)),
     })),
@@ -36,7 +35,6 @@ export function createUntouchedCorpus(speaker: Voice): Corpus {
     clips: listSourceRecordings(speaker).map(({ toneless, tone, filePath }) => ({
       id: replaceTone(toneless, tone),
       stageKind: 'symbol',
-      hanzi: '',
       syllables: [{ toneless, tone, isPhraseFinal: true }],
       filePath,
     })),

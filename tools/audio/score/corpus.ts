@@ -6,7 +6,6 @@ import type { SpokenSyllable } from '../spokenSyllables';
 export interface Clip {
   readonly id: string;
   readonly stageKind: Stage['kind'];
-  readonly hanzi: string;
   readonly syllables: readonly SpokenSyllable[];
   readonly filePath: string;
 }

@@ -1,21 +1,17 @@
 import type { Voice } from '../../../src/core/course/courseItem';
-import type { ScratchDirectory } from '../programs/ScratchDirectory';
-import { transcribeFiles } from '../programs/whisper';
 import { alignSyllables } from './alignment';
 import type { AnalyzedClip } from './analysis';
 import { checkContrasts } from './contrasts';
 import type { Check } from './corpus';
 import { createInventory, type Inventory } from './inventory';
 import { listLevelFaults } from './levels';
-import { checkSpectralMatches } from './spectralMatch';
 import { checkTones, listToneExamples, type RecordedToneExample } from './tones';
-import { checkTranscript } from './transcripts';
 
 export interface Score {
   readonly name: string;
   readonly checks: readonly Check[];
   /** The fraction of `checks` that a shipped voice must pass. */
-  readonly target?: number;
+  readonly target: number;
 }
 
 /** What clips are compared with. All of it comes from untouched recordings. */
@@ -23,11 +19,6 @@ interface Reference {
   readonly inventory: Inventory;
   readonly toneExamples: readonly RecordedToneExample[];
 }
-
-const RECOGNITION_TARGETS = [
-  { stageKind: 'word', target: 0.9 },
-  { stageKind: 'sentence', target: 0.95 },
-] as const;
 
 export function createReference(recordings: Record<Voice, readonly AnalyzedClip[]>): Reference {
   // The female speaker's endings are cut off, so only her tones are used.
@@ -48,32 +39,11 @@ export function scoreAcoustics(
   { inventory, toneExamples }: Reference,
 ): Score[] {
   const segments = clips.flatMap((clip) => alignSyllables(clip, inventory));
-  const { withSource, withoutSource } = checkSpectralMatches(segments, inventory);
   return [
     { name: 'tones', checks: checkTones(segments, toneExamples), target: 0.98 },
     { name: 'contrasts', checks: checkContrasts(clips), target: 1 },
     { name: 'level', checks: clips.map(checkLevel), target: 1 },
-    { name: 'spectral match', checks: withSource },
-    { name: 'held-out match', checks: withoutSource },
   ];
-}
-
-export function scoreRecognition(
-  clips: readonly AnalyzedClip[],
-  model: string,
-  scratch: ScratchDirectory,
-): Score[] {
-  return RECOGNITION_TARGETS.flatMap(({ stageKind, target }) => {
-    const stageClips = clips.filter((clip) => clip.stageKind === stageKind);
-    if (stageClips.length === 0) return [];
-
-    const wavPaths = stageClips.map(({ wavPath }) => wavPath);
-    const transcripts = transcribeFiles(wavPaths, model, scratch);
-    const checks = stageClips.flatMap((clip, index) =>
-      checkTranscript(clip, transcripts[index] ?? ''),
-    );
-    return { name: `Whisper ${stageKind}s`, checks, target };
-  });
 }
 
 function countPassed({ checks }: Score): number {
@@ -81,7 +51,7 @@ function countPassed({ checks }: Score): number {
 }
 
 export function meetsTarget(score: Score): boolean {
-  return countPassed(score) / score.checks.length >= (score.target ?? 0);
+  return countPassed(score) / score.checks.length >= score.target;
 }
 
 export function formatScore(score: Score): string {

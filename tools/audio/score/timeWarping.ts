@@ -29,13 +29,6 @@ function accumulateCosts(query: readonly Vector[], reference: readonly Vector[])
   return getCost;
 }
 
-export function measureWarpedDistance(
-  query: readonly Vector[],
-  reference: readonly Vector[],
-): number {
-  return accumulateCosts(query, reference)(query.length - 1, reference.length - 1);
-}
-
 /** Returns the index into `reference` of each frame of `query`. */
 export function alignFrames(query: readonly Vector[], reference: readonly Vector[]): number[] {
   const getCost = accumulateCosts(query, reference);

@@ -1,5 +1,6 @@
+import { countBy, maxBy, median } from 'es-toolkit';
+
 import type { Tone } from '../../../src/core/zhuyin/syllable';
-import { getMedian } from '../../bench/statistics';
 import { measureDistance, splitEvenly } from './vectors';
 
 /** The median pitch of each fifth of a syllable, in semitones from the speaker's high level. */
@@ -47,7 +48,7 @@ export function measureContour(
   const run = findLongestVoicedRun(pitch);
   if (run.length < MINIMUM_VOICED_FRAMES) return null;
   const body = run.slice(Math.round(run.length * TRANSITION_FRACTION));
-  return splitEvenly(body, POINT_COUNT).map((part) => measureInterval(getMedian(part), highHertz));
+  return splitEvenly(body, POINT_COUNT).map((part) => measureInterval(median(part), highHertz));
 }
 
 /** Returns the commonest tone among the nearest examples. The nearer example decides a tie. */
@@ -57,8 +58,8 @@ export function classifyTone(contour: MeasuredContour, examples: readonly ToneEx
     .sort((left, right) => left.distance - right.distance)
     .slice(0, NEIGHBOR_COUNT)
     .map(({ tone }) => tone);
-  const countVotes = (tone: Tone) => neighborTones.filter((other) => other === tone).length;
-  const [tone] = neighborTones.toSorted((left, right) => countVotes(right) - countVotes(left));
+  const voteCounts = countBy(neighborTones, (tone) => tone);
+  const tone = maxBy(neighborTones, (candidate) => voteCounts[candidate]);
   if (!tone) throw new Error('classifyTone requires at least one example');
   return tone;
 }
@@ -66,6 +67,6 @@ export function classifyTone(contour: MeasuredContour, examples: readonly ToneEx
 /** The neutral tone has no contour of its own: it is short, and stays below the high level. */
 export function matchesNeutralTone(contour: MeasuredContour, relativeDuration: number): boolean {
   return (
-    relativeDuration <= MAXIMUM_NEUTRAL_DURATION && getMedian(contour) < MAXIMUM_NEUTRAL_SEMITONES
+    relativeDuration <= MAXIMUM_NEUTRAL_DURATION && median(contour) < MAXIMUM_NEUTRAL_SEMITONES
   );
 }

@@ -1,5 +1,6 @@
+import { medianBy, percentile } from 'es-toolkit';
+
 import { NEUTRAL_TONE } from '../../../src/core/zhuyin/syllable';
-import { getMedian, getPercentile } from '../../bench/statistics';
 import type { Segment } from './alignment';
 import type { AnalyzedClip } from './analysis';
 import type { Check } from './corpus';
@@ -15,7 +16,7 @@ export interface RecordedToneExample extends ToneExample {
 }
 
 /** The percentile of a speaker's pitch that estimates the first tone without using any label. */
-const HIGH_LEVEL_PERCENTILE = 0.75;
+const HIGH_LEVEL_PERCENTILE = 75;
 
 function listPitches({ frames }: Segment): number[] {
   return frames.map(({ pitch }) => pitch);
@@ -28,11 +29,11 @@ function measureRelativeDuration(segment: Segment, segments: readonly Segment[])
       clip.stageKind === segment.clip.stageKind &&
       syllable.isPhraseFinal === segment.syllable.isPhraseFinal,
   );
-  return segment.frames.length / getMedian(peers.map(({ frames }) => frames.length));
+  return segment.frames.length / medianBy(peers, ({ frames }) => frames.length);
 }
 
 function estimateHighLevel(segments: readonly Segment[]): number {
-  return getPercentile(segments.flatMap(listPitches).filter(Boolean), HIGH_LEVEL_PERCENTILE);
+  return percentile(segments.flatMap(listPitches).filter(Boolean), HIGH_LEVEL_PERCENTILE);
 }
 
 /** Returns the contours of the full tones in `segments`, which must come from one speaker. */

@@ -1,9 +1,9 @@
+import { meanBy } from 'es-toolkit';
+
 export type Vector = readonly number[];
 
 export function averageVectors(vectors: readonly Vector[]): Vector {
-  return (vectors[0] ?? []).map(
-    (_, index) => vectors.reduce((sum, vector) => sum + (vector[index] ?? 0), 0) / vectors.length,
-  );
+  return (vectors[0] ?? []).map((_, index) => meanBy(vectors, (vector) => vector[index] ?? 0));
 }
 
 export function measureDistance(left: Vector, right: Vector): number {

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 /** Mono audio at `SAMPLE_RATE`, with values from -1 to 1. */
 export type Samples = Float32Array;
 
@@ -84,7 +86,7 @@ interface SpacedSamples {
 }
 
 export function concatenateSamples(parts: readonly SpacedSamples[]): Samples {
-  const length = parts.reduce((sum, part) => sum + countSamples(part.gap) + part.samples.length, 0);
+  const length = sumBy(parts, ({ gap, samples }) => countSamples(gap) + samples.length);
   const output = new Float32Array(length);
   let offset = 0;
   for (const { gap, samples } of parts) {
