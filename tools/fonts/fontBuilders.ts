@@ -15,7 +15,7 @@ import { createZhuyinFont } from './zhuyinFont';
 
 const SOURCE_FONT =
   'node_modules/@expo-google-fonts/noto-sans-tc/400Regular/NotoSansTC_400Regular.ttf';
-const COURSE_TEXT_DIRECTORIES = ['src/core/course', 'src/i18n'];
+const COURSE_TEXT_PATHS = ['src/core/course', 'src/i18n/en', 'src/i18n/languageNames.ts'];
 
 function readSourceFont(): Buffer {
   return fs.readFileSync(resolveProjectPath(SOURCE_FONT));
@@ -29,9 +29,9 @@ async function writeSubset(outputFile: string, characters: Iterable<string>): Pr
 /** The Zhuyin font, and the browser's font for the characters of the course and the interface. */
 export const courseFontsBuilder: AssetBuilder = {
   name: 'course-fonts',
-  inputPaths: [SOURCE_FONT, 'tools/fonts', ...COURSE_TEXT_DIRECTORIES],
+  inputPaths: [SOURCE_FONT, 'tools/fonts', ...COURSE_TEXT_PATHS],
   async build(outputDirectory) {
-    const sourceText = COURSE_TEXT_DIRECTORIES.flatMap(listFiles)
+    const sourceText = COURSE_TEXT_PATHS.flatMap(listFiles)
       .map((file) => fs.readFileSync(file, 'utf8'))
       .join('');
     await writeSubset(path.join(outputDirectory, 'han.woff2'), [

@@ -1,0 +1,101 @@
+import type { Strings } from '../translation';
+
+export const packs: Strings['packs'] = {
+  title: '単語パック',
+  seeAll: 'すべて見る',
+  progress: '{{seenCount}}/{{count}}件を学習',
+  practise: '練習する',
+  topicTitles: {
+    basics: 'いちばんよく使う言葉',
+    messages: 'LINEでチャット',
+    numbers: '数・時間・値段',
+    food: '食べ物と飲み物',
+    transport: '移動',
+    home: '部屋探しと住まい',
+    health: 'クリニックで',
+    school: '学校',
+    work: '仕事',
+    'more-basics': 'よく使う言葉の続き',
+    people: '人と気持ち',
+    errands: '買い物と用事',
+    leisure: '余暇とアウトドア',
+    'sound-pairs': '間違えやすい音',
+  },
+  packTitles: {
+    pronouns: 'あなた・私・これ・あれ',
+    'first-verbs': 'はじめての動詞',
+    questions: '質問する',
+    'small-words': '短くて便利な言葉',
+    describing: '大きい・小さい',
+    linking: '話をつなぐ',
+
+    'quick-replies': 'ひとこと返信',
+    reactions: 'リアクションと語尾',
+    'making-plans': '約束する',
+    phones: 'スマホとメッセージ',
+
+    counting: '数を数える',
+    clock: '時刻を言う',
+    week: '曜日',
+    calendar: '月と年',
+    prices: '値段と支払い',
+
+    restaurant: 'レストランで',
+    drinks: 'ドリンク店で',
+    'street-food': '朝ごはんと屋台',
+    ingredients: '肉と野菜',
+    fruit: '果物とお菓子',
+    cooking: '味と料理',
+
+    'trains-and-buses': '電車とバス',
+    directions: '道をたずねる',
+    positions: 'ものの位置',
+    'on-the-road': 'バイク・車・タクシー',
+    travel: '旅に出る',
+
+    renting: '部屋を探す',
+    rooms: '部屋と家具',
+    chores: '家事と修理',
+    routine: '朝から夜まで',
+
+    body: '体',
+    symptoms: '具合が悪いとき',
+    doctor: '診察を受ける',
+
+    campus: 'キャンパスで',
+    classroom: '授業で',
+    languages: '言葉を学ぶ',
+
+    office: 'オフィスで',
+    jobs: '職業と仕事探し',
+    'getting-things-done': '仕事を進める',
+
+    actions: '毎日の動作',
+    'measure-words': 'ものの数え方',
+    grammar: '長い文を作る',
+    opinions: '考えを伝える',
+
+    family: '家族',
+    'meeting-people': '人と出会う',
+    countries: 'ご出身は？',
+    feelings: '気持ち',
+
+    shops: '買い物に行く',
+    clothes: '服',
+    colours: '色と形',
+    paperwork: '郵便・銀行・手続き',
+
+    weather: '天気と季節',
+    hobbies: '趣味',
+    sports: 'スポーツと運動',
+    nature: '自然と動物',
+    festivals: '行事とお祝い',
+
+    'en-eng': 'ㄣとㄥ',
+    'an-ang': 'ㄢとㄤ',
+    'zh-z': 'ㄓㄔㄕとㄗㄘㄙ',
+    'n-l-r': 'ㄋ・ㄌ・ㄖ、ㄈ・ㄏ',
+    'i-u-yu': 'ㄧ・ㄨ・ㄩ',
+    tones: '同じ音で違う声調',
+  },
+};

@@ -1,0 +1,2 @@
+export { JAPANESE_MEANINGS as meanings } from '../../core/meanings/ja/meanings';
+export { japanese as strings } from './japanese';
