@@ -13,10 +13,12 @@ import {
 import { getWordTablePath } from '../../server/src/translation/foreign/wordTable';
 import { readGlossary } from '../../server/src/translation/glossary';
 import { createPhrasebook } from '../../server/src/translation/phrasebook';
+import { readChineseWords } from './chineseWords';
 import { readCldrSenses } from './cldr';
 import type { WordSense } from './concept';
 import { readEdictSenses } from './edict';
 import { readFreedictSenses } from './freedict';
+import { readHanjaSenses } from './hanja';
 import { rankTranslations } from './rankTranslations';
 import { createConceptTranslator } from './translateConcept';
 import { createWordnetReader } from './wordnets';
@@ -32,7 +34,6 @@ const FOREIGN_LETTERS: Partial<Record<ForeignLanguage, RegExp>> = {
   vi: /\p{Script=Han}/u,
   es: /[ëç]/,
 };
-const FREEDICT_FILE = 'dictd/freedict-eng-ind.dict.dz';
 
 function isUsefulHeadword(language: ForeignLanguage, headword: string): boolean {
   if (NUMBERED_MONTH.test(headword)) return true;
@@ -50,18 +51,25 @@ function groupByHeadword(senses: readonly WordSense[]): Map<string, WordSense[]>
 
 function buildWordTables(corporaDirectory: string, shareDirectory: string): void {
   const phrasebook = createPhrasebook('en');
+  const chineseWords = readChineseWords();
   const translateConcept = createConceptTranslator({
+    chineseWords,
     lexicons: loadEnglishLexicons(phrasebook, loadDictionary()),
     taiwanWords: new Set([...readGlossary('en'), ...phrasebook.words].map(({ text }) => text)),
   });
   const readWordnetSenses = createWordnetReader(corporaDirectory);
+  const resolvePath = (fileName: string) => path.join(shareDirectory, fileName);
+  const extraSenses: Partial<Record<ForeignLanguage, WordSense[]>> = {
+    ja: readEdictSenses(resolvePath('edict/edict')),
+    ko: readHanjaSenses(resolvePath('libhangul/hanja/hanja.txt'), chineseWords),
+    id: readFreedictSenses(resolvePath('dictd/freedict-eng-ind.dict.dz')),
+  };
 
   for (const language of FOREIGN_LANGUAGES) {
     const sensesByHeadword = groupByHeadword([
       ...readWordnetSenses(language),
-      ...readCldrSenses(path.join(shareDirectory, 'unicode/cldr/common'), language),
-      ...(language === 'ja' ? readEdictSenses(path.join(shareDirectory, 'edict/edict')) : []),
-      ...(language === 'id' ? readFreedictSenses(path.join(shareDirectory, FREEDICT_FILE)) : []),
+      ...readCldrSenses(resolvePath('unicode/cldr/common'), language),
+      ...(extraSenses[language] ?? []),
     ]);
     const lines = [...sensesByHeadword].flatMap(([headword, senses]) => {
       if (!isUsefulHeadword(language, headword)) return [];

@@ -57,7 +57,7 @@ function readGlossesBySynset(senseIndexPath: string): Map<string, Gloss[]> {
     const termFrequency = sumBy(senses, ({ frequency }) => frequency);
     for (const { synsetId, frequency } of senses) {
       const senseShare = frequency / termFrequency;
-      const weight = Math.sqrt(senseShare) * Math.log10(1 + frequency);
+      const weight = Math.sqrt(senseShare) * Math.log10(3 + frequency);
       appendValue(glossesBySynset, synsetId, { term, weight, senseShare });
     }
   }

@@ -17,6 +17,8 @@ const ENDING_RULES: RewriteRule[] = [
   [/(?<=.{3})es?$/, ''],
   // Present tense and participles
   [/(?<=.{3})(es?|ez|e?ons|ent|ée?s?|ai[st])$/, 'er'],
+  [/(?<=[fv]r)e$/, 'ir'],
+  [/(ien[st]|enue?s?)$/, 'enir'],
   [/(?<=.{3})(i[st]?|issons|issez|issent|ons|ez)$/, 'ir'],
   [/(?<=.{2})(s|t|u|ons|ez|ent)$/, 're'],
   [/d$/, 'dre'],

@@ -9,9 +9,10 @@ const ENDING_RULES: RewriteRule[] = [
   [/(?<=.{2})(e[mnrs]?|s|se|nen)$/, ''],
   // Feminine nouns
   [/(?<=.{4})in(nen)?$/, ''],
-  // Present tense and participles
+  // Verb forms
   [/(?<=.{3})(e|e?st|e?t)$/, 'en'],
-  [/(?<=.{3})t$/, 'en'],
+  [/(?<=.{3})(t|e?ten?)$/, 'en'],
+  [/^(?:ge)?(.{2,}e[lr])t(en?)?$/, '$1n'],
   [/^(ab|an|auf|aus|ein|mit|vor|zu)?ge(.{3,}?)(e?t|en)$/, '$1$2en'],
 ];
 
