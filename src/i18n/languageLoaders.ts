@@ -5,4 +5,6 @@ import type { LanguageResources } from './translation';
 export const LANGUAGE_LOADERS: Readonly<Record<Language, () => Promise<LanguageResources>>> = {
   en: () => import('./en/resources'),
   ja: () => import('./ja/resources'),
+  vi: () => import('./vi/resources'),
+  id: () => import('./id/resources'),
 };

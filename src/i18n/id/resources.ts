@@ -1,0 +1,2 @@
+export { INDONESIAN_MEANINGS as meanings } from '../../core/meanings/id/meanings';
+export { indonesian as strings } from './indonesian';
