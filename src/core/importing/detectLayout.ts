@@ -1,4 +1,3 @@
-import { containsHan } from '../zhuyin/han';
 import type { ParsedText } from './openList';
 import { SAMPLE_SIZE } from './sampling';
 import { hasFields, isProse } from './table/delimiter';
@@ -40,7 +39,7 @@ export function detectLayout(text: ParsedText): Layout {
     table: null,
     startIndex,
     speakerPrefix: findSpeakerPrefix(lines),
-    isNumbered: hasBareNumbering(firstLines.filter(containsHan)),
+    isNumbered: hasBareNumbering(lines),
     isSpaceSeparated: hasSpaceSeparatedGlosses(lines.map(removeListMarker)),
   };
   if (layout.speakerPrefix === CHAT_PREFIX && !header) {

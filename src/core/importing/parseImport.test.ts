@@ -179,6 +179,10 @@ describe('lists', () => {
     expect(await formatRows(text)).toEqual(['貓|cat', '狗|dog']);
   });
 
+  test('keeps the leading numbers of a plain list', async () => {
+    expect(await formatRows('1 個人\n2 本書')).toEqual(['1 個人|', '2 本書|']);
+  });
+
   test('takes no meaning from English headings', async () => {
     expect(await formatRows('Pets\n貓\n狗\nDrinks\n茶\n水')).toEqual(['貓|', '狗|', '茶|', '水|']);
   });

@@ -18,21 +18,19 @@ const LIST_MARKERS = [
   // A lettered item, or a speaker in a dialogue.
   /^[A-Z][.:：)](?=\s?\p{Script=Han})/iu,
 ];
-export const BARE_NUMBER = /^(?:\d+-)?(\d+)\s+/;
+export const BARE_NUMBER = /^(?:\d+-)?\d+\s+/;
 
 export function removeListMarker(text: string): string {
   const marker = LIST_MARKERS.find((pattern) => pattern.test(text));
   return marker ? text.replace(marker, '').trimStart() : text;
 }
 
-/** A bare number is content, as in "3 個人", unless most lines count up from the line above. */
+/** A number, Chinese and a gloss with no comma before it: "1 貓 māo cat". */
+const NUMBERED_NOTE = /^[\d-]+\s[^,]*\p{Script=Han}[^,\p{L}]+\p{Script=Latin}/u;
+
+/** A bare number is content, as in "3 個人" or "1 月,January", except in numbered notes. */
 export function hasBareNumbering(lines: readonly string[]): boolean {
-  const numbers = lines.map((line) => Number(BARE_NUMBER.exec(line)?.[1]));
-  const isInSequence = (index: number) =>
-    [-1, 1].some((step) => numbers[index + step] === Number(numbers[index]) + step);
-  // In "1 月, 2 月, 3 月" the numbers count the same thing.
-  const firstCharacters = new Set(lines.map((line) => line.replace(BARE_NUMBER, '').charAt(0)));
-  return isMajority([...lines.keys()], isInSequence) && firstCharacters.size > 1;
+  return lines.length > 1 && isMajority(lines, (line) => NUMBERED_NOTE.test(line));
 }
 
 const TITLES = [

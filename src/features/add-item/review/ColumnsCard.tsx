@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   assignColumnRole,
@@ -110,11 +110,7 @@ export function ColumnsCard(props: ColumnsCardProps) {
       <Text preset="small" color="muted">
         {t('addItem.columns.help')}
       </Text>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.columns}
-      >
+      <Row wrap>
         {table.exampleCells.map(
           (example, index) =>
             example !== '' && (
@@ -126,7 +122,7 @@ export function ColumnsCard(props: ColumnsCardProps) {
               />
             ),
         )}
-      </ScrollView>
+      </Row>
       {!table.roles.includes('chinese') && (
         <Text preset="small" color="danger" role="alert">
           {t('addItem.columns.chineseRequired')}
@@ -141,7 +137,6 @@ export function ColumnsCard(props: ColumnsCardProps) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: SPACING.sm, padding: SPACING.md },
-  columns: { gap: SPACING.sm },
   column: { alignItems: 'center', gap: SPACING.xs },
   role: {
     minHeight: 34,
