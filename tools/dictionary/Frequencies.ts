@@ -1,9 +1,9 @@
 import { MAX_COST, type PartOfSpeech } from '../../src/core/dictionary/word';
-import { PairCounter } from './collections';
 import { EVERYDAY_WORDS } from './corrections/usage';
 import { WORD_READINGS } from './corrections/wordReadings';
 import { countCurrentSenses, isTaiwanSense } from './glosses';
 import type { Orthography } from './Orthography';
+import { PairCounter } from './PairCounter';
 import type { CedictEntry } from './sources/cedict';
 import { readCorpus } from './sources/jieba';
 import { readOpenCcTable } from './sources/openCc';

@@ -1,5 +1,4 @@
 import { getTone, NEUTRAL_TONE, removeTone, replaceTone } from '../../src/core/zhuyin/syllable';
-import { PairCounter } from './collections';
 import {
   DEFAULT_READINGS,
   IGNORED_TAIWAN_NOTES,
@@ -8,6 +7,7 @@ import {
 } from './corrections/characterReadings';
 import { WORD_READINGS } from './corrections/wordReadings';
 import { countCurrentSenses } from './glosses';
+import { PairCounter } from './PairCounter';
 import type { CedictEntry } from './sources/cedict';
 
 /** Input methods refuse the neutral tone on any other character, as in 朋友 and 喜歡. */

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/map';
+
 import { encodeText } from '../../src/core/dictionary/format/PackedTable';
 import {
   encodeCharacterForm,
@@ -7,7 +9,6 @@ import {
   encodeWordForm,
 } from '../../src/core/dictionary/format/records';
 import { type DictionaryFiles, packTableFile } from '../../src/core/dictionary/format/tableFile';
-import { mapValues } from './collections';
 import { loadSourceData } from './sourceData';
 import { buildMeanings } from './tables/meanings';
 import { listOtherWordReadingKeys } from './tables/otherWordReadings';

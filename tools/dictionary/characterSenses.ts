@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import { PairCounter, sortByScore } from './collections';
 import { listEverydaySenses } from './glosses';
+import { PairCounter } from './PairCounter';
 import type { SourceData } from './sourceData';
 
 /** A sense with less than this share of the best sense's support is omitted. */
@@ -45,7 +45,7 @@ export function selectCharacterSenses(
   };
   const bestSupport = Math.max(0, ...senses.map(getSupport));
   if (bestSupport === 0) return senses.slice(0, 1);
-  return sortByScore(senses, getSupport).filter(
-    (sense) => getSupport(sense) >= MIN_SUPPORT_SHARE * bestSupport,
-  );
+  return [...senses]
+    .sort((left, right) => getSupport(right) - getSupport(left))
+    .filter((sense) => getSupport(sense) >= MIN_SUPPORT_SHARE * bestSupport);
 }

@@ -1,4 +1,6 @@
-import { groupBy, mapValues, sortByScore } from './collections';
+import { groupBy, orderBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/map';
+
 import { ALTERNATIVE_SPELLINGS } from './corrections/usage';
 import { Frequencies } from './Frequencies';
 import { countCurrentSenses } from './glosses';
@@ -64,9 +66,9 @@ export function loadSourceData(): SourceData {
   const phrasePinyin = readPhrasePinyin();
   const readings = new TaiwanReadings(entries, readCnsReadings());
   const headwords = mapValues(
-    groupBy(entries, (entry) => entry.traditional),
+    new Map(Object.entries(groupBy(entries, (entry) => entry.traditional))),
     (group) =>
-      sortByScore(group, (entry) => scoreEntry(entry, phrasePinyin)).map((entry) => ({
+      orderBy(group, [(entry) => scoreEntry(entry, phrasePinyin)], ['desc']).map((entry) => ({
         ...entry,
         zhuyin: readings.convertWord(entry.traditional, entry.zhuyin),
       })),

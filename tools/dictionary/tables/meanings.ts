@@ -1,12 +1,14 @@
+import { groupBy } from 'es-toolkit';
+
 import { COURSE_ITEMS } from '../../../src/core/course/course';
 import { createReadingKey } from '../../../src/core/dictionary/format/syllableCodes';
 import type { Word } from '../../../src/core/dictionary/word';
 import { ENGLISH_MEANINGS } from '../../../src/core/meanings/en/meanings';
 import { listAllPackItems } from '../../../src/core/packs/packs';
 import { countCompoundKeywords, selectCharacterSenses } from '../characterSenses';
-import { groupBy, type PairCounter } from '../collections';
 import { MEANING_CORRECTIONS } from '../corrections/meanings';
 import { createGloss, findCrossReference, listEverydaySenses } from '../glosses';
+import { type PairCounter } from '../PairCounter';
 import type { Headword, SourceData } from '../sourceData';
 import { isRareName } from './words';
 
@@ -57,7 +59,7 @@ export function buildMeanings(
   const allMeanings = [...corrections, ...taughtWords, ...listCedictMeanings(data)];
 
   const meaningsByKey = new Map<string, string>();
-  for (const [text, meanings] of groupBy(allMeanings, ({ hanzi }) => hanzi)) {
+  for (const [text, meanings] of Object.entries(groupBy(allMeanings, ({ hanzi }) => hanzi))) {
     const readingKeys = meanings.map(({ zhuyin }) => createReadingKey(zhuyin));
     const storedKey = createReadingKey(getDefaultReading(text));
     const defaultKey = readingKeys.includes(storedKey) ? storedKey : readingKeys[0];

@@ -1,10 +1,12 @@
+import { orderBy } from 'es-toolkit';
+
 import type { ReadingOption } from '../../../src/core/dictionary/dictionary';
 import { RULES_BY_WORD } from '../../../src/core/dictionary/rules/resolveReadings';
 import type { Word } from '../../../src/core/dictionary/word';
 import { listAcceptedReadings } from '../../../src/core/zhuyin/acceptedReadings';
-import { PairCounter, sortByScore } from '../collections';
 import { READING_EXAMPLES } from '../corrections/usage';
 import { countCurrentSenses } from '../glosses';
+import { PairCounter } from '../PairCounter';
 import type { SourceData } from '../sourceData';
 
 /** A character is chosen alone, so its use as a word (事) outweighs its use in compounds (市). */
@@ -76,7 +78,7 @@ function selectExamples(data: SourceData, words: ReadonlyMap<string, Word>): Map
   const candidates = [...words.values()]
     .filter((word) => word.zhuyin.length > 1)
     .map((word) => ({ word, score: scoreExample(data, word) }));
-  for (const { word } of sortByScore(candidates, ({ score }) => score)) {
+  for (const { word } of orderBy(candidates, ['score'], ['desc'])) {
     Array.from(word.text).forEach((character, index) =>
       offerExample(character, word.zhuyin[index] ?? '', word.text),
     );

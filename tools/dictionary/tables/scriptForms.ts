@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/map';
 
 import type { CharacterForm, WordForm } from '../../../src/core/dictionary/format/records';
-import { mapValues } from '../collections';
 import { SHARED_CHARACTERS, VARIANT_CHARACTERS } from '../corrections/usage';
 import type { SourceData } from '../sourceData';
 import { readOpenCcTable, replaceCharacters } from '../sources/openCc';
@@ -55,7 +55,7 @@ export function buildTraditionalForms({ orthography }: SourceData): Map<string, 
 /** Returns the words that conversion by character gets wrong, keyed by that wrong spelling. */
 export function buildWordForms(
   { orthography, frequencies, headwords }: SourceData,
-  characterForms: ReadonlyMap<string, CharacterForm>,
+  characterForms: Map<string, CharacterForm>,
 ): Map<string, WordForm> {
   const commonestForms = mapValues(characterForms, (form) => form.traditional);
   const forms = new Map<string, WordForm>();
