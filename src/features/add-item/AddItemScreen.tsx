@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 
 import { validateItemText } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
+import { localizeDictionary } from '../../i18n/meanings';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { DictionaryLoadingScreen } from '../../ui/DictionaryLoadingScreen';
@@ -61,7 +62,10 @@ export function AddItemScreen() {
       loadDictionary(),
       import('../../core/importing/importer'),
     ]);
-    const form = new AddItemForm({ dictionary, importer, words }, words.resolveFolderId(folderId));
+    const form = new AddItemForm(
+      { dictionary: localizeDictionary(dictionary), importer, words },
+      words.resolveFolderId(folderId),
+    );
     if (initialText) prefillForm(form, initialText);
     return form;
   }, [folderId, initialText, loadDictionary, words]);
