@@ -30,7 +30,7 @@ function createPhoneProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: PHONE_TESTS,
+    testMatch: [...PHONE_TESTS, ...(platform === 'ios' ? [] : ['!**/*.ios.test.tsx'])],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   };
@@ -44,6 +44,10 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      // A global is slow to look up in Jest's sandbox, and image code calls `Math` for each pixel.
+      sandboxInjectedGlobals: ['Math'],
+      // These tests need nothing from Expo's Babel preset, which is several times slower.
+      transform: { '\\.m?[jt]sx?$': '@swc/jest' },
       setupFilesAfterEnv: ['<rootDir>/test/support/setupNode.ts'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
     },

@@ -33,12 +33,13 @@ test('the development entry point needs no settings', async (context) => {
 });
 
 test('SIGTERM lets a request in progress finish, then exits with code 0', async (context) => {
-  const replyLater = (response) => setTimeout(replyWithTranslation('你好'), 500, response);
-  const { model, server } = await startWithModel(context, replyLater);
+  const { model, server } = await startWithModel(context, () => {});
   const responsePromise = postTranslation(server, { source: 'ja' });
-  await once(model.httpServer, 'request');
+  const [, modelResponse] = await once(model.httpServer, 'request');
 
   const exitCodePromise = server.stop();
+  await server.waitForLog('Shutting down');
+  replyWithTranslation('你好')(modelResponse);
   assert.deepEqual(await (await responsePromise).json(), { translatedText: '你好' });
   assert.equal(await exitCodePromise, 0);
 });

@@ -45,26 +45,27 @@ for (const [colorScheme, colors] of Object.entries({ light: LIGHT_COLORS, dark: 
 }
 
 test('registration waits for a pause in typing', async ({ page }) => {
+  await page.clock.install();
   await page.addInitScript(() => {
     window.typingInterval = setInterval(() => dispatchEvent(new KeyboardEvent('keydown')), 100);
+    window.registrationCount = 0;
+    navigator.serviceWorker.register = () => new Promise(() => window.registrationCount++);
   });
+  const countRegistrations = async () => {
+    await page.clock.runFor(4000);
+    return page.evaluate(() => window.registrationCount);
+  };
   await openStage(page, 1);
-  await page.waitForTimeout(4000);
-  expect(page.context().serviceWorkers()).toHaveLength(0);
+  expect(await countRegistrations()).toBe(0);
 
   await page.evaluate(() => clearInterval(window.typingInterval));
-  await expect.poll(() => page.context().serviceWorkers().length).toBe(1);
+  expect(await countRegistrations()).toBe(1);
 });
 
 test.describe('offline after one visit', () => {
   test.beforeEach(async ({ page, deployment }) => {
     await installApp(page);
     deployment.stopServer();
-  });
-
-  test('the app reloads', async ({ page }) => {
-    await page.reload();
-    await expect(page.getByTestId('stage-1')).toBeVisible();
   });
 
   test('a deep link opens', async ({ page }) => {

@@ -20,8 +20,8 @@ test.beforeEach(async ({ page }) => {
 });
 
 async function runClockFor20Minutes(page) {
-  // The permission request settles outside the page's clock.
-  await page.waitForTimeout(500);
+  // Permission requests settle in order and outside the page's clock, so this one follows the app's.
+  await page.evaluate(() => Notification.requestPermission());
   for (let minute = 0; minute < 20; minute++) {
     await page.clock.runFor('01:00');
     // Delivery starts with this same lookup, so it has finished once this one has.

@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 import {
   Align,
   Edge,
+  Errata,
   FlexDirection,
   Gutter,
+  Justify,
   loadYoga,
   MeasureMode,
   Overflow,
@@ -18,7 +20,13 @@ const ALIGNMENTS = {
   stretch: Align.Stretch,
 };
 
-/** The style properties that affect a view's size. */
+const JUSTIFICATIONS = {
+  center: Justify.Center,
+  'flex-end': Justify.FlexEnd,
+  'space-between': Justify.SpaceBetween,
+};
+
+/** The style properties that affect a view's frame. */
 const STYLE_SETTERS = {
   width: (node, value) => node.setWidth(value),
   height: (node, value) => node.setHeight(value),
@@ -34,6 +42,7 @@ const STYLE_SETTERS = {
     node.setFlexDirection(value === 'row' ? FlexDirection.Row : FlexDirection.Column),
   flexWrap: (node, value) => node.setFlexWrap(value === 'wrap' ? Wrap.Wrap : Wrap.NoWrap),
   alignItems: (node, value) => node.setAlignItems(ALIGNMENTS[value]),
+  justifyContent: (node, value) => node.setJustifyContent(JUSTIFICATIONS[value]),
   alignSelf: (node, value) => node.setAlignSelf(ALIGNMENTS[value]),
   position: (node, value) =>
     node.setPositionType(value === 'absolute' ? PositionType.Absolute : PositionType.Relative),
@@ -47,6 +56,7 @@ for (const suffix of ['', 'Top', 'Bottom', 'Left', 'Right', 'Horizontal', 'Verti
   STYLE_SETTERS[`border${suffix}Width`] = (node, value) => node.setBorder(edge, value);
 }
 
+const CONTROL_ROLES = ['button', 'checkbox', 'keyboardkey', 'radio'];
 const LATIN_GLYPH_WIDTH_EM = 0.52;
 
 const yogaPromise = loadYoga();
@@ -83,29 +93,41 @@ function createNode(Yoga, config, element, baseStyle) {
   const name = `${type} "${getText(element).slice(0, 30)}"`;
   if (type === 'Text' || type === 'TextInput') {
     node.setMeasureFunc(createTextMeasurer(getText(element), style));
-    return { name, node, children: [] };
+    return { name, node, props, children: [] };
   }
   const children = (element.children ?? []).map((child) =>
     createNode(Yoga, config, child, contentStyle),
   );
   children.forEach((child, index) => node.insertChild(child.node, index));
-  return { name, node, children };
+  return { name, node, props, children, isScrollView };
 }
 
-function listViewSizes({ name, node, children }) {
-  const size = { name, width: node.getComputedWidth(), height: node.getComputedHeight() };
-  return [size, ...children.flatMap(listViewSizes)];
+function listControlFrames({ name, node, props, children, isScrollView }, parent) {
+  const frame = {
+    name,
+    left: parent.left + node.getComputedLeft(),
+    top: parent.top + node.getComputedTop(),
+    width: node.getComputedWidth(),
+    height: node.getComputedHeight(),
+    scrollsX: parent.scrollsX || (isScrollView && props.horizontal),
+    scrollsY: parent.scrollsY || (isScrollView && !props.horizontal),
+  };
+  if (CONTROL_ROLES.includes(props.role ?? props.accessibilityRole)) return [frame];
+  return children.flatMap((child) => listControlFrames(child, frame));
 }
 
-/** Lays out `element`, a tree from the test renderer's `toJSON`, and returns each view's size. */
-export async function computeViewSizes(element, { width, height }, errata) {
+/**
+ * Lays out `element`, a tree from the test renderer's `toJSON`, with the deviations from CSS that
+ * React Native turns on. Returns the frame of each control.
+ */
+export async function computeControlFrames(element, { width, height }) {
   const Yoga = await yogaPromise;
   const config = Yoga.Config.create();
-  config.setErrata(errata);
+  config.setErrata(Errata.All);
   const root = createNode(Yoga, config, element);
   root.node.calculateLayout(width, height);
-  const sizes = listViewSizes(root);
+  const frames = listControlFrames(root, { left: 0, top: 0 });
   root.node.freeRecursive();
   config.free();
-  return sizes;
+  return frames;
 }

@@ -70,7 +70,10 @@ export function getKeyColor(key) {
 
 export async function typeKeys(keys) {
   const elementsByKey = new Map(Array.from(new Set(keys), (key) => [key, getKey(key)]));
-  for (const key of keys) fireEvent(elementsByKey.get(key), 'accessibilityAction');
+  // One `act` renders once, however many keys there are.
+  act(() => {
+    for (const key of keys) fireEvent(elementsByKey.get(key), 'accessibilityAction');
+  });
   await advanceTime();
 }
 

@@ -22,3 +22,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// React's development build captures a stack for each element, and Jest sets this limit to 100.
+Error.stackTraceLimit = 10;

@@ -9,6 +9,8 @@ const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 
 export interface ServerProcess {
   readonly origin: string;
+  /** Resolves to the next log line that has this message. */
+  readonly waitForLog: (message: string) => Promise<string>;
   /** Sends SIGTERM and resolves to the exit code. */
   readonly stop: () => Promise<number | null>;
 }
@@ -24,16 +26,26 @@ export async function startServerProcess(
   });
   const exitCodePromise = new Promise<number | null>((resolve) => child.once('close', resolve));
 
-  const port = await new Promise<number>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('"Listening"')) resolve((JSON.parse(line) as { port: number }).port);
+  const logLines = createInterface(child.stdout);
+  function waitForLog(message: string): Promise<string> {
+    return new Promise((resolve) => {
+      logLines.on('line', (line) => {
+        if (line.includes(`"${message}"`)) resolve(line);
+      });
     });
+  }
+
+  const port = await new Promise<number>((resolve, reject) => {
+    void waitForLog('Listening').then((line) =>
+      resolve((JSON.parse(line) as { port: number }).port),
+    );
     void Promise.all([exitCodePromise, text(child.stderr)]).then(([exitCode, errorOutput]) =>
       reject(new Error(`${entryPoint} exited with code ${exitCode}: ${errorOutput}`)),
     );
   });
   return {
     origin: `http://127.0.0.1:${port}`,
+    waitForLog,
     stop() {
       child.kill('SIGTERM');
       return exitCodePromise;

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Errata } from 'yoga-layout/load';
 
 import { STAGES } from '../../src/core/course/course';
 import { seedLessonFolder } from '../support/items';
@@ -11,15 +10,16 @@ import {
   typeItems,
 } from '../support/renderApp';
 import { setWindowSize } from './windowSize';
-import { computeViewSizes } from './yogaLayout';
+import { computeControlFrames } from './yogaLayout';
 
-// React Native runs Yoga with its errata, which are deviations from CSS. A screen that they affect
-// has a different layout on a phone than in the browser tests.
+// Phones lay out with Yoga, which deviates from CSS. It is the same on both, so one preset runs this.
 
 const FIRST_STAGE_URL = '/practice?kind=stage&stageId=1&roundIndex=0';
 const ROUNDING_TOLERANCE = 2;
+/** WCAG's smallest target. Keys are narrower than the app's other controls. */
+const MIN_CONTROL_SIZE = 24;
 const WINDOW_SIZES = [
-  { width: 390, height: 844 },
+  { width: 320, height: 568 },
   { width: 844, height: 390 },
 ];
 
@@ -34,14 +34,13 @@ function listWindowRoots(element) {
   return [...(isRoot ? [element] : []), ...(element.children ?? []).flatMap(listWindowRoots)];
 }
 
-async function listViewsAffectedByErrata(windowSize) {
-  const element = [screen.toJSON()].flat().flatMap(listWindowRoots).at(-1);
-  const nativeSizes = await computeViewSizes(element, windowSize, Errata.All);
-  const standardSizes = await computeViewSizes(element, windowSize, Errata.None);
-  return nativeSizes.filter(
-    ({ width, height }, index) =>
-      Math.abs(width - standardSizes[index].width) > ROUNDING_TOLERANCE ||
-      Math.abs(height - standardSizes[index].height) > ROUNDING_TOLERANCE,
+function isReachable({ left, top, width, height, scrollsX, scrollsY }, windowSize) {
+  const isWithin = (start, size, maxEnd) =>
+    start >= -ROUNDING_TOLERANCE && start + size <= maxEnd + ROUNDING_TOLERANCE;
+  return (
+    Math.min(width, height) >= MIN_CONTROL_SIZE &&
+    (scrollsX || isWithin(left, width, windowSize.width)) &&
+    (scrollsY || isWithin(top, height, windowSize.height))
   );
 }
 
@@ -76,14 +75,20 @@ describe.each(WINDOW_SIZES)('at $width×$height', (windowSize) => {
         return typeItems(STAGES[0].rounds[0].items);
       },
     },
-  ])("Yoga's errata do not affect $name", async ({ url, completedStageCount = 7, openState }) => {
-    const app = await renderAppForLearner({
-      url,
-      completedStageCount,
-      seed: seedLessonFolder,
-      settings: { analyticsOn: false },
-    });
-    await openState?.(app);
-    expect(await listViewsAffectedByErrata(windowSize)).toEqual([]);
-  });
+  ])(
+    'every control of $name can be reached',
+    async ({ url, completedStageCount = 7, openState }) => {
+      const app = await renderAppForLearner({
+        url,
+        completedStageCount,
+        seed: seedLessonFolder,
+        settings: { analyticsOn: false },
+      });
+      await openState?.(app);
+      const element = [screen.toJSON()].flat().flatMap(listWindowRoots).at(-1);
+      const frames = await computeControlFrames(element, windowSize);
+      expect(frames).not.toEqual([]);
+      expect(frames.filter((frame) => !isReachable(frame, windowSize))).toEqual([]);
+    },
+  );
 });
