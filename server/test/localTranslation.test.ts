@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { LANGUAGES } from '../../src/core/meanings/meanings';
 import { MAX_MEANING_LENGTH } from '../../src/core/words/customItem';
 import { createTranslationProviders } from '../src/translation/createTranslationProviders';
 import { createPhrasebook } from '../src/translation/phrasebook';
@@ -75,7 +76,7 @@ describe('words', () => {
 });
 
 describe('the phrasebook', () => {
-  for (const language of ['en']) {
+  for (const language of LANGUAGES) {
     test(`translates every sentence and chat line from ${language}`, async () => {
       const { sentences, chatLines } = createPhrasebook(language);
       assert.ok(sentences.length > 0 && chatLines.length > 0);

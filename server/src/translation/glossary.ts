@@ -10,7 +10,8 @@ export interface Sense extends GlossedText {
   /** One sense of `meaning`, without its notes in parentheses. */
   readonly term: string;
   readonly senseIndex: number;
-  readonly hasNote: boolean;
+  /** Whether the sense has a note or a placeholder, as in "to tap (a card)" and "〜本". */
+  readonly isNarrow: boolean;
 }
 
 /** Splits the meaning of `entry` at the semicolons that are outside parentheses. */
@@ -22,7 +23,7 @@ export function listSenses(entry: GlossedText): Sense[] {
       ...entry,
       term: sense.replace(NOTE, '').trim(),
       senseIndex,
-      hasNote: sense.includes('()'),
+      isNarrow: /[(〜]/.test(sense),
     }))
     .filter(({ term }) => term !== '');
 }

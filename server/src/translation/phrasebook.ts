@@ -5,11 +5,14 @@ import { listChatLines } from '../../../src/core/chat/chat';
 import { CHATS } from '../../../src/core/chat/chats';
 import { COURSE_ITEMS } from '../../../src/core/course/course';
 import { ENGLISH_MEANINGS } from '../../../src/core/meanings/en/meanings';
-import type { Meanings } from '../../../src/core/meanings/meanings';
+import { INDONESIAN_MEANINGS } from '../../../src/core/meanings/id/meanings';
+import { JAPANESE_MEANINGS } from '../../../src/core/meanings/ja/meanings';
+import { VIETNAMESE_MEANINGS } from '../../../src/core/meanings/vi/meanings';
+import type { Language, Meanings } from '../../../src/core/meanings/meanings';
 import { listAllPackItems } from '../../../src/core/packs/packs';
 import { listSenses } from './glossary';
 
-const MEANINGS_BY_LANGUAGE: Readonly<Record<string, Meanings>> = { en: ENGLISH_MEANINGS };
+const MEANINGS_BY_LANGUAGE: Readonly<Record<string, Meanings>> = { en: ENGLISH_MEANINGS, ja: JAPANESE_MEANINGS, vi: VIETNAMESE_MEANINGS, id: INDONESIAN_MEANINGS } satisfies Record<Language, Meanings>;
 
 /** The course, the packs and the chats, with their meanings in one language. */
 export interface Phrasebook {
@@ -38,9 +41,9 @@ export function createPhrasebook(language: string): Phrasebook {
   };
 }
 
-/** A narrow sense has a note, as "to tap (a card)" does. First senses precede second ones. */
+/** In each list, the first senses of all words precede their second senses. */
 export function partitionSenses({ words }: Phrasebook) {
   const senses = sortBy(words.flatMap(listSenses), ['senseIndex']);
-  const [narrowSenses, generalSenses] = partition(senses, ({ hasNote }) => hasNote);
+  const [narrowSenses, generalSenses] = partition(senses, ({ isNarrow }) => isNarrow);
   return { narrowSenses, generalSenses };
 }

@@ -9,8 +9,12 @@ import { type ForeignLanguage, GRAMMARS } from './grammars/grammars';
 import { WordIndex } from './WordIndex';
 import { readWordTable, type WordEntry } from './wordTable';
 
-function createWordEntry({ term, text }: Sense): WordEntry {
-  return { headword: term, text };
+function createWordEntry({ term, text, meaning, isNarrow }: Sense): WordEntry {
+  return { headword: term, text, meaning: isNarrow ? meaning : undefined };
+}
+
+function convertToGlossedText({ text, headword, meaning = headword }: WordEntry): GlossedText {
+  return { text, meaning };
 }
 
 /** Returns the sources of a vocabulary in order of preference. */
@@ -48,7 +52,7 @@ export function createForeignVocabulary(
   function listHomographs(text: string): GlossedText[] {
     return index
       .listHomographs(normalizeForeignText(text))
-      .flatMap(([best]) => (best ? { text: best.text, meaning: best.headword } : []));
+      .flatMap(([best]) => (best ? convertToGlossedText(best) : []));
   }
 
   return {
@@ -57,14 +61,14 @@ export function createForeignVocabulary(
     lookUpText(text) {
       const candidates = findEntries(text).map((entry) => ({
         text: entry.text,
-        meaning: entry.englishGloss ?? entry.headword,
+        meaning: entry.englishGloss ?? entry.meaning ?? entry.headword,
       }));
       return candidates.length > 0 ? [...candidates, ...listHomographs(text)] : [];
     },
     lookUpSpan(span) {
       const relatedWords = grammar.listRelatedWords?.(normalizeForeignText(span)) ?? [];
       const [best] = [span, ...relatedWords].flatMap(findEntries);
-      return best ? [{ text: best.text, meaning: best.headword }] : listHomographs(span);
+      return best ? [convertToGlossedText(best)] : listHomographs(span);
     },
   };
 }

@@ -5,6 +5,8 @@ import { readTsvRows, resolveServerPath } from '../dataFiles';
 export interface WordEntry {
   readonly headword: string;
   readonly text: string;
+  /** The whole meaning, where a note narrows `headword`. */
+  readonly meaning?: string;
   /** An English word that tells this sense of `headword` from its others. */
   readonly englishGloss?: string;
 }

@@ -48,7 +48,7 @@ const NEGATIVE_AND_DESIRE_RULES: RewriteRule[] = [
 
 const STOP_WORDS = createWordSet(`
   は が を に で と の も へ か ね よ や な だ た て し ま い ん です ます した せん たい ない
-  でした から まで ている てい います ください 私 僕 これ それ この その`);
+  でした でしょう しょう から まで ている てい います ください 私 僕 これ それ この その`);
 
 function listVerbForms(text: string): string[] {
   const stemForms = POLITE_ENDING.test(text)
