@@ -12,7 +12,12 @@ import type { Language, Meanings } from '../../../src/core/meanings/meanings';
 import { listAllPackItems } from '../../../src/core/packs/packs';
 import { listSenses } from './glossary';
 
-const MEANINGS_BY_LANGUAGE: Readonly<Record<string, Meanings>> = { en: ENGLISH_MEANINGS, ja: JAPANESE_MEANINGS, vi: VIETNAMESE_MEANINGS, id: INDONESIAN_MEANINGS } satisfies Record<Language, Meanings>;
+const MEANINGS_BY_LANGUAGE: Readonly<Record<string, Meanings>> = {
+  en: ENGLISH_MEANINGS,
+  ja: JAPANESE_MEANINGS,
+  vi: VIETNAMESE_MEANINGS,
+  id: INDONESIAN_MEANINGS,
+} satisfies Record<Language, Meanings>;
 
 /** The course, the packs and the chats, with their meanings in one language. */
 export interface Phrasebook {

@@ -29,7 +29,7 @@ export const about = {
     pinyinPro: { name: 'pinyin-pro data', text: 'More word readings. ISC License.' },
     translation: {
       name: 'Words from other languages',
-      text: 'The server’s word lists adapt Wiktionary (CC BY-SA 3.0), the EDICT dictionary of the Electronic Dictionary Research and Development Group (CC BY-SA 3.0), Princeton WordNet and the Open Multilingual Wordnet (their own open licences), and Unicode CLDR (Unicode License).',
+      text: 'The server’s word lists adapt Wiktionary (CC BY-SA 3.0), the EDICT dictionary of the Electronic Dictionary Research and Development Group (CC BY-SA 3.0), Princeton WordNet and the Open Multilingual Wordnet (their own open licences), libhangul (BSD License), and Unicode CLDR (Unicode License).',
     },
     inputMethod: {
       name: 'libchewing, Rime and libime',

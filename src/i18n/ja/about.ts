@@ -35,7 +35,7 @@ export const about: Strings['about'] = {
     pinyinPro: { name: 'pinyin-proのデータ', text: '単語の読みの補完。ISC License。' },
     translation: {
       name: 'ほかの言語の単語',
-      text: 'サーバーの単語リストは、Wiktionary（CC BY-SA 3.0）、Electronic Dictionary Research and Development Groupの辞書EDICT（CC BY-SA 3.0）、Princeton WordNetとOpen Multilingual Wordnet（それぞれのオープンライセンス）、Unicode CLDR（Unicode License）を加工したものです。',
+      text: 'サーバーの単語リストは、Wiktionary（CC BY-SA 3.0）、Electronic Dictionary Research and Development Groupの辞書EDICT（CC BY-SA 3.0）、Princeton WordNetとOpen Multilingual Wordnet（それぞれのオープンライセンス）、libhangul（BSDライセンス）、Unicode CLDR（Unicode License）を加工したものです。',
     },
     characterShapes: {
       name: '写真の読み取りに使う字形',
