@@ -4,8 +4,9 @@ import { type Token, tokenizeText } from './tokenize';
 const COURTESIES = ['謝謝', '謝謝你', '不好意思', '對不起', '抱歉', '哈哈', '哈哈哈', 'momo'];
 // prettier-ignore
 const OPENERS = [
-  ...COURTESIES, '好', '好的', '好啊', '好喔', '好呀', '好吧', 'ok', '對', '那',
-  '你好', '嗨', '哈囉', '早安', '請問', '嗯', '喔', '啊', '哇', '欸',
+  ...COURTESIES, '好', '好的', '好啊', '好喔', '好呀', '好吧', '好啦', 'ok',
+  '對', '是的', '當然', '沒問題', '沒關係', '了解', '太好了', '那', '那麼',
+  '你好', '嗨', '哈囉', '早', '早安', '老闆', '請問', '嗯', '喔', '哦', '啊', '哇', '欸',
 ];
 const CLOSERS = [...COURTESIES, '感謝', '麻煩了', '麻煩你了', '哈', 'xd', 'qq'];
 const FINAL_PARTICLES = Array.from('啊阿呀喔哦噢啦囉耶欸ㄟ唷喲呦嘛吧呢');

@@ -32,6 +32,7 @@ describe('an accepted reply', () => {
     ['upper-case letters', '都可以', '都OK'],
     ['emoji', '祝你生日快樂！', '生日快樂🎂👨‍👩‍👧❤️'],
     ['a courtesy on either side', '我想掛號', '您好，我想掛號，謝謝您'],
+    ['an opening word of agreement', '好啊，我還沒去過', '當然，我還沒去過'],
     ['another wording', '我坐公車', '那我搭公車去'],
   ])('may have %s', (_, scriptedReply, text) => {
     expect(judgeAgainst(scriptedReply, text).verdict).toBe('accepted');
