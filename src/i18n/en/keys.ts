@@ -50,7 +50,7 @@ export const keys = {
     ㄟ: 'a slide to play on. “Hey!”',
     ㄠ: 'two sharp elbows. “Ouch!”',
     ㄡ: 'a rope with its ends crossed. “Oh!”',
-    ㄢ: 'a hook for hanging up a pan.',
+    ㄢ: 'a hook to hold a pan.',
     ㄣ: 'a zigzag of heat in the oven. Say its “en”.',
     ㄤ: 'a singer striding out. Say “ah”, then the “ng” of “sing”.',
     ㄥ: 'a ladder with one rung left. Say its “ung”.',

@@ -33,7 +33,7 @@ export const BASICS_MEANINGS = {
   'word-use': 'to use',
   'word-look-for': 'to look for',
   'word-wait': 'to wait',
-  'word-sit': 'to sit',
+  'word-sit': 'to sit; to travel by',
   'word-arrive': 'to arrive',
   'word-know-how': 'to know how to; can; will',
   'word-able': 'to be able to; can',

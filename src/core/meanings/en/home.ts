@@ -86,7 +86,7 @@ export const HOME_MEANINGS = {
   'word-daily-life': 'daily life',
   'word-towel': 'towel',
   'word-toothbrush': 'toothbrush',
-  'word-toilet-paper': 'toilet paper',
+  'word-toilet-paper': 'toilet paper; tissues',
   'word-mirror': 'mirror',
   'word-mug': 'mug; drinking glass',
   'word-slippers': 'slippers',

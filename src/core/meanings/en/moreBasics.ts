@@ -76,7 +76,7 @@ export const MORE_BASICS_MEANINGS = {
 
   'word-hold-view': 'to hold the view; to think',
   'word-assume-wrongly': 'to assume wrongly',
-  'word-discover': 'to discover',
+  'word-discover': 'to discover; to notice',
   'word-heard-that': 'to have heard that',
   'word-seem': 'to seem',
   'word-resemble': 'to resemble',
@@ -88,7 +88,7 @@ export const MORE_BASICS_MEANINGS = {
   'word-special': 'special; especially',
   'word-more-and-more': 'more and more',
   'word-originally': 'originally',
-  'word-later-on': 'later on',
+  'word-later-on': 'afterwards (in the past)',
   'word-in-end': 'last; finally',
   'word-at-long-last': 'at long last; finally',
   'word-suddenly': 'suddenly',

@@ -32,7 +32,7 @@ export const PEOPLE_MEANINGS = {
   'word-girlfriend': 'girlfriend',
   'word-adult': 'adult',
   'word-elderly-person': 'elderly person',
-  'word-guest': 'guest',
+  'word-guest': 'guest; customer',
   'word-welcome-someone': 'to welcome',
   'word-your-surname': 'your surname, please?',
   'word-get-married': 'to get married',
@@ -51,7 +51,7 @@ export const PEOPLE_MEANINGS = {
 
   'word-country': 'country',
   'word-world': 'world',
-  'word-foreign': 'foreign',
+  'word-foreign': 'foreign country; foreign',
   'word-foreigner': 'foreigner',
   'word-taiwanese-person': 'Taiwanese person',
   'word-japan': 'Japan',

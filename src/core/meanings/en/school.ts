@@ -43,7 +43,7 @@ export const SCHOOL_MEANINGS = {
   'word-revise': 'to revise',
   'word-teach': 'to teach',
   'word-borrow': 'to borrow; to lend',
-  'word-conscientious': 'conscientious',
+  'word-conscientious': 'conscientious; serious',
   'sentence-lot-homework-today': 'There’s a lot of homework today.',
   'sentence-lend-pen': 'Could you lend me a pen?',
   'sentence-page-ten': 'Please look at page ten of the textbook.',

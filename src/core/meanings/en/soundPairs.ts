@@ -127,7 +127,7 @@ export const SOUND_PAIRS_MEANINGS = {
   'word-knowledge': 'knowledge',
   'word-instructions': 'instructions',
   'word-timing': 'timing',
-  'word-practical': 'practical',
+  'word-practical': 'actual; practical',
   'word-go-through': 'to go through',
   'word-salute': 'to salute',
   'word-encourage': 'to encourage',
