@@ -11,7 +11,7 @@ export const practice: Strings['practice'] = {
   showMe: '答えを見る',
   fewerHints: {
     offer: 'とても正確でした。ヒントを減らすと、見ないで打つ力がつきます。',
-    afterError: 'ヒントはミスのあとだけ',
+    afterError: 'ヒントはミスの後だけ',
     never: 'ヒントをオフにする',
     accepted: '変更しました。ヒントは設定でいつでも変えられます。',
   },

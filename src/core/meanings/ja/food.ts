@@ -36,7 +36,7 @@ export const FOOD_MEANINGS = {
   'word-beer': 'ビール',
   'word-alcohol': 'お酒',
   'word-cup-of': '〜杯（カップを数える）',
-  'word-bottle-of': '〜瓶（ボトルを数える）',
+  'word-bottle-of': '〜本（ボトルを数える）',
   'word-large-cup': 'Lサイズのカップ',
   'word-sweetness-level': '甘さの度合い',
   'word-light-sugar': '甘さ控えめ；微糖',

@@ -45,7 +45,7 @@ export const LEISURE_MEANINGS = {
   'word-fun': '（遊んで）おもしろい',
   'sentence-free-time': 'ふだん何をするのが好きですか？',
   'sentence-see-a-film': '一緒に映画を見に行かない？',
-  'sentence-song-lovely': 'この歌はとてもいい曲です。',
+  'sentence-song-lovely': 'これはとてもいい曲です。',
   'sentence-sings-well': '彼女は歌がとても上手です。',
   'word-sport': 'スポーツ；運動する',
   'word-go-running': 'ジョギングする；走る',

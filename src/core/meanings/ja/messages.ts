@@ -22,7 +22,7 @@ export const MESSAGES_MEANINGS = {
   'sentence-ok-got-it': 'はい、わかりました。',
   'sentence-no-need-thanks': '結構です、ありがとう。',
   'sentence-right-over': 'すぐそちらに行きます。',
-  'sentence-received-thanks': '受け取りました、ありがとう！',
+  'sentence-received-thanks': '了解です、ありがとう！',
   'word-particle-a': 'ああ；〜よ（気持ちを添える）',
   'word-particle-o': 'へえ；〜ね（やさしく念を押す）',
   'word-particle-la': '〜よ；〜ってば（くだけた語尾）',
