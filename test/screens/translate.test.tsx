@@ -27,8 +27,8 @@ test("saves the translation with the learner's text as its meaning", async () =>
 
 test("starts from the device's language", async () => {
   const translate = jest.fn(async () => ({ translatedText: '貓' }));
-  await translateText('ねこ', { getDeviceLanguage: () => 'ja', translator: { translate } });
-  expect(translate).toHaveBeenCalledWith({ text: 'ねこ', source: 'ja', target: 'zh-TW' });
+  await translateText('고양이', { getDeviceLanguage: () => 'ko', translator: { translate } });
+  expect(translate).toHaveBeenCalledWith({ text: '고양이', source: 'ko', target: 'zh-TW' });
 });
 
 test.each([

@@ -7,8 +7,8 @@ import { COURSE_ITEMS } from '../../../src/core/course/course';
 import { ENGLISH_MEANINGS } from '../../../src/core/meanings/en/meanings';
 import { INDONESIAN_MEANINGS } from '../../../src/core/meanings/id/meanings';
 import { JAPANESE_MEANINGS } from '../../../src/core/meanings/ja/meanings';
-import { VIETNAMESE_MEANINGS } from '../../../src/core/meanings/vi/meanings';
 import type { Language, Meanings } from '../../../src/core/meanings/meanings';
+import { VIETNAMESE_MEANINGS } from '../../../src/core/meanings/vi/meanings';
 import { listAllPackItems } from '../../../src/core/packs/packs';
 import { listSenses } from './glossary';
 
