@@ -4,7 +4,7 @@ export const about: Strings['about'] = {
   title: 'Tentang',
   version: 'Zhuyin Typing Tutor, versi {{version}}',
   privacy: 'Data yang dikirim keluar',
-  credits: 'Kredit',
+  credits: 'Sumber dan lisensi',
   topics: {
     course: {
       name: 'Kursus dan paket kata',

@@ -1,4 +1,49 @@
 import type { Strings } from '../translation';
 
 export const practice: Strings['practice'] = {
-"close":"Tutup latihan","progress":"Kemajuan","position":"{{number}} / {{total}}","play":"Putar suara","listeningPrompt":"Ketik yang kamu dengar","readingPrompt":"Baca, lalu ketik","hiddenItem":"Tersembunyi sampai kamu mengetiknya","showMe":"Petunjuk","fewerHints":{"offer":"Tadi tepat sekali. Mengurangi petunjuk akan membantumu hafal.","afterError":"Petunjuk hanya setelah salah","never":"Matikan petunjuk","accepted":"Beres. Petunjuk bisa diubah kapan saja di Setelan."},"leave":{"title":"Keluar dari sesi ini?","message":"Sesi ini tidak akan disimpan.","stay":"Lanjut berlatih","stayOnSummary":"Tetap di sini","confirm":"Keluar"},"summary":{"stageDone":"Tahap {{stageId}} selesai","roundDone":"Babak {{number}} dari {{total}} selesai","pathDone":"Jalur belajarmu tuntas!","pathDoneMessage":"37 simbol, lima nada, 100 kata, dan 20 kalimat. 恭喜！\nPaket kata dan kosakatamu sendiri kini terbuka. Latihan Hari Ini akan menjaga ingatanmu.","sessionDone":"Sesi selesai","newBest":"Akurasi terbaikmu sejauh ini.","perfect":"Tak satu tombol pun salah.","encouragement":"Makin sering berlatih, makin mudah menemukan tombol.","accuracy":"akurasi","time":"waktu","speed":"hanzi/menit","missedKeys":"Tombol yang salah","noMissedKeys":"Tidak ada. Hebat!","missCount":"×{{count}}","mainPattern":"Kesalahan yang sama, {{count}} kali","missedItems":"Item yang salah","reviewMistakes":"Lihat kesalahan","check":"Uji ingatan","checkDescription":"Dengar tiap simbol baru dan cari tombolnya. Cukup semenit.","drillMistakes":"Latih yang salah","saveAgain":"Coba simpan lagi"}};
+  close: 'Tutup latihan',
+  progress: 'Kemajuan',
+  position: '{{number}} / {{total}}',
+  play: 'Putar suara',
+  listeningPrompt: 'Ketik yang kamu dengar',
+  readingPrompt: 'Baca, lalu ketik',
+  hiddenItem: 'Tersembunyi sampai kamu mengetiknya',
+  showMe: 'Petunjuk',
+  fewerHints: {
+    offer: 'Tadi tepat sekali. Mengurangi petunjuk akan membantumu hafal.',
+    afterError: 'Petunjuk hanya setelah salah',
+    never: 'Matikan petunjuk',
+    accepted: 'Beres. Petunjuk bisa diubah kapan saja di Setelan.',
+  },
+  leave: {
+    title: 'Keluar dari sesi ini?',
+    message: 'Sesi ini tidak akan disimpan.',
+    stay: 'Lanjut berlatih',
+    stayOnSummary: 'Tetap di sini',
+    confirm: 'Keluar',
+  },
+  summary: {
+    stageDone: 'Tahap {{stageId}} selesai',
+    roundDone: 'Babak {{number}} dari {{total}} selesai',
+    pathDone: 'Jalur belajarmu tuntas!',
+    pathDoneMessage:
+      '37 simbol, lima nada, 100 kata, dan 20 kalimat. 恭喜！\nPaket kata dan kosakatamu sendiri kini terbuka. Latihan Hari Ini akan menjaga ingatanmu.',
+    sessionDone: 'Sesi selesai',
+    newBest: 'Akurasi terbaikmu sejauh ini.',
+    perfect: 'Tak satu tombol pun salah.',
+    encouragement: 'Makin sering berlatih, makin mudah menemukan tombol.',
+    accuracy: 'akurasi',
+    time: 'waktu',
+    speed: 'hanzi/menit',
+    missedKeys: 'Tombol yang salah',
+    noMissedKeys: 'Tidak ada. Hebat!',
+    missCount: '×{{count}}',
+    mainPattern: 'Kesalahan yang sama, {{count}} kali',
+    missedItems: 'Item yang salah',
+    reviewMistakes: 'Lihat kesalahan',
+    check: 'Uji ingatan',
+    checkDescription: 'Dengar tiap simbol baru dan cari tombolnya. Cukup semenit.',
+    drillMistakes: 'Latih yang salah',
+    saveAgain: 'Coba simpan lagi',
+  },
+};

@@ -1,4 +1,39 @@
 import type { Strings } from '../translation';
 
 export const records: Strings['records'] = {
-"empty":"Berlatihlah sekali untuk melihat hasil.","openLibrary":"Buka Pustaka","sessions_other":"sesi","minutes_other":"menit","days_other":"hari berlatih","known":{"title":"Sudah hafal","help":"Item dihitung setelah kamu mengetiknya tanpa melihat Zhuyin, seperti di latihan Hari Ini.","symbols":"dari {{total}} simbol","words_other":"kata","sentences_other":"kalimat"},"recentDays":"Akurasi 14 hari terakhir","dayName":"{{date, datetime(weekday: short)}} {{date, datetime(day: numeric)}}","dayLabel":"{{date, datetime(weekday: long; month: long; day: numeric)}}: {{value}}","dayResult":"{{accuracy}}, {{speed}} hanzi per menit","noPractice":"tidak berlatih","onlyChats":"hanya obrolan","noValue":"–","trend":{"faster":"Naik {{value}} per menit dari minggu sebelumnya.","slower":"Turun {{value}} per menit dari minggu sebelumnya.","same":"Sama cepat dengan minggu sebelumnya.","unknown":"Berlatihlah di dua minggu berbeda untuk melihat tren."},"stageBests":"Akurasi terbaik tiap tahap","notPlayed":"belum","missedKeys":"Tombol yang paling sering salah","noMisses":"Kamu belum pernah salah tombol.","typedAs":"terketik {{substitutes}}","missedKeyLabel_other":"{{key}}, salah {{count}} kali, terketik {{substitutes}}","weakKey":"Masih lemah","recoveredKey":"Sudah membaik","mapLabel":"Keyboard, dengan tanda pada tombol lemahmu: {{keys}}","drill":"Latih tombol lemah\n{{keys}}"};
+  empty: 'Berlatihlah sekali untuk melihat hasil.',
+  openLibrary: 'Buka Pustaka',
+  sessions_other: 'sesi',
+  minutes_other: 'menit',
+  days_other: 'hari berlatih',
+  known: {
+    title: 'Sudah hafal',
+    help: 'Item dihitung setelah kamu mengetiknya tanpa melihat Zhuyin, seperti di latihan Hari Ini.',
+    symbols: 'dari {{total}} simbol',
+    words_other: 'kata',
+    sentences_other: 'kalimat',
+  },
+  recentDays: 'Akurasi 14 hari terakhir',
+  dayName: '{{date, datetime(weekday: short)}} {{date, datetime(day: numeric)}}',
+  dayLabel: '{{date, datetime(weekday: long; month: long; day: numeric)}}: {{value}}',
+  dayResult: '{{accuracy}}, {{speed}} hanzi per menit',
+  noPractice: 'tidak berlatih',
+  onlyChats: 'hanya obrolan',
+  noValue: '–',
+  trend: {
+    faster: 'Naik {{value}} per menit dari minggu sebelumnya.',
+    slower: 'Turun {{value}} per menit dari minggu sebelumnya.',
+    same: 'Sama cepat dengan minggu sebelumnya.',
+    unknown: 'Berlatihlah di dua minggu berbeda untuk melihat tren.',
+  },
+  stageBests: 'Akurasi terbaik tiap tahap',
+  notPlayed: 'belum',
+  missedKeys: 'Tombol yang paling sering salah',
+  noMisses: 'Kamu belum pernah salah tombol.',
+  typedAs: 'terketik {{substitutes}}',
+  missedKeyLabel_other: '{{key}}, salah {{count}} kali, terketik {{substitutes}}',
+  weakKey: 'Masih lemah',
+  recoveredKey: 'Sudah membaik',
+  mapLabel: 'Keyboard, dengan tanda pada tombol lemahmu: {{keys}}',
+  drill: 'Latih tombol lemah\n{{keys}}',
+};

@@ -1,4 +1,39 @@
 import type { Strings } from '../translation';
 
 export const words: Strings['words'] = {
-"addItem":"Tambah item","emptyTitle":"Tambahkan kata pertamamu","emptyMessage":"Ketik, terjemahkan, atau ambil satu daftar dari file atau foto.","emptyFolderTitle":"Masih kosong","search":"Cari hanzi, Zhuyin, Pinyin, atau arti","searchPlaceholder":"Cari kosakatamu","searching":"Mencari…","noResults":"Tidak ada item yang cocok","folderLabel":"{{name}}, {{itemCount}}","renameFolder":"Ganti nama folder","exportFolder":"Ekspor sebagai CSV","deleteFolder":{"button":"Hapus folder","title":"Hapus “{{name}}”?","message_other":"Bagaimana dengan {{count, number}} item di dalamnya?","moveItems":"Pindahkan ke Belum dipilah","deleteItems":"Hapus juga itemnya","duplicates_other":"{{count, number}} item juga ada di Belum dipilah. Jika dipindahkan, keduanya tetap ada."},"select":"Pilih","selectAll":"Pilih semua","selectedCount":"{{count, number}} dipilih","move":"Pindahkan","moveTitle":"Pindahkan ke","moved_other":"{{count, number}} item dipindahkan ke {{name}}.","notMoved_other":"{{count, number}} item tidak dipindahkan karena sudah ada di {{name}}.","deletedName":"“{{name}}” dihapus.","deleted_other":"{{count, number}} item dihapus.","notRestored_other":"{{count, number}} item tidak dipulihkan karena sudah ada di foldernya.","restoredAs":"Dipulihkan sebagai “{{name}}” karena namanya dipakai folder lain.","editTitle":"Edit item","deleteItem":"Hapus item","tapCharacter":"Ketuk hanzi untuk mengubah cara bacanya.","duplicate":"Ini sudah ada di {{name}}."};
+  addItem: 'Tambah item',
+  emptyTitle: 'Tambahkan kata pertamamu',
+  emptyMessage: 'Ketik, terjemahkan, atau ambil satu daftar dari file atau foto.',
+  emptyFolderTitle: 'Masih kosong',
+  search: 'Cari hanzi, Zhuyin, Pinyin, atau arti',
+  searchPlaceholder: 'Cari kosakatamu',
+  searching: 'Mencari…',
+  noResults: 'Tidak ada item yang cocok',
+  folderLabel: '{{name}}, {{itemCount}}',
+  renameFolder: 'Ganti nama folder',
+  exportFolder: 'Ekspor sebagai CSV',
+  deleteFolder: {
+    button: 'Hapus folder',
+    title: 'Hapus “{{name}}”?',
+    message_other: 'Bagaimana dengan {{count, number}} item di dalamnya?',
+    moveItems: 'Pindahkan ke Belum dipilah',
+    deleteItems: 'Hapus juga itemnya',
+    duplicates_other:
+      '{{count, number}} item juga ada di Belum dipilah. Jika dipindahkan, keduanya tetap ada.',
+  },
+  select: 'Pilih',
+  selectAll: 'Pilih semua',
+  selectedCount: '{{count, number}} dipilih',
+  move: 'Pindahkan',
+  moveTitle: 'Pindahkan ke',
+  moved_other: '{{count, number}} item dipindahkan ke {{name}}.',
+  notMoved_other: '{{count, number}} item tidak dipindahkan karena sudah ada di {{name}}.',
+  deletedName: '“{{name}}” dihapus.',
+  deleted_other: '{{count, number}} item dihapus.',
+  notRestored_other: '{{count, number}} item tidak dipulihkan karena sudah ada di foldernya.',
+  restoredAs: 'Dipulihkan sebagai “{{name}}” karena namanya dipakai folder lain.',
+  editTitle: 'Edit item',
+  deleteItem: 'Hapus item',
+  tapCharacter: 'Ketuk hanzi untuk mengubah cara bacanya.',
+  duplicate: 'Ini sudah ada di {{name}}.',
+};

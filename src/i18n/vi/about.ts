@@ -4,7 +4,7 @@ export const about: Strings['about'] = {
   title: 'Giới thiệu',
   version: 'Zhuyin Typing Tutor, phiên bản {{version}}',
   privacy: 'Dữ liệu nào rời khỏi máy',
-  credits: 'Ghi công',
+  credits: 'Nguồn và giấy phép',
   topics: {
     course: {
       name: 'Khóa học và các bộ từ',

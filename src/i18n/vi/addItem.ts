@@ -1,4 +1,106 @@
 import type { Strings } from '../translation';
 
 export const addItem: Strings['addItem'] = {
-"title":"Thêm mục","modeGroup":"Cách thêm","modes":{"typed":"Gõ tiếng Trung","translate":"Dịch sang tiếng Trung","paste":"Dán","file":"Tệp","photo":"Ảnh"},"continue":"Tiếp tục","reading":"Đang đọc danh sách…","typed":{"placeholder":"Chữ Hán hoặc Pinyin: xi2guan4","pickWord":"Chạm vào từ bạn muốn ở bên dưới.","openKeyboard":"Gõ bằng Chú âm","composerPlaceholder":"Một từ hoặc một câu","meaning":"Nghĩa (không bắt buộc)"},"paste":{"text":"Văn bản hoặc danh sách từ","help":"Mỗi dòng hoặc mỗi câu sẽ thành một mục. Danh sách có thể kèm Pinyin và nghĩa."},"file":{"help":"Tệp .txt hoặc .csv tối đa 1 MB, mỗi dòng một mục, có thể thêm nghĩa sau dấu phẩy. Tệp xuất từ Pleco, Anki và bảng tính dùng được ngay.","choose":"Chọn tệp","encodings":{"big5":"Mở bằng Big5 (Đài Loan)","gb18030":"Mở bằng GB (Trung Quốc)","shift_jis":"Mở bằng Shift JIS (Nhật)"}},"importErrors":{"empty":"Nội dung trống, không có gì để nhập.","tooLarge":"Mỗi lần chỉ nhập được tối đa 1 MB. Hãy chia nhỏ rồi thử lại.","binary":"Đây không phải tệp văn bản. Hãy chọn tệp .txt hoặc .csv lưu dạng UTF-8.","workbook":"Đây là tệp bảng tính. Hãy lưu thành “CSV UTF-8”, hoặc sao chép các ô rồi dùng Dán.","ankiPackage":"Đây là gói Anki. Trong Anki, chọn Xuất (Export), rồi dạng văn bản “Notes in Plain Text”, sau đó chọn tệp ấy ở đây.","plecoBackup":"Đây là tệp XML hoặc bản sao lưu của Pleco. Trong Pleco, chọn Export Cards, đặt định dạng là văn bản (text), rồi chọn tệp ấy ở đây.","document":"Đây là tài liệu có định dạng. Hãy mở ra, sao chép chữ rồi dùng Dán.","image":"Đây là hình ảnh. Hãy dùng Ảnh để đọc chữ trong đó.","archive":"Đây là tệp nén. Hãy giải nén rồi chọn tệp .txt hoặc .csv bên trong.","structuredData":"Đây là dữ liệu XML hoặc JSON. Hãy xuất danh sách từ ứng dụng gốc thành văn bản hoặc CSV.","styledSubtitles":"Đây là phụ đề SubStation. Hãy lưu thành SRT bằng trình sửa phụ đề.","notUnicode":"Tệp này không lưu dạng Unicode. Hãy chọn bản xem trước hiện đúng chữ. Nếu không bản nào đúng, hãy lưu lại tệp dạng UTF-8.","wrongEncoding":"Cách này không đọc được một phần của tệp. Hãy chọn bản xem trước khác, hoặc lưu lại tệp dạng UTF-8.","noChinese":"Văn bản này không có chữ Hán."},"review":{"title_other":"Kiểm tra {{count}} mục","help":"Chạm vào chữ được đánh dấu để đổi cách đọc.","include":"Chọn {{hanzi}}","edit":"Sửa {{hanzi}}","finishEditing":"Sửa xong","alternative":"Cách dịch khác","alternativeWithMeaning":"Cách dịch khác: {{meaning}}","duplicateInFolder":"Đã có trong {{name}}: bỏ qua","duplicateInImport":"Đã có trong danh sách này: bỏ qua","save_zero":"Không có gì để lưu","save_other":"Lưu {{count}} mục","saved_other":"Đã lưu {{count}} mục vào {{name}}.","listedAs":"Danh sách của bạn ghi {{text}}","meaningShortened":"Phần nghĩa đã được rút ngắn cho vừa.","split_other":"Tách thành {{count}} mục","splitHelp":"Để tách mục này, hãy gõ dấu cách vào chỗ cần tách.","addRow":"Thêm mục khác","parts":"Mỗi lần nhập tối đa {{maxRows}} mục, nên danh sách này được chia thành nhiều phần.","part":"Phần {{number}}","partEnd":"Đến dòng {{lineNumber, number}} / {{lineCount, number}}","skipPart":"Bỏ qua phần này","previousPart":"Phần trước","nextPart":"Phần sau"},"columns":{"help":"Các cột. Chạm vào cột để đổi.","button":"Cột {{number}}, {{example}}: {{role}}","question":"Cột {{number}} chứa gì?","discardsEdits":"Danh sách sẽ được đọc lại, và những chỗ bạn đã sửa sẽ mất.","confirm":"Đổi cột","chineseRequired":"Hãy chọn cột chứa tiếng Trung.","roles":{"chinese":"Tiếng Trung","reading":"Cách đọc","meaning":"Nghĩa","skip":"Bỏ qua"}},"leftOut":{"title_other":"Đã bỏ qua {{count, number}} dòng","add":"Thêm","addLine":"Thêm {{text}}","showMore":"Xem thêm","reasons":{"title":"Có vẻ là tiêu đề","header":"Có vẻ là tên các cột","comment":"Có vẻ là ghi chú hoặc tên nhóm","markup":"Chỉ có mã định dạng","timestamp":"Ngày hoặc giờ","attachment":"Nhãn dán hoặc tệp đính kèm","emptyColumn":"Cột tiếng Trung không có chữ Hán","noChinese":"Không có chữ Hán"}}};
+  title: 'Thêm mục',
+  modeGroup: 'Cách thêm',
+  modes: {
+    typed: 'Gõ tiếng Trung',
+    translate: 'Dịch sang tiếng Trung',
+    paste: 'Dán',
+    file: 'Tệp',
+    photo: 'Ảnh',
+  },
+  continue: 'Tiếp tục',
+  reading: 'Đang đọc danh sách…',
+  typed: {
+    placeholder: 'Chữ Hán hoặc Pinyin: xi2guan4',
+    pickWord: 'Chạm vào từ bạn muốn ở bên dưới.',
+    openKeyboard: 'Gõ bằng Chú âm',
+    composerPlaceholder: 'Một từ hoặc một câu',
+    meaning: 'Nghĩa (không bắt buộc)',
+  },
+  paste: {
+    text: 'Văn bản hoặc danh sách từ',
+    help: 'Mỗi dòng hoặc mỗi câu sẽ thành một mục. Danh sách có thể kèm Pinyin và nghĩa.',
+  },
+  file: {
+    help: 'Tệp .txt hoặc .csv tối đa 1 MB, mỗi dòng một mục, có thể thêm nghĩa sau dấu phẩy. Tệp xuất từ Pleco, Anki và bảng tính dùng được ngay.',
+    choose: 'Chọn tệp',
+    encodings: {
+      big5: 'Mở bằng Big5 (Đài Loan)',
+      gb18030: 'Mở bằng GB (Trung Quốc)',
+      shift_jis: 'Mở bằng Shift JIS (Nhật)',
+    },
+  },
+  importErrors: {
+    empty: 'Nội dung trống, không có gì để nhập.',
+    tooLarge: 'Mỗi lần chỉ nhập được tối đa 1 MB. Hãy chia nhỏ rồi thử lại.',
+    binary: 'Đây không phải tệp văn bản. Hãy chọn tệp .txt hoặc .csv lưu dạng UTF-8.',
+    workbook: 'Đây là tệp bảng tính. Hãy lưu thành “CSV UTF-8”, hoặc sao chép các ô rồi dùng Dán.',
+    ankiPackage:
+      'Đây là gói Anki. Trong Anki, chọn Xuất (Export), rồi dạng văn bản “Notes in Plain Text”, sau đó chọn tệp ấy ở đây.',
+    plecoBackup:
+      'Đây là tệp XML hoặc bản sao lưu của Pleco. Trong Pleco, chọn Export Cards, đặt định dạng là văn bản (text), rồi chọn tệp ấy ở đây.',
+    document: 'Đây là tài liệu có định dạng. Hãy mở ra, sao chép chữ rồi dùng Dán.',
+    image: 'Đây là hình ảnh. Hãy dùng Ảnh để đọc chữ trong đó.',
+    archive: 'Đây là tệp nén. Hãy giải nén rồi chọn tệp .txt hoặc .csv bên trong.',
+    structuredData:
+      'Đây là dữ liệu XML hoặc JSON. Hãy xuất danh sách từ ứng dụng gốc thành văn bản hoặc CSV.',
+    styledSubtitles: 'Đây là phụ đề SubStation. Hãy lưu thành SRT bằng trình sửa phụ đề.',
+    notUnicode:
+      'Tệp này không lưu dạng Unicode. Hãy chọn bản xem trước hiện đúng chữ. Nếu không bản nào đúng, hãy lưu lại tệp dạng UTF-8.',
+    wrongEncoding:
+      'Cách này không đọc được một phần của tệp. Hãy chọn bản xem trước khác, hoặc lưu lại tệp dạng UTF-8.',
+    noChinese: 'Văn bản này không có chữ Hán.',
+  },
+  review: {
+    title_other: 'Kiểm tra {{count}} mục',
+    help: 'Chạm vào chữ được đánh dấu để đổi cách đọc.',
+    include: 'Chọn {{hanzi}}',
+    edit: 'Sửa {{hanzi}}',
+    finishEditing: 'Sửa xong',
+    alternative: 'Cách dịch khác',
+    alternativeWithMeaning: 'Cách dịch khác: {{meaning}}',
+    duplicateInFolder: 'Đã có trong {{name}}: bỏ qua',
+    duplicateInImport: 'Đã có trong danh sách này: bỏ qua',
+    save_zero: 'Không có gì để lưu',
+    save_other: 'Lưu {{count}} mục',
+    saved_other: 'Đã lưu {{count}} mục vào {{name}}.',
+    listedAs: 'Danh sách của bạn ghi {{text}}',
+    meaningShortened: 'Phần nghĩa đã được rút ngắn cho vừa.',
+    split_other: 'Tách thành {{count}} mục',
+    splitHelp: 'Để tách mục này, hãy gõ dấu cách vào chỗ cần tách.',
+    addRow: 'Thêm mục khác',
+    parts: 'Mỗi lần nhập tối đa {{maxRows}} mục, nên danh sách này được chia thành nhiều phần.',
+    part: 'Phần {{number}}',
+    partEnd: 'Đến dòng {{lineNumber, number}} / {{lineCount, number}}',
+    skipPart: 'Bỏ qua phần này',
+    previousPart: 'Phần trước',
+    nextPart: 'Phần sau',
+  },
+  columns: {
+    help: 'Các cột. Chạm vào cột để đổi.',
+    button: 'Cột {{number}}, {{example}}: {{role}}',
+    question: 'Cột {{number}} chứa gì?',
+    discardsEdits: 'Danh sách sẽ được đọc lại, và những chỗ bạn đã sửa sẽ mất.',
+    confirm: 'Đổi cột',
+    chineseRequired: 'Hãy chọn cột chứa chữ Hán.',
+    roles: { chinese: 'Chữ Hán', reading: 'Cách đọc', meaning: 'Nghĩa', skip: 'Bỏ qua' },
+  },
+  leftOut: {
+    title_other: 'Đã bỏ qua {{count, number}} dòng',
+    add: 'Thêm',
+    addLine: 'Thêm {{text}}',
+    showMore: 'Xem thêm',
+    reasons: {
+      title: 'Có vẻ là tiêu đề',
+      header: 'Có vẻ là tên các cột',
+      comment: 'Có vẻ là ghi chú hoặc tên nhóm',
+      markup: 'Chỉ có mã định dạng',
+      timestamp: 'Ngày hoặc giờ',
+      attachment: 'Nhãn dán hoặc tệp đính kèm',
+      emptyColumn: 'Cột Chữ Hán không có chữ Hán nào',
+      noChinese: 'Không có chữ Hán',
+    },
+  },
+};

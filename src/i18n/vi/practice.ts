@@ -1,4 +1,49 @@
 import type { Strings } from '../translation';
 
 export const practice: Strings['practice'] = {
-"close":"Đóng bài luyện","progress":"Tiến độ","position":"{{number}} / {{total}}","play":"Phát âm thanh","listeningPrompt":"Nghe rồi gõ lại","readingPrompt":"Đọc rồi gõ lại","hiddenItem":"Ẩn cho đến khi bạn gõ","showMe":"Gợi ý","fewerHints":{"offer":"Bạn gõ rất chính xác. Bớt gợi ý sẽ giúp bạn gõ theo trí nhớ.","afterError":"Chỉ gợi ý khi gõ sai","never":"Tắt gợi ý","accepted":"Xong rồi. Bạn có thể đổi mức gợi ý trong Cài đặt."},"leave":{"title":"Rời lượt luyện này?","message":"Lượt luyện này sẽ không được lưu.","stay":"Luyện tiếp","stayOnSummary":"Ở lại","confirm":"Rời đi"},"summary":{"stageDone":"Đã xong chặng {{stageId}}","roundDone":"Đã xong vòng {{number}} / {{total}}","pathDone":"Bạn đã đi hết lộ trình!","pathDoneMessage":"37 ký hiệu, năm thanh, 100 từ và 20 câu. 恭喜！\nGiờ bạn luyện được các bộ từ và từ của riêng mình. Phần Hôm nay sẽ giúp bạn nhớ lâu.","sessionDone":"Đã xong lượt luyện","newBest":"Độ chính xác cao nhất từ trước đến nay.","perfect":"Không sai một phím nào.","encouragement":"Càng luyện, bạn càng dễ tìm phím.","accuracy":"chính xác","time":"thời gian","speed":"chữ/phút","missedKeys":"Phím gõ sai","noMissedKeys":"Không có. Giỏi quá!","missCount":"×{{count}}","mainPattern":"Cùng một lỗi, {{count}} lần","missedItems":"Mục gõ sai","reviewMistakes":"Xem lại lỗi sai","check":"Kiểm tra trí nhớ","checkDescription":"Nghe từng ký hiệu mới và tìm phím của nó. Chỉ mất một phút.","drillMistakes":"Luyện lại lỗi sai","saveAgain":"Thử lưu lại"}};
+  close: 'Đóng bài luyện',
+  progress: 'Tiến độ',
+  position: '{{number}} / {{total}}',
+  play: 'Phát âm thanh',
+  listeningPrompt: 'Nghe rồi gõ lại',
+  readingPrompt: 'Đọc rồi gõ lại',
+  hiddenItem: 'Ẩn cho đến khi bạn gõ',
+  showMe: 'Gợi ý',
+  fewerHints: {
+    offer: 'Bạn gõ rất chính xác. Bớt gợi ý sẽ giúp bạn gõ theo trí nhớ.',
+    afterError: 'Chỉ gợi ý khi gõ sai',
+    never: 'Tắt gợi ý',
+    accepted: 'Xong rồi. Bạn có thể đổi mức gợi ý trong Cài đặt.',
+  },
+  leave: {
+    title: 'Rời lượt luyện này?',
+    message: 'Lượt luyện này sẽ không được lưu.',
+    stay: 'Luyện tiếp',
+    stayOnSummary: 'Ở lại',
+    confirm: 'Rời đi',
+  },
+  summary: {
+    stageDone: 'Đã xong chặng {{stageId}}',
+    roundDone: 'Đã xong vòng {{number}} / {{total}}',
+    pathDone: 'Bạn đã đi hết lộ trình!',
+    pathDoneMessage:
+      '37 ký hiệu, năm thanh, 100 từ và 20 câu. 恭喜！\nGiờ bạn luyện được các bộ từ và từ của riêng mình. Phần Hôm nay sẽ giúp bạn nhớ lâu.',
+    sessionDone: 'Đã xong lượt luyện',
+    newBest: 'Độ chính xác cao nhất từ trước đến nay.',
+    perfect: 'Không sai một phím nào.',
+    encouragement: 'Càng luyện, bạn càng dễ tìm phím.',
+    accuracy: 'chính xác',
+    time: 'thời gian',
+    speed: 'chữ/phút',
+    missedKeys: 'Phím gõ sai',
+    noMissedKeys: 'Không có. Giỏi quá!',
+    missCount: '×{{count}}',
+    mainPattern: 'Cùng một lỗi, {{count}} lần',
+    missedItems: 'Mục gõ sai',
+    reviewMistakes: 'Xem lại lỗi sai',
+    check: 'Kiểm tra trí nhớ',
+    checkDescription: 'Nghe từng ký hiệu mới và tìm phím của nó. Chỉ mất một phút.',
+    drillMistakes: 'Luyện lại lỗi sai',
+    saveAgain: 'Thử lưu lại',
+  },
+};

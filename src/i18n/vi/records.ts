@@ -1,4 +1,39 @@
 import type { Strings } from '../translation';
 
 export const records: Strings['records'] = {
-"empty":"Luyện một lượt để xem kết quả.","openLibrary":"Đến Thư viện","sessions_other":"lượt luyện","minutes_other":"phút","days_other":"ngày luyện","known":{"title":"Đã thuộc","help":"Một mục được tính khi bạn gõ được lúc Chú âm bị ẩn, như trong phần Hôm nay.","symbols":"trên {{total}} ký hiệu","words_other":"từ","sentences_other":"câu"},"recentDays":"Độ chính xác 14 ngày qua","dayName":"{{date, datetime(weekday: short)}}, ngày {{date, datetime(day: numeric)}}","dayLabel":"{{date, datetime(weekday: long; month: long; day: numeric)}}: {{value}}","dayResult":"{{accuracy}}, {{speed}} chữ mỗi phút","noPractice":"không luyện","onlyChats":"chỉ nhắn tin","noValue":"–","trend":{"faster":"Nhanh hơn tuần trước {{value}} chữ mỗi phút.","slower":"Chậm hơn tuần trước {{value}} chữ mỗi phút.","same":"Tốc độ bằng tuần trước.","unknown":"Luyện trong hai tuần khác nhau để thấy xu hướng."},"stageBests":"Độ chính xác cao nhất từng chặng","notPlayed":"chưa học","missedKeys":"Phím hay sai nhất","noMisses":"Bạn chưa gõ sai phím nào.","typedAs":"gõ thành {{substitutes}}","missedKeyLabel_other":"{{key}}, sai {{count}} lần, gõ thành {{substitutes}}","weakKey":"Còn yếu","recoveredKey":"Đã khá hơn","mapLabel":"Bàn phím, có đánh dấu các phím yếu: {{keys}}","drill":"Luyện phím yếu\n{{keys}}"};
+  empty: 'Luyện một lượt để xem kết quả.',
+  openLibrary: 'Đến Thư viện',
+  sessions_other: 'lượt luyện',
+  minutes_other: 'phút',
+  days_other: 'ngày luyện',
+  known: {
+    title: 'Đã thuộc',
+    help: 'Một mục được tính khi bạn gõ được lúc Chú âm bị ẩn, như trong phần Hôm nay.',
+    symbols: 'trên {{total}} ký hiệu',
+    words_other: 'từ',
+    sentences_other: 'câu',
+  },
+  recentDays: 'Độ chính xác 14 ngày qua',
+  dayName: '{{date, datetime(weekday: narrow)}} · {{date, datetime(day: numeric)}}',
+  dayLabel: '{{date, datetime(weekday: long; month: long; day: numeric)}}: {{value}}',
+  dayResult: '{{accuracy}}, {{speed}} chữ mỗi phút',
+  noPractice: 'không luyện',
+  onlyChats: 'chỉ nhắn tin',
+  noValue: '–',
+  trend: {
+    faster: 'Nhanh hơn tuần trước {{value}} chữ mỗi phút.',
+    slower: 'Chậm hơn tuần trước {{value}} chữ mỗi phút.',
+    same: 'Tốc độ bằng tuần trước.',
+    unknown: 'Luyện trong hai tuần khác nhau để thấy xu hướng.',
+  },
+  stageBests: 'Độ chính xác cao nhất từng chặng',
+  notPlayed: 'chưa học',
+  missedKeys: 'Phím hay sai nhất',
+  noMisses: 'Bạn chưa gõ sai phím nào.',
+  typedAs: 'gõ thành {{substitutes}}',
+  missedKeyLabel_other: '{{key}}, sai {{count}} lần, gõ thành {{substitutes}}',
+  weakKey: 'Còn yếu',
+  recoveredKey: 'Đã khá hơn',
+  mapLabel: 'Bàn phím, có đánh dấu các phím yếu: {{keys}}',
+  drill: 'Luyện phím yếu\n{{keys}}',
+};

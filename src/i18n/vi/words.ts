@@ -1,4 +1,39 @@
 import type { Strings } from '../translation';
 
 export const words: Strings['words'] = {
-"addItem":"Thêm mục","emptyTitle":"Thêm từ đầu tiên","emptyMessage":"Tự gõ, nhờ dịch, hoặc nhập cả danh sách từ tệp hay ảnh.","emptyFolderTitle":"Chưa có gì ở đây","search":"Tìm theo chữ Hán, Chú âm, Pinyin hoặc nghĩa","searchPlaceholder":"Tìm từ của bạn","searching":"Đang tìm…","noResults":"Không có mục nào khớp","folderLabel":"{{name}}, {{itemCount}}","renameFolder":"Đổi tên thư mục","exportFolder":"Xuất tệp CSV","deleteFolder":{"button":"Xóa thư mục","title":"Xóa “{{name}}”?","message_other":"Bạn muốn làm gì với {{count, number}} mục bên trong?","moveItems":"Chuyển vào Chưa phân loại","deleteItems":"Xóa luôn các mục","duplicates_other":"Có {{count, number}} mục cũng nằm trong Chưa phân loại. Khi chuyển sẽ giữ cả hai bản."},"select":"Chọn","selectAll":"Chọn hết","selectedCount":"Đã chọn {{count, number}}","move":"Chuyển","moveTitle":"Chuyển đến","moved_other":"Đã chuyển {{count, number}} mục đến {{name}}.","notMoved_other":"Không chuyển {{count, number}} mục vì đã có trong {{name}}.","deletedName":"Đã xóa “{{name}}”.","deleted_other":"Đã xóa {{count, number}} mục.","notRestored_other":"Không khôi phục {{count, number}} mục vì đã có trong thư mục.","restoredAs":"Đã khôi phục với tên “{{name}}” vì trùng tên thư mục khác.","editTitle":"Sửa mục","deleteItem":"Xóa mục","tapCharacter":"Chạm vào chữ để đổi cách đọc.","duplicate":"Mục này đã có trong {{name}}."};
+  addItem: 'Thêm mục',
+  emptyTitle: 'Thêm từ đầu tiên',
+  emptyMessage: 'Tự gõ, nhờ dịch, hoặc nhập cả danh sách từ tệp hay ảnh.',
+  emptyFolderTitle: 'Chưa có gì ở đây',
+  search: 'Tìm theo chữ Hán, Chú âm, Pinyin hoặc nghĩa',
+  searchPlaceholder: 'Tìm từ của bạn',
+  searching: 'Đang tìm…',
+  noResults: 'Không có mục nào khớp',
+  folderLabel: '{{name}}, {{itemCount}}',
+  renameFolder: 'Đổi tên thư mục',
+  exportFolder: 'Xuất tệp CSV',
+  deleteFolder: {
+    button: 'Xóa thư mục',
+    title: 'Xóa “{{name}}”?',
+    message_other: 'Bạn muốn làm gì với {{count, number}} mục bên trong?',
+    moveItems: 'Chuyển vào Chưa phân loại',
+    deleteItems: 'Xóa luôn các mục',
+    duplicates_other:
+      'Có {{count, number}} mục cũng nằm trong Chưa phân loại. Khi chuyển sẽ giữ cả hai bản.',
+  },
+  select: 'Chọn',
+  selectAll: 'Chọn hết',
+  selectedCount: 'Đã chọn {{count, number}}',
+  move: 'Chuyển',
+  moveTitle: 'Chuyển đến',
+  moved_other: 'Đã chuyển {{count, number}} mục đến {{name}}.',
+  notMoved_other: 'Không chuyển {{count, number}} mục vì đã có trong {{name}}.',
+  deletedName: 'Đã xóa “{{name}}”.',
+  deleted_other: 'Đã xóa {{count, number}} mục.',
+  notRestored_other: 'Không khôi phục {{count, number}} mục vì đã có trong thư mục.',
+  restoredAs: 'Đã khôi phục với tên “{{name}}” vì trùng tên thư mục khác.',
+  editTitle: 'Sửa mục',
+  deleteItem: 'Xóa mục',
+  tapCharacter: 'Chạm vào chữ để đổi cách đọc.',
+  duplicate: 'Mục này đã có trong {{name}}.',
+};
