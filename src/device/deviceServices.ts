@@ -7,7 +7,7 @@ import { createClipPlayer } from './audio/clipPlayer';
 import { loadDictionary } from './dictionary/loadDictionary';
 import { computeSha256 } from './files/computeSha256';
 import { files } from './files/files';
-import { loadFonts } from './fonts/loadFonts';
+import { loadFonts, loadJapaneseFonts } from './fonts/loadFonts';
 import { detectArrangement } from './input/deviceArrangement';
 import { haptics } from './input/haptics';
 import { HardwareKeyListener } from './input/HardwareKeyListener';
@@ -53,6 +53,7 @@ export function createDeviceServices({
     deviceArrangement: detectArrangement(),
     getDeviceLanguage,
     loadFonts,
+    loadJapaneseFonts,
     loadDictionary,
     loadInputMethod,
     computeSha256,

@@ -25,10 +25,13 @@ export function resolveLanguage(languageCode: string): Language {
   return LANGUAGES.find((language) => language === languageCode) ?? 'en';
 }
 
-/** Loads `language` and switches to it, unless another language is requested in the meantime. */
-export async function setLanguage(language: Language): Promise<void> {
+/**
+ * Loads `language`, waits for `fontsPromise` and switches to it, unless another language is
+ * requested in the meantime.
+ */
+export async function setLanguage(language: Language, fontsPromise?: Promise<void>): Promise<void> {
   requestedLanguage = language;
-  const { strings, meanings } = await LANGUAGE_LOADERS[language]();
+  const [{ strings, meanings }] = await Promise.all([LANGUAGE_LOADERS[language](), fontsPromise]);
   if (language !== requestedLanguage || meanings === getMeanings()) return;
   i18n.addResourceBundle(language, 'translation', strings);
   await i18n.changeLanguage(language);

@@ -40,6 +40,8 @@ export interface Services {
   /** Returns an ISO 639 code, such as "en". */
   readonly getDeviceLanguage: () => string;
   readonly loadFonts: () => Promise<void>;
+  /** Does nothing if the fonts are already loaded. */
+  readonly loadJapaneseFonts: () => Promise<void>;
   /** Loads the dictionary on the first call, and returns the same one afterwards. */
   readonly loadDictionary: () => Promise<Dictionary>;
   /** Loads the input method on the first call, and returns the same one afterwards. */

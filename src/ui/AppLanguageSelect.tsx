@@ -18,6 +18,7 @@ export const AppLanguageSelect = observer(function AppLanguageSelect({
   return (
     <LanguageSelect
       label={t('settings.language')}
+      title={t('settings.language')}
       languageCodes={LANGUAGES}
       value={getLanguage()}
       onChange={(code) => onChange(code === getDeviceLanguage() ? null : resolveLanguage(code))}

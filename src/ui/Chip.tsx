@@ -12,7 +12,9 @@ interface ChipProps {
   onPress: () => void;
   icon?: LucideIcon;
   /** For Zhuyin and Chinese, which need a larger size to be legible. */
-  isLarge?: boolean;
+  isChinese?: boolean;
+  /** Shown after the label, in the app's language. */
+  detail?: string;
   /** If given, the chip is a radio button. */
   selected?: boolean;
   /** Disables the chip, and is shown under its label. */
@@ -21,7 +23,15 @@ interface ChipProps {
   'aria-label'?: string;
 }
 
-export function Chip({ label, icon, isLarge, selected, disabledReason, ...props }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  isChinese,
+  detail,
+  selected,
+  disabledReason,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
   const isDisabled = disabledReason !== undefined;
   const enabledColor = selected ? 'primary' : 'text';
@@ -36,8 +46,13 @@ export function Chip({ label, icon, isLarge, selected, disabledReason, ...props 
       style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <View style={styles.text}>
-        <Text preset={isLarge ? 'body' : 'small'} color={color} style={styles.label}>
+      <View style={!detail && styles.text}>
+        <Text
+          isChinese={isChinese}
+          preset={isChinese ? 'body' : 'small'}
+          color={color}
+          style={styles.label}
+        >
           {label}
         </Text>
         {isDisabled && (
@@ -46,6 +61,11 @@ export function Chip({ label, icon, isLarge, selected, disabledReason, ...props 
           </Text>
         )}
       </View>
+      {!!detail && (
+        <Text color={color} style={styles.text}>
+          {detail}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -10,14 +10,21 @@ import { SelectButton } from './SelectButton';
 
 interface LanguageSelectProps {
   label: string;
+  /** The dialog's title. */
+  title?: string;
   languageCodes: readonly string[];
   value: string;
   onChange: (languageCode: string) => void;
 }
 
-export function LanguageSelect({ label, languageCodes, value, onChange }: LanguageSelectProps) {
+export function LanguageSelect({
+  label,
+  title = t('translate.chooseLanguage'),
+  languageCodes,
+  value,
+  onChange,
+}: LanguageSelectProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('translate.chooseLanguage');
 
   function selectLanguage(languageCode: string): void {
     setIsOpen(false);

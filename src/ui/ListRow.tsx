@@ -13,6 +13,7 @@ interface ListRowProps {
   title: string;
   onPress: () => void;
   description?: string;
+  isDescriptionChinese?: boolean;
   /** A short value at the end of the row. */
   detail?: string;
   icon?: LucideIcon;
@@ -26,6 +27,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   description,
+  isDescriptionChinese,
   detail,
   icon,
   isExpanded,
@@ -39,7 +41,7 @@ export function ListRow({
       <Column fill>
         <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
         {description !== undefined && (
-          <Text preset="small" color="muted">
+          <Text preset="small" color="muted" isChinese={isDescriptionChinese}>
             {description}
           </Text>
         )}

@@ -36,7 +36,7 @@ export function PackTiles({
           style={styles.tile}
         >
           <Column style={styles.text}>
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.preview}>
+            <Text isChinese numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.preview}>
               {items
                 .slice(0, PREVIEW_ITEM_COUNT)
                 .map(({ hanzi }) => hanzi)

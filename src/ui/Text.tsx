@@ -1,6 +1,14 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
+import { getLanguage } from '../i18n/language';
+import { getAccessibilityLanguage } from './accessibilityLanguage';
 import { ScalableText } from './ScalableText';
+import { type ScriptRun, splitScriptRuns } from './scriptRuns';
 import { CHINESE_LANGUAGE, CHINESE_TEXT_PROPS, FONT_FAMILIES } from './theme/fontFamilies';
 import { useColors } from './theme/theme';
 import type { ColorName } from './theme/tokens';
@@ -16,34 +24,37 @@ const presets = StyleSheet.create({
 });
 
 const scriptStyles = StyleSheet.create({
-  // The bundled fonts have one weight, and Android ignores a custom font at any other.
-  han: { fontFamily: FONT_FAMILIES.han, fontWeight: '400' },
+  // Each bundled font has one weight, and Android ignores a custom font at any other.
+  chinese: { fontFamily: FONT_FAMILIES.han, fontWeight: '400' },
   zhuyin: { fontFamily: FONT_FAMILIES.zhuyin, fontWeight: '400' },
+  japanese: { fontFamily: FONT_FAMILIES.japanese, fontWeight: '400' },
+  boldJapanese: { fontFamily: FONT_FAMILIES.boldJapanese, fontWeight: '400' },
 });
 
-const ZHUYIN_RUN = /[ㄅ-ㄩˊˇˋ˙␣]+/u;
-const HAN_RUN = /[\p{Script=Han}、。「」『』，！？：；（）]+/u;
-const CHINESE_RUN = new RegExp(`(${ZHUYIN_RUN.source}|${HAN_RUN.source})`, HAN_RUN.flags);
+const MIN_BOLD_WEIGHT = 600;
 
-/** Wraps each run of Han characters or Zhuyin in the font for its script. */
-function renderScriptRuns(text: string) {
-  return text.split(CHINESE_RUN).map((run, index) =>
-    index % 2 === 0 ? (
-      run
+/** Wraps each run in the font for its script. */
+function renderScriptRuns(runs: readonly ScriptRun[], isBold: boolean) {
+  return runs.map(({ text, script }, index) =>
+    script === null ? (
+      text
     ) : (
       <NativeText
         key={index}
-        {...CHINESE_TEXT_PROPS}
-        style={ZHUYIN_RUN.test(run) ? scriptStyles.zhuyin : scriptStyles.han}
+        {...(script !== 'japanese' && CHINESE_TEXT_PROPS)}
+        style={script === 'japanese' && isBold ? scriptStyles.boldJapanese : scriptStyles[script]}
       >
-        {run}
+        {text}
       </NativeText>
     ),
   );
 }
 
-function isChineseText(text: string): boolean {
-  return CHINESE_RUN.test(text) && !/[a-z]/i.test(text);
+function hasOnlyChinese(runs: readonly ScriptRun[]): boolean {
+  return (
+    runs.some(({ script }) => script !== null) &&
+    runs.every(({ text, script }) => script !== 'japanese' && !/[a-z]/i.test(text))
+  );
 }
 
 interface TextProps extends NativeTextProps {
@@ -51,6 +62,8 @@ interface TextProps extends NativeTextProps {
   preset?: keyof typeof presets;
   color?: ColorName;
   centered?: boolean;
+  /** Marks Chinese content, whose characters would otherwise take Japanese forms in Japanese. */
+  isChinese?: boolean;
 }
 
 export function Text({
@@ -58,18 +71,20 @@ export function Text({
   preset = 'body',
   color = 'text',
   centered,
+  isChinese = false,
   style,
   ...nativeProps
 }: TextProps) {
   const colors = useColors();
-  const text = String(children);
+  const runs = splitScriptRuns(String(children), getLanguage(), isChinese);
+  const { fontWeight } = StyleSheet.flatten<TextStyle>([presets[preset], style]);
   return (
     <ScalableText
-      accessibilityLanguage={isChineseText(text) ? CHINESE_LANGUAGE : undefined}
+      accessibilityLanguage={hasOnlyChinese(runs) ? CHINESE_LANGUAGE : getAccessibilityLanguage()}
       {...nativeProps}
       style={[presets[preset], { color: colors[color] }, centered && styles.centered, style]}
     >
-      {renderScriptRuns(text)}
+      {renderScriptRuns(runs, Number(fontWeight) >= MIN_BOLD_WEIGHT)}
     </ScalableText>
   );
 }

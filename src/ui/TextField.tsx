@@ -1,10 +1,11 @@
 import { type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { getLanguage } from '../i18n/language';
 import { Column } from './layout';
 import { IsWindowFocusedContext } from './systemKeyboard/contexts';
 import { Text } from './Text';
-import { FONT_FAMILIES } from './theme/fontFamilies';
+import { INPUT_FONT_FAMILIES } from './theme/fontFamilies';
 import { createStylesHook, useColors } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
 import { useAnnouncement } from './useAnnouncement';
@@ -19,6 +20,13 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The height in lines. Above 1, the text wraps. */
   lineCount?: number;
   error?: string | null;
+  /** Gives the content Taiwan's character forms, whatever the app's and the device's language. */
+  isChinese?: boolean;
+}
+
+function getFontFamily(isChinese: boolean): string | undefined {
+  if (isChinese) return INPUT_FONT_FAMILIES.chinese;
+  return getLanguage() === 'ja' ? INPUT_FONT_FAMILIES.japanese : INPUT_FONT_FAMILIES.default;
 }
 
 export function TextField({
@@ -27,6 +35,7 @@ export function TextField({
   hideLabel,
   lineCount = 1,
   error,
+  isChinese = false,
   autoFocus,
   ...props
 }: TextFieldProps) {
@@ -58,6 +67,7 @@ export function TextField({
         {...props}
         style={[
           styles.input,
+          { fontFamily: getFontFamily(isChinese) },
           lineCount > 1 && [styles.multiline, { height: (lineCount + 1) * LINE_HEIGHT }],
           !!error && styles.invalid,
         ]}
@@ -81,8 +91,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.muted,
     backgroundColor: colors.card,
     color: colors.text,
-    fontFamily: FONT_FAMILIES.input,
     fontSize: 17,
+    includeFontPadding: false,
   },
   multiline: { textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },

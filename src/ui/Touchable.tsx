@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getAccessibilityLanguage } from './accessibilityLanguage';
 import { guardAgainstSecondTap } from './DoubleTapGuard';
 import { DISABLED_STYLE, PRESSED_STYLE } from './theme/tokens';
 
@@ -38,6 +39,7 @@ export function Touchable({
   disabledStyle = DISABLED_STYLE,
   onPress,
   isRepeatable,
+  accessibilityLanguage = getAccessibilityLanguage(),
   ...props
 }: TouchableProps) {
   const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
@@ -52,6 +54,7 @@ export function Touchable({
       {...props}
       {...(needsSpaceKey && createSpaceKeyProps(onPress))}
       role={role}
+      accessibilityLanguage={accessibilityLanguage}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && disabledStyle]}
     />

@@ -6,6 +6,7 @@ import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 import sharp from 'sharp';
 
+import { LANGUAGES } from '../../src/core/meanings/meanings';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/ui/theme/tokens';
 import { mergePermissions, prebuildProject, readLibraryManifests } from './prebuild';
 
@@ -60,6 +61,19 @@ describe('iOS', () => {
     'explains the purpose in %s',
     (key) => {
       expect(readInfoPlist()[key]).toContain('a photo of Chinese text to add it to your words');
+    },
+  );
+
+  test('declares every language of the app', () => {
+    expect(readInfoPlist().CFBundleLocalizations).toEqual(expect.arrayContaining(LANGUAGES));
+  });
+
+  test.each(LANGUAGES.filter((language) => language !== 'en'))(
+    'has both permission texts in "%s"',
+    (language) => {
+      expect(readText(`${IOS_APP}/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
+        /^NSCameraUsageDescription = "[^"]+";\nNSPhotoLibraryUsageDescription = "[^"]+";$/,
+      );
     },
   );
 

@@ -72,6 +72,7 @@ export function createTestServices(overrides = {}) {
     getDeviceLanguage: () => 'en',
     deviceArrangement: 'iphone',
     loadFonts: async () => {},
+    loadJapaneseFonts: jest.fn(async () => {}),
     loadDictionary: async () => loadDictionaryFromDisk(),
     loadInputMethod: async () => loadInputMethodFromDisk(),
     computeSha256,

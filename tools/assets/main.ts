@@ -3,7 +3,11 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { dictionaryBuilder } from '../dictionary/dictionaryBuilder';
-import { courseFontsBuilder, fallbackFontsBuilder } from '../fonts/fontBuilders';
+import {
+  courseFontsBuilder,
+  fallbackFontsBuilder,
+  japaneseFontsBuilder,
+} from '../fonts/fontBuilders';
 import { listFiles, resolveProjectPath } from '../paths';
 import { characterModelBuilder } from '../recognition/characters/characterModelBuilder';
 import { recognitionWorkerBuilder } from '../recognition/recognitionWorkerBuilder';
@@ -13,6 +17,7 @@ import type { AssetBuilder } from './assetBuilder';
 const BUILDERS: readonly AssetBuilder[] = [
   courseFontsBuilder,
   fallbackFontsBuilder,
+  japaneseFontsBuilder,
   dictionaryBuilder,
   englishDictionaryBuilder,
   characterModelBuilder,

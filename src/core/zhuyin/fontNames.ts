@@ -6,4 +6,6 @@ export const FONT_NAMES = {
   /** The browser's fallbacks for `han`, in order. */
   commonHan: 'MomoHanCommon',
   rareHan: 'MomoHanRare',
+  japanese: 'MomoJapanese',
+  boldJapanese: 'MomoJapaneseBold',
 } as const;

@@ -1,6 +1,8 @@
 import { loadAsync } from 'expo-font';
 
 import zhuyinFont from '../../../generated/course-fonts/zhuyin.otf';
+import boldJapaneseFont from '../../../generated/japanese-fonts/bold.ttf';
+import japaneseFont from '../../../generated/japanese-fonts/regular.ttf';
 import { FONT_NAMES } from '../../core/zhuyin/fontNames';
 
 /**
@@ -9,4 +11,11 @@ import { FONT_NAMES } from '../../core/zhuyin/fontNames';
  */
 export function loadFonts(): Promise<void> {
   return loadAsync({ [FONT_NAMES.zhuyin]: zhuyinFont });
+}
+
+export function loadJapaneseFonts(): Promise<void> {
+  return loadAsync({
+    [FONT_NAMES.japanese]: japaneseFont,
+    [FONT_NAMES.boldJapanese]: boldJapaneseFont,
+  });
 }

@@ -21,7 +21,7 @@ export function SyllableExample() {
         <KeyCap key={key} zhuyinKey={key} />
       ))}
       <Icon icon={ArrowRight} color="muted" />
-      <Text color="primary" allowFontScaling={false} style={styles.character}>
+      <Text isChinese color="primary" allowFontScaling={false} style={styles.character}>
         {EXAMPLE.character}
       </Text>
     </Row>

@@ -19,8 +19,9 @@ function getStagePreview(stage: Stage): string {
   return previewedRounds.map((round) => round.items[0]?.hanzi).join(' ');
 }
 
-function getStageSubtitle({ stage, nextRoundIndex, bestAccuracy }: StageProgress): string {
-  if (nextRoundIndex === null || bestAccuracy === null) return getStagePreview(stage);
+/** Returns null unless the stage is partly completed. */
+function formatNextRound({ stage, nextRoundIndex, bestAccuracy }: StageProgress): string | null {
+  if (nextRoundIndex === null || bestAccuracy === null) return null;
   return t('library.nextRound', {
     number: nextRoundIndex + 1,
     total: stage.rounds.length,
@@ -39,7 +40,8 @@ export function StageRow({ progress, onPress }: StageRowProps) {
   const { stage, state, bestAccuracy } = progress;
   const title = t(`course.stageTitles.stage${stage.id}`);
   const accuracy = bestAccuracy === null ? '' : formatPercent(bestAccuracy);
-  const subtitle = getStageSubtitle(progress);
+  const nextRound = formatNextRound(progress);
+  const subtitle = nextRound ?? getStagePreview(stage);
   const action = accuracy ? t('library.continue') : t('library.start');
   const label = t(`library.stageLabels.${state}`, {
     stageId: stage.id,
@@ -62,7 +64,7 @@ export function StageRow({ progress, onPress }: StageRowProps) {
           <Text preset="strong" color={state === 'locked' ? 'muted' : 'text'}>
             {title}
           </Text>
-          <Text preset="small" color="muted">
+          <Text preset="small" color="muted" isChinese={nextRound === null}>
             {subtitle}
           </Text>
         </View>

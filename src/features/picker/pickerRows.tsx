@@ -81,7 +81,9 @@ export const PickerItemRow = observer(function PickerItemRow({
     >
       <CheckboxIcon checked={isChecked} />
       <Column fill>
-        <Text style={styles.hanzi}>{item.hanzi}</Text>
+        <Text isChinese style={styles.hanzi}>
+          {item.hanzi}
+        </Text>
         {item.meaning !== '' && (
           <Text preset="small" color="muted" numberOfLines={1}>
             {item.meaning}

@@ -29,6 +29,7 @@ export const ReminderSettings = observer(function ReminderSettings() {
           <TimePicker
             label={t('reminder.time')}
             value={current.reminderTime}
+            locale={current.language ?? undefined}
             onChange={(reminderTime) => void updateSettings({ reminderTime })}
           />
         </Row>

@@ -8,7 +8,7 @@ import { Chip } from '../../ui/Chip';
 import type { TimePickerProps } from './TimePicker.types';
 
 /** The system's picker: inline on iOS, and a dialog on Android. */
-export function TimePicker({ label, value, onChange }: TimePickerProps) {
+export function TimePicker({ label, value, locale, onChange }: TimePickerProps) {
   const { hour, minute } = parseTimeOfDay(value);
   const pickerProps = {
     mode: 'time',
@@ -17,7 +17,9 @@ export function TimePicker({ label, value, onChange }: TimePickerProps) {
     onValueChange: (_event: unknown, date: Date) => onChange(formatTimeOfDay(date)),
   } as const;
 
-  if (Platform.OS === 'ios') return <DateTimePicker {...pickerProps} accessibilityLabel={label} />;
+  if (Platform.OS === 'ios') {
+    return <DateTimePicker {...pickerProps} locale={locale} accessibilityLabel={label} />;
+  }
   return (
     <Chip
       icon={Clock}

@@ -8,12 +8,23 @@ import type { Services } from '../../services/services';
 import type { SettingsStore } from '../../storage/SettingsStore';
 import { showToast } from '../../ui/toast';
 
+/** After a failure, the language is shown in the system's fonts. */
+async function tryLoadFonts(language: Language, services: Services): Promise<void> {
+  if (language !== 'ja') return;
+  try {
+    await services.loadJapaneseFonts();
+  } catch (error) {
+    console.warn('The Japanese fonts could not be loaded:', error);
+  }
+}
+
 /** A `chosenLanguage` of null follows the device. */
 export async function applyLanguage(
   chosenLanguage: Language | null,
   services: Services,
 ): Promise<void> {
-  await setLanguage(chosenLanguage ?? resolveLanguage(services.getDeviceLanguage()));
+  const language = chosenLanguage ?? resolveLanguage(services.getDeviceLanguage());
+  await setLanguage(language, tryLoadFonts(language, services));
   if (Platform.OS === 'web') document.documentElement.lang = getLanguage();
 }
 

@@ -91,7 +91,7 @@ export const chat: Strings['chat'] = {
   reply: {
     label: '返信',
     prompt: '返信：{{meaning}}',
-    field: 'あなたの返信',
+    field: 'メッセージ',
     send: '送信',
     reveal: '答えを見る',
     skip: '先へ進む',

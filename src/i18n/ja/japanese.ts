@@ -27,6 +27,7 @@ import { translate } from './translate';
 import { words } from './words';
 import { writing } from './writing';
 
+/** Chinese stands in “…”, also where it is interpolated, so that `Text` gives it Taiwan's forms. */
 export const japanese: Strings = {
   about,
   addItem,

@@ -35,13 +35,13 @@ export const reference: Strings['reference'] = {
       name: 'macOS',
       open: 'システム設定 › キーボード › 入力ソース › 編集、の順に開きます。',
       add: '「+」をクリックし、「中国語（繁体字）」から「注音 – 繁体字」を選びます。',
-      switch: 'Control＋スペースか、地球儀キーで切り替えます。',
+      switch: 'Control+スペースか、地球儀キーで切り替えます。',
     },
     windows: {
       name: 'Windows',
       open: '設定 › 時刻と言語 › 言語と地域 › 言語の追加、の順に開きます。',
       add: '「中国語（繁体字、台湾）」を選びます。Microsoft Bopomofoが含まれています。',
-      switch: 'Windowsキー＋スペースで切り替えます。',
+      switch: 'Windowsキー+スペースで切り替えます。',
     },
   },
 };

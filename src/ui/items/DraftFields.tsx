@@ -33,6 +33,7 @@ export function DraftFields({ draft, onChange, dictionary }: DraftFieldsProps) {
   return (
     <>
       <TextField
+        isChinese
         label={t('items.chinese')}
         lineCount={lineCounts.hanzi}
         value={draft.inputText}

@@ -74,7 +74,7 @@ export function ReadingEditor({
           {dictionary.listReadingOptions(selectedCharacter).map(({ reading, exampleWord }) => (
             <Chip
               key={reading}
-              isLarge
+              isChinese
               label={`${reading} ${exampleWord}`.trim()}
               selected={reading === draft.zhuyin[selectedIndex]}
               onPress={() => chooseReading(reading)}

@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, useEffect, useState } from 'react';
-import { Text, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Text as NativeText, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { isEditingKey, type KeyboardKey } from '../../core/inputMethod/editingKeys';
 import { getPhysicalKey } from '../../core/zhuyin/dachenLayout';
@@ -9,6 +9,7 @@ import type { composer } from '../../i18n/en/composer';
 import { formatKeyName } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { FONT_FAMILIES } from '../theme/fontFamilies';
 import { createStylesHook } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
@@ -104,7 +105,7 @@ export const Key = memo(function Key({
         {keyboardKey === 'Backspace' ? (
           <Icon icon={Delete} size={fontSize} />
         ) : (
-          <Text
+          <NativeText
             allowFontScaling={false}
             style={[
               styles.glyph,
@@ -114,17 +115,22 @@ export const Key = memo(function Key({
             ]}
           >
             {isEditingKey(keyboardKey) ? keyboardKey : getKeyGlyph(keyboardKey)}
-          </Text>
+          </NativeText>
         )}
         {keyboardKey === FIRST_TONE_KEY && (
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.spaceName, labelStyle]}>
+          <Text
+            preset="small"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.spaceName, labelStyle]}
+          >
             {t(isNarrow ? 'composer.shortSpaceBar' : 'keys.spaceBar')}
           </Text>
         )}
         {latinLabel !== '' && (
-          <Text allowFontScaling={false} style={[styles.latinLetter, labelStyle]}>
+          <NativeText allowFontScaling={false} style={[styles.latinLetter, labelStyle]}>
             {latinLabel}
-          </Text>
+          </NativeText>
         )}
       </Face>
     </View>
@@ -146,7 +152,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   glyph: { fontFamily: FONT_FAMILIES.zhuyin, includeFontPadding: false },
   punctuation: { fontFamily: FONT_FAMILIES.han },
-  spaceName: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
+  spaceName: { flexShrink: 1, fontWeight: '500' },
   latinLetter: { position: 'absolute', top: 0, left: 2, fontSize: 10, lineHeight: 12 },
 
   symbol: { backgroundColor: colors.key },

@@ -80,6 +80,7 @@ export function FilePanel({ form }: { form: AddItemForm }) {
         <Card key={encoding}>
           <ListRow
             title={t(`addItem.file.encodings.${encoding}`)}
+            isDescriptionChinese
             description={lines.map((line) => line.slice(0, MAX_PREVIEW_LINE_LENGTH)).join('\n')}
             onPress={() => void importFile(undecoded.file, encoding)}
           />

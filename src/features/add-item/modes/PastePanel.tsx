@@ -32,6 +32,7 @@ export const PastePanel = observer(function PastePanel({ form }: { form: AddItem
     <>
       <TextField
         lineCount={6}
+        isChinese
         label={t('addItem.paste.text')}
         value={form.fields.pastedText}
         onChangeText={changeText}

@@ -16,12 +16,13 @@ export function PinyinCandidates({ candidates, dictionary, onPick }: PinyinCandi
     <Row wrap role="group" aria-label={t('composer.candidates')}>
       {candidates.map((candidate) => {
         const { text, zhuyin } = candidate;
-        const [firstSense] = (dictionary.findMeaning(text, zhuyin) ?? '').split(';');
+        const [firstSense] = (dictionary.findMeaning(text, zhuyin) ?? '').split(/[;；]/);
         return (
           <Chip
             key={text}
-            isLarge
-            label={`${text} ${firstSense}`.trim()}
+            isChinese
+            label={text}
+            detail={firstSense}
             onPress={() => onPick(candidate)}
           />
         );

@@ -48,6 +48,7 @@ export const TypedPanel = observer(function TypedPanel({ form }: { form: AddItem
   return (
     <>
       <TextField
+        isChinese
         label={t('items.chinese')}
         placeholder={t('addItem.typed.placeholder')}
         value={form.fields.chinese}

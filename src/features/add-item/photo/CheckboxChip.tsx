@@ -9,15 +9,18 @@ import { Touchable } from '../../../ui/Touchable';
 
 interface CheckboxChipProps extends ComponentProps<typeof CheckboxIcon> {
   label: string;
+  isChinese?: boolean;
   onPress: () => void;
 }
 
-export function CheckboxChip({ label, checked, onPress }: CheckboxChipProps) {
+export function CheckboxChip({ label, isChinese, checked, onPress }: CheckboxChipProps) {
   const styles = useStyles();
   return (
     <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.chip}>
       <CheckboxIcon checked={checked} />
-      <Text style={styles.label}>{label}</Text>
+      <Text isChinese={isChinese} style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -32,6 +32,7 @@ const PassageChips = observer(function PassageChips({ photoImport }: PhotoContro
         {passages.map((passage, index) => (
           <CheckboxChip
             key={index}
+            isChinese
             label={passage.text}
             checked={checkedPassages.includes(passage)}
             onPress={() => photoImport.togglePassage(passage)}

@@ -44,7 +44,13 @@ function ColumnButton({ table, columnIndex, onPress }: ColumnProps & { onPress: 
         </Text>
         <Icon icon={ChevronDown} color={color} size={14} />
       </View>
-      <Text centered preset="small" numberOfLines={1} style={styles.example}>
+      <Text
+        centered
+        isChinese={role === 'chinese'}
+        preset="small"
+        numberOfLines={1}
+        style={styles.example}
+      >
         {example}
       </Text>
     </Touchable>
@@ -79,12 +85,10 @@ function RoleDialog({ table, columnIndex, hasEdits, onChange, onDismiss }: RoleD
     onPress: () => applyRole(selectedRole),
   };
   return (
-    <Dialog
-      title={title}
-      message={cells.filter(Boolean).join('\n')}
-      onDismiss={onDismiss}
-      action={isConfirming ? confirmAction : undefined}
-    >
+    <Dialog title={title} onDismiss={onDismiss} action={isConfirming ? confirmAction : undefined}>
+      <Text color="muted" isChinese={currentRole === 'chinese'}>
+        {cells.filter(Boolean).join('\n')}
+      </Text>
       <Row wrap role="radiogroup" aria-label={title}>
         {COLUMN_ROLES.map((role) => (
           <Chip

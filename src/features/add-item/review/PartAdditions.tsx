@@ -36,7 +36,9 @@ function LeftOutCard({ lines, onAdd }: LeftOutCardProps) {
         return (
           <Row key={`${line.lineIndex}:${index}`}>
             <Column fill>
-              <Text numberOfLines={2}>{text}</Text>
+              <Text isChinese numberOfLines={2}>
+                {text}
+              </Text>
               <Text preset="small" color="muted">
                 {t(`addItem.leftOut.reasons.${line.reason}`)}
               </Text>

@@ -27,7 +27,9 @@ function SuggestionRow({ suggestion, isChecked, onPress }: SuggestionRowProps) {
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.row}>
       <CheckboxIcon checked={isChecked} />
       <Column fill>
-        <Text preset="title">{suggestion.text}</Text>
+        <Text isChinese preset="title">
+          {suggestion.text}
+        </Text>
         <Text preset="small" color="muted">
           {suggestion.meaning}
         </Text>

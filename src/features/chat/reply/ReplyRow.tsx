@@ -30,6 +30,7 @@ const SystemField = observer(function SystemField({ controller, isActive }: Fiel
     <TextField
       ref={inputRef}
       hideLabel
+      isChinese
       label={t('chat.reply.field')}
       placeholder={t('chat.reply.field')}
       value={text}
