@@ -1,15 +1,15 @@
 import { DefaultTheme, Stack, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { useMemo } from 'react';
 
-import { getLanguage } from '../../i18n/language';
 import { useStores } from '../../storage/stores';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { useColors } from '../../ui/theme/theme';
 import { type Colors, DARK_COLORS } from '../../ui/theme/tokens';
 import { ToastHost } from '../../ui/toast';
 import { BackgroundTasks } from './BackgroundTasks';
+import { LanguageBoundary } from './LanguageBoundary';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const PROTECTED_ROUTES = [
@@ -43,11 +43,6 @@ function createNavigationTheme(colors: Colors): Theme {
   };
 }
 
-/** Mounts a screen again when the language changes, because memoised components hold its text. */
-const LanguageBoundary = observer(function LanguageBoundary({ children }: { children: ReactNode }) {
-  return <Fragment key={getLanguage()}>{children}</Fragment>;
-});
-
 export const RootLayout = observer(function RootLayout() {
   const { settings } = useStores();
   const colors = useColors();
@@ -56,7 +51,9 @@ export const RootLayout = observer(function RootLayout() {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <Stack
-        screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+        screenLayout={({ route, children }) =>
+          route.name === '(tabs)' ? children : <LanguageBoundary>{children}</LanguageBoundary>
+        }
         screenOptions={SCREEN_OPTIONS}
         unstable_screenErrorBoundary={ScreenErrorBoundary}
       >

@@ -6,7 +6,7 @@ export const settings: Strings['settings'] = {
   sound: '音声',
   voice: '声',
   deviceVoice: 'この端末の音声を使う',
-  deviceVoiceDescription: 'コースの単語と文に使います。記号は上の声のままです。',
+  deviceVoiceDescription: 'コースの単語と文に使います。符号は上の声のままです。',
   autoplay: '音声の自動再生',
   autoplayDescription: '項目が出るたびに再生します。',
   help: '入力中のサポート',

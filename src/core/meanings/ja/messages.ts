@@ -10,7 +10,7 @@ export const MESSAGES_MEANINGS = {
   'word-is-that-so': 'そうなんだ',
   'word-ha-ha': 'あはは',
   'word-mm-hm': 'うん',
-  'word-no-need': '結構です；必要ない',
+  'word-no-need': '結構です；いらない',
   'word-no-way': 'だめだ',
   'word-anything-is-fine': 'どれでもいい',
   'word-wait-moment': 'ちょっと待って',
