@@ -104,7 +104,7 @@ export const chat: Strings['chat'] = {
     retry: 'Coba cara Momo, atau lanjut',
     mend: 'Ganti {{typed}}, lalu kirim lagi',
   },
-  unknownReply: 'Mungkin itu juga benar! Yang kutunggu:',
+  unknownReply: 'Mungkin itu juga benar! Versiku:',
   replyWithoutChinese: 'Coba tulis dengan hanzi:',
   wrongPick: {
     question: 'Maksudmu {{expected}}, bukan {{typed}}?',
@@ -169,7 +169,7 @@ export const chat: Strings['chat'] = {
       mended: 'Diperbaiki setelah salah pilih',
       reworded: 'Dipahami setelah dicoba lagi',
       unmended: 'Terkirim dengan salah pilih',
-      ownWording: 'Kata-katamu sendiri. Momo menunggu {{hanzi}}',
+      ownWording: 'Kata-katamu sendiri. Versi Momo: {{hanzi}}',
     },
   },
 };

@@ -15,7 +15,7 @@ export const privacy: Strings['privacy'] = {
     },
     usage: {
       title: 'Statistik pemakaian anonim',
-      text: 'Paling banyak sekali sehari, aplikasi mengirim data tiap hari yang sudah lewat: tanggalnya, dan berapa kali aplikasi dibuka, sesi diselesaikan, atau kata ditambahkan. Tidak ada ID maupun teksmu. Server menambahkannya ke total semua pengguna pada tanggal itu, dan hanya menyimpan totalnya, tanpa batas waktu. Angka ini menunjukkan fitur yang dipakai, dan tidak dijual atau dibagikan.\n\nStatistik aktif sejak awal. Mematikannya akan menghapus yang belum terkirim. Selain itu, yang belum terkirim dihapus setelah {{maxReportAgeDays}} hari.',
+      text: 'Paling banyak sekali sehari, aplikasi mengirim data tiap hari yang sudah lewat: tanggalnya, dan berapa kali aplikasi dibuka, sesi diselesaikan, atau kata ditambahkan. Tidak ada ID maupun teksmu. Server menambahkannya ke total semua pengguna pada tanggal itu, dan hanya menyimpan totalnya, tanpa batas waktu. Angka ini menunjukkan fitur yang dipakai, dan tidak dijual atau dibagikan.\n\nStatistik aktif sejak awal. Mematikannya akan menghapus yang belum terkirim. Jika aktif, yang belum terkirim dihapus setelah {{maxReportAgeDays}} hari.',
     },
     server: {
       title: 'Yang dilihat server',

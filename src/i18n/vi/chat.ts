@@ -55,7 +55,7 @@ export const chat: Strings['chat'] = {
     picking: {
       title: 'Chọn chữ',
       lesson:
-        'Nhiều chữ đọc giống nhau, nên bàn phím thật hiện chúng trên một thanh phía trên các phím. Gõ Chú âm, chạm vào chữ bạn muốn rồi bấm Gửi. Chữ đầu tiên chưa chắc đã đúng; bấm mũi tên để xem thêm.',
+        'Nhiều chữ đọc giống nhau, nên bàn phím thật hiện chúng ở một hàng phía trên các phím. Gõ Chú âm, chạm vào chữ bạn muốn rồi bấm Gửi. Chữ đầu tiên chưa chắc đã đúng; bấm mũi tên để xem thêm.',
       prompt: 'Gõ rồi chọn: {{meaning}}',
     },
     backspace: {
@@ -98,7 +98,7 @@ export const chat: Strings['chat'] = {
     retry: 'Thử câu này, hoặc đi tiếp',
     mend: 'Sửa {{typed}} rồi gửi lại',
   },
-  unknownReply: 'Có thể cũng đúng! Câu mình chờ là:',
+  unknownReply: 'Có thể cũng đúng! Câu mẫu là:',
   replyWithoutChinese: 'Thử viết bằng chữ Hán nhé:',
   wrongPick: {
     question: 'Ý bạn là {{expected}} chứ không phải {{typed}}?',
@@ -162,7 +162,7 @@ export const chat: Strings['chat'] = {
       mended: 'Chọn sai chữ và đã sửa',
       reworded: 'Momo hiểu sau khi bạn thử lại',
       unmended: 'Đã gửi với chữ chọn sai',
-      ownWording: 'Cách nói của bạn. Momo chờ câu {{hanzi}}',
+      ownWording: 'Cách nói của bạn. Câu mẫu: {{hanzi}}',
     },
   },
 };

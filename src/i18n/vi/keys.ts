@@ -24,7 +24,7 @@ export const keys: Strings['keys'] = {
     ㄆ: 'người cúi thổi nến. Đọc “p” bật hơi.',
     ㄇ: 'cái màn buông hai bên.',
     ㄈ: 'căn phòng mở một phía. Đọc như “ph”.',
-    ㄉ: 'cánh tay cầm con dao. Đọc như “t”.',
+    ㄉ: 'cánh tay xách túi. Đọc như “t”.',
     ㄊ: 'cây thánh giá trên thuyền. Đọc như “th”.',
     ㄋ: 'những nấc thang.',
     ㄌ: 'giống chữ 力 (lực), có nét nhô lên.',
@@ -55,7 +55,7 @@ export const keys: Strings['keys'] = {
     ㄢ: 'cái móc để treo đàn.',
     ㄣ: 'cái chân đang quỳ. Đọc như “ân”.',
     ㄤ: 'người dang tay bước ngang.',
-    ㄥ: 'cái càng xe nâng. Đọc như “âng”.',
-    ㄦ: 'hai chân, một chân cong. Đọc “ơ” rồi cong lưỡi.',
+    ㄥ: 'chiếc xe nâng. Đọc như “âng”.',
+    ㄦ: 'hai chân, một chân cong. Đọc “ơ” rồi uốn lưỡi.',
   },
 };

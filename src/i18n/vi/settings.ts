@@ -16,7 +16,7 @@ export const settings: Strings['settings'] = {
   keyGuidance: 'Hướng dẫn phím',
   keyGuidanceDescription: 'Làm sáng phím đúng sau khi gõ sai.',
   keyboard: 'Bàn phím',
-  arrangement: 'Xếp phím giống như trên',
+  arrangement: 'Xếp phím theo kiểu',
   arrangements: { iphone: 'iPhone', android: 'Android', computer: 'Máy tính' },
   replayIntro: 'Xem lại phần mở đầu',
 };

@@ -15,7 +15,7 @@ export const translate: Strings['translate'] = {
   capabilities: {
     loading: 'Đang xem máy chủ dịch được gì…',
     failed: 'Chưa biết máy chủ dịch được gì. Bạn vẫn có thể thử.',
-    sentences: 'Máy chủ này dịch được từ và cả câu, từ mọi ngôn ngữ.',
+    sentences: 'Máy chủ này dịch cả từ lẫn câu của mọi ngôn ngữ.',
     words: 'Máy chủ này dịch từ và các câu có sẵn. Với câu khác, nó đưa ra đề xuất.',
     languages: 'Các ngôn ngữ: {{languages}}',
   },

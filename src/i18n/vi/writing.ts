@@ -9,7 +9,7 @@ export const writing: Strings['writing'] = {
   copied: 'Đã sao chép.',
   copyFailed: 'Không sao chép được. Hãy thử lại.',
   share: 'Chia sẻ',
-  shareFailed: 'Không chia sẻ được. Hãy sao chép thay vào đó.',
+  shareFailed: 'Không chia sẻ được. Hãy thử sao chép.',
   save: 'Lưu vào Từ của tôi',
   nothingToSave: 'Hãy viết vài chữ tiếng Trung trước.',
   newLine: 'Xuống dòng',

@@ -62,7 +62,7 @@ export const CHAT_MEANINGS = {
   'ordering-drinks-9': 'Baik, totalnya 65 NT.',
 
   'breakfast-shop-1': 'Pagi! Hari ini mau makan apa?',
-  'breakfast-shop-2': 'Saya mau satu dadar gulung telur.',
+  'breakfast-shop-2': 'Saya mau satu crepe telur.',
   'breakfast-shop-3': 'Minumnya apa?',
   'breakfast-shop-4': 'Susu kedelai panas.',
   'breakfast-shop-5': 'Makan di sini atau dibawa pulang?',
@@ -87,7 +87,7 @@ export const CHAT_MEANINGS = {
   'booking-a-table-4': 'Besok malam jam tujuh.',
   'booking-a-table-5': 'Untuk berapa orang?',
   'booking-a-table-6': 'Empat orang.',
-  'booking-a-table-7': 'Baik, mejanya kami simpan selama sepuluh menit.',
+  'booking-a-table-7': 'Baik, mejanya kami tahan selama sepuluh menit.',
   'booking-a-table-8': 'Bisa bayar pakai kartu?',
   'booking-a-table-9': 'Bisa. Sampai jumpa besok!',
 
@@ -98,7 +98,7 @@ export const CHAT_MEANINGS = {
   'food-delivery-5': 'Maaf, pintu utamanya tidak bisa dibuka.',
   'food-delivery-6': 'Saya segera turun.',
   'food-delivery-7': 'Baik, saya tunggu di depan pintu.',
-  'food-delivery-8': 'Terima kasih, sudah bersusah payah.',
+  'food-delivery-8': 'Terima kasih atas kerja kerasnya.',
   'food-delivery-9': 'Sama-sama, selamat makan!',
 
   'fruit-stall-1': 'Mangga hari ini manis sekali, lho!',
@@ -146,7 +146,7 @@ export const CHAT_MEANINGS = {
   'trip-to-tainan-3': 'Kamu mau naik apa?',
   'trip-to-tainan-4': 'Naik kereta cepat lebih cepat.',
   'trip-to-tainan-5': 'Biar aku pesan tiketnya. Mau dekat jendela?',
-  'trip-to-tainan-6': 'Apa saja boleh.',
+  'trip-to-tainan-6': 'Dua-duanya oke.',
   'trip-to-tainan-7': 'Sudah dipesan, Sabtu jam delapan pagi.',
   'trip-to-tainan-8': 'Kita ketemu di stasiun.',
   'trip-to-tainan-9': 'Oke, jangan kesiangan, ya!',
@@ -198,7 +198,7 @@ export const CHAT_MEANINGS = {
   'a-parcel-5': 'Wah, jam tujuh saya sudah pulang kerja.',
   'a-parcel-6': 'Kalau begitu, saya ambil besok saja.',
   'a-parcel-7': 'Tapi di sini tertulis harus disimpan dingin.',
-  'a-parcel-8': 'Bisa bantu saya taruh di kulkas?',
+  'a-parcel-8': 'Bisa tolong taruh di kulkas?',
   'a-parcel-9': 'Tidak masalah, serahkan pada saya.',
 
   'typhoon-day-1': 'Topan mau datang. Kamu tahu?',
@@ -258,7 +258,7 @@ export const CHAT_MEANINGS = {
   'a-new-friend-5': 'Sudah betah?',
   'a-new-friend-6': 'Aku sangat suka Taiwan.',
   'a-new-friend-7': 'Lain kali kita minum kopi bareng, yuk!',
-  'a-new-friend-8': 'Ayo, sampai jumpa lain kali.',
+  'a-new-friend-8': 'Oke, sampai jumpa lain kali.',
   'a-new-friend-9': 'Nanti mengobrol lagi, ya!',
 
   'a-birthday-1': 'Tahu tidak, hari ini ulang tahunku!',
@@ -274,7 +274,7 @@ export const CHAT_MEANINGS = {
   'weekend-hike-1': 'Akhir pekan kamu ada waktu?',
   'weekend-hike-2': 'Hari Minggu aku ada waktu.',
   'weekend-hike-3': 'Mau mendaki Gunung Gajah bareng?',
-  'weekend-hike-4': 'Bakal capek sekali tidak?',
+  'weekend-hike-4': 'Apa bakal capek sekali?',
   'weekend-hike-5': 'Tidak, kok. Setengah jam sudah sampai.',
   'weekend-hike-6': 'Kalau hujan bagaimana?',
   'weekend-hike-7': 'Kita ganti berendam air panas saja.',

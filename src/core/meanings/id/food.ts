@@ -50,7 +50,7 @@ export const FOOD_MEANINGS = {
   'sentence-dont-drink-alcohol': 'Saya tidak minum alkohol.',
 
   'word-street-food': 'jajanan',
-  'word-egg-crepe': 'dadar gulung telur',
+  'word-egg-crepe': 'crepe telur',
   'word-soy-milk': 'susu kedelai',
   'word-rice-roll': 'nasi kepal',
   'word-sliced-bread': 'roti tawar',
@@ -69,7 +69,7 @@ export const FOOD_MEANINGS = {
   'word-fried-rice': 'nasi goreng',
   'word-tofu-pudding': 'puding tahu; kembang tahu',
   'word-roadside-stall': 'kaki lima',
-  'sentence-one-egg-crepe': 'Bos, saya mau satu dadar gulung telur.',
+  'sentence-one-egg-crepe': 'Bos, saya mau satu crepe telur.',
   'sentence-add-chilli': 'Ayam popcorn-nya mau pedas?',
   'sentence-famous-dumplings': 'Xiaolongbao di sini terkenal.',
   'sentence-always-soy-milk': 'Saya selalu sarapan susu kedelai.',

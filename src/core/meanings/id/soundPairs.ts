@@ -47,7 +47,7 @@ export const SOUND_PAIRS_MEANINGS = {
   'sentence-sightseeing-tainan': 'Pak Wang ingin berwisata ke Tainan.',
   'sentence-three-lessons-today': 'Hari ini saya ada tiga pelajaran.',
   'sentence-room-bright': 'Kamar ini terang sekali.',
-  'sentence-wrong-direction': 'Kita naik ke arah yang salah.',
+  'sentence-wrong-direction': 'Kita salah naik jurusan.',
 
   'word-back-up': 'mendukung',
   'word-resources': 'sumber daya',

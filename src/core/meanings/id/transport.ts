@@ -69,7 +69,7 @@ export const TRANSPORT_MEANINGS = {
   'word-come-back': 'kembali (ke sini); pulang',
   'word-go-back': 'kembali (ke sana); pulang',
   'word-come-over': 'kemari',
-  'sentence-downstairs-place': 'Saya ada di bawah rumahmu.',
+  'sentence-downstairs-place': 'Saya di bawah gedungmu.',
   'sentence-bank-opposite': 'Banknya tepat di seberang sekolah.',
   'sentence-when-back': 'Kamu pulang jam berapa?',
   'sentence-come-in': 'Di luar dingin, cepat masuk.',

@@ -16,7 +16,7 @@ export const BASICS_MEANINGS = {
   'word-like-this': 'như thế này; như vậy',
   'word-name': 'tên',
   'word-called': 'tên là; gọi',
-  'word-surname': 'họ là; mang họ',
+  'word-surname': 'mang họ; có họ',
   'word-have': 'có',
   'word-not': 'không',
   'sentence-your-name': 'Bạn tên là gì?',

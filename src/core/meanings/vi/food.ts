@@ -72,7 +72,7 @@ export const FOOD_MEANINGS = {
   'sentence-one-egg-crepe': 'Chủ quán, cho tôi một bánh trứng cuộn.',
   'sentence-add-chilli': 'Gà chiên muối có thêm cay không?',
   'sentence-famous-dumplings': 'Tiểu long bao quán này rất nổi tiếng.',
-  'sentence-always-soy-milk': 'Bữa sáng tôi đều uống sữa đậu nành.',
+  'sentence-always-soy-milk': 'Tôi luôn ăn sáng với sữa đậu nành.',
 
   'word-food': 'thức ăn; đồ ăn',
   'word-meat': 'thịt',

@@ -20,7 +20,7 @@ export const HEALTH_MEANINGS = {
   'word-skin': 'da',
   'word-heart': 'tim; trái tim',
   'sentence-sore-throat': 'Họng tôi đau lắm.',
-  'sentence-open-mouth': 'Xin há miệng ra.',
+  'sentence-open-mouth': 'Hãy há miệng ra.',
   'sentence-so-hungry': 'Tôi đói bụng quá.',
   'sentence-wash-hands': 'Phải rửa tay trước khi ăn.',
 

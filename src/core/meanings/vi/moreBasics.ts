@@ -82,7 +82,7 @@ export const MORE_BASICS_MEANINGS = {
   'word-resemble': 'giống',
   'word-actually': 'thật ra',
   'word-perhaps': 'có lẽ',
-  'word-roughly': 'khoảng; đại khái',
+  'word-roughly': 'khoảng; có lẽ',
   'word-comparatively': 'tương đối; hơn',
   'word-even-more': 'càng; hơn nữa',
   'word-special': 'đặc biệt',

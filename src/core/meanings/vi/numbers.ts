@@ -99,8 +99,8 @@ export const NUMBERS_MEANINGS = {
   'sentence-taiwan-half-year': 'Tôi đến Đài Loan được nửa năm rồi.',
   'sentence-long-time-no-see': 'Lâu rồi không gặp, dạo này khỏe không?',
 
-  'word-dollar-spoken': 'đồng (văn nói); miếng',
-  'word-dollar-written': 'đồng (trên bảng giá); tệ',
+  'word-dollar-spoken': 'tệ (văn nói); miếng',
+  'word-dollar-written': 'tệ (trên bảng giá)',
   'word-taiwan-dollars': 'Đài tệ',
   'word-price': 'giá; giá tiền',
   'word-altogether': 'tổng cộng',

@@ -44,7 +44,7 @@ export const PEOPLE_MEANINGS = {
   'word-slim': 'gầy',
   'word-clever': 'thông minh',
   'word-polite': 'khách sáo; lịch sự',
-  'sentence-ask-surname': 'Xin hỏi anh chị họ gì ạ?',
+  'sentence-ask-surname': 'Xin hỏi quý vị họ gì ạ?',
   'sentence-introduce': 'Để tôi giới thiệu một chút.',
   'sentence-welcome-come-over': 'Mời bạn đến nhà tôi chơi.',
   'sentence-look-young': 'Trông bạn rất trẻ.',
