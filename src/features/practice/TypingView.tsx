@@ -23,7 +23,7 @@ export const TypingView = observer(function TypingView({ session }: { session: P
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSideBySide = useIsShortScreen();
-  const hasButtonRow = useWindowDimensions().height >= MIN_HEIGHT_WITH_BUTTON_ROW || isSideBySide;
+  const hasButtonRow = useWindowDimensions().height >= MIN_HEIGHT_WITH_BUTTON_ROW;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   const view = getPracticeView(session.state);
