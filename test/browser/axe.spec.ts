@@ -100,8 +100,22 @@ function getControl(page, name) {
   return button.or(radio).or(toggle).last();
 }
 
+async function listViolations(page, colorScheme, axeOptions) {
+  await page.emulateMedia({ colorScheme });
+  return page.evaluate(async (options) => {
+    // The first frame reports the new scheme to the app, and the second follows its render.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    return (await window.axe.run({ ...options, resultTypes: ['violations'] })).violations;
+  }, axeOptions);
+}
+
+/** Dark mode differs only in its colours, so only their contrast is checked again. */
 async function expectNoSeriousViolation(page) {
-  const violations = await page.evaluate(async () => (await window.axe.run()).violations);
+  const violations = [
+    ...(await listViolations(page, 'light', {})),
+    ...(await listViolations(page, 'dark', { runOnly: ['color-contrast'] })),
+  ];
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
@@ -111,37 +125,33 @@ async function expectNoSeriousViolation(page) {
 test.use({ permissions: ['notifications'] });
 test.beforeEach(({ page }) => page.addInitScript(axe.source));
 
-for (const colorScheme of ['light', 'dark']) {
-  test.describe(`axe in ${colorScheme} mode finds nothing serious in`, () => {
-    test.use({ colorScheme });
-
-    for (const [title, states] of Object.entries(SCENARIOS)) {
-      test(title, async ({ page }) => {
-        await seedLearner(page, { seed: seedSampleLearner });
-        for (const { url, click, expected } of states) {
-          if (url) await page.goto(url);
-          else await getControl(page, click).click();
-          const [role, name] = expected;
-          await page.getByRole(role, { name }).last().waitFor();
-          await expectNoSeriousViolation(page);
-        }
-      });
-    }
-
-    test('the summary', async ({ page }) => {
-      await openStage(page, 1);
-      await typeKeys(page, 'ㄆ');
-      await typeItems(page, STAGES[0].rounds[0].items);
-      await page.getByTestId('summary').waitFor();
-      await expectNoSeriousViolation(page);
+test.describe('axe finds nothing serious in', () => {
+  for (const [title, states] of Object.entries(SCENARIOS)) {
+    test(title, async ({ page }) => {
+      await seedLearner(page, { seed: seedSampleLearner });
+      for (const { url, click, expected } of states) {
+        if (url) await page.goto(url);
+        else await getControl(page, click).click();
+        const [role, name] = expected;
+        await page.getByRole(role, { name }).last().waitFor();
+        await expectNoSeriousViolation(page);
+      }
     });
+  }
 
-    test('the review list', async ({ page }) => {
-      await openAddItemMode(page, 'Paste');
-      await page.getByLabel('Text or word list').fill('还钱\n還錢\n𱁬');
-      await getButton(page, 'Continue').click();
-      await expect(page.getByTestId('candidate-row')).toHaveCount(3);
-      await expectNoSeriousViolation(page);
-    });
+  test('the summary', async ({ page }) => {
+    await openStage(page, 1);
+    await typeKeys(page, 'ㄆ');
+    await typeItems(page, STAGES[0].rounds[0].items);
+    await page.getByTestId('summary').waitFor();
+    await expectNoSeriousViolation(page);
   });
-}
+
+  test('the review list', async ({ page }) => {
+    await openAddItemMode(page, 'Paste');
+    await page.getByLabel('Text or word list').fill('还钱\n還錢\n𱁬');
+    await getButton(page, 'Continue').click();
+    await expect(page.getByTestId('candidate-row')).toHaveCount(3);
+    await expectNoSeriousViolation(page);
+  });
+});

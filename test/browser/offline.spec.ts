@@ -97,7 +97,7 @@ test.describe('offline after one visit', () => {
   });
 
   test.describe(() => {
-    test.use({ includeAllAssets: true });
+    test.use({ deployedFiles: 'all' });
 
     test('every chunk and asset outside the recognition engine loads', async ({
       page,

@@ -2,7 +2,7 @@ import { resolveProjectPath } from '../../tools/paths';
 import { chooseFile, expect, getButton, openAddItemMode, openAppForLearner } from './support/app';
 import { test, waitForServiceWorker } from './support/offline';
 
-test.use({ serviceWorkers: 'allow', includeAllAssets: true });
+test.use({ serviceWorkers: 'allow', deployedFiles: 'withoutClips' });
 
 test('a word can be added offline after one visit to the Library', async ({ page, deployment }) => {
   await openAppForLearner(page);

@@ -2,7 +2,6 @@ import { STAGES } from '../../src/core/course/course';
 import { expect, test, typeItems } from './support/app';
 
 test('a newcomer plays the whole path, and the progress survives a reload', async ({ page }) => {
-  test.slow();
   await page.goto('/');
   for (let panel = 0; panel < 3; panel++) await page.getByTestId('intro-next').click();
 

@@ -49,10 +49,14 @@ export async function typeKeys(page, keys) {
   for (const key of keys) await page.keyboard.press(getPhysicalKey(key).code);
 }
 
-/** Types ahead, without waiting for each finished item to give way to the next. */
+/** Sends every key of `items` in one task, so that the page renders once. */
 export async function typeItems(page, items) {
   await expectPrompt(page, items[0].hanzi);
-  await typeKeys(page, items.flatMap(listItemKeys));
+  await page.evaluate(
+    (codes) =>
+      codes.forEach((code) => document.dispatchEvent(new KeyboardEvent('keydown', { code }))),
+    items.flatMap(listItemKeys).map((key) => getPhysicalKey(key).code),
+  );
 }
 
 export function expectPrompt(page, hanzi) {

@@ -9,13 +9,19 @@ function isNeededForFirstItem(fileName) {
   return !fileName.endsWith('.bin') && !fileName.startsWith('han-');
 }
 
+const FILE_FILTERS = {
+  all: () => true,
+  withoutClips: (fileName) => !fileName.endsWith('.mp3'),
+  firstItem: isNeededForFirstItem,
+};
+
 /** Gives each test its own server. Stopping it disconnects the service worker as well as the page. */
 export const test = appTest.extend({
-  includeAllAssets: [false, { option: true }],
-  deployment: async ({ includeAllAssets }, runTest) => {
-    const deployment = await createDeployment(includeAllAssets ? () => true : isNeededForFirstItem);
+  deployedFiles: ['firstItem', { option: true }],
+  deployment: async ({ deployedFiles }, runTest) => {
+    const deployment = await createDeployment(FILE_FILTERS[deployedFiles]);
     // The built service worker lists the omitted files, so it is rebuilt.
-    if (!includeAllAssets) await deployment.publishFiles({});
+    if (deployedFiles !== 'all') await deployment.publishFiles({});
     await runTest(deployment);
     deployment.dispose();
   },
