@@ -13,7 +13,7 @@ export const addItem: Strings['addItem'] = {
   continue: '次へ',
   reading: 'リストを読み込み中…',
   typed: {
-    placeholder: '“習慣”、またはxi2guan4など',
+    placeholder: '“習慣”またはxi2guan4など',
     pickWord: '下の候補から単語を選んでください。',
     openKeyboard: '注音で入力',
     composerPlaceholder: '単語または文',

@@ -98,7 +98,7 @@ export const chat: Strings['chat'] = {
     retry: 'モモの言い方で打つか、先へ進む',
     mend: '“{{typed}}”を直して、もう一度送信',
   },
-  unknownReply: 'それでも通じるかも！私の予想はこれ：',
+  unknownReply: 'それでも通じるかも！\n私の予想はこれ：',
   replyWithoutChinese: '中国語の漢字で打ってみてね：',
   wrongPick: {
     question: '“{{typed}}”じゃなくて“{{expected}}”かな？',

@@ -32,7 +32,7 @@ export const coach: Strings['coach'] = {
     toneForSymbol: '符号だけなら声調はいらないよ。{{expected}}を押してね。',
     skippedSymbol: '{{pressed}}の前に{{expected}}が入るよ。{{pinyin}}は{{syllable}}。',
     repeatedSymbol: '{{pressed}}はもう打ったよ。次は{{expected}}。',
-    aspiration: '違いは濁音かどうかではなく息。{{second}}は強く出し、{{first}}は抑えるよ。',
+    aspiration: '違いは息の強さ。{{second}}は強く出し、{{first}}は抑えるよ。',
     retroflex: '{{first}}は舌をそらせて、{{second}}は舌を平らにするよ。',
     palatal: 'ㄧやㄩの前に来るのは{{first}}。{{second}}は来ないよ。',
     nasalEnding: '{{first}}はn、{{second}}はng。音読みが「ン」で終わる字は、たいていnだよ。',

@@ -17,6 +17,6 @@ export const course: Strings['course'] = {
     shopping: '買い物',
     dailyLife: '毎日の暮らし',
     errands: 'お出かけ',
-    messages: '友だちへのメッセージ',
+    messages: '友だちに連絡',
   },
 };

@@ -9,7 +9,7 @@ export const library: Strings['library'] = {
     available: 'ステージ{{stageId}}、{{title}}、{{subtitle}}、{{action}}、挑戦できます',
     completed: 'ステージ{{stageId}}、{{title}}、{{subtitle}}、最高正解率{{accuracy}}、クリア済み',
   },
-  nextRound: 'ラウンド{{number}}/{{total}}：{{theme}}\nこれまでの最高：{{accuracy}}',
+  nextRound: 'ラウンド{{number}}/{{total}}\n{{theme}}\n最高：{{accuracy}}',
   chooseRound: 'もう一度やるラウンドを選んでください。',
   ownItemsDescription: '自分の単語や文を{{max}}件まで',
   path: { title: 'コース', description: '全7ステージをクリア。何度でも復習できます。' },

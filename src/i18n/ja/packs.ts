@@ -22,7 +22,7 @@ export const packs: Strings['packs'] = {
     'sound-pairs': '間違えやすい音',
   },
   packTitles: {
-    pronouns: 'あなた・私・これ・あれ',
+    pronouns: '私・これ・あれ',
     'first-verbs': 'はじめての動詞',
     questions: '質問する',
     'small-words': '短くて便利な言葉',

@@ -8,7 +8,7 @@ export const practice: Strings['practice'] = {
   listeningPrompt: '聞こえたとおりに打とう',
   readingPrompt: '読んでから打とう',
   hiddenItem: '打つまで表示されません',
-  showMe: '答えを見る',
+  showMe: '答え',
   fewerHints: {
     offer: 'とても正確でした。ヒントを減らすと、見ないで打つ力がつきます。',
     afterError: 'ヒントはミスの後だけ',
@@ -17,7 +17,7 @@ export const practice: Strings['practice'] = {
   },
   leave: {
     title: '練習をやめますか？',
-    message: 'この練習の内容は保存されません。',
+    message: 'この練習は保存されません。',
     stay: '練習を続ける',
     stayOnSummary: 'この画面に残る',
     confirm: 'やめる',
@@ -31,7 +31,7 @@ export const practice: Strings['practice'] = {
     sessionDone: '練習完了',
     newBest: '正解率の自己ベストです。',
     perfect: '打ち間違いはゼロでした。',
-    encouragement: '練習するたびに、キーが見つけやすくなります。',
+    encouragement: '打つほどにキーが手になじみます。',
     accuracy: '正解率',
     time: '時間',
     speed: '字/分',

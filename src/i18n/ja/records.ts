@@ -1,10 +1,10 @@
 import type { Strings } from '../translation';
 
 export const records: Strings['records'] = {
-  empty: '練習すると記録が見られます。',
+  empty: '練習すると\n記録が見られます',
   openLibrary: 'ライブラリへ',
   sessions_other: '練習回数',
-  minutes_other: '練習時間（分）',
+  minutes_other: '時間（分）',
   days_other: '練習日数',
   known: {
     title: '見ないで打てるもの',

@@ -4,7 +4,7 @@ export const settings: Strings['settings'] = {
   language: '言語',
   languageFailed: 'その言語を読み込めませんでした。接続を確認して、もう一度お試しください。',
   sound: '音声',
-  voice: '声',
+  voice: '読み上げる声',
   deviceVoice: 'この端末の音声を使う',
   deviceVoiceDescription: 'コースの単語と文に使います。符号は上の声のままです。',
   autoplay: '音声の自動再生',

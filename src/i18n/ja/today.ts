@@ -6,7 +6,7 @@ export const today: Strings['today'] = {
   reviewAndNewCount: '復習{{count}}件、新規{{newCount}}件',
   minutes_other: '約{{count}}分',
   start: '開始',
-  startLabel: '今日の練習を開始',
+  startLabel: '今日の練習',
   done: '今日の分は完了です。',
   moreReady: 'よければ、まだ練習できます。',
   practiseMore: 'もっと練習',

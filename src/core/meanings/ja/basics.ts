@@ -32,7 +32,7 @@ export const BASICS_MEANINGS = {
   'word-use': '使う',
   'word-look-for': '探す',
   'word-wait': '待つ',
-  'word-sit': '座る',
+  'word-sit': '座る；（乗り物に）乗る',
   'word-arrive': '着く',
   'word-know-how': '（習って）できる；〜だろう',
   'word-able': '（能力・条件があって）できる',

@@ -158,7 +158,7 @@ export const CHAT_MEANINGS = {
   'paying-the-rent-2': 'すみません、忘れていました。',
   'paying-the-rent-3': '大丈夫ですよ。いつなら都合がいいですか？',
   'paying-the-rent-4': '今日すぐ振り込みます。',
-  'paying-the-rent-5': '電気代も一緒にお願いしますね。',
+  'paying-the-rent-5': '電気代も一緒に払ってくださいね。',
   'paying-the-rent-6': '電気代はいくらですか？',
   'paying-the-rent-7': '800元です。',
   'paying-the-rent-8': 'もう振り込みました。',

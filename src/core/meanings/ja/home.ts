@@ -83,7 +83,7 @@ export const HOME_MEANINGS = {
   'word-daily-life': '生活；暮らし',
   'word-towel': 'タオル',
   'word-toothbrush': '歯ブラシ',
-  'word-toilet-paper': 'トイレットペーパー',
+  'word-toilet-paper': 'トイレットペーパー；ティッシュ',
   'word-mirror': '鏡',
   'word-mug': 'コップ',
   'word-slippers': 'スリッパ',
