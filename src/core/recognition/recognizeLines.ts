@@ -2,7 +2,8 @@ import { type ColorImage, createView, listViewOptions } from './image/views';
 import { findLineRegions } from './layout/lineRegions';
 import type { LineReading } from './line/readRegion';
 import { readRegions } from './readRegions';
-import { selectReadings } from './selectReadings';
+import { refineReading } from './refineReading';
+import { removeWeakerReadings, selectReadings } from './selectReadings';
 import type { ShapeClassifier } from './shapes/ShapeClassifier';
 import { type RecognizedLine, WRITING_DIRECTIONS, type WritingDirection } from './text/textLine';
 import { isPlausible, keepTextReadings } from './textFilter';
@@ -23,15 +24,25 @@ export function recognizeLines(
   const directions = options.direction ? [options.direction] : WRITING_DIRECTIONS;
   const viewOptions = listViewOptions(photo);
   const readings: LineReading[] = [];
+  // Each view is a step, and refinement is the last. The first view takes the longest.
+  const reportProgress = (completedStepCount: number) =>
+    options.onProgress?.(Math.sqrt(completedStepCount / (viewOptions.length + 1)));
+
   viewOptions.forEach((view, viewIndex) => {
-    // The first view takes about half of the time.
-    const reportProgress = (ratio: number) =>
-      options.onProgress?.(Math.sqrt((viewIndex + ratio) / viewOptions.length));
+    reportProgress(viewIndex);
     const regions = findLineRegions(createView(photo, view), directions);
-    readings.push(...readRegions(regions, readings, classifier, reportProgress));
-    reportProgress(1);
+    readings.push(
+      ...readRegions(regions, readings, classifier, (ratio) => reportProgress(viewIndex + ratio)),
+    );
   });
-  return keepTextReadings(selectReadings(readings.filter(isPlausible))).map(
+  const bestReadings = removeWeakerReadings(readings.filter(isPlausible));
+  const refinedReadings = bestReadings.map((reading, index) => {
+    reportProgress(viewOptions.length + index / bestReadings.length);
+    return refineReading(reading, classifier);
+  });
+  reportProgress(viewOptions.length + 1);
+
+  return keepTextReadings(selectReadings(refinedReadings)).map(
     ({ text, direction, outline, isDoubtful }) => ({ text, direction, outline, isDoubtful }),
   );
 }

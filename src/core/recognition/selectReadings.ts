@@ -23,7 +23,7 @@ function shareInk(first: LineReading, second: LineReading): boolean {
 }
 
 /** Keeps each reading that shares no ink with a stronger one in the same direction. */
-function removeWeakerReadings(readings: readonly LineReading[]): LineReading[] {
+export function removeWeakerReadings(readings: readonly LineReading[]): LineReading[] {
   const keptReadings: LineReading[] = [];
   for (const reading of [...readings].sort((first, second) => second.evidence - first.evidence)) {
     const hasRival = keptReadings.some(

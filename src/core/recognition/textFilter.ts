@@ -1,15 +1,17 @@
+import { median } from 'es-toolkit';
+
 import { extractHanCharacters } from '../zhuyin/han';
 import type { LineReading } from './line/readRegion';
-import { getQuantile } from './statistics';
 
 // Any shape resembles some character, so these tests decide which readings are text.
 
 const MIN_EVIDENCE = 2;
 const MIN_SIMILARITY = 0.5;
+const MIN_LIKELY_EVIDENCE = 6;
 const MIN_STRONG_EVIDENCE = 12;
 const MIN_STRONG_SIMILARITY = 0.55;
 const MIN_GOOD_SIMILARITY = 0.75;
-const MIN_CLEAN_SIMILARITY = 0.85;
+const MIN_CLEAN_SIMILARITY = 0.82;
 const MIN_CERTAIN_LENGTH = 3;
 const MIN_CERTAIN_WORD_SCORE_PER_CHARACTER = 1.1;
 const MAX_SIZE_RATIO = 1.3;
@@ -44,6 +46,17 @@ function isGeometric({ text, direction, wordScore }: LineReading): boolean {
   return !isWord && characters.every((character) => GEOMETRIC_CHARACTERS.includes(character));
 }
 
+function isLikelyPhrase({ text, evidence, meanSimilarity }: LineReading): boolean {
+  const distinctiveCharacters = extractHanCharacters(text).filter(
+    (character) => !GEOMETRIC_CHARACTERS.includes(character),
+  );
+  return (
+    new Set(distinctiveCharacters).size > 1 &&
+    evidence >= MIN_LIKELY_EVIDENCE &&
+    meanSimilarity >= MIN_STRONG_SIMILARITY
+  );
+}
+
 function haveSimilarSize(first: LineReading, second: LineReading): boolean {
   const sizes = [first.characterSize, second.characterSize];
   return Math.max(...sizes) <= MAX_SIZE_RATIO * Math.min(...sizes);
@@ -56,9 +69,10 @@ function haveSimilarSize(first: LineReading, second: LineReading): boolean {
 export function keepTextReadings(readings: readonly LineReading[]): LineReading[] {
   const strongReadings = readings.filter(isStrong);
   const strongSizes = strongReadings.map(({ characterSize }) => characterSize);
-  const minimumSize = MIN_WEAK_LINE_SIZE * getQuantile(strongSizes, 0.5);
+  const minimumSize = strongSizes.length > 0 ? MIN_WEAK_LINE_SIZE * median(strongSizes) : 0;
   return readings.flatMap((reading) => {
     if (isStrong(reading)) return reading;
+    if (isLikelyPhrase(reading)) return { ...reading, isDoubtful: true };
     if (reading.lowestSimilarity < MIN_GOOD_SIMILARITY || reading.characterSize < minimumSize)
       return [];
     const isClean = reading.meanSimilarity >= MIN_CLEAN_SIMILARITY;

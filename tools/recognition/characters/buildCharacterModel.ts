@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { clamp, mapValues, round } from 'es-toolkit';
+import { clamp, mapValues, range, round } from 'es-toolkit';
 
 import { getBounds, getCenterY, getHeight, getWidth } from '../../../src/core/recognition/box';
 import { findComponents } from '../../../src/core/recognition/image/components';
@@ -15,6 +15,7 @@ import {
   type CharacterModel,
   TEMPLATE_LENGTH,
   TEMPLATE_NORM,
+  TEMPLATES_PER_CHARACTER,
 } from '../../../src/core/recognition/shapes/characterModel';
 import { projectFeatures } from '../../../src/core/recognition/shapes/ShapeClassifier';
 import {
@@ -82,7 +83,7 @@ function measureCharacter(image: GrayImage) {
 /** Returns the features of each of a character's templates, from its image in each style. */
 function extractTemplateFeatures(images: readonly GrayImage[], styles: StyleSet): Float32Array[] {
   const samples = images.map(extractShapeFeatures);
-  return ([0, 1] as const).map((templateIndex) =>
+  return range(TEMPLATES_PER_CHARACTER).map((templateIndex) =>
     addVectors(samples, (styleIndex) => styles[styleIndex]?.weights[templateIndex] ?? 0),
   );
 }

@@ -1,6 +1,7 @@
-import { getQuantile } from '../statistics';
+import { median, percentile } from 'es-toolkit';
+
 import { createImage, getPixel, type GrayImage, LEVEL_COUNT, renderImage } from './grayImage';
-import { dilateImage, erodeImage, poolExtremes } from './morphology';
+import { dilateImage, erodeImage, filterWithPadding, poolExtremes } from './morphology';
 
 /** Whether text is darker or lighter than its background. */
 export type Polarity = 'dark' | 'light';
@@ -70,9 +71,14 @@ function createInkMap(
 export function createInkMaps(photo: GrayImage): Record<Polarity, InkMap> {
   const { minima, maxima } = poolExtremes(photo, BLOCK_SIZE);
   const radius = BACKGROUND_RADIUS_BLOCKS;
-  // Pooling adds up to one block to the radius of the first step.
-  const lightBackground = erodeImage(dilateImage(maxima, radius), radius + 1);
-  const darkBackground = dilateImage(erodeImage(minima, radius), radius + 1);
+  // Pooling adds up to one block to the radius of the first step. Without the padding, what
+  // surrounds a sign at the edge of a box would be narrow enough to count as ink.
+  const lightBackground = filterWithPadding(maxima, radius, (image) =>
+    erodeImage(dilateImage(image, radius), radius + 1),
+  );
+  const darkBackground = filterWithPadding(minima, radius, (image) =>
+    dilateImage(erodeImage(image, radius), radius + 1),
+  );
   return {
     dark: createInkMap(photo, 'dark', lightBackground, minima),
     light: createInkMap(photo, 'light', darkBackground, maxima),
@@ -88,8 +94,8 @@ function estimateNoiseThreshold({ pixels }: GrayImage): number {
     { length: NOISE_SAMPLE_COUNT },
     (_, index) => pixels[Math.floor((index * pixels.length) / (NOISE_SAMPLE_COUNT + 3))] ?? 0,
   );
-  const noiseLevel = getQuantile(samples, 0.5);
-  const inkLevel = getQuantile(samples, 0.995);
+  const noiseLevel = median(samples);
+  const inkLevel = percentile(samples, 99.5);
   return Math.min(THRESHOLD_TO_NOISE_RATIO * noiseLevel, (noiseLevel + inkLevel) / 2);
 }
 

@@ -1,4 +1,6 @@
-import { createImage, type GrayImage, mapLevels } from './grayImage';
+import { clamp } from 'es-toolkit';
+
+import { createImage, getPixel, type GrayImage, mapLevels, renderImage } from './grayImage';
 
 interface BlockExtremes {
   readonly minima: GrayImage;
@@ -68,4 +70,18 @@ export function dilateImage(image: GrayImage, radius: number): GrayImage {
 /** Replaces each pixel with the minimum of the square of `radius` pixels around it. */
 export function erodeImage(image: GrayImage, radius: number): GrayImage {
   return invertImage(dilateImage(invertImage(image), radius));
+}
+
+/** Applies `filterImage` as if the pixels at the edges continued for `padding` more pixels. */
+export function filterWithPadding(
+  image: GrayImage,
+  padding: number,
+  filterImage: (image: GrayImage) => GrayImage,
+): GrayImage {
+  const { width, height } = image;
+  const paddedImage = renderImage(width + 2 * padding, height + 2 * padding, (x, y) =>
+    getPixel(image, clamp(x - padding, 0, width - 1), clamp(y - padding, 0, height - 1)),
+  );
+  const result = filterImage(paddedImage);
+  return renderImage(width, height, (x, y) => getPixel(result, x + padding, y + padding));
 }

@@ -1,3 +1,5 @@
+import { percentile } from 'es-toolkit';
+
 import {
   type Box,
   getBounds,
@@ -7,7 +9,6 @@ import {
   getLongSide,
   splitAtGaps,
 } from '../box';
-import { getQuantile } from '../statistics';
 import { MIN_FULL_HEIGHT } from './rows';
 
 /** The path of a line of text, in line coordinates. */
@@ -36,9 +37,9 @@ export function fitCenterLine(glyphs: readonly Box[]): CenterLine {
   const characters = splitAtGaps(largeGlyphs, -MIN_STACKED_OVERLAP).map(getBounds);
   const heights = characters.map(getHeight);
   const maximumHeight = Math.max(...heights);
-  const characterSize = getQuantile(
+  const characterSize = percentile(
     heights.filter((height) => height >= maximumHeight / 2),
-    0.85,
+    80,
   );
   const centers = characters
     .filter((glyph) => getHeight(glyph) >= MIN_FULL_HEIGHT * characterSize)

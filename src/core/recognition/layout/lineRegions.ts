@@ -1,9 +1,17 @@
 import { partition } from 'es-toolkit';
 
-import { type Box, getCenterY, getHeight, getLongSide, type Point, transposeBox } from '../box';
+import {
+  type Box,
+  getBounds,
+  getCenterY,
+  getHeight,
+  getLongSide,
+  type Point,
+  transposeBox,
+} from '../box';
 import { groupConsecutive } from '../groupConsecutive';
 import type { Component } from '../image/components';
-import { getPixel, type GrayImage } from '../image/grayImage';
+import type { GrayImage } from '../image/grayImage';
 import type { PhotoView } from '../image/views';
 import { createRotation } from '../rotation';
 import type { WritingDirection } from '../text/textLine';
@@ -12,6 +20,7 @@ import { mergeIntoGlyphs } from './glyphs';
 import { type InkLayer, listInkLayers } from './inkLayers';
 import { groupIntoRows } from './rows';
 import { estimateSkew, getDeskewedBox } from './skew';
+import { isOnRule } from './tableRules';
 
 /** Defines line coordinates, where x runs along the line: transposed if the line is vertical. */
 interface LineAxes {
@@ -26,6 +35,8 @@ export interface LineRegion extends LineAxes {
   readonly glyphs: readonly Box[];
   readonly centerLine: CenterLine;
   readonly inkMap: GrayImage;
+  /** The mask of the table rules that were erased from `inkMap`. */
+  readonly rules: GrayImage;
   /** Photo pixels per `inkMap` pixel. */
   readonly scale: number;
 }
@@ -46,8 +57,7 @@ function splitAtRules(glyphs: readonly Box[], axes: LineAxes, rules: GrayImage):
   return groupConsecutive(glyphs, (glyph, nextGlyph) => {
     const across = (getCenterY(glyph) + getCenterY(nextGlyph)) / 2;
     for (let along = glyph.right; along <= nextGlyph.left; along++) {
-      const { x, y } = mapToInkMap(along, across);
-      if (getPixel(rules, Math.floor(x), Math.floor(y)) > 0) return false;
+      if (isOnRule(mapToInkMap(along, across), rules)) return false;
     }
     return true;
   });
@@ -67,6 +77,7 @@ function groupIntoRegions(glyphs: readonly Box[], axes: LineAxes, layer: InkLaye
       glyphs: row,
       centerLine: fitCenterLine(row),
       inkMap,
+      rules,
       scale: view.scale,
     }));
 }
@@ -111,6 +122,24 @@ export function findLineRegions(
   // A table cell can be much thinner than its row. The strip of a dashed rule would be enlarged to
   // tens of thousands of pixels.
   return regions.filter(({ centerLine }) => centerLine.characterSize >= view.minimumSize);
+}
+
+/** Lengthens `region` at each end by `length` characters, or as far as a table rule. */
+export function extendRegion(region: LineRegion, length: number): LineRegion {
+  const { centerLine, rules } = region;
+  const mapToInkMap = createLineMapping(region);
+  function findEnd(start: number, step: 1 | -1): number {
+    let along = start;
+    for (; Math.abs(along - start) < length * centerLine.characterSize; along += step) {
+      if (isOnRule(mapToInkMap(along, centerLine.getY(along)), rules)) break;
+    }
+    return along;
+  }
+  const bounds = getBounds(region.glyphs);
+  return {
+    ...region,
+    glyphs: [{ ...bounds, left: findEnd(bounds.left, -1), right: findEnd(bounds.right, 1) }],
+  };
 }
 
 /** In photo pixels. */

@@ -2,8 +2,8 @@ import { maxBy } from 'es-toolkit';
 
 import type { Box, Point } from '../box';
 import type { Component } from '../image/components';
+import { listSymmetricSteps } from '../listSymmetricSteps';
 import { createRotation } from '../rotation';
-import { listSymmetricSteps } from '../statistics';
 import type { WritingDirection } from '../text/textLine';
 import { getProfileEnergy, projectInk, sampleInk } from './projectionProfile';
 
@@ -30,7 +30,8 @@ export function estimateSkew(strokes: readonly Component[], direction: WritingDi
     direction === 'horizontal'
       ? scoreAxis({ x: -Math.sin(angle), y: Math.cos(angle) })
       : scoreAxis({ x: Math.cos(angle), y: Math.sin(angle) });
-  return maxBy(CANDIDATE_ANGLES, scoreAngle) ?? 0;
+  // Small angles are likelier. Without this weight, the diagonal strokes of 入口 would decide.
+  return maxBy(CANDIDATE_ANGLES, (angle) => scoreAngle(angle) * (1 - Math.abs(angle))) ?? 0;
 }
 
 /** Returns the bounding box of `stroke` in page coordinates: the photo's, with `skew` undone. */

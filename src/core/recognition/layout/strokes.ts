@@ -1,10 +1,9 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, percentile } from 'es-toolkit';
 
 import { containsBox, getArea, getCenterX, getLongSide, getShortSide } from '../box';
 import { type Component, findComponents } from '../image/components';
 import { getPixel, type GrayImage } from '../image/grayImage';
 import { getContrast, type InkMap, type Polarity, thresholdInkMap } from '../image/inkMap';
-import { getQuantile } from '../statistics';
 
 const MIN_PIXEL_COUNT = 4;
 const MIN_PEAK_INK_LEVEL = 48;
@@ -27,7 +26,7 @@ const EDGE_WIDTH = 3;
 const MIN_EDGE_CONTRAST = 0.1;
 
 const SURROUNDING_GRID_SIZE = 9;
-const MAX_INK_FRACTION = 0.62;
+const MAX_INK_PERCENTAGE = 62;
 const MIN_SURROUNDING_MARGIN = 12;
 const MIN_SURROUNDING_CONTRAST = 0.1;
 
@@ -85,7 +84,7 @@ function getSurroundingBrightness(
     }
   }
   // Bold type covers over half of its surroundings, so the median could be ink.
-  return getQuantile(samples, polarity === 'dark' ? MAX_INK_FRACTION : 1 - MAX_INK_FRACTION);
+  return percentile(samples, polarity === 'dark' ? MAX_INK_PERCENTAGE : 100 - MAX_INK_PERCENTAGE);
 }
 
 /** The paper between two dark strokes resembles a light stroke, but matches its surroundings. */

@@ -1,5 +1,6 @@
+import type { Point } from '../box';
 import { createImage, getPixel, type GrayImage } from '../image/grayImage';
-import { listSymmetricSteps } from '../statistics';
+import { listSymmetricSteps } from '../listSymmetricSteps';
 
 /** In characters. */
 const MIN_RULE_LENGTH = 2.2;
@@ -86,6 +87,10 @@ export function findTableRules(ink: GrayImage, characterSize: number): GrayImage
   markRules(rows, minimumLength);
   markRules(columns, minimumLength);
   return mask;
+}
+
+export function isOnRule({ x, y }: Point, rules: GrayImage): boolean {
+  return getPixel(rules, Math.floor(x), Math.floor(y)) === RULE_LEVEL;
 }
 
 /** Returns a copy of `image` without the pixels of `rules` and their antialiased edges. */

@@ -1,19 +1,28 @@
-import { getBounds, getCenterX, type Point } from '../box';
-import { getCharacterSize, type LineRegion } from '../layout/lineRegions';
+import { getBounds, getCenterX, getHeight, type Point } from '../box';
+import type { GrayImage } from '../image/grayImage';
+import { fitCenterLine } from '../layout/centerLine';
+import { createLineMapping, getCharacterSize, type LineRegion } from '../layout/lineRegions';
 import type { ShapeClassifier } from '../shapes/ShapeClassifier';
-import type { RecognizedLine } from '../text/textLine';
+import type { RecognizedLine, WritingDirection } from '../text/textLine';
 import { cropCell, listCells } from './cells';
-import type { Candidate } from './characterScores';
+import { type Candidate, isHan } from './characterScores';
 import { chooseCharacters } from './chooseCharacters';
 import { joinCharacters, splitIntoEntries } from './entries';
 import { hasDoubtfulCharacter, type LineRating, rateCharacters } from './rateCharacters';
 import { removeSlant } from './slant';
-import { createStripMapping, extractStrip, findStripStrokes, isolateStrokes } from './strip';
+import {
+  CHARACTER_SIZE,
+  extractStrip,
+  findStripStrokes,
+  isolateStrokes,
+  mapStripBoxToLine,
+} from './strip';
 import { canContainText } from './stripFilter';
 import { removeZhuyinAnnotations } from './zhuyinAnnotations';
 
 /** One way to read some of a photo's ink. Positions and sizes are in photo pixels. */
 export interface LineReading extends RecognizedLine, LineRating {
+  readonly fittedRegion: LineRegion;
   readonly characterSize: number;
   /** Of its Han characters, letters and digits. */
   readonly characterCenters: readonly Point[];
@@ -21,11 +30,15 @@ export interface LineReading extends RecognizedLine, LineRating {
 
 const CANDIDATES_PER_CELL = 8;
 const MIN_SIMILARITY = 0.42;
+/** A flatter character, such as 一, does not show the size of its line. */
+const MIN_GUIDE_HEIGHT = 0.6 * CHARACTER_SIZE;
 
-/** Lists the characters that each part of `region` can be, in the order of the parts. */
-function listCandidates(region: LineRegion, classifier: ShapeClassifier): Candidate[] {
-  const { direction } = region;
-  const slantedStrip = extractStrip(region);
+/** Lists the characters that each part of a strip can be, in the order of the parts. */
+function listCandidates(
+  slantedStrip: GrayImage,
+  direction: WritingDirection,
+  classifier: ShapeClassifier,
+): Candidate[] {
   if (!canContainText(slantedStrip)) return [];
   const uprightStrip = removeSlant(slantedStrip);
   const allStrokes = findStripStrokes(uprightStrip);
@@ -40,19 +53,41 @@ function listCandidates(region: LineRegion, classifier: ShapeClassifier): Candid
   );
 }
 
+/** Returns the region of `characters` alone. Han characters show best where its centre line is. */
+function fitRegion(region: LineRegion, characters: readonly Candidate[]): LineRegion {
+  const getGlyph = ({ cell }: Candidate) => mapStripBoxToLine(cell, region);
+  const guideGlyphs = characters
+    .filter((candidate) => isHan(candidate) && getHeight(candidate.cell) > MIN_GUIDE_HEIGHT)
+    .map(getGlyph);
+  const centerLine = guideGlyphs.length > 0 ? fitCenterLine(guideGlyphs) : region.centerLine;
+  return { ...region, glyphs: characters.map(getGlyph), centerLine };
+}
+
 /** Reads `region`, and returns a reading for each of its entries. */
-export function readRegion(region: LineRegion, classifier: ShapeClassifier): LineReading[] {
-  const candidates = listCandidates(region, classifier);
-  const path = chooseCharacters(candidates, region.direction);
+export function readRegion(
+  region: LineRegion,
+  classifier: ShapeClassifier,
+  strip = extractStrip(region),
+): LineReading[] {
+  const { direction, centerLine, scale } = region;
+  const candidates = listCandidates(strip, direction, classifier);
+  const path = chooseCharacters(candidates, direction);
   if (!path) return [];
-  const mapToPhoto = createStripMapping(region);
+
+  const mapToInkMap = createLineMapping(region);
+  /** `offset` is the distance from the centre line, in characters. */
+  function mapToPhoto(along: number, offset: number): Point {
+    const { x, y } = mapToInkMap(along, centerLine.getY(along) + offset * centerLine.characterSize);
+    return { x: scale * x, y: scale * y };
+  }
 
   return splitIntoEntries(path.characters).map((characters) => {
-    const { left, right } = getBounds(characters.map(({ cell }) => cell));
+    const fittedRegion = fitRegion(region, characters);
+    const { left, right } = getBounds(fittedRegion.glyphs);
     return {
       ...rateCharacters(characters, path.style),
       text: joinCharacters(characters),
-      direction: region.direction,
+      direction,
       outline: [
         mapToPhoto(left, -0.5),
         mapToPhoto(right, -0.5),
@@ -60,10 +95,11 @@ export function readRegion(region: LineRegion, classifier: ShapeClassifier): Lin
         mapToPhoto(left, 0.5),
       ],
       isDoubtful: hasDoubtfulCharacter(characters, candidates, path.style),
-      characterSize: getCharacterSize(region),
+      fittedRegion,
+      characterSize: getCharacterSize(fittedRegion),
       characterCenters: characters
         .filter(({ character }) => character.kind !== 'symbol')
-        .map(({ cell }) => mapToPhoto(getCenterX(cell), 0)),
+        .map(({ cell }) => mapToPhoto(getCenterX(mapStripBoxToLine(cell, region)), 0)),
     };
   });
 }

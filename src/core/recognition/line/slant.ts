@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { type GrayImage, resampleImage } from '../image/grayImage';
 import { getProfileEnergy, projectInk, sampleInk } from '../layout/projectionProfile';
-import { listSymmetricSteps } from '../statistics';
+import { listSymmetricSteps } from '../listSymmetricSteps';
 import { findStripStrokes } from './strip';
 
 /** Horizontal displacement per pixel of height, up to about 23 degrees. */

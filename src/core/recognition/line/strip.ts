@@ -1,4 +1,4 @@
-import { getBounds, getCenterY, getWidth, type Point, splitAtGaps } from '../box';
+import { type Box, getBounds, getCenterX, getCenterY, getWidth, splitAtGaps } from '../box';
 import { type Component, findComponents } from '../image/components';
 import {
   createImage,
@@ -60,18 +60,16 @@ export function extractStrip(region: LineRegion): GrayImage {
   return stretchContrast(sampleCount === 1 ? samples : downsampleImage(samples, sampleCount));
 }
 
-/**
- * Returns a function that maps a column of the strip of `region` to the photo. `offset` is the
- * distance from the centre line, in characters.
- */
-export function createStripMapping(region: LineRegion): (x: number, offset: number) => Point {
-  const { centerLine, scale } = region;
-  const mapToInkMap = createLineMapping(region);
-  const { left } = getBounds(region.glyphs);
-  return (x, offset) => {
-    const along = left + ((x - STRIP_MARGIN) * centerLine.characterSize) / CHARACTER_SIZE;
-    const point = mapToInkMap(along, centerLine.getY(along) + offset * centerLine.characterSize);
-    return { x: scale * point.x, y: scale * point.y };
+/** Converts a box in the strip of `region` to the region's line coordinates. */
+export function mapStripBoxToLine(box: Box, { glyphs, centerLine }: LineRegion): Box {
+  const reduction = centerLine.characterSize / CHARACTER_SIZE;
+  const start = getBounds(glyphs).left - STRIP_MARGIN * reduction;
+  const top = centerLine.getY(start + getCenterX(box) * reduction) - (STRIP_HEIGHT / 2) * reduction;
+  return {
+    left: start + box.left * reduction,
+    top: top + box.top * reduction,
+    right: start + box.right * reduction,
+    bottom: top + box.bottom * reduction,
   };
 }
 

@@ -3,7 +3,6 @@ import { mean } from 'es-toolkit';
 import type { GrayImage } from '../image/grayImage';
 import { INK_THRESHOLD, STRIP_MARGIN } from './strip';
 
-const MAX_INK_FRACTION = 0.65;
 /** The ink in the emptiest row of the margins, relative to the mean of all rows. */
 const MAX_MARGIN_INK_RATIO = 0.6;
 
@@ -18,14 +17,9 @@ function listInkFractions({ width, height, pixels }: GrayImage, threshold: numbe
   });
 }
 
-/**
- * Rejects a solid shape, such as a speech bubble, and a texture, such as foliage, which has no
- * blank row above or below it.
- */
+/** Rejects a texture, such as foliage, which has no emptier row above or below it. */
 export function canContainText(strip: GrayImage): boolean {
   const fractions = listInkFractions(strip, INK_THRESHOLD);
-  const meanFraction = mean(fractions);
   const marginFractions = [...fractions.slice(0, STRIP_MARGIN), ...fractions.slice(-STRIP_MARGIN)];
-  const hasBlankRow = Math.min(...marginFractions) <= MAX_MARGIN_INK_RATIO * meanFraction;
-  return meanFraction <= MAX_INK_FRACTION && hasBlankRow;
+  return Math.min(...marginFractions) <= MAX_MARGIN_INK_RATIO * mean(fractions);
 }

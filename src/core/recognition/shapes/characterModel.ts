@@ -26,8 +26,8 @@ export interface CharacterModel {
   readonly templates: readonly number[];
 }
 
-/** A Han character has one for printed typefaces and one for brush typefaces. */
-export const TEMPLATES_PER_CHARACTER = 2;
+/** A Han character has one each for printed, brush and heavy typefaces. */
+export const TEMPLATES_PER_CHARACTER = 3;
 export const TEMPLATE_LENGTH = 128;
 /** Templates are scaled to this norm and rounded to integers. */
 export const TEMPLATE_NORM = 128;

@@ -28,11 +28,17 @@ test.each([
 
 test.each([
   ['這杯咖啡只要 50 元', '這杯咖啡只要50元'],
+  ['我的電話是02 2511 1687', '我的電話是0225111687'],
   ['3 天後見', '3天後見'],
   ['我想去唱 KTV', '我想去唱KTV'],
   ['LINE 給我', 'LINE給我'],
   ['我每天都用Google Maps', '我每天都用Google Maps'],
 ])('keeps the spaced letters and digits of %j', expectCleanedText);
+
+test.each([
+  ['訂購專線:(02)22112580', '訂購專線：'],
+  ['網站：https://example.org/menu', '網站：'],
+])('removes the contact details from %j', expectCleanedText);
 
 test('removes a list number', () => expectCleanedText('12. 請把門關起來。', '請把門關起來。'));
 

@@ -19,12 +19,13 @@ const UNSUPPORTED_CHARACTER =
 const STRAY_SEPARATOR =
   /(?<!\p{Script=Han} ?)‧|‧(?! ?\p{Script=Han})|(?<!\d)[%°]|(?<![A-Za-z\d°%])[.~-]|[.~-](?![A-Za-z\d])|(?<![\p{L}\d])\/|\/(?![\p{L}\d])/gu;
 const PARENTHESES_WITHOUT_HAN = /（[^\p{Script=Han}）]*）/gu;
+const LABELLED_PHONE_NUMBER = /(?<=：)\s*（?0[\d（） -]{8,}$/;
 const LIST_NUMBER = /^\s*\d{1,2}\s?[.、）](?!\d)/u;
 
 /** A menu sets its price apart with a space or a currency sign. */
 const SEPARATE_PRICE = /(\s|(NT)?\$)\s*\d[\d,. ]*[元塊]?\s*$/u;
-/** These words need the amount that follows them, however it is spaced. */
-const ENDS_BEFORE_AMOUNT = /(要|是|省|便宜|花|賣|付|共|了|給|有|才|剩)\s*$/u;
+/** These need the number that follows them, however it is spaced. */
+const ENDS_BEFORE_AMOUNT = /(要|是|省|便宜|花|賣|付|共|了|給|有|才|剩|：|\d)\s*$/u;
 /** A headword followed by its Pinyin or translation, which have lower-case letters. */
 const GLOSSED_HEADWORD =
   /^\s*((?:\p{Script=Han}\s*){1,5})[\s：，]\s*[A-Z]?[a-zà-ǜ]+(?![A-Za-z])\P{Script=Han}*$/u;
@@ -36,7 +37,7 @@ const ATTACHED_PREFIX = /([「『（《]\s*)?([A-Za-z\d$][A-Za-z\d%.,:/~-]*|\d+ 
 const COUNTED_PHRASE = /^[年月日天號點個歲樓元塊]../u;
 /** Words that touch the Chinese or one spaced word, and the punctuation that closes the line. */
 const ATTACHED_SUFFIX =
-  /^([A-Za-z]+( [A-Za-z\d]+)+|[\s：]*[A-Za-z\d$][A-Za-z\d%°.,:/~-]*(?![\p{Script=Latin}\d]|\s+[A-Za-z]))?\s*[」』）》]?\s*[，。、？！：；]?\s*[」』）]?/u;
+  /^([A-Za-z]+( [A-Za-z\d]+)+|[\s：]*[A-Za-z\d$][A-Za-z\d%°.,:/~-]*( \d+)*(?![\p{Script=Latin}\d]|\s+[A-Za-z]))?\s*[」』）》]?\s*[，。、？！：；]?\s*[」』）]?/u;
 const SPACE_OUTSIDE_LATIN_TEXT = /(?<![A-Za-z])\s+|\s+(?![A-Za-z\d])/g;
 
 function normalizeCharacters(text: string): string {
@@ -46,6 +47,7 @@ function normalizeCharacters(text: string): string {
     .replace(FULL_WIDTH_NUMBER_SEPARATOR, (_, separator: string) => separator.normalize('NFKC'))
     .replace(SPACED_RANGE_SIGN, '$1')
     .replace(HALF_WIDTH_MARK, (mark) => FULL_WIDTH_MARKS[mark] ?? mark)
+    .replace(LABELLED_PHONE_NUMBER, '')
     .replace(PARENTHESES_WITHOUT_HAN, ' ')
     .replace(LIST_NUMBER, '')
     .replace(UNSUPPORTED_CHARACTER, ' ')
@@ -65,7 +67,8 @@ function getAttachedPrefix(prefix: string, chinese: string): string {
 
 /**
  * Normalises punctuation to full width, and removes what is set apart from the Chinese: bullets,
- * list numbers, Pinyin, translations and a menu's prices. Letters and digits that are part of the
+ * list numbers, Pinyin, translations, contact details and a menu's prices.
+ * Letters and digits that are part of the
  * sentence remain. Returns "" if there is no Chinese.
  */
 export function cleanText(rawText: string): string {

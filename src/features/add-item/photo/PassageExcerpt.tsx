@@ -6,8 +6,8 @@ import { LIGHT_COLORS, RADII } from '../../../ui/theme/tokens';
 import type { Passage } from './passages';
 
 /** About the size of the characters that the learner compares it with. In points. */
-const LINE_THICKNESS = 44;
-const MAX_HEIGHT = 220;
+const LINE_THICKNESS = 40;
+const MAX_HEIGHT = 160;
 
 /** The part of the photo that a row of the review was read from. */
 export function PassageExcerpt({

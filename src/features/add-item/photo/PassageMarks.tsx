@@ -20,21 +20,22 @@ interface LineMarkProps {
 function LineMark({ outline, scale, isChecked }: LineMarkProps) {
   const points = outline.map(({ x, y }) => `${scale * x},${scale * y}`).join(' ');
   const [{ x, y }] = outline;
-  // A full-size badge would hide a small line.
-  const badgeScale = Math.min(1, (scale * getOutlineThickness(outline)) / (3 * BADGE_RADIUS));
+  // A full-size mark would hide a small line.
+  const markScale = Math.min(1, (scale * getOutlineThickness(outline)) / (3 * BADGE_RADIUS));
+  const strokeWidth = 0.5 + 1.5 * markScale;
   return (
     <>
-      <Polygon points={points} fill="none" stroke={HALO_COLOR} strokeWidth={3} />
+      <Polygon points={points} fill="none" stroke={HALO_COLOR} strokeWidth={2 * strokeWidth} />
       <Polygon
         points={points}
         fill={CHECKED_COLOR}
         fillOpacity={isChecked ? 0.2 : 0}
         stroke={isChecked ? CHECKED_COLOR : UNCHECKED_COLOR}
-        strokeWidth={1.5}
+        strokeWidth={strokeWidth}
         strokeDasharray={isChecked ? undefined : '4 3'}
       />
       {isChecked && (
-        <G transform={`translate(${scale * x} ${scale * y}) scale(${badgeScale})`}>
+        <G transform={`translate(${scale * x} ${scale * y}) scale(${markScale})`}>
           <Circle r={BADGE_RADIUS} fill={CHECKED_COLOR} stroke={HALO_COLOR} strokeWidth={1.5} />
           <Path d="M-4 0l3 3 5-6" fill="none" stroke={HALO_COLOR} strokeWidth={2} />
         </G>

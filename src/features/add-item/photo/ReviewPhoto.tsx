@@ -3,14 +3,15 @@ import { observer } from 'mobx-react-lite';
 import { useWindowDimensions, View } from 'react-native';
 
 import { t } from '../../../i18n/i18n';
-import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
 import type { ReviewPart } from '../review/ReviewPart';
 import { MarkedPhoto } from './MarkedPhoto';
 import type { Passage } from './passages';
 import type { PhotoImport } from './PhotoImport';
 
 /** Leaves the first rows of the review in view. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
 
 interface ReviewPhotoProps {
   photoImport: PhotoImport;
@@ -43,8 +44,8 @@ export const ReviewPhoto = observer(function ReviewPhoto({
     (windowSize.width * image.height) / image.width,
   );
   return (
-    <>
-      <View style={{ height }}>
+    <Row>
+      <View style={{ flex: 1, height }}>
         <MarkedPhoto
           image={image}
           passages={passages}
@@ -52,7 +53,7 @@ export const ReviewPhoto = observer(function ReviewPhoto({
           onTogglePassage={togglePassage}
         />
       </View>
-      <Button variant="secondary" icon={Crop} label={t('photo.adjust')} onPress={onAdjust} />
-    </>
+      <IconButton tinted icon={Crop} label={t('photo.adjust')} onPress={onAdjust} />
+    </Row>
   );
 });
