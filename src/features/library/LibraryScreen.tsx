@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useWindowDimensions } from 'react-native';
 
 import { isChatUnlocked } from '../../core/chat/chatProgress';
 import { createPracticeHref } from '../../core/practice/practiceRequest';
 import { findCurrentStage, type StageProgress } from '../../core/records/stageProgress';
-import { formatRoundTitle } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { countMistakes } from '../../storage/queries';
 import { useStores } from '../../storage/stores';
@@ -82,15 +80,13 @@ const LibraryAfterPath = observer(function LibraryAfterPath() {
   );
 });
 
-/** In a shorter window, the current stage's row can be below the visible area. */
-const MIN_HEIGHT_FOR_WHOLE_PATH = 780;
-
+/** Stays in view, because the current stage's row can be below the visible area. */
 function ContinueButton({ progress: { stage, nextRoundIndex } }: { progress: StageProgress }) {
   const roundIndex = nextRoundIndex ?? 0;
   return (
     <Button
       grow
-      label={t('common.next', { title: formatRoundTitle(stage, roundIndex) })}
+      label={t('common.next', { title: t(`course.stageTitles.stage${stage.id}`) })}
       onPress={() =>
         router.navigate(createPracticeHref({ kind: 'stage', stageId: stage.id, roundIndex }))
       }
@@ -100,19 +96,19 @@ function ContinueButton({ progress: { stage, nextRoundIndex } }: { progress: Sta
 
 export const LibraryScreen = observer(function LibraryScreen() {
   const stores = useStores();
-  const { height, fontScale } = useWindowDimensions();
-  const progress = findCurrentStage(stores.sessions.stages);
-  const needsFooter =
-    progress && progress.stage.id > 1 && height / fontScale < MIN_HEIGHT_FOR_WHOLE_PATH;
+  const { stages, isPathCompleted } = stores.sessions;
+  const progress = findCurrentStage(stages);
   return (
     <Screen
-      footer={needsFooter ? <ContinueButton progress={progress} /> : undefined}
+      // Each layout starts scrolled to its top.
+      key={isPathCompleted ? 'afterPath' : 'duringPath'}
+      footer={progress && <ContinueButton progress={progress} />}
       isTab
       width="wide"
       title={t('common.tabs.library')}
       headerActions={<MistakesChip count={countMistakes(stores)} />}
     >
-      {stores.sessions.isPathCompleted ? <LibraryAfterPath /> : <LibraryDuringPath />}
+      {isPathCompleted ? <LibraryAfterPath /> : <LibraryDuringPath />}
     </Screen>
   );
 });

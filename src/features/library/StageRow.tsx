@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { listIntroducedKeys, type Stage } from '../../core/course/course';
@@ -6,9 +7,10 @@ import { isZhuyinSymbol } from '../../core/zhuyin/keys';
 import { formatPercent, formatRoundTitle } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { getCardStyle, getSelectedStyle } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
-import { RADII, SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { StageMarker } from './StageMarker';
 
@@ -73,13 +75,7 @@ export function StageRow({ progress, onPress }: StageRowProps) {
             {accuracy}
           </Text>
         )}
-        {state === 'available' && (
-          <View style={styles.startLabel}>
-            <Text preset="strong" color="onPrimary">
-              {action}
-            </Text>
-          </View>
-        )}
+        {state === 'available' && <Icon icon={ChevronRight} color="primary" />}
       </View>
     </Touchable>
   );
@@ -104,11 +100,5 @@ const useStyles = createStylesHook((colors) => ({
     ...getCardStyle(colors),
     paddingVertical: SPACING.lg,
     ...getSelectedStyle(colors),
-  },
-  startLabel: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-    borderRadius: RADII.md,
-    backgroundColor: colors.primary,
   },
 }));

@@ -40,8 +40,10 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  practised: { backgroundColor: colors.primary },
+  practised: { borderColor: colors.primary, backgroundColor: colors.primary },
   current: { borderWidth: 2, borderColor: colors.primary },
 }));
