@@ -3,9 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { COURSE_ITEMS, STAGES } from '../../src/core/course/course';
 import { findPack, listPackItems } from '../../src/core/packs/packs';
 import { getMeaning } from '../../src/i18n/meanings';
-import { seedLessonFolder } from '../support/items';
+import { GREEN_TEA, HELLO, seedLessonFolder } from '../support/items';
 import { pressButton, pressControl, renderAppForLearner, typeItems } from '../support/renderApp';
-import { createItemSession } from '../support/sessions';
+import { createItemSession, createRoundSession } from '../support/sessions';
 import { createFakeSpeech } from '../support/testServices';
 
 const FIRST_LESSON = STAGES[0].rounds[0].items;
@@ -56,6 +56,18 @@ test("a lesson's summary offers a short check from memory", async () => {
   await typeItems(FIRST_LESSON);
   await pressButton(/^Check from memory/);
   expect(screen.getByText('1 / 11')).toBeOnTheScreen();
+});
+
+test('the summary of the round that completes stage 6 offers the chats', async () => {
+  async function finishFourRounds({ sessions }) {
+    for (const roundIndex of [0, 1, 2, 3]) {
+      await sessions.saveSession(createRoundSession(6, roundIndex));
+    }
+  }
+  await renderAppForLearner({ completedStageCount: 5, seed: finishFourRounds });
+  await pressButton('Next: 100 words');
+  await typeItems(STAGES[5].rounds[4].items);
+  expect(screen.getByTestId('summary')).toHaveTextContent(/Stage 6 complete.*Chat with Momo/);
 });
 
 test('the finished path is one row that opens', async () => {
@@ -110,5 +122,12 @@ describe("a folder's Practise button", () => {
   test('starts a session after the path', async () => {
     await practiseFolder(7);
     expect(screen.getByTestId('prompt')).toHaveAccessibleName('你好');
+  });
+
+  test('returns to the folder after the summary', async () => {
+    await practiseFolder(7);
+    await typeItems([HELLO, GREEN_TEA]);
+    await pressButton('Done');
+    expect(screen.getByTestId('item-list')).toBeOnTheScreen();
   });
 });

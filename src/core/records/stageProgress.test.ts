@@ -1,6 +1,6 @@
 import { createPathSessions, createRoundSession } from '../../../test/support/sessions';
 import { addSessions, EMPTY_HISTORY } from './practiceHistory';
-import { listStageProgress } from './stageProgress';
+import { findNewlyCompletedStage, listStageProgress } from './stageProgress';
 
 const getProgress = (sessions) => listStageProgress(addSessions(EMPTY_HISTORY, sessions));
 /** One letter per stage: c is completed, a is available, l is locked. */
@@ -42,4 +42,21 @@ test("a stage's best accuracy pools the keystrokes of each round's best run", ()
 
 test('no stage before a completed one is locked', () => {
   expect(formatStates([createRoundSession(3)])).toBe('aacalll');
+});
+
+describe('findNewlyCompletedStage', () => {
+  const findStage = (session, previousSessions) =>
+    findNewlyCompletedStage(session, addSessions(EMPTY_HISTORY, previousSessions));
+
+  test('returns the stage after its last unfinished round', () => {
+    expect(findStage(createRoundSession(7, 1), [createRoundSession(7, 0)]).id).toBe(7);
+  });
+
+  test('returns undefined while another round is unfinished', () => {
+    expect(findStage(createRoundSession(7, 0), [])).toBeUndefined();
+  });
+
+  test('returns undefined after a replay', () => {
+    expect(findStage(createRoundSession(7, 1), createPathSessions(7))).toBeUndefined();
+  });
 });

@@ -1,6 +1,12 @@
 import { type Stage, STAGES } from '../course/course';
 import { PRACTICE_MODES, type PracticeMode } from '../practice/practiceModes';
-import { getRoundId, type PracticeHistory, type RoundHistory } from './practiceHistory';
+import {
+  findPathRoundId,
+  getRoundId,
+  type PracticeHistory,
+  type RoundHistory,
+} from './practiceHistory';
+import type { Session } from './session';
 import { addTotals, getAccuracy } from './totals';
 
 export type StageState = 'locked' | 'available' | 'completed';
@@ -46,6 +52,19 @@ export function listStageProgress(history: PracticeHistory): StageProgress[] {
       nextRoundIndex: rounds.includes(undefined) ? rounds.indexOf(undefined) : null,
       attemptCount: rounds.reduce((count, round) => count + (round?.attemptCount ?? 0), 0),
     };
+  });
+}
+
+/** Returns the stage whose only unfinished round in `previousHistory` is finished by `session`. */
+export function findNewlyCompletedStage(
+  session: Session,
+  previousHistory: PracticeHistory,
+): Stage | undefined {
+  return STAGES.find((stage) => {
+    const unfinishedRoundIds = stage.rounds
+      .map((_, roundIndex) => getRoundId(stage.id, roundIndex))
+      .filter((roundId) => !(roundId in previousHistory.rounds));
+    return unfinishedRoundIds.length === 1 && unfinishedRoundIds[0] === findPathRoundId(session);
   });
 }
 

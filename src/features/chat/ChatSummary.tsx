@@ -13,6 +13,7 @@ import { CatPanel } from '../../ui/cat/CatPanel';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { StatTiles } from '../../ui/StatTiles';
+import { SummaryButtons } from '../../ui/SummaryButtons';
 import { Text } from '../../ui/Text';
 import type { ChatController } from './ChatController';
 import { createChatHref } from './createChatHref';
@@ -44,6 +45,10 @@ export const ChatSummary = observer(function ChatSummary({ controller, result }:
   const exchanges = controller.conversation.finishedExchanges;
   const wrongPicks = exchanges.flatMap(listWrongPicks);
   const nextChatId = saveError === null ? findNextChatId(sessions.history) : undefined;
+  const nextStep = nextChatId && {
+    label: t('common.next', { title: t(`chat.scripts.${nextChatId}.title`) }),
+    href: createChatHref(nextChatId),
+  };
   const hasGraduated = settings.current.systemKeyboardOn && record.firstTryCount > 0;
 
   return (
@@ -57,25 +62,7 @@ export const ChatSummary = observer(function ChatSummary({ controller, result }:
           </Notice>
         )
       }
-      footer={
-        <>
-          <Button
-            grow
-            variant="secondary"
-            testID="summary-done"
-            label={t('common.done')}
-            onPress={() => router.dismissTo('/chats')}
-          />
-          {nextChatId && (
-            <Button
-              grow
-              testID="summary-next"
-              label={t('common.next', { title: t(`chat.scripts.${nextChatId}.title`) })}
-              onPress={() => router.replace(createChatHref(nextChatId))}
-            />
-          )}
-        </>
-      }
+      footer={<SummaryButtons nextStep={nextStep} onDone={() => router.dismissTo('/chats')} />}
     >
       <CatPanel
         mood="happy"

@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
+
 import { type Diagnosis, findMainPattern } from '../../../core/coach/diagnoseMiss';
 import { countKeys, rankKeys } from '../../../core/records/keyHistory';
 import { t } from '../../../i18n/i18n';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { KeyCap } from '../../../ui/keyboard/KeyCap';
 import { Column, Row } from '../../../ui/layout';
@@ -34,6 +37,11 @@ export function MissedKeysCard({ misses }: { misses: readonly Diagnosis[] }) {
           <Text>{formatDiagnosis(mainPattern.example)}</Text>
         </Column>
       )}
+      <Button
+        variant="secondary"
+        label={t('practice.summary.reviewMistakes')}
+        onPress={() => router.dismissTo('/mistakes')}
+      />
     </Card>
   );
 }

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 
 import { PRACTICE_MODES } from '../../../core/practice/practiceModes';
-import type { SessionOrigin } from '../../../core/records/createSession';
 import {
   getAccuracy,
   getCharactersPerMinute,
@@ -13,13 +11,14 @@ import { t } from '../../../i18n/i18n';
 import { useStores } from '../../../storage/stores';
 import { Button } from '../../../ui/Button';
 import { CatPanel } from '../../../ui/cat/CatPanel';
-import { Row } from '../../../ui/layout';
+import { navigateBack } from '../../../ui/navigation/navigateBack';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
-import { useIsShortScreen } from '../../../ui/theme/screenSize';
+import { SummaryButtons } from '../../../ui/SummaryButtons';
 import type { PracticeSession } from '../PracticeSession';
 import type { SessionResult } from '../useSessionResult';
+import { ChatOffer } from './ChatOffer';
 import { CheckOffer } from './CheckOffer';
 import { FewerHintsOffer } from './FewerHintsOffer';
 import { MissedItemsCard } from './MissedItemsCard';
@@ -27,37 +26,17 @@ import { MissedKeysCard } from './MissedKeysCard';
 import { getNextStep } from './nextStep';
 import { getSummaryMessage, getSummaryTitle } from './summaryText';
 
-const NextStepButton = observer(function NextStepButton({ origin }: { origin: SessionOrigin }) {
-  const { label, href } = getNextStep(origin, useStores());
-  return <Button grow testID="summary-next" label={label} onPress={() => router.replace(href)} />;
-});
-
-function ExitButtons() {
-  const isFooterRow = useIsShortScreen();
-  const exitButtons = (
-    <>
-      <Button
-        grow
-        variant="secondary"
-        label={t('practice.summary.reviewMistakes')}
-        onPress={() => router.dismissTo('/mistakes')}
-      />
-      <Button
-        grow
-        variant="secondary"
-        testID="summary-done"
-        label={t('common.done')}
-        onPress={() => router.dismissTo('/')}
-      />
-    </>
-  );
-  return isFooterRow ? exitButtons : <Row wrap>{exitButtons}</Row>;
+interface SummaryProps {
+  session: PracticeSession;
+  result: SessionResult;
 }
 
-export function Summary({ session, result }: { session: PracticeSession; result: SessionResult }) {
+export const Summary = observer(function Summary({ session, result }: SummaryProps) {
+  const stores = useStores();
   const { origin, exercises } = session.plan;
   const { record, saveError, retrySave } = result;
   const totals = getSessionTotals(record);
+  const nextStep = saveError === null ? getNextStep(origin, stores) : undefined;
   return (
     <Screen
       testID="summary"
@@ -68,12 +47,7 @@ export function Summary({ session, result }: { session: PracticeSession; result:
           </Notice>
         )
       }
-      footer={
-        <>
-          <ExitButtons />
-          {saveError === null && <NextStepButton origin={origin} />}
-        </>
-      }
+      footer={<SummaryButtons nextStep={nextStep} onDone={navigateBack} />}
     >
       <CatPanel
         mood="happy"
@@ -89,6 +63,7 @@ export function Summary({ session, result }: { session: PracticeSession; result:
         ]}
       />
       {saveError === null && <CheckOffer origin={origin} />}
+      {saveError === null && <ChatOffer result={result} />}
       {PRACTICE_MODES[origin.mode].offersFewerHints && <FewerHintsOffer totals={totals} />}
       <MissedKeysCard misses={session.state.diagnoses} />
       {record.misses.length > 0 && (
@@ -96,4 +71,4 @@ export function Summary({ session, result }: { session: PracticeSession; result:
       )}
     </Screen>
   );
-}
+});
