@@ -80,7 +80,7 @@ export function Screen({
               role="heading"
               preset={onBack ? 'title' : 'display'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={onBack ? 1.3 : 1.1}
               style={styles.title}
             >
               {title}

@@ -11,7 +11,7 @@ import { navigateBack } from '../../ui/navigation/navigateBack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.15;
 
 interface ChatHeaderProps {
   chatId: ChatId;

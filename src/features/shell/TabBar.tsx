@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 <Icon icon={icon} color={color} />
               </View>
-              <Text preset="caption" color={color} centered maxFontSizeMultiplier={1.4}>
+              <Text preset="caption" color={color} centered maxFontSizeMultiplier={1.25}>
                 {t(`common.tabs.${labelKey}`)}
               </Text>
             </Touchable>

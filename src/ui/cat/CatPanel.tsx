@@ -17,16 +17,18 @@ interface CatPanelProps {
 }
 
 const MAX_CAT_SIZE = 200;
-const CAT_HEIGHT_RATIO = 0.2;
+const CAT_HEIGHT_RATIO = 0.17;
 
 /** The cat above a centred title: introductions, results and empty states. */
 export function CatPanel({ title, message, mood, isCelebrating, fill, children }: CatPanelProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  // Large text takes its space from the cat, so that the content stays in view.
+  const catSize = Math.min(MAX_CAT_SIZE, (height * CAT_HEIGHT_RATIO) / Math.max(1, fontScale));
   return (
     <View style={[styles.panel, fill && styles.fill]}>
       {isCelebrating && <Confetti />}
-      <Cat size={Math.min(MAX_CAT_SIZE, height * CAT_HEIGHT_RATIO)} mood={mood} />
-      <Text preset="display" role="heading" centered maxFontSizeMultiplier={1.4}>
+      <Cat size={catSize} mood={mood} />
+      <Text preset="display" role="heading" centered maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
       {message !== undefined && (

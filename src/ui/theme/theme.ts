@@ -8,6 +8,9 @@ export const ColorsContext = createContext<Colors>(LIGHT_COLORS);
 /** The system's font scale. Unlike `useWindowDimensions`, it does not change on a rotation. */
 export const FontScaleContext = createContext(1);
 
+/** The `maxFontSizeMultiplier` of text that sets none. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
 export function useColors(): Colors {
   return use(ColorsContext);
 }
