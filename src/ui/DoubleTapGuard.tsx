@@ -37,4 +37,7 @@ export const DoubleTapGuard = observer(function DoubleTapGuard() {
   );
 });
 
-const styles = StyleSheet.create({ guard: { position: 'absolute', width: SIZE, height: SIZE } });
+const styles = StyleSheet.create({
+  // Without `userSelect`, the second tap selects the text of the whole screen in a browser.
+  guard: { position: 'absolute', width: SIZE, height: SIZE, userSelect: 'none' },
+});

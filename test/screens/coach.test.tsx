@@ -21,7 +21,7 @@ describe('the cat', () => {
   test('explains a miss', async () => {
     await openWords('typing');
     await typeKeys('ㄋㄧˊ');
-    expect(screen.getByTestId('coach')).toHaveTextContent(/it is still typed ˇ/);
+    expect(screen.getByTestId('coach')).toHaveTextContent(/Still type ˇ/);
   });
 
   test('gives nothing away when hints are off', async () => {

@@ -8,7 +8,7 @@ import { getMeaning } from '../../i18n/meanings';
 import type { MistakeEntry } from '../../storage/queries';
 import { getListCardStyle } from '../../ui/Card';
 import { AnnotatedText } from '../../ui/items/AnnotatedText';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 
@@ -43,15 +43,20 @@ export const MistakeRow = memo(function MistakeRow(entry: MistakeEntry) {
           getMark={(index) => (missedIndexes.includes(index) ? 'error' : undefined)}
         />
         {meaning !== '' && <Text color="muted">{meaning}</Text>}
-        <Text preset="small" color="danger">
-          {[...new Set(substitutions)].slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
-        </Text>
+        <Row wrap>
+          <Text preset="small" color="danger" style={styles.substitutions}>
+            {[...new Set(substitutions)].slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
+          </Text>
+          <Text preset="small" color="muted">
+            {t('mistakes.missCount', { count: mistake.missCount })}
+          </Text>
+        </Row>
       </Column>
-      <Text preset="small" color="muted">
-        {t('mistakes.missCount', { count: mistake.missCount })}
-      </Text>
     </View>
   );
 });
 
-const useStyles = createStylesHook((colors) => ({ row: getListCardStyle(colors) }));
+const useStyles = createStylesHook((colors) => ({
+  row: getListCardStyle(colors),
+  substitutions: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -49,7 +49,7 @@ test.each([
   ['家人', 'ㄐㄧㄚ ㄖㄣˊ', 'ㄐㄧㄚㄖ', 'Press space first. It ends a first-tone syllable.'],
   ['你好', 'ㄋㄧˇ ㄏㄠˇ', 'ㄋㄧㄏ', 'This syllable still needs its tone: ˇ.'],
   ['難過', 'ㄋㄢˊ ㄍㄨㄛˋ', 'ㄋㄢㄍ', 'This syllable still needs its tone: ˊ.'],
-  ['你好', 'ㄋㄧˇ ㄏㄠˇ', 'ㄋㄧˊ', 'Before another ˇ it is spoken as ˊ, but it is still typed ˇ.'],
+  ['你好', 'ㄋㄧˇ ㄏㄠˇ', 'ㄋㄧˊ', 'With two ˇ in a row, the first sounds like ˊ. Still type ˇ.'],
   ['老師', 'ㄌㄠˇ ㄕ', 'ㄌㄠˊ', 'ˊ rises straight up, and ˇ stays low. This one is ˇ.'],
   ['好，走', 'ㄏㄠˇ ㄗㄡˇ', 'ㄏㄠˊ', 'ˊ rises straight up, and ˇ stays low. This one is ˇ.'],
   ['茶', 'ㄔㄚˊ', 'ㄔㄚˋ', 'Read the marks from left to right: ˊ rises and ˋ falls. This one is ˊ.'],

@@ -61,10 +61,10 @@ export const FolderItems = observer(function FolderItems({
 
   return (
     <>
-      {items.length > 0 && <PractiseFolderButton items={items} />}
       <ItemList
         items={items}
         actions={actions}
+        footer={items.length > 0 ? <PractiseFolderButton items={items} /> : undefined}
         emptyState={<AddItemPrompt folderId={folderId} />}
       />
       {exportDialog}

@@ -9,6 +9,7 @@ import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { useAndroidBack } from '../../ui/navigation/useAndroidBack';
+import { SPACING } from '../../ui/theme/tokens';
 import { ItemRow } from './ItemRow';
 import { SelectionActions } from './SelectionActions';
 
@@ -17,6 +18,8 @@ interface ItemListProps {
   emptyState: ReactElement;
   /** Shown in the toolbar, except in selection mode. */
   actions?: ReactNode;
+  /** Shown below the list, except in selection mode. */
+  footer?: ReactElement;
   /** For a list whose items come from several folders. */
   getFolderName?: (item: CustomItem) => string;
   /** Handles Android's back button outside selection mode. */
@@ -28,7 +31,14 @@ function openItem(itemId: string): void {
 }
 
 /** Items that open for editing, or can be selected to be moved or deleted together. */
-export function ItemList({ items, emptyState, actions, getFolderName, onBack }: ItemListProps) {
+export function ItemList({
+  items,
+  emptyState,
+  actions,
+  footer,
+  getFolderName,
+  onBack,
+}: ItemListProps) {
   // The selection is null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const selectedItems = selectedIds && items.filter(({ id }) => selectedIds.has(id));
@@ -48,6 +58,12 @@ export function ItemList({ items, emptyState, actions, getFolderName, onBack }: 
 
   const handleBack = selectedIds ? endSelection : onBack;
   useAndroidBack(handleBack !== undefined, () => handleBack?.());
+
+  const visibleFooter = selectedItems ? (
+    <SelectionActions items={selectedItems} onDone={endSelection} />
+  ) : (
+    footer
+  );
 
   return (
     <Column fill gap="sm">
@@ -84,9 +100,12 @@ export function ItemList({ items, emptyState, actions, getFolderName, onBack }: 
         )}
         ListEmptyComponent={emptyState}
       />
-      {selectedItems && <SelectionActions items={selectedItems} onDone={endSelection} />}
+      {visibleFooter && <Column style={styles.footer}>{visibleFooter}</Column>}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ count: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
+  footer: { paddingBottom: SPACING.lg },
+});

@@ -1,7 +1,6 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CustomItem } from '../../core/words/customItem';
 import { t } from '../../i18n/i18n';
@@ -11,7 +10,6 @@ import { FolderChoiceDialog } from '../../ui/folders/FolderChoiceDialog';
 import { formatFolderName } from '../../ui/folders/folderNames';
 import { Row } from '../../ui/layout';
 import { showStorageError } from '../../ui/storageErrors';
-import { SPACING } from '../../ui/theme/tokens';
 import { showToast } from '../../ui/toast';
 import { showDeletedItemsToast } from './showUndoToast';
 
@@ -43,7 +41,7 @@ export function SelectionActions({ items, onDone }: SelectionActionsProps) {
   }
 
   return (
-    <Row style={styles.row}>
+    <Row>
       <Button
         grow
         variant="secondary"
@@ -71,5 +69,3 @@ export function SelectionActions({ items, onDone }: SelectionActionsProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });

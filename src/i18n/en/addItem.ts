@@ -11,7 +11,7 @@ export const addItem = {
   continue: 'Continue',
   reading: 'Reading your list…',
   typed: {
-    placeholder: 'Characters, or Pinyin such as xi2guan4',
+    placeholder: 'Characters or Pinyin: xi2guan4',
     pickWord: 'Tap the word you mean below.',
     openKeyboard: 'Type it in Zhuyin',
     composerPlaceholder: 'A word or a sentence',

@@ -24,7 +24,7 @@ export const coach = {
     neutralForSpace: 'No mark in Zhuyin means the first tone: space. ˙ is the neutral tone.',
     forgottenSpace: 'Press space first. It ends a first-tone syllable.',
     forgottenTone: 'This syllable still needs its tone: {{expected}}.',
-    thirdToneSandhi: 'Before another ˇ it is spoken as ˊ, but it is still typed ˇ.',
+    thirdToneSandhi: 'With two ˇ in a row, the first sounds like ˊ. Still type ˇ.',
     secondAndThirdTone: 'ˊ rises straight up, and ˇ stays low. This one is {{expected}}.',
     toneMarkShape:
       'Read the marks from left to right: ˊ rises and ˋ falls. This one is {{expected}}.',

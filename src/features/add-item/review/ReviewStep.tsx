@@ -102,7 +102,11 @@ export const ReviewStep = observer(function ReviewStep({
         />
       )}
       {part.isLong && <PartAdditions part={part} />}
-      {part.rows.length > 0 && <Text color="muted">{t('addItem.review.help')}</Text>}
+      {part.rows.length > 0 && (
+        <Text preset="small" color="muted">
+          {t('addItem.review.help')}
+        </Text>
+      )}
     </Column>
   );
   const saveControls = (

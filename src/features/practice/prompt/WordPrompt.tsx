@@ -26,13 +26,15 @@ const WordCell = memo(function WordCell({
 }: WordCellProps) {
   const styles = useStyles();
   const width = MAX_KEYS_PER_SYLLABLE * syllable.keySize + 2 * CELL_PADDING;
+  // The hint for a lone symbol is the symbol itself, so it is then shown at full size.
+  const isRevealedSymbol = syllable.visibleKeys === text;
   return (
     <View style={[styles.cell, syllable.isCurrent && styles.currentCell, { width }]}>
       <Character
         text={text}
         fontSize={fontSize}
         isTyped={syllable.typedCount === syllable.keyCount}
-        isHiddenUntilTyped={isHiddenUntilTyped}
+        isHiddenUntilTyped={isHiddenUntilTyped && !isRevealedSymbol}
       />
       <Syllable {...syllable} />
     </View>
