@@ -111,6 +111,18 @@ describe('leaving a session', () => {
   });
 });
 
+test('the last item stays on screen until a slow save has finished', async () => {
+  const { services } = await openStage(1);
+  let finishCommit;
+  const commitPromise = new Promise((resolve) => (finishCommit = resolve));
+  jest.spyOn(services.keyValueStore, 'commit').mockReturnValue(commitPromise);
+  await typeItems(FIRST_LESSON);
+  expect(getPrompt()).toHaveAccessibleName(FIRST_LESSON.at(-1).hanzi);
+  await act(async () => finishCommit());
+  await waitForNextItem();
+  expect(screen.getByTestId('summary')).toBeOnTheScreen();
+});
+
 test('a hardware key types', async () => {
   await openStage(1);
   await pressHardwareKey('ㄅ');

@@ -24,7 +24,9 @@ export const PracticeFlow = observer(function PracticeFlow({ plan }: { plan: Pra
   const result = useSessionResult(session);
   const leaveRequest = useLeaveGuard(!result || result.saveError !== null);
   const isConfirmingLeave = leaveRequest !== null;
-  useSessionClock(session, isConfirmingLeave);
+  // The last item has no successor, so it stays on screen until the summary can replace it.
+  const isSaving = session.isFinished && result === null;
+  useSessionClock(session, isConfirmingLeave || isSaving);
   const showsSummary = result !== null && session.finishedItem === null;
 
   // A toast from the previous screen would cover keys.

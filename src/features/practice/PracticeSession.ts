@@ -10,7 +10,7 @@ import {
   startPractice,
   typeKey,
 } from '../../core/practice/practiceState';
-import type { KeyOutcome } from '../../core/typing/typingEngine';
+import { isFinished, type KeyOutcome } from '../../core/typing/typingEngine';
 import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
 import type { ZhuyinKey } from '../../core/zhuyin/keys';
 import type { Haptics } from '../../services/haptics';
@@ -33,6 +33,7 @@ export class PracticeSession {
       state: observableRef,
       keyFlash: observableRef,
       finishedItem: computed,
+      isFinished: computed,
       typeKey: action,
       revealSyllable: action,
       showNextItem: action,
@@ -42,6 +43,10 @@ export class PracticeSession {
 
   get finishedItem(): FinishedItem | null {
     return this.state.finishedItem;
+  }
+
+  get isFinished(): boolean {
+    return isFinished(this.state.typing);
   }
 
   readonly pressScreenKey = (key: ZhuyinKey): void => {

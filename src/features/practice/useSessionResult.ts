@@ -6,7 +6,6 @@ import { listRecalls } from '../../core/practice/grading';
 import { createSession } from '../../core/records/createSession';
 import type { PracticeHistory } from '../../core/records/practiceHistory';
 import type { Session, SessionKind } from '../../core/records/session';
-import { isFinished } from '../../core/typing/typingEngine';
 import { useServices } from '../../services/services';
 import { useStores } from '../../storage/stores';
 import { describeStorageError } from '../../ui/storageErrors';
@@ -61,7 +60,7 @@ export function useSessionResult(session: PracticeSession): SessionResult | null
       void usage.recordEvent(USAGE_EVENTS_BY_KIND[plan.origin.kind]);
     }
 
-    return when(() => isFinished(session.state.typing), finishSession);
+    return when(() => session.isFinished, finishSession);
   }, [session, sessions, usage, createUuid]);
 
   return result;
