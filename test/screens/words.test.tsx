@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { generateItems } from '../../dev/sampleData/sampleWords';
 import { UNSORTED_FOLDER_ID } from '../../src/core/words/folder';
@@ -83,6 +84,17 @@ describe('items', () => {
     await enterText('Meaning', 'black tea');
     await pressButton('Save');
     expect(screen.getAllByTestId('item-row')[1]).toHaveTextContent(/^紅ㄏㄨㄥˊ茶ㄔㄚˊblack tea/);
+  });
+
+  test('a saved edit is not announced as a duplicate of itself', async () => {
+    await openLessonFolder();
+    await pressButton(/green tea/);
+    await enterText('Chinese', '紅茶');
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await pressButton('Save');
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      'This is already in Lesson 1.',
+    );
   });
 
   test('several can be moved at once', async () => {

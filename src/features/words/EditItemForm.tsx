@@ -43,13 +43,15 @@ export const EditItemForm = observer(function EditItemForm({
   const [folderId, setFolderId] = useState(item.folderId);
   const { isSaving, saveError, runSave } = useSaveAction();
   const isMoved = folderId !== item.folderId;
-  const { leaveRequest, closeForm } = useFormExit(draft !== initialDraft || isMoved);
+  const { leaveRequest, isClosing, closeForm } = useFormExit(draft !== initialDraft || isMoved);
   // Deleting a folder can leave equal items in Unsorted, and each must stay editable.
   const isNewDuplicate =
     (isMoved || draft.hanzi !== item.hanzi) &&
     words
       .listFolderItems(words.resolveFolderId(folderId))
       .some(({ id, hanzi }) => id !== item.id && hanzi === draft.hanzi);
+  // A saved edit has a new id, so from its commit on it would count as a duplicate of itself.
+  const showsDuplicateError = isNewDuplicate && !isSaving && !isClosing;
 
   async function saveItem(): Promise<void> {
     await words.updateItem(item, draft, folderId);
@@ -106,7 +108,7 @@ export const EditItemForm = observer(function EditItemForm({
       )}
       <DraftFields draft={draft} onChange={setDraft} dictionary={dictionary} />
       <FolderSelect source={words} folderId={folderId} onChange={setFolderId} />
-      {isNewDuplicate && (
+      {showsDuplicateError && (
         <Notice
           isError
           message={t('words.duplicate', { name: formatFolderName(words.findFolder(folderId)) })}

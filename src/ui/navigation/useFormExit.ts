@@ -11,5 +11,5 @@ export function useFormExit(hasUnsavedInput: boolean) {
   useEffect(() => {
     if (isClosing) navigateBack();
   }, [isClosing]);
-  return { leaveRequest, closeForm: () => setIsClosing(true) };
+  return { leaveRequest, isClosing, closeForm: () => setIsClosing(true) };
 }
