@@ -31,6 +31,13 @@ test("starts from the device's language", async () => {
   expect(translate).toHaveBeenCalledWith({ text: '고양이', source: 'ko', target: 'zh-TW' });
 });
 
+test('credits EDICT for look-ups from Japanese', async () => {
+  const settings = { translationLanguage: 'ja' };
+  await renderAppForLearner({ url: '/add-item', settings });
+  await pressControl('radio', 'From my language');
+  expect(screen.getByText(/words from EDICT/)).toBeOnTheScreen();
+});
+
 test.each([
   ['failed', "Couldn't translate; try again or type Chinese directly."],
   ['unsupportedText', /no translation of this/],

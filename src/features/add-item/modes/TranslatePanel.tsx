@@ -103,6 +103,12 @@ export const TranslatePanel = observer(function TranslatePanel({ form }: { form:
           <CapabilitiesNote capabilities={capabilities} />
         </>
       )}
+      {/* EDICT's licence requires a credit on the screen that looks up its words. */}
+      {source === 'ja' && (
+        <Text preset="caption" color="muted">
+          {t('translate.edictCredit')}
+        </Text>
+      )}
       {isAskingConsent && (
         <Dialog
           title={t('privacy.consent.title')}
