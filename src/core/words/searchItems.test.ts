@@ -26,6 +26,15 @@ test.each([
   expect(results.map(({ hanzi }) => hanzi)).toEqual(expectedHanzi);
 });
 
+test.each([
+  ['duong', 'Đường'],
+  ['ＳＵＧＡＲ', 'sugar'],
+  ['ｼｭｶﾞｰ', 'シュガー'],
+])('"%s" finds the meaning "%s"', async (query, meaning) => {
+  const item = { ...createItem('糖', 'ㄊㄤˊ'), meaning };
+  expect(await searchItems([HELLO, item], query)).toEqual([item]);
+});
+
 test.each(['.*', '[綠', '\\', 'a|-'])('the query "%s" is text and not a pattern', async (query) => {
   expect(await searchItems([HELLO, GREEN_TEA], query, dictionary)).toEqual([]);
 });

@@ -5,11 +5,12 @@ import { LongTask } from '../scheduling/LongTask';
 import { convertSyllableToPinyin } from '../zhuyin/pinyin';
 import type { ItemContent } from './customItem';
 
-/** Removes case, white space, diacritics and tone marks. */
+/** Removes case, width, white space, diacritics and tone marks. Unicode does not decompose đ. */
 function normalizeText(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
+    .replaceAll('đ', 'd')
     .replace(/\p{Mn}|[\s'’ˊˇˋ˙]/gu, '');
 }
 
