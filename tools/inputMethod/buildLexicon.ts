@@ -1,4 +1,4 @@
-import { listLexiconFileSections } from '../../src/core/inputMethod/lexiconFile';
+import { packLexiconFile } from '../../src/core/inputMethod/lexiconFile';
 import { BOUNDARY, type CorpusCounts, countCorpus } from './corpusCounts';
 import { LanguageModel } from './LanguageModel';
 import type { LexiconSources } from './lexiconSources';
@@ -83,5 +83,5 @@ export function buildLexicon(sources: LexiconSources): Uint8Array {
   );
   const usedTokens = new Set([BOUNDARY, ...words.flatMap(({ tokens }) => tokens)]);
   const arrays = packLexicon(entries, selectBigrams(model, usedTokens), model);
-  return Buffer.concat(listLexiconFileSections(arrays));
+  return packLexiconFile(arrays);
 }

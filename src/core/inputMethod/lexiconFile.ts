@@ -1,4 +1,6 @@
-import { sum } from 'es-toolkit';
+import { zip } from 'es-toolkit';
+
+import { openSections, packSections } from '../dictionary/format/sectionFile';
 
 /**
  * The lexicon's arrays. Nodes form a trie of toneless syllables in breadth-first order, and words
@@ -47,32 +49,23 @@ const ARRAY_NAMES = Object.keys(ARRAY_TYPES) as (keyof LexiconArrays)[];
 
 /** "ZYL1" as a little-endian integer. The digit is the format version. */
 const SIGNATURE = 0x314c595a;
-const HEADER_FIELD_COUNT = 1 + ARRAY_NAMES.length;
-const HEADER_BYTES = HEADER_FIELD_COUNT * Uint32Array.BYTES_PER_ELEMENT;
 
-/** Returns the parts of the file in order: the signature and each byte length, then the arrays. */
-export function listLexiconFileSections(arrays: LexiconArrays): Uint8Array[] {
+export function packLexiconFile(arrays: LexiconArrays): Uint8Array {
   const sections = ARRAY_NAMES.map((name) => arrays[name]);
-  const header = Uint32Array.of(SIGNATURE, ...sections.map(({ byteLength }) => byteLength));
-  return [header, ...sections].map(({ buffer }) => new Uint8Array(buffer));
+  return packSections(SIGNATURE, sections);
 }
 
 /** Returns views of `bytes`. Throws if it is truncated or is another kind of file. */
 export function openLexiconFile(bytes: Uint8Array): LexiconArrays {
-  // A typed array view needs an aligned offset, which a copy always has.
-  const isAligned = bytes.byteOffset % Uint32Array.BYTES_PER_ELEMENT === 0;
-  const { buffer, byteOffset } = isAligned ? bytes : new Uint8Array(bytes);
-  const [signature, ...byteLengths] =
-    bytes.length < HEADER_BYTES ? [] : new Uint32Array(buffer, byteOffset, HEADER_FIELD_COUNT);
-  if (signature !== SIGNATURE || bytes.length !== HEADER_BYTES + sum(byteLengths)) {
-    throw new Error(`Lexicon file (${bytes.length} bytes) is invalid or truncated`);
-  }
-
-  const entries = ARRAY_NAMES.map((name, index) => {
+  const sections = openSections(bytes, {
+    description: 'Lexicon file',
+    signature: SIGNATURE,
+    sectionCount: ARRAY_NAMES.length,
+  });
+  const entries = zip(ARRAY_NAMES, sections).map(([name, { buffer, byteOffset, byteLength }]) => {
     const ArrayType = ARRAY_TYPES[name];
-    const offset = byteOffset + HEADER_BYTES + sum(byteLengths.slice(0, index));
-    const length = (byteLengths[index] ?? 0) / ArrayType.BYTES_PER_ELEMENT;
-    return [name, new ArrayType(buffer as ArrayBuffer, offset, length)];
+    const length = byteLength / ArrayType.BYTES_PER_ELEMENT;
+    return [name, new ArrayType(buffer as ArrayBuffer, byteOffset, length)];
   });
   return Object.fromEntries(entries) as LexiconArrays;
 }
