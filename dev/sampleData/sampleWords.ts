@@ -58,7 +58,7 @@ const COURSE_WORDS = WORD_ROUNDS.flatMap(({ items }) => items).map((item) => ({
   meaning: ENGLISH_MEANINGS[item.id] ?? '',
 }));
 
-export function joinItems(items: readonly ItemContent[]): ItemContent {
+function joinItems(items: readonly ItemContent[]): ItemContent {
   return {
     hanzi: items.map(({ hanzi }) => hanzi).join(''),
     zhuyin: items.flatMap(({ zhuyin }) => zhuyin),

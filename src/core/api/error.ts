@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { suggestionsSchema } from './translation';
 
-export const API_ERROR_CODES = [
+const API_ERROR_CODES = [
   'invalidRequest',
   'notFound',
   'bodyTooLarge',
