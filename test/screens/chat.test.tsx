@@ -72,7 +72,7 @@ describe("on the app's keyboard", () => {
     expect(getReplyCard().getByText('我還在捷運上')).toBeOnTheScreen();
   });
 
-  test('a wrong pick is mended by typing only that character', async () => {
+  test('a wrong pick is corrected by typing only that character', async () => {
     await openChat('running-late');
     await typeKeys('ㄗㄞˋ');
     await pressButton('再');

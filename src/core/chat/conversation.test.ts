@@ -44,9 +44,9 @@ test('a chat can be finished without any accepted reply', () => {
 test.each([
   ['unaided', [ACCEPTED], false],
   ['revealed', [ACCEPTED], true],
-  ['mended', [MISPICKED, ACCEPTED], false],
+  ['corrected', [MISPICKED, ACCEPTED], false],
   ['reworded', [UNKNOWN, ACCEPTED], false],
-  ['unmended', [MISPICKED], false],
+  ['uncorrected', [MISPICKED], false],
   ['ownWording', [UNKNOWN], false],
 ])('getExchangeOutcome returns %s', (expected, attempts, isRevealed) => {
   expect(getExchangeOutcome({ attempts, isRevealed })).toBe(expected);

@@ -56,17 +56,17 @@ export function revealReply(conversation: Conversation): Conversation {
 }
 
 export type ExchangeOutcome =
-  'unaided' | 'revealed' | 'mended' | 'reworded' | 'unmended' | 'ownWording';
+  'unaided' | 'revealed' | 'corrected' | 'reworded' | 'uncorrected' | 'ownWording';
 
 export function getExchangeOutcome({ attempts, isRevealed }: Exchange): ExchangeOutcome {
   const lastVerdict = attempts.at(-1)?.verdict;
-  if (lastVerdict === 'wrongPicks') return 'unmended';
+  if (lastVerdict === 'wrongPicks') return 'uncorrected';
   if (lastVerdict !== 'accepted') return 'ownWording';
   if (attempts.length === 1) return isRevealed ? 'revealed' : 'unaided';
-  return attempts.some(({ verdict }) => verdict === 'wrongPicks') ? 'mended' : 'reworded';
+  return attempts.some(({ verdict }) => verdict === 'wrongPicks') ? 'corrected' : 'reworded';
 }
 
-/** A wrong pick that stays in the reply while another is mended is listed once. */
+/** A wrong pick that stays in the reply while another is corrected is listed once. */
 export function listWrongPicks({ attempts }: Exchange): WrongPick[] {
   return uniqBy(
     attempts.flatMap((attempt) => attempt.wrongPicks),

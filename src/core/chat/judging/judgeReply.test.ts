@@ -82,7 +82,7 @@ describe('a wrong pick', () => {
     expect(judgeAgainst('我現在去買', '我現再去買').wrongPicks[0].expectedWord).toBe('現在');
   });
 
-  test('of any homophone can be mended by following the advice', () => {
+  test('of any homophone can be corrected by following the advice', () => {
     const readCharacters = ({ hanzi, zhuyin }) =>
       extractHanCharacters(hanzi).map((character, index) => [character, removeTone(zhuyin[index])]);
     const vocabulary = [
@@ -99,11 +99,11 @@ describe('a wrong pick', () => {
         fc.pre(homophones.length > 0);
         const text = turn.reply.hanzi.replace(original, homophones[choice % homophones.length][0]);
 
-        const mended = Array.from(text);
+        const corrected = Array.from(text);
         for (const { offset, expected } of judgeReply(text, turn, dictionary).wrongPicks) {
-          mended[offset] = expected.character;
+          corrected[offset] = expected.character;
         }
-        expect(judgeReply(mended.join(''), turn, dictionary).verdict).toBe('accepted');
+        expect(judgeReply(corrected.join(''), turn, dictionary).verdict).toBe('accepted');
       }),
     );
   });

@@ -17,7 +17,7 @@ interface ReplyCardProps {
   exchange: Exchange;
 }
 
-/** Tells the learner what to reply, or what to mend. It scrolls only at large text sizes. */
+/** Tells the learner what to reply, or what to correct. It scrolls only at large text sizes. */
 export function ReplyCard({ controller, exchange }: ReplyCardProps) {
   const styles = useStyles();
   const { label, meaning, hanzi, zhuyin } = getReplyPrompt(exchange, controller.resources);

@@ -22,7 +22,7 @@ export function getReplyPrompt(
   const correction = lastAttempt && getCorrection(lastAttempt);
   if (correction) {
     return {
-      label: t('chat.reply.mend', { typed: correction.typedText }),
+      label: t('chat.reply.correction', { typed: correction.typedText }),
       hanzi: correction.expectedText,
       zhuyin: correction.expectedZhuyin,
     };
