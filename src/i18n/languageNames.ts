@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { t } from './i18n';
 
 /** Each language's name in that language, by ISO 639 code. These names are never translated. */
@@ -29,7 +31,7 @@ const LANGUAGE_NAMES: Readonly<Record<string, string>> = {
 
 /** The device's language is first, and is offered even if it has no name here. */
 export function listLanguageCodes(deviceLanguage: string): string[] {
-  return [...new Set([deviceLanguage, ...Object.keys(LANGUAGE_NAMES)])];
+  return uniq([deviceLanguage, ...Object.keys(LANGUAGE_NAMES)]);
 }
 
 export function getLanguageName(languageCode: string): string {

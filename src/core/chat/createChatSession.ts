@@ -1,5 +1,5 @@
-import { formatLocalDate } from '../records/localDate';
 import type { ChatSession } from '../records/session';
+import { createSessionTimes } from '../records/sessionTimes';
 import type { ChatId } from './chatIds';
 import { type Exchange, listWrongPicks } from './conversation';
 
@@ -18,10 +18,7 @@ export function createChatSession(
   return {
     ...details,
     kind: 'chat',
-    startedAt: details.startedAt.toISOString(),
-    endedAt: details.endedAt.toISOString(),
-    localDate: formatLocalDate(details.endedAt),
-    activeMs: Math.round(details.activeMs),
+    ...createSessionTimes(details.startedAt, details.endedAt, details.activeMs),
     replyCount: exchanges.length,
     firstTryCount: exchanges.filter(({ attempts }) => attempts[0]?.verdict === 'accepted').length,
     wrongPickCount: exchanges.flatMap(listWrongPicks).length,

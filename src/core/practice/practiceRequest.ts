@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { PRACTICE_MODE_NAMES, type PracticeMode } from './practiceModes';
@@ -18,7 +19,7 @@ export const practiceRequestSchema = z.discriminatedUnion('kind', [
     kind: z.literal('custom'),
     mode: modeSchema,
     /** Separated by commas. */
-    itemIds: z.string().transform((itemIds) => [...new Set(itemIds.split(','))]),
+    itemIds: z.string().transform((itemIds) => uniq(itemIds.split(','))),
   }),
   z.object({ kind: z.enum(['mistakes', 'weakKeys']), mode: typingModeSchema }),
   z.object({ kind: z.literal('pack'), mode: typingModeSchema, packId: z.string() }),

@@ -1,10 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
 import type { PracticeMode } from '../practice/practiceModes';
 import { isMiss, type TypingState } from '../typing/typingEngine';
 import { countKeys, rankKeys } from './keyHistory';
-import { formatLocalDate } from './localDate';
 import type { KeyMiss, KeyStatistics, Recall, Session } from './session';
+import { createSessionTimes } from './sessionTimes';
 
 function listKeyStatistics({ keystrokes }: TypingState): KeyStatistics[] {
   const counts = countKeys(keystrokes.map((keystroke) => keystroke.expectedKey));
@@ -40,13 +40,10 @@ interface SessionDetails extends SessionOrigin {
 export function createSession(state: TypingState, details: SessionDetails): Session {
   return {
     ...details,
-    startedAt: details.startedAt.toISOString(),
-    endedAt: details.endedAt.toISOString(),
-    localDate: formatLocalDate(details.endedAt),
+    ...createSessionTimes(details.startedAt, details.endedAt, state.timer.activeMs),
     itemIds: uniq(state.targets.map((target) => target.item.id)),
     keystrokeCount: state.keystrokes.length,
-    activeMs: Math.round(state.timer.activeMs),
-    characterCount: state.targets.reduce((count, target) => count + target.syllables.length, 0),
+    characterCount: sumBy(state.targets, (target) => target.syllables.length),
     keyStatistics: listKeyStatistics(state),
     misses: listMisses(state),
   };

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { LoggedSession } from './session';
 
 export interface Totals {
@@ -18,8 +20,6 @@ export const EMPTY_TOTALS: Totals = {
   chatMs: 0,
   characterCount: 0,
 };
-
-const MS_PER_MINUTE = 60_000;
 
 export function getSessionTotals(session: LoggedSession): Totals {
   const totals = { ...EMPTY_TOTALS, sessionCount: 1, activeMs: session.activeMs };
@@ -50,10 +50,14 @@ export function getAccuracy({ keystrokeCount, errorCount }: Totals): number {
 }
 
 export function getMinutes(totals: Totals): number {
-  return totals.activeMs / MS_PER_MINUTE;
+  return totals.activeMs / millisecondsInMinute;
+}
+
+export function getTypingMinutes({ activeMs, chatMs }: Totals): number {
+  return (activeMs - chatMs) / millisecondsInMinute;
 }
 
 export function getCharactersPerMinute(totals: Totals): number {
-  const typingMinutes = (totals.activeMs - totals.chatMs) / MS_PER_MINUTE;
+  const typingMinutes = getTypingMinutes(totals);
   return typingMinutes === 0 ? 0 : Math.round(totals.characterCount / typingMinutes);
 }

@@ -1,4 +1,4 @@
-const MS_PER_DAY = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** Ties the review day, a counter that never decreases, to the date of the latest session. */
 export interface ReviewClock {
@@ -13,6 +13,6 @@ export interface ReviewClock {
 export function getReviewDay(clock: ReviewClock | null, localDate: string): number {
   if (!clock) return 0;
   // A date without a time is parsed as UTC, so the difference is a whole number of days.
-  const elapsedDays = (Date.parse(localDate) - Date.parse(clock.localDate)) / MS_PER_DAY;
+  const elapsedDays = (Date.parse(localDate) - Date.parse(clock.localDate)) / millisecondsInDay;
   return clock.day + Math.max(0, elapsedDays);
 }

@@ -1,5 +1,6 @@
 import type { PracticeHistory } from '../records/practiceHistory';
 import { MAX_SESSION_ITEMS } from '../records/session';
+import { getTypingMinutes } from '../records/totals';
 import { listItemKeys, type PracticeItem } from '../typing/typingTarget';
 import { getReviewDay } from './reviewClock';
 import { getReviewQueue } from './reviewQueue';
@@ -7,7 +8,6 @@ import { getReviewQueue } from './reviewQueue';
 const MAX_NEW_ITEMS = 6;
 /** Items that were never asked leave room for this many new ones. Due items leave none. */
 const RESERVED_NEW_ITEMS = 2;
-const MS_PER_MINUTE = 60_000;
 
 /** The items that feed Today. */
 export interface TodaySources {
@@ -85,6 +85,6 @@ export function estimateMinutes(
   { totals }: PracticeHistory,
 ): number {
   const keyCount = [...reviewItems, ...newItems].flatMap(listItemKeys).length;
-  const msPerKey = (totals.activeMs - totals.chatMs) / totals.keystrokeCount;
-  return Math.max(1, Math.ceil((keyCount * msPerKey) / MS_PER_MINUTE));
+  const minutesPerKey = getTypingMinutes(totals) / totals.keystrokeCount;
+  return Math.max(1, Math.ceil(keyCount * minutesPerKey));
 }

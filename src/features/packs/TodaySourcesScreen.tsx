@@ -8,6 +8,7 @@ import { useStores } from '../../storage/stores';
 import { isSourceEnabled } from '../../storage/todayQueries';
 import { Card } from '../../ui/Card';
 import { CheckboxIcon } from '../../ui/CheckboxIcon';
+import { getGroupCheckedState } from '../../ui/checkedState';
 import { prependUnsorted } from '../../ui/folders/folderNames';
 import { List } from '../../ui/List';
 import { navigateBack } from '../../ui/navigation/navigateBack';
@@ -30,8 +31,7 @@ const SourceCheckbox = observer(function SourceCheckbox({
 }: SourceCheckboxProps) {
   const stores = useStores();
   const enabledCount = sourceIds.filter((sourceId) => isSourceEnabled(stores, sourceId)).length;
-  const isMixed = enabledCount > 0 && enabledCount < sourceIds.length;
-  const checked = isMixed ? 'mixed' : enabledCount > 0;
+  const checked = getGroupCheckedState(enabledCount, sourceIds.length);
 
   function toggleSources(): void {
     const previousIds = stores.settings.current.disabledSourceIds;

@@ -5,6 +5,7 @@ import type { PracticeHistory } from '../../core/records/practiceHistory';
 import { MAX_SESSION_ITEMS } from '../../core/records/session';
 import { sortByReviewNeed } from '../../core/review/reviewQueue';
 import type { CustomItem } from '../../core/words/customItem';
+import { type CheckedState, getGroupCheckedState } from '../../ui/checkedState';
 
 /** The items chosen for a custom session, up to `MAX_SESSION_ITEMS`. */
 export class ItemSelection {
@@ -17,10 +18,8 @@ export class ItemSelection {
     makeObservable(this, { toggleItems: action });
   }
 
-  getCheckedState(items: readonly CustomItem[]): boolean | 'mixed' {
-    const selectedCount = this.listSelected(items).length;
-    if (selectedCount === 0) return false;
-    return selectedCount === items.length ? true : 'mixed';
+  getCheckedState(items: readonly CustomItem[]): CheckedState {
+    return getGroupCheckedState(this.listSelected(items).length, items.length);
   }
 
   /** Deselects `items` if any is selected. Otherwise selects as many as fit, missed and due first. */

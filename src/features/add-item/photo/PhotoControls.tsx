@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { t } from '../../../i18n/i18n';
 import { AnnouncedText } from '../../../ui/AnnouncedText';
+import { getGroupCheckedState } from '../../../ui/checkedState';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
 import { CheckboxChip } from './CheckboxChip';
@@ -18,14 +19,13 @@ interface PhotoControlsProps {
 /** The marked lines as text, at a size that a thumb and a screen reader can use. */
 const PassageChips = observer(function PassageChips({ photoImport }: PhotoControlsProps) {
   const { passages, checkedPassages } = photoImport;
-  const isMixed = checkedPassages.length > 0 && checkedPassages.length < passages.length;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <Row role="group" aria-label={t('photo.lines')}>
         {passages.length > 1 && (
           <CheckboxChip
             label={t('photo.allLines')}
-            checked={isMixed ? 'mixed' : checkedPassages.length > 0}
+            checked={getGroupCheckedState(checkedPassages.length, passages.length)}
             onPress={photoImport.toggleAllPassages}
           />
         )}
