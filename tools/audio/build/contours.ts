@@ -33,11 +33,11 @@ const CONTOUR_END = 0.9;
 const CONTOUR_START = 0.05;
 const CONTOUR_START_AFTER_TRANSITION = 0.18;
 
-/** How far the pitch drifts down over a sentence. */
-const DECLINATION_SEMITONES = 1.5;
+/** The pitch's drift over a sentence. More makes a late fourth tone resemble a third. */
+const DECLINATION_SEMITONES = 1;
 
 /** An utterance with more syllables is spoken as a sentence. */
-export const MAXIMUM_WORD_LENGTH = 4;
+const MAXIMUM_WORD_LENGTH = 4;
 
 function getToneContour({ tone, isPhraseFinal }: SpokenSyllable, previousTone: Tone = 1): Contour {
   if (tone === NEUTRAL_TONE) return NEUTRAL_CONTOURS_BY_PREVIOUS_TONE[previousTone];

@@ -7,6 +7,7 @@ import type { Samples } from '../signal/samples';
 import { readWavFile } from '../signal/wavFile';
 import { listSpokenSyllables, type SpokenSyllable } from '../spokenSyllables';
 import { type PitchTarget, planPitchTargets } from './contours';
+import { trimDecay } from './decayTrimming';
 import { joinSyllables } from './joining';
 import { planTiming, type Timing } from './timing';
 import type { Unit } from './units';
@@ -26,7 +27,7 @@ interface SyllablePlan {
 }
 
 const VOICE_PROFILES: Record<Voice, VoiceProfile> = {
-  female: { firstToneHertz: 255, formantRatio: 1.18 },
+  female: { firstToneHertz: 240, formantRatio: 1.14 },
   male: { firstToneHertz: 146, formantRatio: 1 },
 };
 
@@ -67,7 +68,7 @@ export function synthesizeItems(
       const unit = selectUnit(units, syllable.toneless);
       return {
         syllable,
-        unit,
+        unit: syllable.isPhraseFinal ? unit : trimDecay(unit),
         timing: planTiming(syllable, utterance, unit.voiceOnset),
         pitchTargets: planPitchTargets(syllable, utterance),
         outputPath: scratch.createFilePath('wav'),

@@ -19,9 +19,19 @@ test('shortens a neutral tone', () => {
   expect(planLastTiming('ㄇㄚ˙').voiced).toBeLessThan(0.7 * planLastTiming('ㄇㄚ').voiced);
 });
 
+test('shortens a fourth tone inside a word', () => {
+  expect(planLastTiming('ㄊㄚ ㄇㄚˋ').voiced).toBeLessThan(planLastTiming('ㄊㄚ ㄇㄚ').voiced);
+});
+
+test('keeps a fricative longer than an affricate inside a word', () => {
+  expect(planLastTiming('ㄊㄚ ㄒㄧ', 0.2).consonant).toBeGreaterThan(
+    planLastTiming('ㄊㄚ ㄑㄧ', 0.2).consonant,
+  );
+});
+
 test.each([
-  ['a closure before a stop', 'ㄊㄚ ㄉㄚˋ', 0.03],
-  ['an overlap before a nasal', 'ㄊㄚ ㄇㄚˋ', -0.012],
+  ['a closure before a stop', 'ㄊㄚ ㄉㄚˋ', 0.045],
+  ['an overlap before a nasal', 'ㄊㄚ ㄇㄚˋ', -0.025],
   ['a pause between phrases', 'ㄊㄚ, ㄇㄚˋ', 0.18],
 ])('plans %s', (_, zhuyin, expectedGap) => {
   expect(planLastTiming(zhuyin).gap).toBe(expectedGap);
