@@ -1,13 +1,5 @@
 import { STAGES } from '../../src/core/course/course';
-import {
-  expect,
-  getButton,
-  openAppForLearner,
-  openStage,
-  test,
-  typeItems,
-  typeKeys,
-} from './support/app';
+import { expect, getButton, openAppForLearner, openStage, test, typeItems } from './support/app';
 
 /** Presses Tab until the control has the focus, then presses `key`. */
 async function activateByKeyboard(page, locator, key = 'Enter') {
@@ -58,21 +50,20 @@ test('a toast appears in a live region', async ({ page }) => {
   await expect(page.getByRole('status')).toHaveText('Finish the previous stage first.');
 });
 
-for (const [reducedMotion, isMovementExpected] of [
-  ['no-preference', true],
-  ['reduce', false],
+for (const [reducedMotion, expectedCount] of [
+  ['no-preference', 1],
+  ['reduce', 0],
 ]) {
-  test(`with "${reducedMotion}", whether a wrong key moves is ${isMovementExpected}`, async ({
+  test(`a wrong key starts ${expectedCount} animations with "${reducedMotion}"`, async ({
     page,
   }) => {
     await page.emulateMedia({ reducedMotion });
-    await page.clock.install();
     await openStage(page, 1);
-    await page.clock.pauseAt(Date.now() + 60_000);
-    const face = page.getByTestId('key-ㄣ').locator('> div');
-    const idleBox = await face.boundingBox();
-    await typeKeys(page, 'ㄣ');
-    await page.clock.runFor(80);
-    expect((await face.boundingBox()).x !== idleBox.x).toBe(isMovementExpected);
+    const animationCount = await page.evaluate(async () => {
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { code: 'KeyP' }));
+      await new Promise(requestAnimationFrame);
+      return document.getAnimations().length;
+    });
+    expect(animationCount).toBe(expectedCount);
   });
 }

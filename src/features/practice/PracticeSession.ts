@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, compareShallow, computed, makeObservable, observableRef } from 'mobx';
 
 import type { InputDevice } from '../../core/coach/missRules';
 import {
@@ -10,6 +10,7 @@ import {
   startPractice,
   typeKey,
 } from '../../core/practice/practiceState';
+import { getPracticeView, type PracticeView } from '../../core/practice/practiceView';
 import { isFinished, type KeyOutcome } from '../../core/typing/typingEngine';
 import type { KeyboardArrangement } from '../../core/zhuyin/keyboardGeometry';
 import type { ZhuyinKey } from '../../core/zhuyin/keys';
@@ -32,6 +33,8 @@ export class PracticeSession {
     makeObservable<this, 'typeKey'>(this, {
       state: observableRef,
       keyFlash: observableRef,
+      view: computed,
+      itemView: computed({ equals: compareShallow }),
       finishedItem: computed,
       isFinished: computed,
       typeKey: action,
@@ -39,6 +42,22 @@ export class PracticeSession {
       showNextItem: action,
       setPaused: action,
     });
+  }
+
+  get view(): PracticeView {
+    return getPracticeView(this.state);
+  }
+
+  /** The part of the view that changes only when an item starts or ends. */
+  get itemView() {
+    const { exercise, itemIndex, itemCount, showsMeaning } = this.view;
+    return {
+      exercise,
+      nextExercise: this.state.exercises[itemIndex + 1],
+      itemIndex,
+      itemCount,
+      showsMeaning,
+    };
   }
 
   get finishedItem(): FinishedItem | null {
@@ -74,7 +93,8 @@ export class PracticeSession {
   private typeKey(key: ZhuyinKey, device: InputDevice): KeyOutcome {
     const { state, outcome } = typeKey(this.state, key, device, performance.now());
     this.state = state;
-    this.keyFlash = { key, kind: outcome.type === 'miss' ? 'wrong' : 'pressed' };
+    if (outcome.type === 'miss') this.keyFlash = { key, kind: 'wrong' };
+    else this.keyFlash = device.isHardware ? undefined : { key, kind: 'pressed' };
     return outcome;
   }
 }

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getPracticeView } from '../../core/practice/practiceView';
 import { Keyboard } from '../../ui/keyboard/Keyboard';
 import { useIsShortScreen } from '../../ui/theme/screenSize';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -19,31 +19,58 @@ import { useItemAudio } from './useItemAudio';
 /** In a shorter window, the help buttons share the header's row. */
 const MIN_HEIGHT_WITH_BUTTON_ROW = 640;
 
-export const TypingView = observer(function TypingView({ session }: { session: PracticeSession }) {
+interface SessionProps {
+  session: PracticeSession;
+}
+
+// These observers pass the view on as props, so that the layout does not render on each key.
+
+const SessionKeyboard = observer(function SessionKeyboard({
+  session,
+  children,
+}: PropsWithChildren<SessionProps>) {
+  return (
+    <Keyboard
+      arrangement={session.arrangement}
+      onKeyPress={session.pressScreenKey}
+      expectedKey={session.view.highlightedKey}
+      flash={session.keyFlash}
+    >
+      {children}
+    </Keyboard>
+  );
+});
+
+const SessionPrompt = observer(function SessionPrompt({ session }: SessionProps) {
+  return <Prompt view={session.view} />;
+});
+
+const SessionCoach = observer(function SessionCoach({ session }: SessionProps) {
+  const { coachMessage } = session.view;
+  return (
+    <CoachLine
+      message={coachMessage && formatCoachMessage(coachMessage)}
+      isDelayed={coachMessage?.type === 'reminder'}
+    />
+  );
+});
+
+export const TypingView = observer(function TypingView({ session }: SessionProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSideBySide = useIsShortScreen();
   const hasButtonRow = useWindowDimensions().height >= MIN_HEIGHT_WITH_BUTTON_ROW;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
-  const view = getPracticeView(session.state);
-  const { exercise, itemIndex, coachMessage } = view;
-  const { playItem, isVoiceMissing } = useItemAudio(
-    exercise,
-    session.state.exercises[itemIndex + 1],
-  );
+  const { exercise, nextExercise, itemIndex, itemCount, showsMeaning } = session.itemView;
+  const { playItem, isVoiceMissing } = useItemAudio(exercise, nextExercise);
   const helpButtons = (
     <HelpButtons canPlay={!isVoiceMissing} onPlay={playItem} onReveal={session.revealSyllable} />
   );
 
   return (
     <View role="main" style={styles.screen}>
-      <Keyboard
-        arrangement={session.arrangement}
-        onKeyPress={session.pressScreenKey}
-        expectedKey={view.highlightedKey}
-        flash={session.keyFlash}
-      >
+      <SessionKeyboard session={session}>
         {/* This scrolls only if the window is too short for one prompt line and `CoachLine`. */}
         <ScrollView
           alwaysBounceVertical={false}
@@ -51,25 +78,22 @@ export const TypingView = observer(function TypingView({ session }: { session: P
         >
           <View style={isSideBySide ? styles.fill : styles.grow}>
             <View style={styles.header}>
-              <SessionProgress itemIndex={itemIndex} itemCount={view.itemCount} />
+              <SessionProgress itemIndex={itemIndex} itemCount={itemCount} />
               {!hasButtonRow && helpButtons}
             </View>
-            <Prompt view={view} />
+            <SessionPrompt session={session} />
           </View>
           <View style={[styles.details, isSideBySide && styles.sideDetails]}>
             <ItemCaption
               exercise={exercise}
-              showsMeaning={view.showsMeaning}
+              showsMeaning={showsMeaning}
               isVoiceMissing={isVoiceMissing}
             />
             {hasButtonRow && helpButtons}
-            <CoachLine
-              message={coachMessage && formatCoachMessage(coachMessage)}
-              isDelayed={coachMessage?.type === 'reminder'}
-            />
+            <SessionCoach session={session} />
           </View>
         </ScrollView>
-      </Keyboard>
+      </SessionKeyboard>
     </View>
   );
 });

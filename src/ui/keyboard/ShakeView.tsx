@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform, type ViewProps } from 'react-native';
+import { AccessibilityInfo, Animated, type ViewProps } from 'react-native';
 
-const DURATION_MS = 240;
-/** Horizontal offsets in points, evenly spaced over the duration. */
-const OFFSETS = [0, -3, 3, -2, 2, 0];
+import { SHAKE_DURATION_MS, SHAKE_OFFSETS } from './shake';
 
 /** Shakes once when it mounts, unless the system asks for reduced motion. */
 export function ShakeView({ style, ...props }: ViewProps) {
@@ -13,9 +11,9 @@ export function ShakeView({ style, ...props }: ViewProps) {
     void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
       if (isMotionReduced || !isMounted) return;
       Animated.timing(progress, {
-        toValue: OFFSETS.length - 1,
-        duration: DURATION_MS,
-        useNativeDriver: Platform.OS !== 'web',
+        toValue: SHAKE_OFFSETS.length - 1,
+        duration: SHAKE_DURATION_MS,
+        useNativeDriver: true,
       }).start();
     });
     return () => {
@@ -24,8 +22,8 @@ export function ShakeView({ style, ...props }: ViewProps) {
   }, [progress]);
 
   const translateX = progress.interpolate({
-    inputRange: [...OFFSETS.keys()],
-    outputRange: OFFSETS,
+    inputRange: [...SHAKE_OFFSETS.keys()],
+    outputRange: SHAKE_OFFSETS,
   });
   return <Animated.View {...props} style={[style, { transform: [{ translateX }] }]} />;
 }
