@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit';
+import { medianBy, partition } from 'es-toolkit';
 
 import { extractHanCharacters } from '../zhuyin/han';
 import type { LineReading } from './line/readRegion';
@@ -16,7 +16,7 @@ const MIN_CERTAIN_LENGTH = 3;
 const MIN_CERTAIN_WORD_SCORE_PER_CHARACTER = 1.1;
 const MAX_SIZE_RATIO = 1.3;
 /** Excludes Zhuyin. Relative to the size of the photo's text. */
-const MIN_WEAK_LINE_SIZE = 0.5;
+const MIN_SHORT_WORD_SIZE = 0.5;
 
 /** The characters that windows, fences, tiles and ladders are. */
 const GEOMETRIC_CHARACTERS = '一二三十卅廿丁工土士王干井口回日曰目田皿冊川卜';
@@ -62,22 +62,26 @@ function haveSimilarSize(first: LineReading, second: LineReading): boolean {
   return Math.max(...sizes) <= MAX_SIZE_RATIO * Math.min(...sizes);
 }
 
+const isClean = ({ meanSimilarity }: LineReading) => meanSimilarity >= MIN_CLEAN_SIMILARITY;
+
 /**
- * Keeps the readings that are text. A short word of simple characters gives little evidence, so it
- * needs two of: a clean match, a shape that buildings lack, and other text of its size.
+ * A short word of simple characters gives little evidence, so it needs two of: a clean match, a
+ * shape that buildings lack, and other text of its size.
  */
+function isShortWord(reading: LineReading, strongReadings: readonly LineReading[]): boolean {
+  const typicalSize = medianBy(strongReadings, ({ characterSize }) => characterSize);
+  const isSmall =
+    strongReadings.length > 0 && reading.characterSize < MIN_SHORT_WORD_SIZE * typicalSize;
+  if (isSmall || reading.lowestSimilarity < MIN_GOOD_SIMILARITY) return false;
+  const hasPeer = strongReadings.some((other) => haveSimilarSize(reading, other));
+  return [isClean(reading), !isGeometric(reading), hasPeer].filter(Boolean).length >= 2;
+}
+
+/** Keeps the readings that are text, and marks those with little evidence as doubtful. */
 export function keepTextReadings(readings: readonly LineReading[]): LineReading[] {
-  const strongReadings = readings.filter(isStrong);
-  const strongSizes = strongReadings.map(({ characterSize }) => characterSize);
-  const minimumSize = strongSizes.length > 0 ? MIN_WEAK_LINE_SIZE * median(strongSizes) : 0;
-  return readings.flatMap((reading) => {
-    if (isStrong(reading)) return reading;
-    if (isLikelyPhrase(reading)) return { ...reading, isDoubtful: true };
-    if (reading.lowestSimilarity < MIN_GOOD_SIMILARITY || reading.characterSize < minimumSize)
-      return [];
-    const isClean = reading.meanSimilarity >= MIN_CLEAN_SIMILARITY;
-    const hasPeer = strongReadings.some((other) => haveSimilarSize(reading, other));
-    const signCount = [isClean, !isGeometric(reading), hasPeer].filter(Boolean).length;
-    return signCount >= 2 ? { ...reading, isDoubtful: reading.isDoubtful || !isClean } : [];
-  });
+  const [strongReadings, weakReadings] = partition(readings, isStrong);
+  const keptWeakReadings = weakReadings
+    .filter((reading) => isLikelyPhrase(reading) || isShortWord(reading, strongReadings))
+    .map((reading) => (isClean(reading) ? reading : { ...reading, isDoubtful: true }));
+  return [...strongReadings, ...keptWeakReadings];
 }

@@ -44,18 +44,32 @@ const MAX_ENLARGED_PIXEL_COUNT = 40_000;
 const ENLARGED_SCALE = 0.5;
 /** Coloured text is large, so it is searched for in a reduced photo. */
 const MAX_COLOR_PIXEL_COUNT = 400_000;
+const MIN_CHROMA = 24;
 
 const STRETCHED_RANGE = 220;
 const MAX_CONTRAST_GAIN = 3;
 const OUTLIER_FRACTION = 0.005;
 
+function hasColor({ width, height, rgba }: ColorImage): boolean {
+  let coloredPixelCount = 0;
+  for (let offset = 0; offset < rgba.length; offset += 4) {
+    const red = rgba[offset] ?? 0;
+    const green = rgba[offset + 1] ?? 0;
+    const blue = rgba[offset + 2] ?? 0;
+    if (Math.max(red, green, blue) - Math.min(red, green, blue) >= MIN_CHROMA) coloredPixelCount++;
+  }
+  return coloredPixelCount > OUTLIER_FRACTION * width * height;
+}
+
 /** Lists the views to search, starting with the one that finds most text. */
-export function listViewOptions({ width, height }: ColorImage): ViewOptions[] {
+export function listViewOptions(photo: ColorImage): ViewOptions[] {
+  const { width, height } = photo;
   const isSmall = width * height <= MAX_ENLARGED_PIXEL_COUNT;
   const colorScale = isSmall
     ? ENLARGED_SCALE
     : Math.ceil(Math.sqrt((width * height) / MAX_COLOR_PIXEL_COUNT));
-  const extraChannels = isSmall ? [LUMA, ...COLOR_CHANNELS] : COLOR_CHANNELS;
+  const colorChannels = hasColor(photo) ? COLOR_CHANNELS : [];
+  const extraChannels = isSmall ? [LUMA, ...colorChannels] : colorChannels;
   return [
     { channel: LUMA, scale: 1, minimumSize: 10 },
     // At full size, the thick strokes of very large characters count as background.

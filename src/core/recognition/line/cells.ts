@@ -27,16 +27,20 @@ interface InkColumn extends Box {
 }
 
 function listInkColumns(strokes: readonly Component[]): InkColumn[] {
-  const columns: { -readonly [Key in keyof InkColumn]: number }[] = [];
-  for (const { left, top, right, bottom } of strokes.flatMap(({ runs }) => runs)) {
-    for (let x = left; x < right; x++) {
-      const column = (columns[x] ??= { left: x, top, right: x + 1, bottom, inkCount: 0 });
-      column.top = Math.min(column.top, top);
-      column.bottom = Math.max(column.bottom, bottom);
-      column.inkCount++;
+  const columnsByX = new Map<number, InkColumn>();
+  for (const run of strokes.flatMap(({ runs }) => runs)) {
+    for (let x = run.left; x < run.right; x++) {
+      const column = columnsByX.get(x);
+      columnsByX.set(x, {
+        left: x,
+        top: Math.min(run.top, column?.top ?? Infinity),
+        right: x + 1,
+        bottom: Math.max(run.bottom, column?.bottom ?? 0),
+        inkCount: (column?.inkCount ?? 0) + 1,
+      });
     }
   }
-  return Object.values(columns);
+  return [...columnsByX.values()];
 }
 
 /** Cuts adjacent columns at the one with the least ink, recursively. */

@@ -22,9 +22,9 @@ export interface ShapeMatch {
 /** Only the templates that are closest in this many leading dimensions are compared in full. */
 const COARSE_LENGTH = 32;
 const SHORTLIST_MARGIN = 0.25;
-
 const MAX_SHORTLIST_LENGTH = 50;
 
+/** `length` must be a multiple of 4: the loop is unrolled, because most of the time is spent in it. */
 function getDotProduct(
   vector: Float32Array,
   matrix: Float32Array,
@@ -32,8 +32,12 @@ function getDotProduct(
   length: number,
 ): number {
   let sum = 0;
-  for (let index = 0; index < length; index++) {
-    sum += (vector[index] ?? 0) * (matrix[offset + index] ?? 0);
+  for (let index = 0; index < length; index += 4) {
+    sum +=
+      (vector[index] ?? 0) * (matrix[offset + index] ?? 0) +
+      (vector[index + 1] ?? 0) * (matrix[offset + index + 1] ?? 0) +
+      (vector[index + 2] ?? 0) * (matrix[offset + index + 2] ?? 0) +
+      (vector[index + 3] ?? 0) * (matrix[offset + index + 3] ?? 0);
   }
   return sum;
 }

@@ -16,6 +16,7 @@ const SPACED_RANGE_SIGN = /(?<=[\d°%]) ?([~-]) ?(?=\d)/g;
 const HALF_WIDTH_MARK = /[?!;()]|(?<!\d)[,:]|[,:](?!\d)/g;
 const UNSUPPORTED_CHARACTER =
   /[^\p{Script=Han}\p{Script=Latin}\d，。、？！：；「」『』（）《》‧°$%.,:/~-]/gu;
+/** A separator that is not inside a word or a number, such as a menu's leader dots. */
 const STRAY_SEPARATOR =
   /(?<!\p{Script=Han} ?)‧|‧(?! ?\p{Script=Han})|(?<!\d)[%°]|(?<![A-Za-z\d°%])[.~-]|[.~-](?![A-Za-z\d])|(?<![\p{L}\d])\/|\/(?![\p{L}\d])/gu;
 const PARENTHESES_WITHOUT_HAN = /（[^\p{Script=Han}）]*）/gu;
@@ -25,7 +26,7 @@ const LIST_NUMBER = /^\s*\d{1,2}\s?[.、）](?!\d)/u;
 /** A menu sets its price apart with a space or a currency sign. */
 const SEPARATE_PRICE = /(\s|(NT)?\$)\s*\d[\d,. ]*[元塊]?\s*$/u;
 /** These need the number that follows them, however it is spaced. */
-const ENDS_BEFORE_AMOUNT = /(要|是|省|便宜|花|賣|付|共|了|給|有|才|剩|：|\d)\s*$/u;
+const ENDS_BEFORE_AMOUNT = /(要|是|省|便宜|(?<!燒)賣|付|共|了|給|有|才|剩|：|\d)\s*$/u;
 /** A headword followed by its Pinyin or translation, which have lower-case letters. */
 const GLOSSED_HEADWORD =
   /^\s*((?:\p{Script=Han}\s*){1,5})[\s：，]\s*[A-Z]?[a-zà-ǜ]+(?![A-Za-z])\P{Script=Han}*$/u;
@@ -38,7 +39,7 @@ const COUNTED_PHRASE = /^[年月日天號點個歲樓元塊]../u;
 /** Words that touch the Chinese or one spaced word, and the punctuation that closes the line. */
 const ATTACHED_SUFFIX =
   /^([A-Za-z]+( [A-Za-z\d]+)+|[\s：]*[A-Za-z\d$][A-Za-z\d%°.,:/~-]*( \d+)*(?![\p{Script=Latin}\d]|\s+[A-Za-z]))?\s*[」』）》]?\s*[，。、？！：；]?\s*[」』）]?/u;
-const SPACE_OUTSIDE_LATIN_TEXT = /(?<![A-Za-z])\s+|\s+(?![A-Za-z\d])/g;
+const SPACE_OUTSIDE_LATIN_TEXT = /(?<![A-Za-z\d])\s+|\s+(?![A-Za-z\d])/g;
 
 function normalizeCharacters(text: string): string {
   return text
@@ -67,9 +68,8 @@ function getAttachedPrefix(prefix: string, chinese: string): string {
 
 /**
  * Normalises punctuation to full width, and removes what is set apart from the Chinese: bullets,
- * list numbers, Pinyin, translations, contact details and a menu's prices.
- * Letters and digits that are part of the
- * sentence remain. Returns "" if there is no Chinese.
+ * list numbers, Pinyin, translations, contact details and a menu's prices. Letters and digits that
+ * are part of the sentence remain. Returns "" if there is no Chinese.
  */
 export function cleanText(rawText: string): string {
   const text = removeMenuPrice(normalizeCharacters(rawText)).replace(GLOSSED_HEADWORD, '$1');
