@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { type Stage, STAGES } from '../course/course';
 import { PRACTICE_MODES, type PracticeMode } from '../practice/practiceModes';
 import {
@@ -50,7 +52,7 @@ export function listStageProgress(history: PracticeHistory): StageProgress[] {
       bestAccuracy: bestRuns.length > 0 ? getAccuracy(bestRuns.reduce(addTotals)) : null,
       roundAccuracies: rounds.map((round) => (round ? getAccuracy(round.best) : null)),
       nextRoundIndex: rounds.includes(undefined) ? rounds.indexOf(undefined) : null,
-      attemptCount: rounds.reduce((count, round) => count + (round?.attemptCount ?? 0), 0),
+      attemptCount: sumBy(rounds, (round) => round?.attemptCount ?? 0),
     };
   });
 }

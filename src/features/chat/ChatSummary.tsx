@@ -7,10 +7,9 @@ import { type Exchange, getExchangeOutcome, listWrongPicks } from '../../core/ch
 import { formatDuration } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CatPanel } from '../../ui/cat/CatPanel';
-import { Notice } from '../../ui/Notice';
+import { SaveErrorNotice } from '../../ui/SaveErrorNotice';
 import { Screen } from '../../ui/Screen';
 import { StatTiles } from '../../ui/StatTiles';
 import { SummaryButtons } from '../../ui/SummaryButtons';
@@ -56,11 +55,7 @@ export const ChatSummary = observer(function ChatSummary({ controller, result }:
       isScrollViewFocusable
       testID="summary"
       footerNotice={
-        saveError !== null && (
-          <Notice isError message={saveError}>
-            <Button label={t('chat.summary.saveAgain')} onPress={retrySave} />
-          </Notice>
-        )
+        saveError !== null && <SaveErrorNotice message={saveError} onRetry={retrySave} />
       }
       footer={<SummaryButtons nextStep={nextStep} onDone={() => router.dismissTo('/chats')} />}
     >

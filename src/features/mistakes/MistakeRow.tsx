@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -45,7 +46,7 @@ export const MistakeRow = memo(function MistakeRow(entry: MistakeEntry) {
         {meaning !== '' && <Text color="muted">{meaning}</Text>}
         <Row wrap>
           <Text preset="small" color="danger" style={styles.substitutions}>
-            {[...new Set(substitutions)].slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
+            {uniq(substitutions).slice(0, MAX_SHOWN_SUBSTITUTIONS).join('\n')}
           </Text>
           <Text preset="small" color="muted">
             {t('mistakes.missCount', { count: mistake.missCount })}

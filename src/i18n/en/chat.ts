@@ -161,7 +161,6 @@ export const chat = {
     replies: 'Your replies',
     characters: 'Characters to watch',
     graduated: 'And on a real keyboard! Try messaging a friend next.',
-    saveAgain: 'Try saving again',
     outcomes: {
       unaided: 'Understood at once',
       revealed: 'Understood at once, with “Show me”',

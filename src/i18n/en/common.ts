@@ -16,6 +16,7 @@ export const common = {
     confirm: 'Discard',
   },
   tryAgain: 'Try again',
+  saveAgain: 'Try saving again',
   percent: '{{value}}%',
   tabs: { library: 'Library', words: 'My Words', records: 'Records', settings: 'Settings' },
   voices: { female: 'Female', male: 'Male' },

@@ -42,6 +42,5 @@ export const practice = {
     check: 'Check from memory',
     checkDescription: 'Hear each new symbol and find its key. It takes a minute.',
     drillMistakes: 'Drill the mistakes',
-    saveAgain: 'Try saving again',
   },
 } as const;

@@ -162,7 +162,6 @@ export const chat: Strings['chat'] = {
     replies: 'Balasanmu',
     characters: 'Hanzi yang perlu diperhatikan',
     graduated: 'Dengan keyboard asli pula! Sekarang coba kirim pesan ke temanmu.',
-    saveAgain: 'Coba simpan lagi',
     outcomes: {
       unaided: 'Langsung dipahami',
       revealed: 'Langsung dipahami, dengan “Petunjuk”',

@@ -18,6 +18,7 @@ export const common: Strings['common'] = {
     confirm: 'Buang',
   },
   tryAgain: 'Coba lagi',
+  saveAgain: 'Coba simpan lagi',
   percent: '{{value}}%',
   tabs: { library: 'Pustaka', words: 'Kosakataku', records: 'Hasil', settings: 'Setelan' },
   voices: { female: 'Wanita', male: 'Pria' },

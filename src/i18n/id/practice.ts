@@ -44,6 +44,5 @@ export const practice: Strings['practice'] = {
     check: 'Uji ingatan',
     checkDescription: 'Dengar tiap simbol baru dan cari tombolnya. Cukup semenit.',
     drillMistakes: 'Latih yang salah',
-    saveAgain: 'Coba simpan lagi',
   },
 };

@@ -155,7 +155,6 @@ export const chat: Strings['chat'] = {
     replies: 'あなたの返信',
     characters: '気をつけたい字',
     graduated: 'しかも本物のキーボードで！次は友だちに送ってみましょう。',
-    saveAgain: 'もう一度保存',
     outcomes: {
       unaided: '一度で通じました',
       revealed: '答えを見て、一度で通じました',

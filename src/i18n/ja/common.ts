@@ -18,6 +18,7 @@ export const common: Strings['common'] = {
     confirm: '破棄',
   },
   tryAgain: 'もう一度試す',
+  saveAgain: 'もう一度保存',
   percent: '{{value}}%',
   tabs: { library: 'ライブラリ', words: 'マイ単語', records: '記録', settings: '設定' },
   voices: { female: '女性', male: '男性' },

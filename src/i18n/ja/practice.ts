@@ -44,6 +44,5 @@ export const practice: Strings['practice'] = {
     check: '覚えたかチェック',
     checkDescription: '新しい符号を聞いて、キーを探します。1分ほどで終わります。',
     drillMistakes: 'ミスを特訓',
-    saveAgain: 'もう一度保存',
   },
 };

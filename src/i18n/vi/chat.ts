@@ -155,7 +155,6 @@ export const chat: Strings['chat'] = {
     replies: 'Câu trả lời của bạn',
     characters: 'Chữ cần chú ý',
     graduated: 'Lại còn bằng bàn phím thật! Giờ thử nhắn cho bạn bè nhé.',
-    saveAgain: 'Thử lưu lại',
     outcomes: {
       unaided: 'Momo hiểu ngay',
       revealed: 'Momo hiểu ngay, có dùng “Gợi ý”',

@@ -18,6 +18,7 @@ export const common: Strings['common'] = {
     confirm: 'Bỏ',
   },
   tryAgain: 'Thử lại',
+  saveAgain: 'Thử lưu lại',
   percent: '{{value}}%',
   tabs: { library: 'Thư viện', words: 'Từ của tôi', records: 'Kết quả', settings: 'Cài đặt' },
   voices: { female: 'Nữ', male: 'Nam' },

@@ -44,6 +44,5 @@ export const practice: Strings['practice'] = {
     check: 'Kiểm tra trí nhớ',
     checkDescription: 'Nghe từng ký hiệu mới và tìm phím của nó. Chỉ mất một phút.',
     drillMistakes: 'Luyện lại lỗi sai',
-    saveAgain: 'Thử lưu lại',
   },
 };

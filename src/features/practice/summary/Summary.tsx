@@ -9,10 +9,9 @@ import {
 import { formatDuration, formatPercent } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { useStores } from '../../../storage/stores';
-import { Button } from '../../../ui/Button';
 import { CatPanel } from '../../../ui/cat/CatPanel';
 import { navigateBack } from '../../../ui/navigation/navigateBack';
-import { Notice } from '../../../ui/Notice';
+import { SaveErrorNotice } from '../../../ui/SaveErrorNotice';
 import { Screen } from '../../../ui/Screen';
 import { StatTiles } from '../../../ui/StatTiles';
 import { SummaryButtons } from '../../../ui/SummaryButtons';
@@ -41,11 +40,7 @@ export const Summary = observer(function Summary({ session, result }: SummaryPro
     <Screen
       testID="summary"
       footerNotice={
-        saveError !== null && (
-          <Notice isError message={saveError}>
-            <Button label={t('practice.summary.saveAgain')} onPress={retrySave} />
-          </Notice>
-        )
+        saveError !== null && <SaveErrorNotice message={saveError} onRetry={retrySave} />
       }
       footer={<SummaryButtons nextStep={nextStep} onDone={navigateBack} />}
     >
