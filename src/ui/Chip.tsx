@@ -4,7 +4,7 @@ import { getSelectedStyle } from './Card';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme/theme';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from './theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -78,7 +78,9 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md + 2,
-    borderRadius: RADII.full,
+    paddingVertical: SPACING.xs,
+    // A label on several lines would not fit inside fully rounded ends.
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { t } from '../i18n/i18n';
 import { Button } from './Button';
 import { Row } from './layout';
+import { useMaxPinnedFontScale } from './theme/screenSize';
+import { MaxFontScaleContext } from './theme/theme';
 
 interface SummaryButtonsProps {
   /** Its screen replaces the summary. */
@@ -13,24 +15,27 @@ interface SummaryButtonsProps {
 
 /** The footer of the summary of a session or a chat. */
 export function SummaryButtons({ nextStep, onDone }: SummaryButtonsProps) {
+  const maxFontScale = useMaxPinnedFontScale();
   return (
-    <Row grow style={styles.row}>
-      <Button
-        grow={!nextStep}
-        variant="secondary"
-        testID="summary-done"
-        label={t('common.done')}
-        onPress={onDone}
-      />
-      {nextStep && (
+    <MaxFontScaleContext value={maxFontScale}>
+      <Row grow style={styles.row}>
         <Button
-          grow
-          testID="summary-next"
-          label={nextStep.label}
-          onPress={() => router.replace(nextStep.href)}
+          grow={!nextStep}
+          variant="secondary"
+          testID="summary-done"
+          label={t('common.done')}
+          onPress={onDone}
         />
-      )}
-    </Row>
+        {nextStep && (
+          <Button
+            grow
+            testID="summary-next"
+            label={nextStep.label}
+            onPress={() => router.replace(nextStep.href)}
+          />
+        )}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n/i18n';
@@ -10,7 +10,7 @@ import {
   KeyboardSafeView,
   useSystemKeyboardHeight,
 } from '../../ui/systemKeyboard/keyboardAvoidance';
-import { useIsShortScreen } from '../../ui/theme/screenSize';
+import { useIsShortScreen, useMaxPinnedFontScale } from '../../ui/theme/screenSize';
 import { createStylesHook, MaxFontScaleContext } from '../../ui/theme/theme';
 import { CONTENT_WIDTHS, SPACING } from '../../ui/theme/tokens';
 import type { ChatController } from './ChatController';
@@ -21,9 +21,6 @@ import { Transcript } from './transcript/Transcript';
 
 /** The height of the header and one message. The reply card scrolls rather than take it. */
 const MIN_MESSAGES_HEIGHT = 100;
-
-/** The window height that a message, the reply and the keyboard need at the default font scale. */
-const HEIGHT_PER_FONT_SCALE = 500;
 
 interface ChatViewProps {
   controller: ChatController;
@@ -42,7 +39,7 @@ export const ChatView = observer(function ChatView({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSideBySide = useIsShortScreen();
-  const maxFontScale = Math.max(1, useWindowDimensions().height / HEIGHT_PER_FONT_SCALE);
+  const maxFontScale = useMaxPinnedFontScale();
   const isSystemKeyboardVisible = useSystemKeyboardHeight() > 0;
   const { settings } = useStores();
   const { systemKeyboardOn } = settings.current;

@@ -23,6 +23,7 @@ function createStep(title: string, href: Href): NextStep {
 
 function createRoundStep(stage: Stage, roundIndex: number, mode: PracticeMode): NextStep {
   const href = createPracticeHref({ kind: 'stage', mode, stageId: stage.id, roundIndex });
+  if (roundIndex === 0) return createStep(t(`course.stageTitles.stage${stage.id}`), href);
   return createStep(formatRoundTitle(stage, roundIndex), href);
 }
 
