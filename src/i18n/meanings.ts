@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import { COURSE_ITEMS } from '../core/course/course';
 import type { Dictionary } from '../core/dictionary/dictionary';

@@ -1,4 +1,6 @@
-import { groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Keystroke } from '../typing/typingEngine';
 import type { KeySequence, PracticeItem } from '../typing/typingTarget';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { COURSE_ITEMS, listIntroducedKeys } from '../course/course';
 import { MAX_SESSION_ITEMS } from '../records/session';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { listAcceptedReadings } from '../zhuyin/acceptedReadings';
 import { containsHan } from '../zhuyin/han';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import type { Script } from '../dictionary/dictionary';
 import type { LongTask } from '../scheduling/LongTask';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 /** The number of lines from which a property of a whole list is inferred. */
 export const SAMPLE_SIZE = 60;

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { CheapestList } from './CheapestList';
 import { compareCosts, getBaseCost, isSingleWord, type Path } from './path';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { Lattice } from './Lattice';
 import { ABBREVIATION_PENALTY, compareCosts, isSingleWord, type Path } from './path';

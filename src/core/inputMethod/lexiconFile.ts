@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 import { openSections, packSections } from '../dictionary/format/sectionFile';
 

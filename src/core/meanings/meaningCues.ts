@@ -1,4 +1,6 @@
-import { countBy, memoize, uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { COURSE_ITEMS } from '../course/course';
 import { listAllPackItems } from '../packs/packs';

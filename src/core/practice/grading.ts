@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Grade, Recall } from '../records/session';
 import { isZhuyinSymbol } from '../zhuyin/keys';

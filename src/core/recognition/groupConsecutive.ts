@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 /** Splits `items` between each two consecutive items for which `areLinked` returns false. */
 export function groupConsecutive<T>(

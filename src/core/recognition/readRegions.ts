@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getArea, getBounds, getCenterX, getCenterY, getWidth } from './box';
 import { createLineMapping, type LineRegion } from './layout/lineRegions';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { sharpenImage } from './image/sharpenImage';
 import { extendRegion } from './layout/lineRegions';

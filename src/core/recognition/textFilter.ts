@@ -1,4 +1,5 @@
-import { medianBy, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { medianBy } from 'es-toolkit/math/medianBy';
 
 import { extractHanCharacters } from '../zhuyin/han';
 import type { LineReading } from './line/readRegion';

@@ -1,4 +1,5 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PracticeMode } from '../practice/practiceModes';
 import { isMiss, type TypingState } from '../typing/typingEngine';

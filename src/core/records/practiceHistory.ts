@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { PRACTICE_MODES } from '../practice/practiceModes';
 import { applyGrade, type Memory } from '../review/memory';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type Stage, STAGES } from '../course/course';
 import { PRACTICE_MODES, type PracticeMode } from '../practice/practiceModes';

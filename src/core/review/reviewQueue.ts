@@ -1,4 +1,6 @@
-import { groupBy, sortBy, zip } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { PracticeHistory } from '../records/practiceHistory';
 import { getReviewDay } from './reviewClock';

@@ -1,4 +1,6 @@
-import { differenceBy, intersectionBy, uniqBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { CustomItem } from './customItem';
 

@@ -1,4 +1,5 @@
-import { escapeRegExp, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { Dictionary } from '../dictionary/dictionary';
 import { LongTask } from '../scheduling/LongTask';

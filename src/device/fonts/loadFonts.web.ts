@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { Asset } from 'expo-asset';
 
 import courseHanFont from '../../../generated/course-fonts/han.woff2';

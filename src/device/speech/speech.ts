@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { getAvailableVoicesAsync, speak, stop, type Voice, VoiceQuality } from 'expo-speech';
 import { AppState } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
 import { type LongTask, TaskCancelledError } from '../../core/scheduling/LongTask';

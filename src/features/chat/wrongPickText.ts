@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { SpokenCharacter, WrongPick } from '../../core/chat/judging/judgeReply';
 import type { Dictionary } from '../../core/dictionary/dictionary';

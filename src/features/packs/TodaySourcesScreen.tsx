@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 

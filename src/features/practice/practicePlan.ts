@@ -1,4 +1,5 @@
-import { partition, shuffle } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { shuffle } from 'es-toolkit/array/shuffle';
 
 import { listTaughtItems, selectDrillItems } from '../../core/coach/weakKeyDrill';
 import { listWeakKeys } from '../../core/coach/weakKeys';

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { observer } from 'mobx-react-lite';
 
 import { getItemKind } from '../../core/typing/typingTarget';

@@ -1,4 +1,6 @@
-import { intersection, memoize, partition } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { partition } from 'es-toolkit/array/partition';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { countKeys } from '../../core/records/keyHistory';
 import type { LoggedSession, Session } from '../../core/records/session';

@@ -1,4 +1,6 @@
-import { intersection, memoize, sortBy } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Dictionary } from '../../dictionary/dictionary';
 import { extractHanCharacters } from '../../zhuyin/han';

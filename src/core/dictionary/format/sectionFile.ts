@@ -1,4 +1,5 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** A binary file: a signature, the byte length of each section, and then the sections. */
 interface SectionFormat {

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { anyOf, endsClause, hasEarlier, isAfter, isBefore, not, startsClause } from './conditions';
 import type { Condition } from './contextRule';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Dictionary } from '../../dictionary/dictionary';
 import { isLeftOut, type LeftOutLine, type ListEntry, type ListRow } from '../importRow';

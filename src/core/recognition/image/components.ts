@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type Box, getBounds, getWidth } from '../box';
 import { DisjointSets } from '../DisjointSets';

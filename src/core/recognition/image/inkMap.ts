@@ -1,4 +1,5 @@
-import { median, percentile } from 'es-toolkit';
+import { median } from 'es-toolkit/math/median';
+import { percentile } from 'es-toolkit/math/percentile';
 
 import { createImage, getPixel, type GrayImage, LEVEL_COUNT, renderImage } from './grayImage';
 import { dilateImage, erodeImage, filterWithPadding, poolExtremes } from './morphology';

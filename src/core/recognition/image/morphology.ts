@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { createImage, getPixel, type GrayImage, mapLevels, renderImage } from './grayImage';
 

@@ -1,4 +1,4 @@
-import { percentile } from 'es-toolkit';
+import { percentile } from 'es-toolkit/math/percentile';
 
 import {
   type Box,

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getArea, getHeight, getLongSide, getShortSide } from '../box';
 import type { Component } from '../image/components';

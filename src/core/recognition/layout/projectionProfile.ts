@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type Box, getBounds, getHeight, getWidth, type Point } from '../box';
 import type { Component } from '../image/components';

@@ -1,4 +1,5 @@
-import { meanBy, percentile } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { percentile } from 'es-toolkit/math/percentile';
 
 import { containsBox, getArea, getCenterX, getLongSide, getShortSide } from '../box';
 import { type Component, findComponents } from '../image/components';

@@ -1,4 +1,5 @@
-import { maxBy, medianBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { medianBy } from 'es-toolkit/math/medianBy';
 
 import type { WritingDirection } from '../text/textLine';
 import {

@@ -1,4 +1,5 @@
-import { mean, percentile } from 'es-toolkit';
+import { mean } from 'es-toolkit/math/mean';
+import { percentile } from 'es-toolkit/math/percentile';
 
 import { getCenterX, getGapX, getWidth } from '../box';
 import { groupConsecutive, listAdjacentPairs } from '../groupConsecutive';

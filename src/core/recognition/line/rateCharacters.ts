@@ -1,4 +1,5 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getCenterX } from '../box';
 import { listAdjacentPairs } from '../groupConsecutive';

@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit';
+import { mean } from 'es-toolkit/math/mean';
 
 import type { GrayImage } from '../image/grayImage';
 import { INK_THRESHOLD, STRIP_MARGIN } from './strip';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type Box, splitAtGaps, transposeBox } from '../box';
 import { getFlowBox, type TextLine } from './textLine';

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 
 import { type Area, getCrop, narrowArea, WHOLE_AREA } from '../../../core/recognition/photoArea';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { splitSentences } from '../../../core/importing/text/sentences';
 import type { AddItemForm } from '../AddItemForm';
