@@ -26,12 +26,12 @@ test.each(LANGUAGES)('the app follows a device that is set to "%s"', async (lang
   expect(screen.getByTestId('intro-next')).toHaveTextContent(strings.intro.next);
 });
 
-test("the app follows a change of the device's language", async () => {
+test("a change of the device's language does not interrupt the open screen", async () => {
   const getDeviceLanguage = jest.fn(() => 'en');
   await renderApp({ services: { getDeviceLanguage } });
   getDeviceLanguage.mockReturnValue('ja');
   await emitAppState('active');
-  expect(screen.getByTestId('intro-next')).toHaveTextContent('次へ');
+  expect(screen.getByTestId('intro-next')).toHaveTextContent('Next');
 });
 
 test('a change in the intro applies on that screen', async () => {

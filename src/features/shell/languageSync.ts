@@ -1,5 +1,5 @@
 import { reaction } from 'mobx';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Language } from '../../core/meanings/meanings';
 import { t } from '../../i18n/i18n';
@@ -28,19 +28,14 @@ export async function applyLanguage(
   if (Platform.OS === 'web') document.documentElement.lang = getLanguage();
 }
 
-/** Follows later changes of the setting and of the device. Returns a function that stops it. */
+/**
+ * Follows later changes of the setting, and returns a function that stops it. A change on the device
+ * waits for the next launch, because applying it would discard a running session.
+ */
 export function startLanguageSync(settings: SettingsStore, services: Services): () => void {
-  function syncLanguage(): void {
-    applyLanguage(settings.current.language, services).catch(() =>
-      showToast(t('settings.languageFailed')),
-    );
-  }
-  const dispose = reaction(() => settings.current.language, syncLanguage);
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') syncLanguage();
-  });
-  return () => {
-    dispose();
-    subscription.remove();
-  };
+  return reaction(
+    () => settings.current.language,
+    (language) =>
+      void applyLanguage(language, services).catch(() => showToast(t('settings.languageFailed'))),
+  );
 }
