@@ -49,9 +49,7 @@ export function detectLayout(text: ParsedText): Layout {
 
   const tableRecords = sample
     .map((record) => (delimiter === ',' && !header ? joinLeadingNumber(record) : record))
-    .filter(
-      (record) => record.length > 1 && (header ?? hasFields(joinCells(record), delimiter, source)),
-    );
+    .filter((record) => record.length > 1 && (header ?? hasFields(joinCells(record), delimiter)));
   const canBeProse = !header && isPunctuation(delimiter);
   if (canBeProse && isProse(tableRecords.map(joinCells), source, dictionary)) return layout;
   const metadataIndexes = firstLines.map((line) => Number(METADATA_COLUMN.exec(line)?.[1]) - 1);

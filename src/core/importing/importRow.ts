@@ -14,7 +14,7 @@ export interface ImportRow {
 }
 
 export interface ListRow extends ImportRow {
-  /** The line of the input, from 0. A quoted cell with line breaks counts as one line. */
+  /** The line of the input, from 0. Line breaks in a quoted cell or in padding do not count. */
   readonly lineIndex: number;
 }
 

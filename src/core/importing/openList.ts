@@ -10,7 +10,7 @@ import type { ImportSource } from './importRow';
 import { assertSupportedFormat, assertTextSize, SIGNATURE_LENGTH } from './refusals';
 import { selectSample } from './sampling';
 import { detectDelimiter } from './table/delimiter';
-import { cleanSampleCell, parseRecords, type TextRecord } from './table/records';
+import { cleanSampleCell, parseRecords, removePadding, type TextRecord } from './table/records';
 import { normalizeLineBreaks } from './text/cleanText';
 import { splitInlineCards } from './text/listStructure';
 
@@ -63,7 +63,10 @@ export async function openList(
   const exportDelimiter = findExportDelimiter(text.slice(0, SIGNATURE_LENGTH));
   const isExport = exportDelimiter !== undefined;
   // The cells of an export keep their own line break characters.
-  const body = isExport && text.includes('\n') ? text : splitInlineCards(normalizeLineBreaks(text));
+  const body =
+    isExport && text.includes('\n')
+      ? text
+      : splitInlineCards(removePadding(normalizeLineBreaks(text)));
   await task.yieldIfDue(0.1);
   const sampleLines = selectSample(body.split('\n')).map(cleanSampleCell).filter(containsHan);
   const delimiter = exportDelimiter ?? detectDelimiter(sampleLines);

@@ -4,7 +4,7 @@ import { readLeftOutLine } from './readLeftOutLine';
 test.each([
   ['title', '第三課 生詞', '第三課 生詞\n貓,cat'],
   ['title', '期中考範圍', '期中考範圍\nWord,Meaning\n貓,cat'],
-  ['title', '動物', 'No,Word,Meaning\n動物,,\n1,貓,cat'],
+  ['emptyColumn', '動物', 'No,Word,Meaning\n動物,,\n1,貓,cat'],
   ['header', '中文,拼音,越南文', '中文,拼音,越南文\n貓,māo,mèo'],
   ['comment', '// 動物', '// 動物\n貓\tmao1\tcat'],
   ['markup', '[ti:問候]', '[ti:問候]\n[00:12.30]你好'],

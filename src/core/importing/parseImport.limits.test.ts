@@ -1,4 +1,4 @@
-import { importHanzi, importText } from '../../../test/support/importing';
+import { formatRows, importHanzi, importText } from '../../../test/support/importing';
 import { MAX_IMPORT_BYTES } from './importLimits';
 
 test.each([
@@ -17,4 +17,9 @@ test('accepts a file that exceeds the limit only when encoded as UTF-8', async (
 test('caps a run of combining marks', async () => {
   const [hanzi] = await importHanzi(`貓${'\u0301'.repeat(1000)}`);
   expect(hanzi).toHaveLength(31);
+});
+
+test.each(['\n', ',', '\n,,'])('reads the rows around a long run of %j', async (padding) => {
+  const text = `貓,cat${padding.repeat(1000)}\n狗,dog`;
+  expect(await formatRows(text)).toEqual(['貓|cat', '狗|dog']);
 });

@@ -68,7 +68,7 @@ test('puts every line of any text in a row or among the left-out lines', async (
   const arbitraryLine = fc.tuple(arbitraryFragment, arbitraryFragment);
   await fc.assert(
     fc.asyncProperty(fc.array(arbitraryLine), arbitrarySource, async (fragments, source) => {
-      const markers = fragments.map((_, index) => `marker${index}`);
+      const markers = fragments.map((_, index) => `text${index}`);
       const lines = fragments.map((parts, index) => parts.join(` ${markers[index]} `));
       const { rows, leftOutLines } = await importText([...lines, '狗'].join('\n'), source);
 

@@ -47,7 +47,6 @@ function readTextLine(line: string, lineIndex: number, list: ImportList): RawEnt
   if (isHeaderLine(line)) return [leaveOut('header')];
   if (list.filledIndexes.length > 1 && isTitle(line)) return [leaveOut('title')];
 
-  const isProse = list.source === 'paste' && !EXPLICIT_SEPARATOR.test(content);
   return content
     .split(WEB_ADDRESS)
     .flatMap(splitTranslatedPairs)
@@ -57,8 +56,8 @@ function readTextLine(line: string, lineIndex: number, list: ImportList): RawEnt
     .map((text) => {
       if (!containsHan(text)) return leaveOut('noChinese', text);
       const row = splitEntry(text, list);
-      const isSplit = isProse || (list.source === 'paste' && row.meaning === '');
-      return { ...row, lineIndex, proseLine: isSplit ? text : undefined };
+      const isNote = row.meaning !== '' && EXPLICIT_SEPARATOR.test(text);
+      return { ...row, lineIndex, ...(list.source === 'paste' && !isNote && { proseLine: text }) };
     });
 }
 
@@ -73,17 +72,17 @@ function readFields(record: TextRecord, table: Table, list: ImportList) {
   const { delimiter } = list;
   const { header, roles, isConfirmed } = table;
   const cells = delimiter === ',' && roles[0] === 'chinese' ? joinLeadingNumber(record) : record;
-  const hasFixedColumns = isConfirmed ?? header ?? (roles.length > 2 && delimiter === '\t');
-  const isTabular = hasFixedColumns || hasFields(cells.join(delimiter), delimiter, list.source);
+  const hasFixedColumns = isConfirmed ?? header !== undefined;
+  const isTabular = hasFixedColumns || hasFields(cells.join(delimiter), delimiter);
   if (cells.length === 1 || !isTabular) return null;
 
   const fields = cells.map((cell, index) =>
     index === 0 || roles[index] === 'chinese' ? removePrefix(cell, list) : cell,
   );
   const row = readTableRow(list.isExport ? fields.map(unescapeCell) : fields, table, list);
-  if (listFilledCells(cells).length > 1) return row ?? (hasFixedColumns ? 'emptyColumn' : null);
-  // A lone cell outside the Chinese column is a section heading.
-  return !row && roles.length > 2 && cells.length === roles.length ? 'title' : null;
+  if (!row) return hasFixedColumns ? 'emptyColumn' : null;
+  // A lone cell may be a lesson heading.
+  return listFilledCells(cells).length > 1 ? row : null;
 }
 
 function* readFreeText(text: string, lineIndex: number, list: ImportList): Generator<RawEntry> {

@@ -16,8 +16,6 @@ interface Gloss {
   readonly reading?: string;
 }
 
-/** A part of speech, which may precede the reading: "(N) māo cat". */
-const LEADING_LABEL = /^\([A-Z][a-z-]*\)/;
 /** What may be attached to a reading: end punctuation, "(zi)", or variants such as "/bà". */
 const READING_SUFFIX = /^(?:[.!?]+|\(\p{L}{1,6}\d?\)|\/[\p{L}\d/]+(?=\s))/u;
 
@@ -55,14 +53,8 @@ function isReading(text: string, headword: string, dictionary: Dictionary): bool
  */
 export function extractReading(gloss: string, hanzi: string, dictionary: Dictionary): Gloss {
   const headword = extractHeadword(hanzi);
-  const labelLength = LEADING_LABEL.exec(gloss)?.[0].length ?? 0;
   const words = [...gloss.slice(0, MAX_READING_LENGTH).matchAll(READING_WORD)];
-  const spans = [
-    takeSyllableWords(
-      words.filter(({ index }) => index >= labelLength),
-      headword,
-    ),
-  ];
+  const spans = [takeSyllableWords(words, headword)];
   // After Chinese, trailing Pinyin belongs to a usage example.
   if (!containsHan(gloss)) spans.push(takeSyllableWords(words.reverse(), headword).reverse());
 

@@ -16,10 +16,9 @@ const DELIMITER_PATTERNS = [
 /** The Chinese has its gloss before any delimiter, as in "貓 - cat,kitten" or "貓 cat, 狗 dog". */
 const NOTE =
   /^[^,;]*\p{Script=Han}[^,;]*(?:\t| [-–—=] \P{Script=Han}|\p{Ll}\)?[,;] \p{Script=Han})/u;
-const SENTENCE_WITH_COMMA = /^[^,]*[^,。！？.!?],[^,]*[。！？]$/;
-/** A delimiter with Chinese on both sides, or in the middle of a later sentence. */
+/** A delimiter with Chinese on both sides, or the only one in a Chinese sentence. */
 const CLAUSE_DELIMITER =
-  /^[^,;]*(?:\p{Script=Han}[\w ]*[,;] ?\p{Script=Han}|[。！？][^,;]*[^,;。！？」][,;])/u;
+  /^[^,;]*(?:\p{Script=Han}[\w ]*[,;] ?\p{Script=Han}|[^,;。！？.!?」][,;][^,;]*\p{Script=Han}[。！？])/u;
 
 function findDelimiter(line: string): string | undefined {
   const match = DELIMITER_PATTERNS.map((pattern) => pattern.exec(line)).find(Boolean);
@@ -36,19 +35,14 @@ export function detectDelimiter(lines: readonly string[]): string {
 }
 
 /** False if `delimiter` is only punctuation in `line`, as in "你好 hello, hi". */
-export function hasFields(line: string, delimiter: string, source: ImportSource): boolean {
-  if (!isPunctuation(delimiter)) return true;
-  const isPastedSentence = source === 'paste' && SENTENCE_WITH_COMMA.test(line) && !KANA.test(line);
-  return findDelimiter(line) !== undefined && !NOTE.test(line) && !isPastedSentence;
+export function hasFields(line: string, delimiter: string): boolean {
+  return !isPunctuation(delimiter) || (findDelimiter(line) !== undefined && !NOTE.test(line));
 }
 
 /** True if the commas of `lines` are those of Chinese sentences, as in "你好,我是學生。". */
 export function isProse(lines: readonly string[], source: ImportSource, dictionary: Dictionary) {
   const startsWithWord = (line: string) => !!dictionary.findMeaning(line.replace(/[,;].*/, ''));
-  const canBeGlossary = !lines.some(containsSentenceEnd) || (source === 'file' && lines.length > 1);
-  if (KANA.test(lines.join()) || (canBeGlossary && isMajority(lines, startsWithWord))) return false;
-  return isMajority(
-    lines,
-    (line) => CLAUSE_DELIMITER.test(line) && (source === 'paste' || containsSentenceEnd(line)),
-  );
+  const isGlossary = source === 'file' && lines.length > 1 && isMajority(lines, startsWithWord);
+  const isSentence = (line: string) => CLAUSE_DELIMITER.test(line) && containsSentenceEnd(line);
+  return !isGlossary && !KANA.test(lines.join()) && isMajority(lines, isSentence);
 }

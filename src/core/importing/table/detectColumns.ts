@@ -1,5 +1,3 @@
-import { minBy } from 'es-toolkit';
-
 import type { Dictionary } from '../../dictionary/dictionary';
 import { containsHan } from '../../zhuyin/han';
 import { extractReading } from '../reading/extractReading';
@@ -56,7 +54,7 @@ function findScriptColumns(columns: readonly Column[], word: Column, dictionary:
   const countSimplified = ({ cells }: Column) =>
     cells.filter((cell) => dictionary.detectScript(cell) === 'simplified').length;
   // By convention Simplified comes first, so the later column wins a tie.
-  return minBy([alternate, word], countSimplified) === alternate
+  return countSimplified(alternate) <= countSimplified(word)
     ? { word: alternate, alternate: word }
     : { word, alternate };
 }

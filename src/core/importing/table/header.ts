@@ -23,35 +23,28 @@ const LABEL_WORD = new RegExp(
   'gi',
 );
 
-const MAX_LABEL_LENGTH = 30;
 /** The number of records that titles above the header may take. */
 const MAX_HEADER_INDEX = 10;
 
 export function findLabelRole(label: string): ColumnRole | undefined {
-  // 漢語拼音 and 中文意思 are labels, but 我學中文 is not.
-  const isLabel = label.length <= MAX_LABEL_LENGTH && !containsHan(label.replace(LABEL_WORD, ''));
-  if (!isLabel) return undefined;
   const words = label.replaceAll('_', ' ');
   return COLUMN_LABELS.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+/** True for 漢語拼音 and 中文意思, but not for 我學中文 or "Chinese romanization". */
+function isBareLabel(cell: string): boolean {
+  return !/[\p{L}\d]/u.test(cell.replace(LABEL_WORD, ''));
 }
 
 function countRoles(labels: readonly string[]): number {
   return new Set(labels.map(findLabelRole).filter(Boolean)).size;
 }
 
-/**
- * Requires labels of two roles, because "拼音,pinyin" is an item. Beside Chinese, a label may have no
- * other word, because "拼音,Chinese romanization" is an item too.
- */
+/** Requires labels of two roles, because "拼音,pinyin" is an item. */
 function hasColumnLabels(record: TextRecord): boolean {
   if (!record.some(containsHan)) return countRoles(record) >= 2;
-  const labels = listFilledCells(record).filter(
-    (cell) => findLabelRole(cell) && !/[\p{L}\d]/u.test(cell.replace(LABEL_WORD, '')),
-  );
-  const [first = '', second = ''] = listFilledCells(record);
-  const isTranslatedPair =
-    containsHan(first) && !containsHan(second) && findLabelRole(first) === findLabelRole(second);
-  return labels.some(containsHan) && countRoles(labels) >= 2 && !isTranslatedPair;
+  const labels = record.filter(isBareLabel);
+  return labels.some(containsHan) && countRoles(labels) >= 2;
 }
 
 /** Recognizes unfamiliar Chinese labels by their position above two columns without Chinese. */
@@ -80,6 +73,6 @@ export function findHeaderIndex(records: readonly TextRecord[]): number {
 
 /** Recognizes a header that is typed as free text, such as "生詞 拼音 英譯". */
 export function isHeaderLine(line: string): boolean {
-  const labels = listFilledCells(line.split(/[\s，/-]/));
-  return labels.length > 1 && labels.every(findLabelRole) && hasColumnLabels(labels);
+  const words = line.split(/[\s，/-]+/);
+  return words.every(isBareLabel) && countRoles(words) >= 2;
 }

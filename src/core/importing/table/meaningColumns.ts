@@ -42,7 +42,9 @@ export function findMeaningColumns(columns: Column[], word: Column, sample: Tabl
     column.cells.some((cell) => cell.includes(delimiter)) ||
     !(canBeMeaning(column, word) || hasMostly(column, (cell) => NUMBER_OR_SYMBOL.test(cell)));
   const hasReadingOrLeadingColumn = following.length < width - 1;
-  const tableIndicators = [isGrid, hasReadingOrLeadingColumn, following.some(isOtherField)];
+  const hasFieldBesideMeaning =
+    following.some(isOtherField) && following.some((column) => canBeMeaning(column, word));
+  const tableIndicators = [isGrid, hasReadingOrLeadingColumn, hasFieldBesideMeaning];
   const isTable = tableIndicators.filter(Boolean).length >= 2;
   // In the specified format, all that follows the word is its meaning.
   if (isTyped && !isTable && following.length > 0) return following;

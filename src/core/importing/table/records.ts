@@ -14,6 +14,14 @@ const MAX_COLUMN_COUNT = 40;
 const BATCH_LINE_COUNT = 200;
 /** A lone # is a column label, and #1 is an item number. */
 const COMMENT = /^(?:\/\/|#\D)/;
+// The lookbehinds start a match only at the start of a run, which keeps the search linear.
+const EXCESS_BLANK_LINES = /\n(?<!\n\n)[\s,;]{100,}\n/g;
+const EXCESS_EMPTY_CELLS = /(?<![\t,;])([\t,;]{100})[\t,;]+/g;
+
+/** Shortens runs of blank lines and empty cells, a million of which would block the parser. */
+export function removePadding(text: string): string {
+  return text.replace(EXCESS_BLANK_LINES, '\n').replace(EXCESS_EMPTY_CELLS, '$1');
+}
 
 function parseQuotedText(text: string, delimiter: string): string[][] | null {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });

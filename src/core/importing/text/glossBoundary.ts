@@ -60,9 +60,9 @@ const MARKED_PREFIX =
 const BARE_PREFIX = /^(?=.*\p{L}).*(?:[\s，]|\p{Ll}{3}$)/u;
 /** A word of running text in any script but Han, unlike SIM, iPhone or Wi-Fi. */
 const PLAIN_WORD =
-  /(?<![A-Za-z])\p{Lu}?(?:(?!\p{Script=Han})[\p{Ll}\p{Lo}]){2,}(?![A-Za-z]|-\p{Lu})/u;
+  /(?<![A-Za-z])\p{Lu}?(?:\p{Ll}{2,}|(?!\p{Script=Han})\p{Lo})(?![A-Za-z]|-\p{Lu})/u;
 /** Such a word that cannot be a name, with a space between it and the Chinese. */
-const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})[\p{Ll}\p{Lo}]{2}|^\p{Ll}+[ ，]/u;
+const LOWER_CASE_WORD = /[ -](?!\p{Script=Han})(?:\p{Ll}{2}|\p{Lo})|^\p{Ll}+[ ，]/u;
 
 /** Returns the range of the Chinese in `line`. Whatever lies outside it is the gloss. */
 export function findChineseRange(line: string, isSpaceSeparated: boolean): [number, number] {
@@ -71,9 +71,8 @@ export function findChineseRange(line: string, isSpaceSeparated: boolean): [numb
   const markedLength = MARKED_PREFIX.exec(prefix)?.[0].length ?? 0;
   // A name belongs to the Chinese in "Tom 是我的朋友。", "SIM 卡 SIM card" and "card: SIM 卡".
   const canBeName = markedLength > 0 || end < line.length || endsWithSentenceEnd(line);
-  const isBare = LOWER_CASE_WORD.test(prefix.slice(markedLength))
-    ? isSpaceSeparated || markedLength > 0
-    : isSpaceSeparated && !canBeName;
+  const isBare =
+    isSpaceSeparated && (!canBeName || LOWER_CASE_WORD.test(prefix.slice(markedLength)));
   const bareLength = isBare ? (BARE_PREFIX.exec(prefix)?.[0].length ?? 0) : 0;
   return [Math.max(markedLength, bareLength), end];
 }

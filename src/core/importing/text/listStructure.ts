@@ -25,10 +25,10 @@ export function removeListMarker(text: string): string {
   return marker ? text.replace(marker, '').trimStart() : text;
 }
 
-/** A number, Chinese and a gloss with no comma before it: "1 貓 māo cat". */
-const NUMBERED_NOTE = /^[\d-]+\s[^,]*\p{Script=Han}[^,\p{L}]+\p{Script=Latin}/u;
+/** A number, Chinese and Pinyin, as copied from a textbook: "1 貓 māo cat". */
+const NUMBERED_NOTE = /^[\d-]+\s[^,]*\p{Script=Han}[^,\p{L}]+\p{Script=Latin}*[à-ǜ]/u;
 
-/** A bare number is content, as in "3 個人" or "1 月,January", except in numbered notes. */
+/** A bare number is content, as in "3 個人" or "1 月 January", except in numbered notes. */
 export function hasBareNumbering(lines: readonly string[]): boolean {
   return lines.length > 1 && isMajority(lines, (line) => NUMBERED_NOTE.test(line));
 }
@@ -36,8 +36,7 @@ export function hasBareNumbering(lines: readonly string[]): boolean {
 const TITLES = [
   /^[【[]?第\s?[\d一二三四五六七八九十]{1,3}\s?(?:[課课章冊册]|單元|单元)(?:$|[\s:：】\]]|生[詞词字]|單字)/,
   /^(?:lesson|unit|chapter|week|book|level|hsk|tocfl)\s?\d/i,
-  /(?:生[詞词字]|[單单][字詞词]|詞彙|词汇|例句|課文|對話)(?:[:：]|表)$/,
-  /\S{2} ?(?:生[詞词]|詞彙|词汇)$/,
+  /(?:生[詞词字]|[單单][字詞词]|詞彙|词汇|例句|課文|對話)[:：]$/,
 ];
 
 export function isTitle(line: string): boolean {

@@ -9,21 +9,17 @@ export function endsWithSentenceEnd(text: string): boolean {
   return /(?:[。！？｡]|\p{Script=Han}[!?]+)[」』”"]?$/u.test(text.trimEnd().slice(-8));
 }
 
-function hasOddQuoteCount(text: string): boolean {
-  return (text.match(/"/g)?.length ?? 0) % 2 === 1;
-}
-
 /** Splits `text` after each sentence end. A closing quote stays with its sentence. */
 export function splitSentences(text: string): string[] {
   const sentences: string[] = [];
   let start = 0;
-  let isInsideQuotes = false;
+  let quoteCount = 0;
   for (const match of text.matchAll(SENTENCE_END)) {
     let end = match.index + match[0].length;
-    if (hasOddQuoteCount(text.slice(start, end))) isInsideQuotes = !isInsideQuotes;
-    if (isInsideQuotes && text[end] === '"') {
+    quoteCount += text.slice(start, end).match(/"/g)?.length ?? 0;
+    if (quoteCount % 2 === 1 && text[end] === '"') {
       end++;
-      isInsideQuotes = false;
+      quoteCount++;
     }
     sentences.push(text.slice(start, end));
     start = end;

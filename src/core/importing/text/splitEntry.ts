@@ -2,7 +2,6 @@ import type { Dictionary } from '../../dictionary/dictionary';
 import { extractHanCharacters } from '../../zhuyin/han';
 import type { ImportRow } from '../importRow';
 import { extractReading } from '../reading/extractReading';
-import { isSameWord } from '../reading/isReadingOf';
 import { hasReadingMarks, parseReading } from '../reading/parseReading';
 import { findChineseRange } from './glossBoundary';
 import { trimSeparators, unwrapText } from './punctuation';
@@ -16,8 +15,6 @@ interface NoteStyle {
 /** The brackets belong to the meaning in "嗎 - (particle)", but only separate it in "你好 (hello)". */
 const BRACKET_AFTER_SEPARATOR = /[-–—,，;:：=]\s?[(（[]/;
 const ASCII_ARROW = / ?(?:--?|=)> ?/;
-const QUOTED_WORD = /^["“「](\p{Script=Han}+)["”」]$/u;
-const TWO_WORDS = /^(\p{Script=Han}+) +(\p{Script=Han}+)(?= +[([]?\p{Script=Latin})/u;
 /** Text in brackets, or bare Zhuyin, directly after a Han character. */
 const INLINE_ANNOTATION =
   /(?<=\p{Script=Han})(?:[(（[][^()（）[\]\p{Script=Han}]+[)）\]]|[ㄅ-ㄩˊˇˋ˙]+)/gu;
@@ -32,7 +29,7 @@ function splitAroundChinese(line: string, style: NoteStyle): ImportRow {
   const after = extractReading(trimSeparators(line.slice(end)), hanzi, dictionary);
   const meaning = `${before.meaning} ${after.meaning}`.trim();
   return {
-    hanzi: hanzi.replace(QUOTED_WORD, '$1'),
+    hanzi,
     meaning: BRACKET_AFTER_SEPARATOR.test(line) ? meaning : unwrapText(meaning),
     reading: after.reading ?? before.reading,
   };
@@ -48,16 +45,8 @@ function splitAnnotatedEntry(line: string, style: NoteStyle): ImportRow | null {
   return isComplete ? { ...entry, reading } : null;
 }
 
-/** Reduces a word in both scripts to its Traditional form: "学习 學習 xuéxí to study". */
-function removeSimplifiedForm(line: string, dictionary: Dictionary): string {
-  return line.replace(TWO_WORDS, (bothWords, first: string, second: string) => {
-    if (!isSameWord(first, second, dictionary)) return bothWords;
-    return dictionary.detectScript(first) === 'simplified' ? second : first;
-  });
-}
-
 /** Splits a line with Chinese, such as "你好 (nǐ hǎo) - hello" or "hello 你好". Prose stays whole. */
 export function splitEntry(text: string, style: NoteStyle): ImportRow {
-  const line = removeSimplifiedForm(text.trim().replace(ASCII_ARROW, ' → '), style.dictionary);
+  const line = text.trim().replace(ASCII_ARROW, ' → ');
   return splitAnnotatedEntry(line, style) ?? splitAroundChinese(line, style);
 }
