@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { t } from '../i18n/i18n';
 import { Button } from './Button';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Row } from './layout';
-import { useMaxPinnedFontScale } from './theme/screenSize';
-import { MaxFontScaleContext } from './theme/theme';
 
 interface SummaryButtonsProps {
   /** Its screen replaces the summary. */
@@ -15,9 +14,8 @@ interface SummaryButtonsProps {
 
 /** The footer of the summary of a session or a chat. */
 export function SummaryButtons({ nextStep, onDone }: SummaryButtonsProps) {
-  const maxFontScale = useMaxPinnedFontScale();
   return (
-    <MaxFontScaleContext value={maxFontScale}>
+    <FontScaleLimit>
       <Row grow style={styles.row}>
         <Button
           grow={!nextStep}
@@ -35,7 +33,7 @@ export function SummaryButtons({ nextStep, onDone }: SummaryButtonsProps) {
           />
         )}
       </Row>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }
 

@@ -116,7 +116,7 @@ describe("a folder's Practise button", () => {
 
   test('says how many sessions are left before stage 7 is finished', async () => {
     await practiseFolder(5);
-    expect(screen.getByText(/7 sessions are left/)).toBeOnTheScreen();
+    expect(screen.getByText(/7 sessions left/)).toBeOnTheScreen();
   });
 
   test('starts a session after the path', async () => {

@@ -6,12 +6,13 @@ import { t } from '../../i18n/i18n';
 import { useStores } from '../../storage/stores';
 import { Button } from '../../ui/Button';
 import { ComposerKeyboard } from '../../ui/composer/ComposerKeyboard';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import {
   KeyboardSafeView,
   useSystemKeyboardHeight,
 } from '../../ui/systemKeyboard/keyboardAvoidance';
-import { useIsShortScreen, useMaxPinnedFontScale } from '../../ui/theme/screenSize';
-import { createStylesHook, MaxFontScaleContext } from '../../ui/theme/theme';
+import { useIsShortScreen } from '../../ui/theme/screenSize';
+import { createStylesHook } from '../../ui/theme/theme';
 import { CONTENT_WIDTHS, SPACING } from '../../ui/theme/tokens';
 import type { ChatController } from './ChatController';
 import { ChatHeader } from './ChatHeader';
@@ -39,7 +40,6 @@ export const ChatView = observer(function ChatView({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSideBySide = useIsShortScreen();
-  const maxFontScale = useMaxPinnedFontScale();
   const isSystemKeyboardVisible = useSystemKeyboardHeight() > 0;
   const { settings } = useStores();
   const { systemKeyboardOn } = settings.current;
@@ -82,7 +82,7 @@ export const ChatView = observer(function ChatView({
 
   return (
     <KeyboardSafeView role="main" testID="chat" style={styles.screen}>
-      <MaxFontScaleContext value={maxFontScale}>
+      <FontScaleLimit>
         {isAppKeyboardVisible ? (
           <ComposerKeyboard
             composer={controller.composer}
@@ -95,7 +95,7 @@ export const ChatView = observer(function ChatView({
         ) : (
           content
         )}
-      </MaxFontScaleContext>
+      </FontScaleLimit>
     </KeyboardSafeView>
   );
 });

@@ -8,6 +8,7 @@ import type { Composer } from '../../ui/composer/Composer';
 import { ComposerField } from '../../ui/composer/ComposerField';
 import { ComposerKeyboard } from '../../ui/composer/ComposerKeyboard';
 import { Dialog } from '../../ui/Dialog';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { DiscardDialog } from '../../ui/navigation/DiscardDialog';
 import { navigateBack } from '../../ui/navigation/navigateBack';
 import { useLeaveGuard } from '../../ui/navigation/useLeaveGuard';
@@ -49,7 +50,9 @@ export const WritingEditor = observer(function WritingEditor({ composer }: { com
               placeholder={t('writing.placeholder')}
               lineCount="fill"
             />
-            <EditingActions composer={composer} onClear={() => setIsConfirmingClear(true)} />
+            <FontScaleLimit>
+              <EditingActions composer={composer} onClear={() => setIsConfirmingClear(true)} />
+            </FontScaleLimit>
           </View>
         </Screen>
       </ComposerKeyboard>

@@ -32,9 +32,9 @@ export const today = {
   folder: {
     practise: 'Practise',
     lockedTitle: 'Finish the path first',
-    lockedMessage_one: 'Your own words can be practised after stage 7. One session is left.',
+    lockedMessage_one: 'Your own words can be practised after stage 7. You have one session left.',
     lockedMessage_other:
-      'Your own words can be practised after stage 7. {{count}} sessions are left.',
+      'Your own words can be practised after stage 7. You have {{count}} sessions left.',
     openPath: 'Go to the path',
   },
 } as const;

@@ -2,8 +2,6 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_TWO_COLUMN_WIDTH = 760;
 const MIN_REGULAR_HEIGHT = 520;
-/** The window height that the fullest screen, a chat, needs at the default font scale. */
-const HEIGHT_PER_FONT_SCALE = 500;
 
 /** True if two columns fit at the learner's text size. */
 export function useIsWideScreen(): boolean {
@@ -15,9 +13,4 @@ export function useIsWideScreen(): boolean {
 export function useIsShortScreen(): boolean {
   const { width, height } = useWindowDimensions();
   return height < MIN_REGULAR_HEIGHT && width > height;
-}
-
-/** The largest font scale at which controls that stay on screen leave room for the content. */
-export function useMaxPinnedFontScale(): number {
-  return Math.max(1, useWindowDimensions().height / HEIGHT_PER_FONT_SCALE);
 }

@@ -1,7 +1,8 @@
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Attempt } from '../../../core/chat/conversation';
 import { t } from '../../../i18n/i18n';
+import { ScalableText } from '../../../ui/ScalableText';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { RADII } from '../../../ui/theme/tokens';
 import { MessageText } from '../MessageText';
@@ -25,13 +26,13 @@ export function LearnerMessage({ attempt }: { attempt: Attempt }) {
       aria-label={t('chat.message.fromLearner', { text: attempt.text })}
       style={styles.bubble}
     >
-      <NativeText>
+      <ScalableText>
         {splitAtWrongPicks(attempt).map((part, index) => (
           <MessageText key={index} color="onPrimary" style={index % 2 === 1 && styles.wrongPick}>
             {part}
           </MessageText>
         ))}
-      </NativeText>
+      </ScalableText>
     </View>
   );
 }
