@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Cat } from '../../ui/cat/Cat';
 import { SpeechBubble } from '../../ui/cat/SpeechBubble';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { KeyboardGuideLink } from '../../ui/KeyboardGuideLink';
 import { Row } from '../../ui/layout';
 import { MistakesChip } from '../../ui/MistakesChip';
@@ -84,13 +85,15 @@ const LibraryAfterPath = observer(function LibraryAfterPath() {
 function ContinueButton({ progress: { stage, nextRoundIndex } }: { progress: StageProgress }) {
   const roundIndex = nextRoundIndex ?? 0;
   return (
-    <Button
-      grow
-      label={t('common.next', { title: t(`course.stageTitles.stage${stage.id}`) })}
-      onPress={() =>
-        router.navigate(createPracticeHref({ kind: 'stage', stageId: stage.id, roundIndex }))
-      }
-    />
+    <FontScaleLimit>
+      <Button
+        grow
+        label={t('common.next', { title: t(`course.stageTitles.stage${stage.id}`) })}
+        onPress={() =>
+          router.navigate(createPracticeHref({ kind: 'stage', stageId: stage.id, roundIndex }))
+        }
+      />
+    </FontScaleLimit>
   );
 }
 
