@@ -115,6 +115,7 @@ module.exports = defineConfig([
       // Metro bundles every module that an index file re-exports.
       '@typescript-eslint/no-restricted-imports': [
         'error',
+        { name: 'es-toolkit', message: 'Import one function, as in es-toolkit/array/groupBy.' },
         { name: 'date-fns', message: 'Import one function, as in date-fns/addDays.' },
         {
           name: 'lucide-react-native',

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import type { Dictionary } from '../dictionary/dictionary';
 import { LongTask } from '../scheduling/LongTask';

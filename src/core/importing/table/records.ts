@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import Papa from 'papaparse';
 
 import type { LongTask } from '../../scheduling/LongTask';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { hasReadingMarks, parseSyllables } from '../reading/parseReading';
 import { endsWithSentenceEnd } from './sentences';
