@@ -1,3 +1,4 @@
+import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -30,18 +31,38 @@ function hashInputs(inputPaths: readonly string[]): string {
   return hash.digest('hex');
 }
 
-async function buildIfStale({ name, inputPaths, build }: AssetBuilder): Promise<void> {
-  const outputDirectory = resolveProjectPath('generated', name);
-  const hashFile = path.join(outputDirectory, '.input-hash');
-  const inputHash = hashInputs(inputPaths);
-  if (fs.existsSync(hashFile) && fs.readFileSync(hashFile, 'utf8') === inputHash) return;
-
-  // Standard output is reserved for `inspect`, which runs this first.
-  console.error(`Generating generated/${name}`);
-  fs.rmSync(outputDirectory, { recursive: true, force: true });
-  fs.mkdirSync(outputDirectory, { recursive: true });
-  await build(outputDirectory);
-  fs.writeFileSync(hashFile, inputHash);
+function getHashFile({ name }: AssetBuilder): string {
+  return resolveProjectPath('generated', name, '.input-hash');
 }
 
-void Promise.all(BUILDERS.map(buildIfStale));
+function isStale(builder: AssetBuilder): boolean {
+  const hashFile = getHashFile(builder);
+  return (
+    !fs.existsSync(hashFile) || fs.readFileSync(hashFile, 'utf8') !== hashInputs(builder.inputPaths)
+  );
+}
+
+async function runBuilder(builder: AssetBuilder): Promise<void> {
+  // Standard output is reserved for `inspect`, which runs this first.
+  console.error(`Generating generated/${builder.name}`);
+  const outputDirectory = path.dirname(getHashFile(builder));
+  const inputHash = hashInputs(builder.inputPaths);
+  fs.rmSync(outputDirectory, { recursive: true, force: true });
+  fs.mkdirSync(outputDirectory, { recursive: true });
+  await builder.build(outputDirectory);
+  fs.writeFileSync(getHashFile(builder), inputHash);
+}
+
+/** The builders are CPU-bound and independent, so each runs this script in its own process. */
+function forkBuilder({ name }: AssetBuilder): void {
+  fork(__filename, [name], { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] }).on(
+    'exit',
+    (exitCode) => {
+      if (exitCode !== 0) process.exitCode = 1;
+    },
+  );
+}
+
+const requestedBuilder = BUILDERS.find(({ name }) => name === process.argv[2]);
+if (requestedBuilder) void runBuilder(requestedBuilder);
+else BUILDERS.filter(isStale).forEach(forkBuilder);
