@@ -38,6 +38,7 @@ describe('a whole picture', () => {
     ['a menu with a light title and prices', 'menu.png'],
     ['vertical text in shadow', 'vertical-photo.jpg'],
     ['nothing from a picture with a window and a fence', 'notext-photo.jpg'],
+    ['characters without the Zhuyin beside them', 'ruby-h.png'],
     ['lines with bullets', 'emoji-bullets.png'],
     ['lines with number emoji', 'emoji-numbers.png'],
     ['condensed type', 'narrow-spaced-type.png'],

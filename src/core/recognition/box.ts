@@ -29,10 +29,6 @@ export function getGapY(first: Box, second: Box): number {
   return Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
 }
 
-export function getOverlapArea(first: Box, second: Box): number {
-  return Math.max(0, -getGapX(first, second)) * Math.max(0, -getGapY(first, second));
-}
-
 export function containsBox(outer: Box, inner: Box): boolean {
   return (
     inner.left >= outer.left &&

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { medianBy } from 'es-toolkit/math/medianBy';
 
 import { extractHanCharacters } from '../zhuyin/han';
+import { getDistance } from './box';
 import type { LineReading } from './line/readRegion';
 
 // Any shape resembles some character, so these tests decide which readings are text.
@@ -16,8 +17,9 @@ const MIN_CLEAN_SIMILARITY = 0.82;
 const MIN_CERTAIN_LENGTH = 3;
 const MIN_CERTAIN_WORD_SCORE_PER_CHARACTER = 1.1;
 const MAX_SIZE_RATIO = 1.3;
-/** Excludes Zhuyin. Relative to the size of the photo's text. */
-const MIN_SHORT_WORD_SIZE = 0.5;
+// These are relative to the size of the annotated characters.
+const MAX_ANNOTATION_SIZE = 0.5;
+const MAX_ANNOTATION_DISTANCE = 1.1;
 
 /** The characters that windows, fences, tiles and ladders are. */
 const GEOMETRIC_CHARACTERS = '一二三十卅廿丁工土士王干井口回日曰目田皿冊川卜';
@@ -70,19 +72,32 @@ const isClean = ({ meanSimilarity }: LineReading) => meanSimilarity >= MIN_CLEAN
  * shape that buildings lack, and other text of its size.
  */
 function isShortWord(reading: LineReading, strongReadings: readonly LineReading[]): boolean {
-  const typicalSize = medianBy(strongReadings, ({ characterSize }) => characterSize);
-  const isSmall =
-    strongReadings.length > 0 && reading.characterSize < MIN_SHORT_WORD_SIZE * typicalSize;
-  if (isSmall || reading.lowestSimilarity < MIN_GOOD_SIMILARITY) return false;
+  if (reading.lowestSimilarity < MIN_GOOD_SIMILARITY) return false;
   const hasPeer = strongReadings.some((other) => haveSimilarSize(reading, other));
   return [isClean(reading), !isGeometric(reading), hasPeer].filter(Boolean).length >= 2;
+}
+
+/** Whether `reading` is a syllable of Zhuyin beside a character of `line`: ㄉㄡ resembles 刀叉. */
+function isAnnotation(reading: LineReading, line: LineReading): boolean {
+  const radius = MAX_ANNOTATION_DISTANCE * line.characterSize;
+  return (
+    reading.characterSize < MAX_ANNOTATION_SIZE * line.characterSize &&
+    line.characterCenters.some((center) =>
+      reading.characterCenters.every((point) => getDistance(center, point) < radius),
+    )
+  );
 }
 
 /** Keeps the readings that are text, and marks those with little evidence as doubtful. */
 export function keepTextReadings(readings: readonly LineReading[]): LineReading[] {
   const [strongReadings, weakReadings] = partition(readings, isStrong);
+  const typicalSize =
+    strongReadings.length > 0 ? medianBy(strongReadings, ({ characterSize }) => characterSize) : 0;
   const keptWeakReadings = weakReadings
+    .filter(({ characterSize }) => characterSize >= MAX_ANNOTATION_SIZE * typicalSize)
     .filter((reading) => isLikelyPhrase(reading) || isShortWord(reading, strongReadings))
     .map((reading) => (isClean(reading) ? reading : { ...reading, isDoubtful: true }));
-  return [...strongReadings, ...keptWeakReadings];
+  return [...strongReadings, ...keptWeakReadings].filter(
+    (reading) => !strongReadings.some((line) => isAnnotation(reading, line)),
+  );
 }

@@ -30,7 +30,8 @@ const createObservation = (text, overrides) => ({
   corners: ROW_CORNERS,
   ...overrides,
 });
-const recognizeText = (options = {}) => createTextRecognizer().recognizeText(IMAGE, options);
+const recognizeText = (options) =>
+  createTextRecognizer().recognizeText(IMAGE, { signal: new AbortController().signal, ...options });
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -78,6 +79,18 @@ test("keeps Vision's single character if the app's engine finds nothing", async 
   vision.recognizeText.mockResolvedValue([createObservation('麵')]);
   engine.recognizeText.mockResolvedValue([]);
   expect(await recognizeText()).toMatchObject([{ text: '麵' }]);
+});
+
+test("keeps Vision's single character if the app's engine fails", async () => {
+  vision.recognizeText.mockResolvedValue([createObservation('麵')]);
+  engine.recognizeText.mockRejectedValue(new Error('Out of memory'));
+  expect(await recognizeText()).toMatchObject([{ text: '麵' }]);
+});
+
+test("rejects if Vision finds nothing and the app's engine fails", async () => {
+  vision.recognizeText.mockResolvedValue([]);
+  engine.recognizeText.mockRejectedValue(new Error('Out of memory'));
+  await expect(recognizeText()).rejects.toThrow('Out of memory');
 });
 
 test("uses the app's engine for vertical text", async () => {

@@ -2,7 +2,7 @@ import type { Point } from '../../core/recognition/box';
 import type { Size } from '../../core/recognition/photoArea';
 import { getOutlineLength, getOutlineThickness } from '../../core/recognition/text/outline';
 import type { RecognizedLine } from '../../core/recognition/text/textLine';
-import { containsHan, extractHanCharacters } from '../../core/zhuyin/han';
+import { extractHanCharacters } from '../../core/zhuyin/han';
 
 /** x and y as fractions of the image, from its lower left corner. */
 type VisionPoint = readonly [number, number];
@@ -41,16 +41,13 @@ const REPEATED_CHARACTER = /(\p{Script=Han}) ?\1 ?\1/u;
 
 /**
  * Whether Vision's `lines` have the signs of vertical text, which it does not read: no row of
- * several characters, or a row across several columns. Also true if there is no Chinese.
+ * several characters, or a row across several columns. Also true if there are none.
  */
 export function needsSecondReading(lines: readonly RecognizedLine[]): boolean {
-  const chineseLines = lines.filter(({ text }) => containsHan(text));
-  const rows = chineseLines.filter(
+  const rows = lines.filter(
     ({ text, outline }) =>
       extractHanCharacters(text).length > 1 &&
       getOutlineLength(outline) > getOutlineThickness(outline),
   );
-  return (
-    rows.length <= chineseLines.length / 2 || rows.some(({ text }) => REPEATED_CHARACTER.test(text))
-  );
+  return rows.length <= lines.length / 2 || rows.some(({ text }) => REPEATED_CHARACTER.test(text));
 }
