@@ -8,7 +8,7 @@ import { CHARACTER_BOX } from './promptLayout';
 
 const HIDDEN_CHARACTER = '？';
 
-interface CharacterProps {
+export interface CharacterProps {
   /** One character or symbol, or a run of text that is not typed. */
   text: string;
   fontSize: number;

@@ -7,7 +7,7 @@ import type { TextCell } from '../../../core/zhuyin/han';
 import { Icon } from '../../../ui/Icon';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { Character } from './Character';
+import { Character, type CharacterProps } from './Character';
 import {
   computeSentenceLayout,
   getFirstVisibleLine,
@@ -18,6 +18,19 @@ import { Syllable } from './Syllable';
 
 /** The size of the previous and the next syllable, relative to the current one. */
 const NEIGHBOUR_SCALE = 0.55;
+
+const SentenceCell = memo(function SentenceCell({
+  hasCursor,
+  ...character
+}: CharacterProps & { hasCursor: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      {hasCursor && <View style={styles.cursor} />}
+      <Character {...character} />
+    </View>
+  );
+});
 
 interface SentenceLinesProps {
   layout: SentenceLayout;
@@ -40,15 +53,14 @@ const SentenceLines = memo(function SentenceLines({
 
   function renderCell(cell: TextCell, index: number) {
     return (
-      <View key={index} style={styles.cell}>
-        {cell.syllableIndex === syllableIndex && <View style={styles.cursor} />}
-        <Character
-          text={cell.text}
-          fontSize={layout.fontSize}
-          isTyped={typedCells.has(cell)}
-          isHiddenUntilTyped={!showsCharacters && cell.syllableIndex !== null}
-        />
-      </View>
+      <SentenceCell
+        key={index}
+        text={cell.text}
+        fontSize={layout.fontSize}
+        hasCursor={cell.syllableIndex === syllableIndex}
+        isTyped={typedCells.has(cell)}
+        isHiddenUntilTyped={!showsCharacters && cell.syllableIndex !== null}
+      />
     );
   }
 
