@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Keyboard } from '../../ui/keyboard/Keyboard';
+import { CHINESE_TEXT_PROPS } from '../../ui/theme/fontFamilies';
 import { useIsShortScreen } from '../../ui/theme/screenSize';
 import { createStylesHook } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -81,7 +82,10 @@ export const TypingView = observer(function TypingView({ session }: SessionProps
               <SessionProgress itemIndex={itemIndex} itemCount={itemCount} />
               {!hasButtonRow && helpButtons}
             </View>
-            <SessionPrompt session={session} />
+            {/* In a browser, a view with a language renders all its descendants with it. */}
+            <View {...CHINESE_TEXT_PROPS} style={styles.grow}>
+              <SessionPrompt session={session} />
+            </View>
           </View>
           <View style={[styles.details, isSideBySide && styles.sideDetails]}>
             <ItemCaption

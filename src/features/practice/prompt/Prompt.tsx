@@ -3,7 +3,6 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { PracticeView } from '../../../core/practice/practiceView';
 import { t } from '../../../i18n/i18n';
-import { CHINESE_TEXT_PROPS } from '../../../ui/theme/fontFamilies';
 import { SPACING } from '../../../ui/theme/tokens';
 import { isWord, type Size } from './promptLayout';
 import { SentencePrompt } from './SentencePrompt';
@@ -28,7 +27,6 @@ export function Prompt({ view }: { view: PracticeView }) {
   return (
     <View style={styles.area} onLayout={handleLayout}>
       <View
-        {...CHINESE_TEXT_PROPS}
         role="group"
         testID="prompt"
         aria-label={isTextVisible ? item.hanzi : t('practice.hiddenItem')}
